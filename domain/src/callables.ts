@@ -1,0 +1,113 @@
+import { z } from 'zod';
+
+import {
+  countSchema,
+  emailSchema,
+  folderSchema,
+  idSchema,
+  signInCodeSchema,
+  titleSchema,
+} from './fields';
+import { LIMITS } from './limits';
+import { mediaSourceSchema, sha256Schema } from './media';
+import { assignmentSchema } from './records/assignment';
+import { documentSchema } from './records/document';
+import { organisationSchema, userSchema } from './records/organisation';
+import { presentationSchema, publishableContentSchema } from './records/presentation';
+
+const emptySchema = z.object({});
+
+const credentialsSchema = z.object({
+  customToken: z.string(),
+  user: userSchema,
+  organisation: organisationSchema,
+});
+
+const uploadKeySchema = z.object({ documentId: idSchema, uploadId: idSchema });
+
+const mediaRequestSchema = z.object({ source: mediaSourceSchema, hashes: z.array(sha256Schema) });
+export type MediaRequest = z.infer<typeof mediaRequestSchema>;
+
+/**
+ * The input and output of every callable function. A failure is an `HttpsError` whose `details`
+ * is `{ code: ErrorCode }`. Except for sign-in, repeating a call has no further effect.
+ */
+export const callables = {
+  /** Answers the same for a known and an unknown address. */
+  requestSignInCode: { input: z.object({ email: emailSchema }), output: emptySchema },
+
+  verifySignInCode: {
+    input: z.object({ email: emailSchema, code: signInCodeSchema }),
+    output: credentialsSchema,
+  },
+
+  /** Issues a token with the caller's current role. Accepts a token with a stale role. */
+  exchangeToken: { input: emptySchema, output: credentialsSchema },
+
+  /**
+   * Creates the document, or starts a new upload for the caller's existing one. Returns a PUT URL
+   * for each part (see `listUploadParts`) that the store lacks, so repeating it resumes.
+   */
+  beginUpload: {
+    input: uploadKeySchema.extend({
+      title: titleSchema,
+      folder: folderSchema,
+      fileName: z.string().min(1).max(255),
+      sizeBytes: countSchema,
+    }),
+    output: z.object({
+      document: documentSchema,
+      missingParts: z.array(z.object({ index: countSchema, url: z.string() })),
+    }),
+  },
+
+  /** Starts conversion once every part has arrived. On a failed upload, converts it again. */
+  completeUpload: { input: uploadKeySchema, output: z.object({ document: documentSchema }) },
+
+  /** Abandons an upload. A document that has no content is deleted with it. */
+  cancelUpload: { input: uploadKeySchema, output: emptySchema },
+
+  /**
+   * Returns download URLs by hash. Omits each hash that its source does not list, and every hash
+   * of a source that is missing or that the caller cannot read.
+   */
+  getMediaUrls: {
+    input: z.object({
+      requests: z
+        .array(mediaRequestSchema)
+        .max(LIMITS.mediaUrlsPerRequest)
+        .refine(
+          (requests) =>
+            requests.flatMap((request) => request.hashes).length <= LIMITS.mediaUrlsPerRequest,
+        ),
+    }),
+    output: z.object({ urls: z.record(sha256Schema, z.string()) }),
+  },
+
+  /** Publishes `content` as the next version, and deletes the draft. */
+  publishPresentation: {
+    input: z.object({
+      presentationId: idSchema,
+      requestId: idSchema,
+      content: publishableContentSchema,
+    }),
+    output: z.object({ presentation: presentationSchema }),
+  },
+
+  assignPresentation: {
+    input: assignmentSchema.extend({ presentationId: idSchema }),
+    output: z.object({ presentation: presentationSchema }),
+  },
+};
+
+export type CallableName = keyof typeof callables;
+
+/** The input as a client sends it. */
+export type CallableInput<Name extends CallableName> = z.input<(typeof callables)[Name]['input']>;
+
+/** The input after validation and normalisation. */
+export type ParsedInput<Name extends CallableName> = z.output<(typeof callables)[Name]['input']>;
+
+export type CallableOutput<Name extends CallableName> = z.output<
+  (typeof callables)[Name]['output']
+>;

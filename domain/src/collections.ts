@@ -1,0 +1,32 @@
+import type { z } from 'zod';
+
+import { documentSchema } from './records/document';
+import { organisationSchema, teamSchema, userSchema } from './records/organisation';
+import {
+  presentationDraftSchema,
+  presentationSchema,
+  presentationVersionSchema,
+} from './records/presentation';
+import { sessionSchema } from './records/session';
+
+const schemas = {
+  organisations: organisationSchema,
+  users: userSchema,
+  teams: teamSchema,
+  documents: documentSchema,
+  presentationDrafts: presentationDraftSchema,
+  presentations: presentationSchema,
+  presentationVersions: presentationVersionSchema,
+  sessions: sessionSchema,
+};
+
+/** A Firestore collection that clients can read. Every record stores its own `id`. */
+export type CollectionName = keyof typeof schemas;
+export type RecordOf<Name extends CollectionName> = z.infer<(typeof schemas)[Name]>;
+
+export function parseRecord<Name extends CollectionName>(
+  collection: Name,
+  data: unknown,
+): RecordOf<Name> {
+  return schemas[collection].parse(data) as RecordOf<Name>;
+}

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+import { LIMITS } from './limits';
+
+/** The only text that users read about a failure, by error code. */
+const USER_MESSAGES = {
+  unavailable: 'Deckroam can’t be reached. Check your connection and try again.',
+  timeout: 'This is taking too long. Check your connection and try again.',
+  cancelled: 'This was cancelled.',
+  internal: 'Something went wrong. Try again.',
+  'invalid-input': 'Some of these details aren’t valid. Check them and try again.',
+  'not-found': 'This is no longer available.',
+  unauthenticated: 'Sign in again to continue.',
+  'permission-denied': 'You don’t have permission to do this. Ask your administrator.',
+  'stale-token': 'Your role has changed. Try again.',
+  'account-deactivated': 'Your account has been deactivated. Ask your administrator.',
+  'not-owner': 'Only the owner can change this.',
+  'sign-in-code-invalid': 'That code is wrong or has expired. Check it, or send a new one.',
+  'sign-in-guess-limit': 'Too many wrong codes. Send a new code to try again.',
+  'sign-in-request-limit': 'Too many codes were requested. Wait a few minutes and try again.',
+  'file-empty': 'This file is empty.',
+  'file-too-large': `This file is larger than the ${LIMITS.fileSizeBytes / 2 ** 20} MB limit.`,
+  'file-unsupported': 'This isn’t a PDF file.',
+  'file-password-protected': 'This file needs a password. Save a copy without one.',
+  'file-damaged': 'This file is damaged and can’t be opened. Export it again.',
+  'file-too-many-pages': `This file has more than ${LIMITS.pageCount} pages.`,
+  'file-missing': 'This file is no longer on your phone. Choose it again.',
+  'upload-incomplete': 'Part of this file didn’t arrive. Try again.',
+  'conversion-timeout': 'This file took too long to convert. Try again, or split it.',
+  'conversion-failed': 'This file couldn’t be converted. Try again.',
+  'media-refused': 'The file store refused the request. Try again.',
+  'media-url-expired': 'The file store didn’t accept the link. Try again.',
+  'download-corrupt': 'A file didn’t download completely. Try again.',
+  'storage-full': 'There isn’t enough space on this phone. Free some space and try again.',
+  'stored-data-newer': 'This data was saved by a newer Deckroam. Update the app to open it.',
+  'document-not-ready': 'A slide’s file isn’t ready yet.',
+  'page-missing': 'A slide is no longer in its file. Remove it to publish.',
+} as const;
+
+export type ErrorCode = keyof typeof USER_MESSAGES;
+
+export const errorCodeSchema = z.enum(Object.keys(USER_MESSAGES) as [ErrorCode, ...ErrorCode[]]);
+
+/** An expected failure. `message` is technical; `code` selects the text that users read. */
+export class AppError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
+    this.name = 'AppError';
+  }
+}
+
+export function getErrorCode(error: unknown): ErrorCode {
+  return error instanceof AppError ? error.code : 'internal';
+}
+
+export function getUserMessage(code: ErrorCode): string {
+  return USER_MESSAGES[code];
+}

@@ -1,0 +1,26 @@
+const MEGABYTE = 1024 * 1024;
+const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
+export const LIMITS = {
+  fileSizeBytes: 200 * MEGABYTE,
+  pageCount: 500,
+  slideCount: 300,
+  titleLength: 120,
+  folderLength: 60,
+  tagLength: 40,
+  tagCount: 20,
+  textLength: 10_000,
+  captureCount: 200,
+  captureValueLength: 1_000,
+  teamsPerUser: 25,
+  assigneeCount: 1_000,
+  mediaUrlsPerRequest: 1_000,
+} as const;
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;
+export const SIGN_IN_RESEND_INTERVAL_MS = 30_000;
+export const MAXIMUM_OFFLINE_MS = 30 * DAY_MS;
+export const MEDIA_URL_LIFETIME_MS = 15 * MINUTE_MS;
+export const UPLOAD_PART_SIZE_BYTES = 8 * MEGABYTE;

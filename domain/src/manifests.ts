@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+import { countSchema, idSchema } from './fields';
+import { deduplicateFiles, type MediaFile, mediaFileSchema } from './media';
+
+/** `x`, `y`, `width` and `height` are fractions of the page image, from its top left corner. */
+export const pageLinkSchema = z.object({
+  x: z.number(),
+  y: z.number(),
+  width: z.number(),
+  height: z.number(),
+  target: z.union([z.object({ url: z.string() }), z.object({ pageIndex: countSchema })]),
+});
+export type PageLink = z.infer<typeof pageLinkSchema>;
+
+export const pageSchema = z.object({
+  /** Unique within the document, and independent of the page's index. */
+  id: idSchema,
+  image: mediaFileSchema,
+  thumbnail: mediaFileSchema,
+  /** Pixel dimensions of `image`. */
+  width: countSchema,
+  height: countSchema,
+  /** The page's heading, or the empty string. */
+  title: z.string(),
+  text: z.string(),
+  notes: z.string(),
+  links: z.array(pageLinkSchema),
+});
+export type Page = z.infer<typeof pageSchema>;
+
+/** The converted content of a document, stored as a JSON media file. */
+export const documentManifestSchema = z.object({
+  schemaVersion: z.literal(1),
+  kind: z.literal('document'),
+  source: mediaFileSchema,
+  pages: z.array(pageSchema),
+});
+export type DocumentManifest = z.infer<typeof documentManifestSchema>;
+
+export const manifestSlideSchema = z.object({
+  id: idSchema,
+  documentId: idSchema,
+  pageIndex: countSchema,
+  title: z.string(),
+  notes: z.string(),
+  page: pageSchema,
+});
+export type ManifestSlide = z.infer<typeof manifestSlideSchema>;
+
+/** The playable content of one published version, stored as a JSON media file. */
+export const presentationManifestSchema = z.object({
+  schemaVersion: z.literal(1),
+  kind: z.literal('presentation'),
+  slides: z.array(manifestSlideSchema),
+});
+export type PresentationManifest = z.infer<typeof presentationManifestSchema>;
+
+export const manifestSchema = z.discriminatedUnion('kind', [
+  documentManifestSchema,
+  presentationManifestSchema,
+]);
+export type Manifest = z.infer<typeof manifestSchema>;
+
+export function listManifestPages(manifest: Manifest): Page[] {
+  return manifest.kind === 'document' ? manifest.pages : manifest.slides.map((slide) => slide.page);
+}
+
+/** Lists each file that `manifest` refers to, once. */
+export function listManifestFiles(manifest: Manifest): MediaFile[] {
+  const pageFiles = listManifestPages(manifest).flatMap((page) => [page.thumbnail, page.image]);
+  return deduplicateFiles(
+    manifest.kind === 'document' ? [...pageFiles, manifest.source] : pageFiles,
+  );
+}

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+import { errorCodeSchema } from '../errors';
+import { countSchema, idSchema, timestampSchema } from '../fields';
+import { mediaFileSchema, sha256Schema } from '../media';
+import { assignmentSchema } from './assignment';
+
+export const documentKindSchema = z.enum(['pdf', 'ppt', 'html5']);
+export type DocumentKind = z.infer<typeof documentKindSchema>;
+
+/** The result of a document's last successful conversion. */
+export const documentContentSchema = z.object({
+  version: z.number().int().positive(),
+  manifest: mediaFileSchema,
+  cover: mediaFileSchema,
+  /** The ids of the manifest's pages, in order. */
+  pageIds: z.array(idSchema),
+  /** The total size of the manifest and the files that it lists. */
+  downloadSizeBytes: countSchema,
+});
+export type DocumentContent = z.infer<typeof documentContentSchema>;
+
+/** An upload that has not been converted successfully. */
+export const documentUploadSchema = z.object({
+  id: idSchema,
+  fileName: z.string(),
+  sizeBytes: countSchema,
+  /** 0 until the converter has opened the file. */
+  pageCount: countSchema,
+  convertedPageCount: countSchema,
+});
+
+export const documentSchema = z.object({
+  id: idSchema,
+  orgId: idSchema,
+  title: z.string(),
+  folder: z.string(),
+  kind: documentKindSchema,
+  /** A media id. Null until the first successful conversion. */
+  sourceUrl: sha256Schema.nullable(),
+  /** Media ids. */
+  pageImageUrls: z.array(sha256Schema),
+  sizeBytes: countSchema,
+  status: z.enum(['uploading', 'converting', 'ready', 'failed']),
+  /** The converter's technical message. */
+  error: z.string().nullable(),
+  errorCode: errorCodeSchema.nullable().catch('conversion-failed'),
+  upload: documentUploadSchema.nullable(),
+  content: documentContentSchema.nullable(),
+  ...assignmentSchema.shape,
+  createdBy: idSchema,
+  updatedAt: timestampSchema,
+});
+
+/** The specification's Document, named to avoid the DOM type. */
+export type LibraryDocument = z.infer<typeof documentSchema>;

@@ -1,0 +1,106 @@
+import { z } from 'zod';
+
+import {
+  countSchema,
+  createTextSchema,
+  idSchema,
+  tagsSchema,
+  timestampSchema,
+  titleSchema,
+} from '../fields';
+import { LIMITS } from '../limits';
+import { mediaFileSchema } from '../media';
+import { assignmentSchema } from './assignment';
+
+export const personalFieldSchema = z.object({
+  key: idSchema,
+  label: titleSchema,
+  required: z.boolean(),
+});
+export type PersonalField = z.infer<typeof personalFieldSchema>;
+
+export const slideSchema = z.object({
+  id: idSchema,
+  documentId: idSchema,
+  pageIndex: countSchema,
+  order: countSchema,
+});
+export type Slide = z.infer<typeof slideSchema>;
+
+export const draftSlideSchema = z.object({
+  /** Stable across versions. */
+  id: idSchema,
+  documentId: idSchema,
+  pageId: idSchema,
+  /** Null selects the page's own title. */
+  title: createTextSchema(LIMITS.titleLength).nullable(),
+  /** Null selects the page's own speaker notes. */
+  notes: createTextSchema(LIMITS.textLength).nullable(),
+});
+export type DraftSlide = z.infer<typeof draftSlideSchema>;
+
+/** What the editor edits. The title and the slide list may be empty until publication. */
+export const draftContentSchema = z.object({
+  title: createTextSchema(LIMITS.titleLength),
+  tags: tagsSchema,
+  slides: z
+    .array(draftSlideSchema)
+    .max(LIMITS.slideCount, `A presentation can have up to ${LIMITS.slideCount} slides.`),
+  personalFields: z.array(personalFieldSchema),
+});
+export type DraftContent = z.infer<typeof draftContentSchema>;
+
+export const publishableContentSchema = draftContentSchema.extend({
+  title: titleSchema,
+  slides: draftContentSchema.shape.slides
+    .min(1, 'Add at least one slide.')
+    .refine((slides) => new Set(slides.map((slide) => slide.id)).size === slides.length),
+});
+
+/** Unpublished edits. `id` is the id of the presentation that they create or change. */
+export const presentationDraftSchema = draftContentSchema.extend({
+  id: idSchema,
+  orgId: idSchema,
+  createdBy: idSchema,
+  updatedAt: timestampSchema,
+});
+export type PresentationDraft = z.infer<typeof presentationDraftSchema>;
+
+const publishedContentSchema = z.object({
+  title: z.string(),
+  tags: z.array(z.string()),
+  version: z.number().int().positive(),
+  slides: z.array(slideSchema),
+  personalFields: z.array(personalFieldSchema),
+  manifest: mediaFileSchema,
+  cover: mediaFileSchema,
+  /** The total size of the manifest and the files that it lists. */
+  downloadSizeBytes: countSchema,
+  publishedAt: timestampSchema,
+});
+
+/** Immutable. Its id is `getVersionId(presentationId, version)`. */
+export const presentationVersionSchema = publishedContentSchema.extend({
+  id: z.string(),
+  orgId: idSchema,
+  presentationId: idSchema,
+  publishedBy: idSchema,
+  /** The idempotency key of the request that published this version. */
+  requestId: idSchema,
+});
+export type PresentationVersion = z.infer<typeof presentationVersionSchema>;
+
+/** The newest version and its assignment. Until its first publication only the draft exists. */
+export const presentationSchema = publishedContentSchema.extend({
+  id: idSchema,
+  orgId: idSchema,
+  status: z.enum(['published', 'archived']),
+  ...assignmentSchema.shape,
+  createdBy: idSchema,
+  updatedAt: timestampSchema,
+});
+export type Presentation = z.infer<typeof presentationSchema>;
+
+export function getVersionId(presentationId: string, version: number): string {
+  return `${presentationId}_${version}`;
+}

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import { countSchema, idSchema, timestampSchema } from '../fields';
+
+export const outcomeSchema = z.enum(['positive', 'neutral', 'negative', 'none']);
+export type Outcome = z.infer<typeof outcomeSchema>;
+
+/** The total time on one slide. `title` keeps a summary readable after the slide is removed. */
+export const slideViewSchema = z.object({ slideId: idSchema, title: z.string(), ms: countSchema });
+export type SlideView = z.infer<typeof slideViewSchema>;
+
+export const captureSchema = z.object({ key: z.string(), value: z.string(), at: timestampSchema });
+export type Capture = z.infer<typeof captureSchema>;
+
+export const sessionSchema = z.object({
+  id: idSchema,
+  orgId: idSchema,
+  userId: idSchema,
+  presentationId: idSchema,
+  presentationVersion: z.number().int().positive(),
+  presentationTitle: z.string(),
+  slideCount: countSchema,
+  personalisationId: idSchema.nullable(),
+  startedAt: timestampSchema,
+  endedAt: timestampSchema,
+  outcome: outcomeSchema,
+  notes: z.string(),
+  /** One entry for each slide shown, in order of first view. */
+  slideViews: z.array(slideViewSchema),
+  /** The slide that was showing when the Session ended. */
+  lastSlideId: idSchema,
+  captures: z.array(captureSchema),
+  crmLogged: z.boolean(),
+  /** `local` in the write queue; always `synced` in Firestore. */
+  syncState: z.enum(['local', 'synced']),
+});
+export type Session = z.infer<typeof sessionSchema>;
+
+/** Foreground time only, so it can be less than `endedAt - startedAt`. */
+export function calculateDurationMs(session: Pick<Session, 'slideViews'>): number {
+  return session.slideViews.reduce((total, view) => total + view.ms, 0);
+}

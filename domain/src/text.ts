@@ -1,0 +1,14 @@
+const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
+
+/** Replaces lone surrogates, which Firestore cannot store, and keeps `maximumLength` code points. */
+export function truncateText(text: string, maximumLength: number): string {
+  return Array.from(text.replace(LONE_SURROGATE, '\uFFFD')).slice(0, maximumLength).join('');
+}
+
+/** Returns the form used for comparison: lower case, without accents. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}

@@ -1,0 +1,28 @@
+import type { Backend } from './backend';
+import type {
+  AppLifecycle,
+  Clock,
+  DeviceLock,
+  Display,
+  DocumentPicker,
+  Haptics,
+  IdGenerator,
+  KeyValueStore,
+  NetworkMonitor,
+} from './device';
+import type { FileStore } from './file-store';
+
+/** Everything that the app needs from the device and the backend. An entry point supplies it. */
+export interface Services {
+  backend: Backend;
+  files: FileStore;
+  keyValueStore: KeyValueStore;
+  network: NetworkMonitor;
+  lifecycle: AppLifecycle;
+  deviceLock: DeviceLock;
+  documentPicker: DocumentPicker;
+  display: Display;
+  haptics: Haptics;
+  clock: Clock;
+  ids: IdGenerator;
+}
