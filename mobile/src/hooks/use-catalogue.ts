@@ -1,0 +1,30 @@
+import type { PresentationDraft } from '@deckroam/domain';
+import { useStore } from 'zustand';
+
+import type { DocumentSummary, PresentationSummary } from '@/lib/content/catalogue-records';
+import { mergeDrafts } from '@/lib/drafts/draft-manager';
+
+import { useWorkspace } from './use-workspace';
+
+/** False until the first complete pull, when an empty list does not yet mean "no content". */
+export function useHasCatalogue(): boolean {
+  return useStore(useWorkspace().catalogue.state.store, (state) => state.pullKey !== null);
+}
+
+export function usePresentations(): PresentationSummary[] {
+  return useStore(useWorkspace().catalogue.state.store, (state) => state.presentations);
+}
+
+export function usePresentation(presentationId: string): PresentationSummary | undefined {
+  return usePresentations().find(({ id }) => id === presentationId);
+}
+
+export function useDocuments(): DocumentSummary[] {
+  return useStore(useWorkspace().catalogue.state.store, (state) => state.documents);
+}
+
+export function useDrafts(): PresentationDraft[] {
+  const { catalogue, queue } = useWorkspace();
+  const serverDrafts = useStore(catalogue.state.store, (state) => state.drafts);
+  return mergeDrafts(serverDrafts, useStore(queue.items.store).values());
+}

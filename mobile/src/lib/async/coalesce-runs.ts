@@ -1,0 +1,17 @@
+import pLimit from 'p-limit';
+
+/**
+ * Wraps `task` so that runs never overlap. Calls made during a run share one further run, so the
+ * returned promise always belongs to a run that started after the call.
+ */
+export function coalesceRuns(task: () => Promise<void>): () => Promise<void> {
+  const runExclusively = pLimit(1);
+  let nextRun: Promise<void> | null = null;
+  return () => {
+    nextRun ??= runExclusively(() => {
+      nextRun = null;
+      return task();
+    });
+    return nextRun;
+  };
+}

@@ -1,0 +1,71 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  type PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
+
+import { coalesceRuns } from '@/lib/async/coalesce-runs';
+import { createFileTextStorage } from '@/lib/storage/file-text-storage';
+import { SCHEMA_VERSION } from '@/lib/storage/stored-format';
+import type { UserContext } from '@/lib/user-context';
+
+const STALE_TIME_MS = 5 * 60_000;
+
+/** The first element of the key of a query whose result is a local file, and is not persisted. */
+export const MEDIA_QUERY_SCOPE = 'media';
+
+/** One user's remote lists, kept in a file so that they are readable offline. */
+export class QueryCache {
+  readonly client = new QueryClient({
+    defaultOptions: {
+      // The sync scheduler, not React Query, decides when to try the network again.
+      queries: { networkMode: 'always', retry: false, staleTime: STALE_TIME_MS, gcTime: Infinity },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  private readonly options: PersistQueryClientOptions;
+  private readonly save = coalesceRuns(() => persistQueryClientSave(this.options));
+
+  constructor(private readonly context: UserContext) {
+    const { keyValueStore } = context.services;
+    const storage = {
+      ...createFileTextStorage(context.services),
+      removeItem: (key: string) => keyValueStore.removeItem(key),
+    };
+    this.options = {
+      queryClient: this.client,
+      persister: createAsyncStoragePersister({ storage, key: context.getPath('query-cache') }),
+      buster: String(SCHEMA_VERSION),
+      maxAge: Infinity,
+      dehydrateOptions: {
+        // A failed refetch sets the status to `error`, but its data is still the best available.
+        shouldDehydrateQuery: ({ queryKey, state }) =>
+          queryKey[0] !== MEDIA_QUERY_SCOPE && state.data !== undefined,
+      },
+    };
+  }
+
+  async load(): Promise<void> {
+    await persistQueryClientRestore(this.options);
+    const unsubscribe = this.client.getQueryCache().subscribe((event) => {
+      const hasNewData = event.type === 'updated' && event.action.type === 'success';
+      if (hasNewData && event.query.queryKey[0] !== MEDIA_QUERY_SCOPE) void this.save();
+    });
+    this.context.signal.addEventListener('abort', unsubscribe);
+  }
+
+  /** Refetches the visible queries that failed or were invalidated. */
+  refetchOutdatedQueries(): Promise<void> {
+    return this.client.refetchQueries({
+      type: 'active',
+      predicate: ({ state }) => state.status === 'error' || state.isInvalidated,
+    });
+  }
+
+  async clear(): Promise<void> {
+    this.client.clear();
+    await this.save();
+  }
+}

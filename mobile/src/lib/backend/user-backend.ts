@@ -1,0 +1,120 @@
+import {
+  AppError,
+  type CallableInput,
+  type CallableName,
+  type CallableOutput,
+  type CollectionName,
+  type ErrorCode,
+  getErrorCode,
+  type QueryPage,
+  type RecordOf,
+  type RecordQuery,
+  type User,
+} from '@deckroam/domain';
+
+import { throwIfCancelled } from '@/lib/async/run-transfer';
+import { withTimeout } from '@/lib/async/with-timeout';
+import type { Backend, TokenClaims } from '@/services/backend';
+
+const PAGE_SIZE = 200;
+
+/** Publishing reads the manifest of every document that a presentation uses. */
+const CALLABLE_TIMEOUT_MS = 60_000;
+
+/** No answer arrived, so the request may or may not have taken effect. */
+export function isOutage(code: ErrorCode | null): boolean {
+  return code === 'unavailable' || code === 'timeout';
+}
+
+/**
+ * The backend as one user. Every request has a timeout, and none is sent or answered once
+ * `signal` is aborted or another user has signed in.
+ */
+export class UserBackend {
+  constructor(
+    private readonly backend: Backend,
+    private readonly userId: string,
+    private readonly signal: AbortSignal,
+  ) {}
+
+  async call<Name extends CallableName>(
+    name: Name,
+    input: CallableInput<Name>,
+  ): Promise<CallableOutput<Name>> {
+    const sendCall = () =>
+      this.send(name, () => this.backend.call(name, input), CALLABLE_TIMEOUT_MS);
+    try {
+      return await sendCall();
+    } catch (error) {
+      if (getErrorCode(error) !== 'stale-token') throw error;
+      await this.exchangeToken();
+      return sendCall();
+    }
+  }
+
+  getRecord<Name extends CollectionName>(collection: Name, id: string) {
+    return this.send(`getRecord ${collection}`, () => this.backend.getRecord(collection, id));
+  }
+
+  queryRecords<Name extends CollectionName>(query: RecordQuery<Name>, page: QueryPage<Name>) {
+    return this.send(`queryRecords ${query.collection}`, () =>
+      this.backend.queryRecords(query, page),
+    );
+  }
+
+  async queryAllRecords<Name extends CollectionName>(query: RecordQuery<Name>) {
+    const records: RecordOf<Name>[] = [];
+    let page: RecordOf<Name>[];
+    do {
+      page = await this.queryRecords(query, { limit: PAGE_SIZE, after: records.at(-1) });
+      records.push(...page);
+    } while (page.length === PAGE_SIZE);
+    return records;
+  }
+
+  setRecord<Name extends CollectionName>(collection: Name, record: RecordOf<Name>) {
+    return this.send(`setRecord ${collection}`, () => this.backend.setRecord(collection, record));
+  }
+
+  deleteRecord(collection: CollectionName, id: string) {
+    return this.send(`deleteRecord ${collection}`, () => this.backend.deleteRecord(collection, id));
+  }
+
+  /** Reads the user's own record, and exchanges the token if its role is stale. */
+  async verifyUser(): Promise<{ user: User; wasTokenStale: boolean }> {
+    const user = await this.getRecord('users', this.userId);
+    if (!user?.active) {
+      throw new AppError('account-deactivated', `user ${this.userId} is inactive or deleted`);
+    }
+    const wasTokenStale = (await this.getClaims()).role !== user.role;
+    if (wasTokenStale) await this.exchangeToken();
+    return { user, wasTokenStale };
+  }
+
+  private async exchangeToken(): Promise<void> {
+    const { customToken } = await this.send('exchangeToken', () =>
+      this.backend.call('exchangeToken', {}),
+    );
+    await this.send('signIn', () => this.backend.signIn(customToken));
+  }
+
+  private async getClaims(): Promise<TokenClaims> {
+    const claims = await withTimeout(this.backend.getClaims(), 'getClaims');
+    throwIfCancelled(this.signal);
+    if (claims?.userId !== this.userId) {
+      throw new AppError('unauthenticated', `no token exists for userId ${this.userId}`);
+    }
+    return claims;
+  }
+
+  private async send<Result>(
+    operationName: string,
+    request: () => Promise<Result>,
+    timeoutMs?: number,
+  ): Promise<Result> {
+    await this.getClaims();
+    const result = await withTimeout(request(), operationName, timeoutMs);
+    throwIfCancelled(this.signal);
+    return result;
+  }
+}

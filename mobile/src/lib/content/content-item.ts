@@ -1,0 +1,52 @@
+import { isAssignedTo, type MediaFile, type MediaSource, type User } from '@deckroam/domain';
+
+import type { CatalogueRecords, DocumentSummary, PresentationSummary } from './catalogue-records';
+
+/** One version of a presentation or document, as the download code sees it. */
+export interface ContentVersion {
+  /** Identifies the presentation or document across versions and kinds. */
+  itemId: string;
+  source: MediaSource;
+  version: number;
+  title: string;
+  manifest: MediaFile;
+  cover: MediaFile;
+  downloadSizeBytes: number;
+}
+
+export interface AvailableContent extends ContentVersion {
+  isAssigned: boolean;
+}
+
+export function getItemId({ kind, id }: Pick<MediaSource, 'kind' | 'id'>): string {
+  return `${kind}_${id}`;
+}
+
+export function getPresentationContent(presentation: PresentationSummary): ContentVersion {
+  const { id, version, title, manifest, cover, downloadSizeBytes } = presentation;
+  const source: MediaSource = { kind: 'presentation', id, version };
+  return { itemId: getItemId(source), source, version, title, manifest, cover, downloadSizeBytes };
+}
+
+/** Returns null until the document has been converted. */
+export function getDocumentContent({ id, title, content }: DocumentSummary): ContentVersion | null {
+  if (!content) return null;
+  const { version, manifest, cover, downloadSizeBytes } = content;
+  const source: MediaSource = { kind: 'document', id };
+  return { itemId: getItemId(source), source, version, title, manifest, cover, downloadSizeBytes };
+}
+
+/** Lists the newest version of everything that may be kept on the phone, presentations first. */
+export function listAvailableContent(records: CatalogueRecords, user: User): AvailableContent[] {
+  const presentations = records.presentations
+    .filter((presentation) => presentation.status === 'published')
+    .map((presentation) => ({
+      ...getPresentationContent(presentation),
+      isAssigned: isAssignedTo(presentation, user),
+    }));
+  const documents = records.documents.flatMap((document) => {
+    const content = getDocumentContent(document);
+    return content ? [{ ...content, isAssigned: isAssignedTo(document, user) }] : [];
+  });
+  return [...presentations, ...documents];
+}

@@ -1,0 +1,16 @@
+import type { ErrorCode } from '@deckroam/domain';
+
+import type { ContentVersion } from '@/lib/content/content-item';
+
+/** The specification's LocalCache: a version whose files are all on the phone. */
+export interface InstalledVersion extends ContentVersion {
+  /** The manifest's path, relative to the app's files. */
+  localPath: string;
+  downloadedAt: number;
+}
+
+/** The state of a download that has not finished. */
+export type DownloadActivity =
+  | { state: 'queued' | 'waiting-for-connection' | 'waiting-for-wifi' }
+  | { state: 'downloading'; progress: number }
+  | { state: 'failed'; errorCode: ErrorCode; missingBytes: number | null };

@@ -1,0 +1,79 @@
+import type { DraftContent, PresentationDraft } from '@deckroam/domain';
+
+import type { Catalogue } from '@/lib/content/catalogue';
+import type { QueueItem } from '@/lib/sync/queue-item';
+import type { WriteQueue } from '@/lib/sync/write-queue';
+import type { UserContext } from '@/lib/user-context';
+
+/** Applies the queued draft writes to the server's drafts. */
+export function mergeDrafts(
+  serverDrafts: PresentationDraft[],
+  queueItems: Iterable<QueueItem>,
+): PresentationDraft[] {
+  const drafts = new Map(serverDrafts.map((draft) => [draft.id, draft]));
+  for (const { operation } of queueItems) {
+    if (operation.type === 'set') drafts.set(operation.record.id, operation.record);
+    if (operation.type === 'delete') drafts.delete(operation.recordId);
+  }
+  return [...drafts.values()];
+}
+
+/** Saves drafts through the write queue, so editing works offline. Publishing needs a connection. */
+export class DraftManager {
+  /** Retrying the same content reuses its request id, so a lost reply makes no second version. */
+  private lastPublication: { key: string; requestId: string } | null = null;
+
+  constructor(
+    private readonly context: UserContext,
+    private readonly catalogue: Catalogue,
+    private readonly queue: WriteQueue,
+  ) {}
+
+  /** Resolves to the id of the new presentation. */
+  async create(content: DraftContent): Promise<string> {
+    const presentationId = this.context.createRecordId();
+    await this.save(presentationId, content);
+    return presentationId;
+  }
+
+  save(presentationId: string, content: DraftContent): Promise<void> {
+    const { user } = this.context.profile.getState();
+    const record: PresentationDraft = {
+      ...content,
+      id: presentationId,
+      orgId: user.orgId,
+      createdBy: user.id,
+      updatedAt: this.context.services.clock.getTime(),
+    };
+    return this.queue.add({
+      id: presentationId,
+      title: `Draft: ${content.title || 'Untitled'}`,
+      operation: { type: 'set', collection: 'presentationDrafts', record },
+    });
+  }
+
+  discard(presentationId: string): Promise<void> {
+    return this.queue.add({
+      id: presentationId,
+      title: 'Delete a draft',
+      operation: { type: 'delete', collection: 'presentationDrafts', recordId: presentationId },
+    });
+  }
+
+  async publish(presentationId: string, content: DraftContent): Promise<void> {
+    const key = JSON.stringify([presentationId, content]);
+    if (this.lastPublication?.key !== key) {
+      this.lastPublication = { key, requestId: this.context.services.ids.createId() };
+    }
+    const { requestId } = this.lastPublication;
+    const { presentation } = await this.context.backend.call('publishPresentation', {
+      presentationId,
+      requestId,
+      content,
+    });
+    this.lastPublication = null;
+    await this.catalogue.savePresentation(presentation);
+    // The server deleted the draft, but an autosave that was in flight can have recreated it.
+    await this.discard(presentationId);
+  }
+}

@@ -1,0 +1,63 @@
+import {
+  LIMITS,
+  type MediaFile,
+  type Outcome,
+  type Session,
+  type SlideView,
+  truncateText,
+  type User,
+} from '@deckroam/domain';
+
+/** A Session that has not been finished. It names its manifest, so its version cannot change. */
+export interface RunningSession {
+  id: string;
+  presentationId: string;
+  presentationVersion: number;
+  presentationTitle: string;
+  manifest: MediaFile;
+  slideCount: number;
+  startedAt: number;
+  /** The last time that a slide was showing. */
+  lastActiveAt: number;
+  currentSlideId: string;
+  slideViews: SlideView[];
+  outcome: Outcome;
+  notes: string;
+}
+
+export interface ShownSlide {
+  id: string;
+  title: string;
+}
+
+export function showSlide(session: RunningSession, { id, title }: ShownSlide): RunningSession {
+  const wasViewed = session.slideViews.some((view) => view.slideId === id);
+  const slideViews = wasViewed
+    ? session.slideViews
+    : [...session.slideViews, { slideId: id, title, ms: 0 }];
+  return { ...session, currentSlideId: id, slideViews };
+}
+
+export function addDwellTime(session: RunningSession, ms: number, time: number): RunningSession {
+  const slideViews = session.slideViews.map((view) =>
+    view.slideId === session.currentSlideId ? { ...view, ms: view.ms + ms } : view,
+  );
+  return { ...session, slideViews, lastActiveAt: time };
+}
+
+export function createSessionRecord(session: RunningSession, user: User): Session {
+  const { manifest, lastActiveAt, currentSlideId, notes, ...fields } = session;
+  return {
+    ...fields,
+    orgId: user.orgId,
+    userId: user.id,
+    personalisationId: null,
+    // The clock can be set back during a meeting.
+    endedAt: Math.max(session.startedAt, lastActiveAt),
+    notes: truncateText(notes.trim(), LIMITS.textLength),
+    lastSlideId: currentSlideId,
+    captures: [],
+    crmLogged: false,
+    syncState: 'local',
+  };
+}

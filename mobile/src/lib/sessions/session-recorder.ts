@@ -1,0 +1,154 @@
+import { AppError } from '@deckroam/domain';
+
+import { logFailure } from '@/lib/async/log-failure';
+import type { InstalledVersion } from '@/lib/downloads/download-state';
+import { StoredValue } from '@/lib/storage/stored-value';
+import type { WriteQueue } from '@/lib/sync/write-queue';
+import type { UserContext } from '@/lib/user-context';
+
+import {
+  addDwellTime,
+  createSessionRecord,
+  type RunningSession,
+  showSlide,
+  type ShownSlide,
+} from './running-session';
+
+/** The most dwell time that is lost when the app is killed. */
+export const CHECKPOINT_INTERVAL_MS = 5_000;
+
+/** Records the running Session, and saves it at every change. */
+export class SessionRecorder {
+  readonly session: StoredValue<RunningSession | null>;
+  private openScreenCount = 0;
+  private timing: { lastReading: number; timer: ReturnType<typeof setInterval> } | null = null;
+
+  constructor(
+    private readonly context: UserContext,
+    private readonly queue: WriteQueue,
+    /** Called when the Session stops holding the screen or its files. */
+    private readonly onReleased: () => void,
+  ) {
+    const key = context.getPath('running-session');
+    this.session = new StoredValue<RunningSession | null>(
+      context.services.keyValueStore,
+      key,
+      null,
+    );
+    context.signal.addEventListener('abort', () => this.pauseTiming());
+  }
+
+  /** True while a screen of the running Session is showing. */
+  get isOpen(): boolean {
+    return this.openScreenCount > 0;
+  }
+
+  /** The write queue must be loaded first. */
+  async load(): Promise<void> {
+    await this.session.load();
+    const session = this.session.get();
+    // The app was killed between the two writes of `finish`.
+    if (session && this.queue.items.get(session.id)) await this.session.set(null);
+  }
+
+  /** Synchronous, so the version is pinned before a download can replace it. */
+  start(installed: InstalledVersion, slides: ShownSlide[], firstSlide: ShownSlide): void {
+    const runningId = this.session.get()?.id;
+    if (runningId) throw new AppError('internal', `Session ${runningId} is still running`);
+    const time = this.context.services.clock.getTime();
+    const session: RunningSession = {
+      id: this.context.createRecordId(),
+      presentationId: installed.source.id,
+      presentationVersion: installed.version,
+      presentationTitle: installed.title,
+      manifest: installed.manifest,
+      slideCount: slides.length,
+      startedAt: time,
+      lastActiveAt: time,
+      currentSlideId: firstSlide.id,
+      slideViews: [],
+      outcome: 'none',
+      notes: '',
+    };
+    this.session.set(showSlide(session, firstSlide)).catch(logFailure);
+  }
+
+  /** Marks a screen of the running Session as showing, until the returned function is called. */
+  open(): () => void {
+    this.openScreenCount += 1;
+    return () => {
+      this.openScreenCount -= 1;
+      this.onReleased();
+    };
+  }
+
+  /** Counts foreground time towards the current slide, until the returned function is called. */
+  startTiming(): () => void {
+    this.resumeTiming();
+    const unsubscribe = this.context.services.lifecycle.subscribe((isForeground) =>
+      isForeground ? this.resumeTiming() : this.pauseTiming(),
+    );
+    return () => {
+      unsubscribe();
+      this.pauseTiming();
+    };
+  }
+
+  showSlide(slide: ShownSlide): void {
+    this.recordDwellTime();
+    this.update((session) => showSlide(session, slide));
+  }
+
+  setReview(review: Partial<Pick<RunningSession, 'outcome' | 'notes'>>): void {
+    this.update((session) => ({ ...session, ...review }));
+  }
+
+  /** Resolves to the Session's id once it is durable in the write queue. */
+  async finish(): Promise<string> {
+    this.pauseTiming();
+    const session = this.session.get();
+    if (!session) throw new AppError('not-found', 'no Session is running');
+    const record = createSessionRecord(session, this.context.profile.getState().user);
+    await this.queue.add({
+      id: record.id,
+      title: `Meeting: ${record.presentationTitle}`,
+      operation: { type: 'create', collection: 'sessions', record },
+    });
+    await this.discard().catch(logFailure);
+    return record.id;
+  }
+
+  async discard(): Promise<void> {
+    this.pauseTiming();
+    await this.session.set(null);
+    this.onReleased();
+  }
+
+  private resumeTiming(): void {
+    this.timing ??= {
+      lastReading: this.context.services.clock.getMonotonicTime(),
+      timer: setInterval(() => this.recordDwellTime(), CHECKPOINT_INTERVAL_MS),
+    };
+  }
+
+  private pauseTiming(): void {
+    this.recordDwellTime();
+    clearInterval(this.timing?.timer);
+    this.timing = null;
+  }
+
+  private recordDwellTime(): void {
+    if (!this.timing) return;
+    const { clock } = this.context.services;
+    const reading = clock.getMonotonicTime();
+    const elapsedMs = Math.round(reading - this.timing.lastReading);
+    this.timing.lastReading = reading;
+    this.update((session) => addDwellTime(session, elapsedMs, clock.getTime()));
+  }
+
+  /** A failed save must not interrupt a meeting: the next change saves the whole Session again. */
+  private update(change: (session: RunningSession) => RunningSession): void {
+    const session = this.session.get();
+    if (session) this.session.set(change(session)).catch(logFailure);
+  }
+}

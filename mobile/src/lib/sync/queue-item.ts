@@ -1,0 +1,38 @@
+import type {
+  CallableInput,
+  CallableName,
+  ErrorCode,
+  PresentationDraft,
+  Session,
+} from '@deckroam/domain';
+
+type CallOperation = {
+  [Name in CallableName]: { type: 'call'; name: Name; input: CallableInput<Name> };
+}[CallableName];
+
+/** `create` writes a record once. `set` and `delete` are last-write-wins. `call` is idempotent. */
+export type WriteOperation =
+  | { type: 'create'; collection: 'sessions'; record: Session }
+  | { type: 'set'; collection: 'presentationDrafts'; record: PresentationDraft }
+  | { type: 'delete'; collection: 'presentationDrafts'; recordId: string }
+  | CallOperation;
+
+export interface QueueEntry {
+  /** For a record write, the record's id. An entry replaces the queued item with the same id. */
+  id: string;
+  /** What the user sees in the list of pending items. */
+  title: string;
+  operation: WriteOperation;
+  /** The id of an earlier item that must reach the server first. */
+  dependsOn?: string;
+}
+
+export interface QueueItem extends QueueEntry {
+  /** Upload order, independent of the clock. */
+  sequence: number;
+  queuedAt: number;
+  /** `failed` items are kept, and wait for the user to retry or discard them. */
+  status: 'pending' | 'failed';
+  /** The cause of the last unsuccessful attempt. */
+  errorCode: ErrorCode | null;
+}

@@ -1,0 +1,85 @@
+import { type ErrorCode, getErrorCode } from '@deckroam/domain';
+import { createStore } from 'zustand/vanilla';
+
+import { coalesceRuns } from '@/lib/async/coalesce-runs';
+import type { UserContext } from '@/lib/user-context';
+
+export const SYNC_INTERVAL_MS = 15 * 60_000;
+export const FIRST_RETRY_DELAY_MS = 5_000;
+
+export interface SyncActivity {
+  isSyncing: boolean;
+  /** Why the last pass failed, or null. */
+  errorCode: ErrorCode | null;
+}
+
+export interface SyncTask {
+  /** Resolves to false when work remains that an early retry could complete. */
+  runPass(): Promise<boolean>;
+  onFailure(errorCode: ErrorCode): void;
+}
+
+/**
+ * Runs one sync pass at a time: when the app opens, when the connection returns, every 15 minutes
+ * in the foreground, and on request. An incomplete pass is retried with exponential backoff.
+ */
+export class SyncScheduler {
+  readonly store = createStore<SyncActivity>(() => ({ isSyncing: false, errorCode: null }));
+  /** Resolves after a pass that started after the call. Never rejects. */
+  readonly requestSync = coalesceRuns(() => this.runPass());
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private retryDelayMs = FIRST_RETRY_DELAY_MS;
+  private isForeground = true;
+
+  constructor(
+    private readonly context: UserContext,
+    private readonly task: SyncTask,
+  ) {}
+
+  start(): void {
+    const { services, network, signal } = this.context;
+    const unsubscribeNetwork = services.network.subscribe((state) => {
+      const previous = network.getState();
+      if (state.isConnected === previous.isConnected && state.isMetered === previous.isMetered) {
+        return;
+      }
+      network.setState(state);
+      this.retryDelayMs = FIRST_RETRY_DELAY_MS;
+      if (state.isConnected) void this.requestSync();
+    });
+    const unsubscribeLifecycle = services.lifecycle.subscribe((isForeground) => {
+      this.isForeground = isForeground;
+      if (isForeground) void this.requestSync();
+      else clearTimeout(this.timer);
+    });
+    signal.addEventListener('abort', () => {
+      unsubscribeNetwork();
+      unsubscribeLifecycle();
+      clearTimeout(this.timer);
+    });
+    void this.requestSync();
+  }
+
+  private async runPass(): Promise<void> {
+    if (this.context.signal.aborted) return;
+    clearTimeout(this.timer);
+    this.store.setState({ isSyncing: true });
+    let isComplete = false;
+    let errorCode: ErrorCode | null = null;
+    try {
+      isComplete = await this.task.runPass();
+    } catch (error) {
+      errorCode = getErrorCode(error);
+    }
+    if (this.context.signal.aborted) return;
+    this.store.setState({ isSyncing: false, errorCode });
+    this.scheduleNextPass(isComplete);
+    if (errorCode) this.task.onFailure(errorCode);
+  }
+
+  private scheduleNextPass(isComplete: boolean): void {
+    const delayMs = isComplete ? SYNC_INTERVAL_MS : this.retryDelayMs;
+    this.retryDelayMs = isComplete ? FIRST_RETRY_DELAY_MS : Math.min(delayMs * 2, SYNC_INTERVAL_MS);
+    if (this.isForeground) this.timer = setTimeout(this.requestSync, delayMs);
+  }
+}

@@ -1,0 +1,98 @@
+import { type ErrorCode, getErrorCode } from '@deckroam/domain';
+
+import { isOutage } from '@/lib/backend/user-backend';
+import { StoredMap } from '@/lib/storage/stored-map';
+import type { UserContext } from '@/lib/user-context';
+
+import type { QueueEntry, QueueItem, WriteOperation } from './queue-item';
+import { sendOperation } from './send-operation';
+
+/** These causes concern the account, so no other item can succeed either. */
+const ACCOUNT_ERROR_CODES: ErrorCode[] = ['unauthenticated', 'account-deactivated', 'cancelled'];
+
+export interface WriteQueueListener {
+  /** An item became pending. */
+  onPending(): void;
+  /** The server holds the write. Awaited before the item leaves the queue. */
+  onSent(operation: WriteOperation): Promise<void>;
+}
+
+export function sortQueueItems(items: Iterable<QueueItem>): QueueItem[] {
+  return [...items].sort((first, second) => first.sequence - second.sequence);
+}
+
+/** The durable list of writes that the server has not confirmed. */
+export class WriteQueue {
+  readonly items: StoredMap<QueueItem>;
+  private lastSequence = 0;
+
+  constructor(
+    private readonly context: UserContext,
+    private readonly listener: WriteQueueListener,
+  ) {
+    this.items = new StoredMap(context.services.keyValueStore, context.getPath('queue/'));
+  }
+
+  async load(): Promise<void> {
+    await this.items.load();
+    this.lastSequence = sortQueueItems(this.items.listValues()).at(-1)?.sequence ?? 0;
+  }
+
+  /** Resolves once the entry is durable. */
+  async add(entry: QueueEntry): Promise<void> {
+    await this.items.set(entry.id, {
+      ...entry,
+      sequence: ++this.lastSequence,
+      queuedAt: this.context.services.clock.getTime(),
+      status: 'pending',
+      errorCode: null,
+    });
+    this.listener.onPending();
+  }
+
+  async retry(id: string): Promise<void> {
+    await this.items.update(id, (item) => item && { ...item, status: 'pending', errorCode: null });
+    this.listener.onPending();
+  }
+
+  discard(id: string): Promise<void> {
+    return this.items.delete(id);
+  }
+
+  hasPendingItems(): boolean {
+    return this.items.listValues().some((item) => this.isSendable(item));
+  }
+
+  /** Sends the pending items one by one. Rejects at the first outage or account error. */
+  async flush(): Promise<void> {
+    for (const { id } of sortQueueItems(this.items.listValues())) {
+      const item = this.items.get(id);
+      if (item && this.isSendable(item)) await this.sendItem(item);
+    }
+  }
+
+  private isSendable(item: QueueItem): boolean {
+    const isBlocked = item.dependsOn !== undefined && this.items.get(item.dependsOn) !== undefined;
+    return item.status === 'pending' && !isBlocked;
+  }
+
+  private async sendItem(item: QueueItem): Promise<void> {
+    try {
+      await sendOperation(this.context.backend, item.operation);
+    } catch (error) {
+      const errorCode = getErrorCode(error);
+      if (isOutage(errorCode) || ACCOUNT_ERROR_CODES.includes(errorCode)) throw error;
+      const status = errorCode === 'internal' ? 'pending' : 'failed';
+      return this.replaceUnchangedItem(item, { ...item, status, errorCode });
+    }
+    await this.listener.onSent(item.operation);
+    await this.replaceUnchangedItem(item, undefined);
+  }
+
+  /** Leaves an item alone when a newer write replaced it during the request. */
+  private replaceUnchangedItem(item: QueueItem, replacement: QueueItem | undefined) {
+    return this.items.update(item.id, (current) =>
+      current?.sequence === item.sequence ? replacement : current,
+    );
+  }
+}

@@ -1,0 +1,41 @@
+import type { Organisation, User } from '@deckroam/domain';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { UserBackend } from '@/lib/backend/user-backend';
+import type { NetworkState } from '@/services/device';
+import type { Services } from '@/services/services';
+
+export interface Profile {
+  user: User;
+  organisation: Organisation;
+}
+
+/** What every part of one user's workspace depends on. */
+export interface UserContext {
+  services: Services;
+  backend: UserBackend;
+  profile: StoreApi<Profile>;
+  network: StoreApi<NetworkState>;
+  /** Aborted when the workspace closes. */
+  signal: AbortSignal;
+  /** Returns the storage key or file path of `name` in the user's namespace. */
+  getPath(name: string): string;
+  /** The rules require the user's id as the prefix of each record that a client names. */
+  createRecordId(): string;
+}
+
+export function createUserContext(
+  services: Services,
+  { user, organisation }: Profile,
+  signal: AbortSignal,
+): UserContext {
+  return {
+    services,
+    backend: new UserBackend(services.backend, user.id, signal),
+    profile: createStore(() => ({ user, organisation })),
+    network: createStore<NetworkState>(() => ({ isConnected: true, isMetered: true })),
+    signal,
+    getPath: (name) => `users/${user.id}/${name}`,
+    createRecordId: () => `${user.id}_${services.ids.createId()}`,
+  };
+}

@@ -1,0 +1,202 @@
+import { AppError, type Assignment, type ErrorCode, type Manifest } from '@deckroam/domain';
+
+import type { SignOutReason } from '@/lib/account/account';
+import { DEFAULT_PREFERENCES, type Preferences } from '@/lib/account/preferences';
+import { logFailure } from '@/lib/async/log-failure';
+import { QueryCache } from '@/lib/backend/query-cache';
+import { Catalogue } from '@/lib/content/catalogue';
+import { type ContentVersion, getItemId, listAvailableContent } from '@/lib/content/content-item';
+import { DownloadManager } from '@/lib/downloads/download-manager';
+import { MediaFetcher } from '@/lib/downloads/media-fetcher';
+import { PreviewCache } from '@/lib/downloads/preview-cache';
+import { DraftManager } from '@/lib/drafts/draft-manager';
+import { addSyncedSession } from '@/lib/sessions/session-list';
+import { SessionRecorder } from '@/lib/sessions/session-recorder';
+import { StoredValue } from '@/lib/storage/stored-value';
+import type { WriteOperation } from '@/lib/sync/queue-item';
+import { SyncScheduler } from '@/lib/sync/sync-scheduler';
+import { WriteQueue } from '@/lib/sync/write-queue';
+import { UploadManager } from '@/lib/uploads/upload-manager';
+import { watchConversions } from '@/lib/uploads/watch-conversions';
+import { createUserContext, type Profile, type UserContext } from '@/lib/user-context';
+import type { Services } from '@/services/services';
+
+/** What each sync pass learnt about the user's right to use the app. */
+export interface AccessListener {
+  onVerified(profile: Profile): Promise<void>;
+  onUnverified(): void;
+  onRevoked(reason: SignOutReason): void;
+}
+
+/** One signed-in user's data on this phone, and the sync pass that keeps it current. */
+export class Workspace {
+  readonly context: UserContext;
+  readonly preferences: StoredValue<Preferences>;
+  readonly lastSyncedAt: StoredValue<number | null>;
+  readonly queryCache: QueryCache;
+  readonly catalogue: Catalogue;
+  readonly queue: WriteQueue;
+  readonly scheduler: SyncScheduler;
+  readonly recorder: SessionRecorder;
+  readonly downloads: DownloadManager;
+  readonly previews: PreviewCache;
+  readonly uploads: UploadManager;
+  readonly drafts: DraftManager;
+  private readonly fetcher: MediaFetcher;
+  private readonly controller = new AbortController();
+
+  constructor(
+    services: Services,
+    profile: Profile,
+    private readonly accessListener: AccessListener,
+  ) {
+    const context = createUserContext(services, profile, this.controller.signal);
+    const { keyValueStore } = services;
+    const requestSync = () => void this.scheduler.requestSync();
+    this.context = context;
+    this.preferences = new StoredValue(
+      keyValueStore,
+      context.getPath('preferences'),
+      DEFAULT_PREFERENCES,
+    );
+    this.lastSyncedAt = new StoredValue<number | null>(
+      keyValueStore,
+      context.getPath('last-synced-at'),
+      null,
+    );
+    this.queryCache = new QueryCache(context);
+    this.catalogue = new Catalogue(context);
+    this.queue = new WriteQueue(context, {
+      onPending: requestSync,
+      onSent: (operation) => this.applySentOperation(operation),
+    });
+    this.scheduler = new SyncScheduler(context, {
+      runPass: () => this.runSyncPass(),
+      onFailure: (errorCode) => this.reportSyncFailure(errorCode),
+    });
+    this.recorder = new SessionRecorder(context, this.queue, requestSync);
+    this.fetcher = new MediaFetcher(context);
+    this.previews = new PreviewCache(context, this.fetcher);
+    this.downloads = new DownloadManager(context, this.fetcher, {
+      listAvailableContent: () => {
+        const catalogue = this.catalogue.state.get();
+        const { user } = context.profile.getState();
+        return catalogue.pullKey === null ? null : listAvailableContent(catalogue, user);
+      },
+      listPinnedManifests: () => {
+        const session = this.recorder.session.get();
+        return session ? [session.manifest] : [];
+      },
+      allowsMobileData: () => this.preferences.get().downloadsOnMobileData,
+    });
+    this.uploads = new UploadManager(context, this.catalogue, this.queue);
+    this.drafts = new DraftManager(context, this.catalogue, this.queue);
+  }
+
+  /** Reads local storage only. */
+  async load(): Promise<void> {
+    await Promise.all([
+      this.preferences.load(),
+      this.lastSyncedAt.load(),
+      this.catalogue.state.load(),
+      this.queue.load().then(() => this.recorder.load()),
+      this.downloads.load(),
+      this.uploads.jobs.load(),
+      this.queryCache.load().catch(logFailure),
+      this.fetcher.deletePartialFiles(),
+    ]);
+  }
+
+  start(): void {
+    const reconcileDownloads = () => void this.downloads.reconcile();
+    this.context.network.subscribe(reconcileDownloads);
+    this.preferences.store.subscribe(reconcileDownloads);
+    watchConversions(this.context, this.catalogue);
+    this.scheduler.start();
+  }
+
+  close(): void {
+    this.controller.abort();
+  }
+
+  /** Syncs now, reading all content whether or not its revision has changed. */
+  refresh(): Promise<void> {
+    this.catalogue.invalidate();
+    return this.scheduler.requestSync();
+  }
+
+  /** Needs a connection only when `content` is neither installed nor previewed before. */
+  async loadManifest({ itemId, source, version, manifest }: ContentVersion): Promise<Manifest> {
+    const directory =
+      this.downloads.installed.get(itemId)?.version === version
+        ? this.downloads.directory
+        : await this.previews.loadFile({ source, file: manifest });
+    return directory.readManifest(manifest);
+  }
+
+  async assignPresentation(presentationId: string, assignment: Assignment): Promise<void> {
+    const input = { presentationId, ...assignment };
+    const { presentation } = await this.context.backend.call('assignPresentation', input);
+    await this.catalogue.savePresentation(presentation);
+    void this.scheduler.requestSync();
+  }
+
+  /** Deletes the organisation's content, and keeps the write queue and the running Session. */
+  async deleteContent(): Promise<void> {
+    await this.catalogue.clear();
+    await this.downloads.deleteAll();
+    await this.previews.retainItems(new Set());
+    await this.queryCache.clear();
+  }
+
+  /** Uploads the queue, then pulls. File transfers continue afterwards, and never delay a pass. */
+  private async runSyncPass(): Promise<boolean> {
+    const { network, services } = this.context;
+    if (!network.getState().isConnected) throw new AppError('unavailable', 'isConnected is false');
+    await this.queue.flush();
+    await this.catalogue.pull(await this.readProfile());
+    await this.lastSyncedAt.set(services.clock.getTime());
+
+    void this.downloads.reconcile();
+    this.uploads.resume().catch(logFailure);
+    this.previews.retainItems(this.listItemIds()).catch(logFailure);
+    void this.queryCache.refetchOutdatedQueries();
+    return !this.queue.hasPendingItems();
+  }
+
+  private async readProfile(): Promise<Profile> {
+    const { backend } = this.context;
+    const { user } = await backend.verifyUser();
+    const organisation = await backend.getRecord('organisations', user.orgId);
+    if (!organisation) throw new AppError('not-found', `organisation ${user.orgId} does not exist`);
+    const profile = { user, organisation };
+    this.context.profile.setState(profile);
+    await this.accessListener.onVerified(profile);
+    return profile;
+  }
+
+  private reportSyncFailure(errorCode: ErrorCode): void {
+    if (errorCode === 'account-deactivated') this.accessListener.onRevoked('deactivated');
+    else if (errorCode === 'unauthenticated') this.accessListener.onRevoked('token-invalid');
+    else this.accessListener.onUnverified();
+  }
+
+  private async applySentOperation(operation: WriteOperation): Promise<void> {
+    switch (operation.type) {
+      case 'create':
+        return addSyncedSession(this.context, this.queryCache.client, operation.record);
+      case 'set':
+        return this.catalogue.saveDraft(operation.record);
+      case 'delete':
+        return this.catalogue.deleteDraft(operation.recordId);
+    }
+  }
+
+  private listItemIds(): Set<string> {
+    const { presentations, documents } = this.catalogue.state.get();
+    return new Set([
+      ...presentations.map(({ id }) => getItemId({ kind: 'presentation', id })),
+      ...documents.map(({ id }) => getItemId({ kind: 'document', id })),
+    ]);
+  }
+}
