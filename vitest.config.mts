@@ -10,10 +10,26 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
-          include: ['{domain,functions,dev,scripts}/**/*.test.ts', 'mobile/src/lib/**/*.test.ts'],
+          include: [
+            '{domain,functions,dev,scripts}/**/*.test.ts',
+            'mobile/src/{constants,lib}/**/*.test.ts',
+          ],
           exclude: ['**/node_modules/**', '**/*.{emulator,s3}.test.ts'],
           testTimeout: 60_000,
         },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'emulator',
+          include: ['{functions,dev}/**/*.emulator.test.ts'],
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+        },
+      },
+      {
+        extends: true,
+        test: { name: 's3', include: ['functions/**/*.s3.test.ts'], testTimeout: 60_000 },
       },
     ],
   },

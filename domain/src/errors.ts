@@ -18,6 +18,8 @@ const USER_MESSAGES = {
   'sign-in-code-invalid': 'That code is wrong or has expired. Check it, or send a new one.',
   'sign-in-guess-limit': 'Too many wrong codes. Send a new code to try again.',
   'sign-in-request-limit': 'Too many codes were requested. Wait a few minutes and try again.',
+  'sign-in-locked': 'Too many wrong codes were entered for this address. Try again later.',
+  'email-in-use': 'This email address already belongs to someone.',
   'file-empty': 'This file is empty.',
   'file-too-large': `This file is larger than the ${LIMITS.fileSizeBytes / 2 ** 20} MB limit.`,
   'file-unsupported': 'This isn’t a PDF file.',

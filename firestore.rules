@@ -1,0 +1,192 @@
+rules_version = '2';
+
+// Whatever no rule allows is denied, which includes every server-only collection.
+// Numeric limits repeat LIMITS in domain/src/limits.ts; the rules tests check that they agree.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function getRecord(collection, id) {
+      return get(/databases/$(database)/documents/$(collection)/$(id)).data;
+    }
+
+    function getCaller() {
+      return getRecord('users', request.auth.uid);
+    }
+
+    // A token outlives a deactivation or a role change, so the user record must agree with it.
+    function isMember() {
+      return request.auth != null
+        && getCaller().active == true
+        && getCaller().orgId == request.auth.token.orgId
+        && getCaller().role == request.auth.token.role;
+    }
+
+    function isMemberOf(orgId) {
+      return isMember() && orgId == request.auth.token.orgId;
+    }
+
+    function hasManagerRole() {
+      return request.auth.token.role in ['manager', 'admin'];
+    }
+
+    function isOwner(record) {
+      return isMemberOf(record.orgId) && record.createdBy == request.auth.uid;
+    }
+
+    function isAssignee(record) {
+      return request.auth.uid in record.assignedUserIds
+        || record.assignedTeamIds.hasAny(getCaller().teamIds);
+    }
+
+    function isPresenter(presentation) {
+      return presentation.status == 'published' && isAssignee(presentation);
+    }
+
+    function isId(value) {
+      return value is string && value.matches('[A-Za-z0-9-][A-Za-z0-9_-]{0,127}');
+    }
+
+    // A user id contains no underscore.
+    function hasCallerPrefix(id) {
+      return id.split('_')[0] == request.auth.uid && id != request.auth.uid;
+    }
+
+    function isCount(value) {
+      return value is int && value >= 0;
+    }
+
+    // maximumLength counts code points. size() counts UTF-16 code units, two per code point at most.
+    function isText(value, maximumLength) {
+      return value is string && value.size() <= 2 * maximumLength;
+    }
+
+    function isTitle(value) {
+      return isText(value, 120) && value.trim() != '';
+    }
+
+    function isList(value, maximumCount) {
+      return value is list && value.size() <= maximumCount;
+    }
+
+    function hasFields(record, fields) {
+      return record.keys().hasAll(fields) && record.keys().hasOnly(fields);
+    }
+
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    match /organisations/{orgId} {
+      allow get: if isMemberOf(orgId);
+    }
+
+    match /users/{userId} {
+      // Even with a stale token or after deactivation: this is how the app learns of either.
+      allow get: if request.auth != null && request.auth.uid == userId;
+      allow read: if isMemberOf(resource.data.orgId);
+      allow update: if isMember()
+        && request.auth.uid == userId
+        && changesOnly(['displayName'])
+        && isTitle(request.resource.data.displayName);
+    }
+
+    match /teams/{teamId} {
+      allow read: if isMemberOf(resource.data.orgId);
+    }
+
+    match /documents/{documentId} {
+      allow get: if isMember() && resource == null;
+      allow read: if isMemberOf(resource.data.orgId)
+        && (hasManagerRole() || isAssignee(resource.data));
+      allow update: if isOwner(resource.data)
+        && hasManagerRole()
+        && changesOnly(['title', 'folder', 'updatedAt'])
+        && isTitle(request.resource.data.title)
+        && isText(request.resource.data.folder, 60)
+        && isCount(request.resource.data.updatedAt);
+    }
+
+    match /presentations/{presentationId} {
+      allow get: if isMember() && resource == null;
+      allow read: if isMemberOf(resource.data.orgId)
+        && (hasManagerRole() || isPresenter(resource.data));
+    }
+
+    match /presentationVersions/{versionId} {
+      allow read: if isMemberOf(resource.data.orgId)
+        && (hasManagerRole()
+          || isPresenter(getRecord('presentations', resource.data.presentationId)));
+    }
+
+    match /presentationDrafts/{presentationId} {
+      // The id belongs to the presentation's owner or, before publication, to the user it names.
+      function ownsPresentationId() {
+        return exists(/databases/$(database)/documents/presentations/$(presentationId))
+          ? isOwner(getRecord('presentations', presentationId))
+          : isMember() && hasCallerPrefix(presentationId);
+      }
+
+      function isValidDraft(draft) {
+        return hasFields(draft, [
+            'id', 'orgId', 'createdBy', 'updatedAt', 'title', 'tags', 'slides', 'personalFields'
+          ])
+          && draft.id == presentationId
+          && isId(draft.id)
+          && isOwner(draft)
+          && isCount(draft.updatedAt)
+          && isText(draft.title, 120)
+          && isList(draft.tags, 20)
+          && isList(draft.slides, 300)
+          && draft.personalFields is list;
+      }
+
+      allow get: if resource == null && ownsPresentationId();
+      allow read: if isOwner(resource.data);
+      allow create: if ownsPresentationId()
+        && hasManagerRole()
+        && isValidDraft(request.resource.data);
+      allow update: if isOwner(resource.data)
+        && hasManagerRole()
+        && isValidDraft(request.resource.data);
+      allow delete: if (resource == null ? ownsPresentationId() : isOwner(resource.data))
+        && hasManagerRole();
+    }
+
+    match /sessions/{sessionId} {
+      // A meeting that took place is never refused for the presentation's current assignment or
+      // status, or for a clock that changed between startedAt and endedAt.
+      function isValidSession(session) {
+        return hasFields(session, [
+            'id', 'orgId', 'userId', 'presentationId', 'presentationVersion', 'presentationTitle',
+            'slideCount', 'personalisationId', 'startedAt', 'endedAt', 'outcome', 'notes',
+            'slideViews', 'lastSlideId', 'captures', 'crmLogged', 'syncState'
+          ])
+          && session.id == sessionId
+          && isId(session.id)
+          && isId(session.presentationId)
+          && isCount(session.presentationVersion)
+          && session.presentationVersion > 0
+          && isText(session.presentationTitle, 120)
+          && isCount(session.slideCount)
+          && (session.personalisationId == null || isId(session.personalisationId))
+          && isCount(session.startedAt)
+          && isCount(session.endedAt)
+          && session.outcome in ['positive', 'neutral', 'negative', 'none']
+          && isText(session.notes, 10000)
+          && isList(session.slideViews, 300)
+          && isId(session.lastSlideId)
+          && isList(session.captures, 200)
+          && session.crmLogged == false
+          && session.syncState == 'synced';
+      }
+
+      // The write queue reads an item back to learn whether its create was committed.
+      allow get: if isMember() && resource == null && hasCallerPrefix(sessionId);
+      allow read: if isMemberOf(resource.data.orgId)
+        && (hasManagerRole() || resource.data.userId == request.auth.uid);
+      allow create: if isMemberOf(request.resource.data.orgId)
+        && request.resource.data.userId == request.auth.uid
+        && hasCallerPrefix(sessionId)
+        && isValidSession(request.resource.data);
+    }
+  }
+}

@@ -1,0 +1,37 @@
+import { AppError, type User } from '@deckroam/domain';
+
+import type { ServerContext } from '../server-context';
+import { getRecord } from '../store/records';
+
+/** The claims of a verified ID token. */
+export interface TokenClaims {
+  uid: string;
+  orgId?: unknown;
+  role?: unknown;
+}
+
+/** Returns the active user that `claims` identifies, whatever role they state. */
+export async function identifyUser(
+  context: ServerContext,
+  claims: TokenClaims | undefined,
+): Promise<User> {
+  if (!claims) throw new AppError('unauthenticated', 'the request has no ID token');
+  const user = await getRecord(context.firestore, 'users', claims.uid);
+  if (!user || user.orgId !== claims.orgId) {
+    throw new AppError('unauthenticated', `uid ${claims.uid} is not a user of the token's orgId`);
+  }
+  if (!user.active) throw new AppError('account-deactivated', `user ${user.id} is not active`);
+  return user;
+}
+
+/** Applies the same check as `isMember` in firestore.rules. */
+export async function authenticateUser(
+  context: ServerContext,
+  claims: TokenClaims | undefined,
+): Promise<User> {
+  const user = await identifyUser(context, claims);
+  if (user.role !== claims?.role) {
+    throw new AppError('stale-token', `the token's role differs from role ${user.role}`);
+  }
+  return user;
+}

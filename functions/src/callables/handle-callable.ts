@@ -1,0 +1,95 @@
+import {
+  type CallableName,
+  type CallableOutput,
+  callables,
+  type ErrorCode,
+  getErrorCode,
+  type ParsedInput,
+  type User,
+} from '@deckroam/domain';
+import {
+  type CallableRequest,
+  type FunctionsErrorCode,
+  HttpsError,
+} from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
+
+import { authenticateUser, identifyUser } from '../auth/authenticate';
+import { issueCredentials } from '../auth/issue-credentials';
+import { requestSignInCode } from '../auth/request-sign-in-code';
+import { verifySignInCode } from '../auth/verify-sign-in-code';
+import { beginUpload } from '../documents/begin-upload';
+import { cancelUpload } from '../documents/cancel-upload';
+import { completeUpload } from '../documents/complete-upload';
+import { getMediaUrls } from '../media/get-media-urls';
+import { assignPresentation } from '../presentations/assign-presentation';
+import { publishPresentation } from '../presentations/publish-presentation';
+import type { ServerContext } from '../server-context';
+import { parseInput } from './parse-input';
+
+type Handler<Name extends CallableName, Caller> = (
+  context: ServerContext,
+  caller: Caller,
+  input: ParsedInput<Name>,
+) => Promise<CallableOutput<Name>>;
+
+/** A client can send any `X-Forwarded-For` entries, but Google's front end appends the last. */
+function getClientIpAddress({ rawRequest }: CallableRequest): string {
+  const forwardedFor = String(rawRequest.headers['x-forwarded-for'] ?? '');
+  return forwardedFor.slice(forwardedFor.lastIndexOf(',') + 1).trim();
+}
+
+function requireUser<Name extends CallableName>(
+  handler: Handler<Name, User>,
+): Handler<Name, CallableRequest> {
+  return async (context, request, input) =>
+    handler(context, await authenticateUser(context, request.auth?.token), input);
+}
+
+const HANDLERS: { [Name in CallableName]: Handler<Name, CallableRequest> } = {
+  requestSignInCode: (context, request, input) =>
+    requestSignInCode(context, getClientIpAddress(request), input),
+  verifySignInCode: (context, _request, input) => verifySignInCode(context, input),
+  exchangeToken: async (context, request) =>
+    issueCredentials(context, await identifyUser(context, request.auth?.token)),
+  beginUpload: requireUser<'beginUpload'>(beginUpload),
+  completeUpload: requireUser<'completeUpload'>(completeUpload),
+  cancelUpload: requireUser<'cancelUpload'>(cancelUpload),
+  getMediaUrls: requireUser<'getMediaUrls'>(getMediaUrls),
+  publishPresentation: requireUser<'publishPresentation'>(publishPresentation),
+  assignPresentation: requireUser<'assignPresentation'>(assignPresentation),
+};
+
+/** Every other error code has the status `failed-precondition`. */
+const STATUSES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
+  internal: 'internal',
+  unavailable: 'unavailable',
+  timeout: 'deadline-exceeded',
+  'invalid-input': 'invalid-argument',
+  'not-found': 'not-found',
+  unauthenticated: 'unauthenticated',
+  'stale-token': 'permission-denied',
+  'account-deactivated': 'permission-denied',
+  'permission-denied': 'permission-denied',
+  'not-owner': 'permission-denied',
+  'sign-in-guess-limit': 'resource-exhausted',
+  'sign-in-request-limit': 'resource-exhausted',
+  'sign-in-locked': 'resource-exhausted',
+};
+
+/** Validates, authenticates and runs a call. A failure sends the client only its error code. */
+export async function handleCallable<Name extends CallableName>(
+  context: ServerContext,
+  name: Name,
+  request: CallableRequest,
+): Promise<CallableOutput<Name>> {
+  try {
+    const input = parseInput(callables[name].input, request.data) as ParsedInput<Name>;
+    return await HANDLERS[name](context, request, input);
+  } catch (error) {
+    const code = getErrorCode(error);
+    const log = code === 'internal' ? logger.error : logger.info;
+    log(`${name} failed with code ${code}`, error);
+    throw new HttpsError(STATUSES[code] ?? 'failed-precondition', code, { code });
+  }
+}

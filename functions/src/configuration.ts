@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+const requiredSchema = z.string().min(1, 'is not set');
+
+const configurationSchema = z.object({
+  MAIL_FROM: requiredSchema,
+  SMTP_URL: requiredSchema.pipe(
+    z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+  ),
+  S3_ENDPOINT: requiredSchema.pipe(
+    z.url({ protocol: /^https$/, error: 'must be an https:// URL' }),
+  ),
+  S3_REGION: requiredSchema,
+  S3_BUCKET: requiredSchema,
+  S3_ACCESS_KEY_ID: requiredSchema,
+  S3_SECRET_ACCESS_KEY: requiredSchema,
+  SIGN_IN_CODE_SECRET: requiredSchema.pipe(z.string().min(32, 'must have at least 32 characters')),
+});
+export type Configuration = z.infer<typeof configurationSchema>;
+
+/** Throws an error that names each missing or invalid parameter, and none of their values. */
+export function parseConfiguration(values: Configuration): Configuration {
+  const result = configurationSchema.safeParse(values);
+  if (result.success) return result.data;
+  const problems = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
+  throw new Error(`Invalid configuration: ${problems.join('; ')}. See docs/deployment.md.`);
+}

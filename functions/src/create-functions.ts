@@ -1,0 +1,78 @@
+import type { CallableName } from '@deckroam/domain';
+import { initializeApp } from 'firebase-admin/app';
+import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
+import { onCall } from 'firebase-functions/https';
+import type { SecretParam } from 'firebase-functions/params';
+import { onSchedule } from 'firebase-functions/scheduler';
+
+import { sendSignInCode } from './auth/send-sign-in-code';
+import { handleCallable } from './callables/handle-callable';
+import { CONVERSION_FUNCTION_TIMEOUT_SECONDS } from './conversion/conversion-jobs';
+import { runConversionJob } from './conversion/run-conversion-job';
+import { sweepConversionJobs } from './conversion/sweep-conversion-jobs';
+import { propagateDocumentEdit } from './documents/propagate-document-edit';
+import { createServerContext, type ServerContext } from './server-context';
+import type { ServerServices } from './server-services';
+
+export interface FunctionsOptions {
+  /** Called once, on the first invocation: secrets have no value during deployment. */
+  getServices(): ServerServices;
+  /** The secrets that `getServices` reads. */
+  secrets: SecretParam[];
+}
+
+/** An entry point exports the result as `deckroam`, which names each function `deckroam-<key>`. */
+export function createFunctions({ getServices, secrets }: FunctionsOptions) {
+  initializeApp();
+  let context: ServerContext | undefined;
+  const getContext = () => (context ??= createServerContext(getServices()));
+
+  const options = { secrets, memory: '512MiB' } as const;
+  const triggerOptions = { ...options, retry: true };
+  const createCallable = (name: CallableName) =>
+    onCall(options, (request) => handleCallable(getContext(), name, request));
+
+  const callableFunctions = {
+    requestSignInCode: createCallable('requestSignInCode'),
+    verifySignInCode: createCallable('verifySignInCode'),
+    exchangeToken: createCallable('exchangeToken'),
+    beginUpload: createCallable('beginUpload'),
+    completeUpload: createCallable('completeUpload'),
+    cancelUpload: createCallable('cancelUpload'),
+    getMediaUrls: createCallable('getMediaUrls'),
+    publishPresentation: createCallable('publishPresentation'),
+    assignPresentation: createCallable('assignPresentation'),
+  } satisfies Record<CallableName, unknown>;
+
+  return {
+    ...callableFunctions,
+
+    sendSignInCode: onDocumentCreated(
+      { ...triggerOptions, document: 'signInRequests/{requestId}' },
+      (event) => sendSignInCode(getContext(), event.params.requestId),
+    ),
+
+    runConversionJob: onDocumentCreated(
+      {
+        ...triggerOptions,
+        document: 'conversionJobs/{documentId}',
+        // Temporary files count as memory, and each worker thread holds a copy of the source.
+        memory: '8GiB',
+        cpu: 4,
+        concurrency: 1,
+        timeoutSeconds: CONVERSION_FUNCTION_TIMEOUT_SECONDS,
+      },
+      (event) => runConversionJob(getContext(), event.params.documentId),
+    ),
+
+    sweepConversionJobs: onSchedule({ ...options, schedule: 'every 5 minutes' }, () =>
+      sweepConversionJobs(getContext()),
+    ),
+
+    propagateDocumentEdit: onDocumentUpdated(
+      { ...triggerOptions, document: 'documents/{documentId}' },
+      ({ data }) =>
+        data && propagateDocumentEdit(getContext(), data.before.data(), data.after.data()),
+    ),
+  };
+}

@@ -1,0 +1,71 @@
+import { idSchema, type LibraryDocument, type User } from '@deckroam/domain';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
+import type { ServerContext } from '../server-context';
+import { createConverter, getCollection, incrementContentRevision } from '../store/records';
+
+const convertedUploadSchema = z.object({ uploadId: idSchema });
+
+export function createEmptyDocument(
+  owner: User,
+  fields: Pick<LibraryDocument, 'id' | 'title' | 'folder'>,
+): Omit<LibraryDocument, 'updatedAt'> {
+  return {
+    ...fields,
+    orgId: owner.orgId,
+    kind: 'pdf',
+    sourceUrl: null,
+    pageImageUrls: [],
+    sizeBytes: 0,
+    status: 'uploading',
+    error: null,
+    errorCode: null,
+    upload: null,
+    content: null,
+    assignedTeamIds: [],
+    assignedUserIds: [],
+    createdBy: owner.id,
+  };
+}
+
+export function getDocumentReference(firestore: Firestore, documentId: string) {
+  return getCollection(firestore, 'documents').doc(documentId);
+}
+
+export async function readDocument(
+  firestore: Firestore,
+  transaction: Transaction,
+  documentId: string,
+): Promise<LibraryDocument | undefined> {
+  return (await transaction.get(getDocumentReference(firestore, documentId))).data();
+}
+
+/** Writes the document with a new `updatedAt`, and increments the content revision. */
+export function writeDocument(
+  context: ServerContext,
+  transaction: Transaction,
+  fields: Omit<LibraryDocument, 'updatedAt'>,
+): LibraryDocument {
+  const document = { ...fields, updatedAt: context.getTime() };
+  transaction.set(getDocumentReference(context.firestore, document.id), document);
+  incrementContentRevision(context.firestore, transaction, document.orgId);
+  return document;
+}
+
+/** Names the upload that produced a document's content, so that a repeated call is recognised. */
+export function getConvertedUploadReference(firestore: Firestore, documentId: string) {
+  return firestore
+    .collection('convertedUploads')
+    .withConverter(createConverter(convertedUploadSchema.parse))
+    .doc(documentId);
+}
+
+export async function isUploadConverted(
+  firestore: Firestore,
+  transaction: Transaction,
+  { documentId, uploadId }: { documentId: string; uploadId: string },
+): Promise<boolean> {
+  const snapshot = await transaction.get(getConvertedUploadReference(firestore, documentId));
+  return snapshot.data()?.uploadId === uploadId;
+}

@@ -1,0 +1,46 @@
+import { defineSecret, defineString } from 'firebase-functions/params';
+
+import { parseConfiguration } from './configuration';
+import { createFunctions } from './create-functions';
+import { createSmtpMailer } from './email/smtp-mailer';
+import { createS3MediaStore } from './media/s3-media-store';
+import type { ServerServices } from './server-services';
+
+const mailFrom = defineString('MAIL_FROM');
+const s3Endpoint = defineString('S3_ENDPOINT');
+const s3Region = defineString('S3_REGION');
+const s3Bucket = defineString('S3_BUCKET');
+
+const smtpUrl = defineSecret('SMTP_URL');
+const s3AccessKeyId = defineSecret('S3_ACCESS_KEY_ID');
+const s3SecretAccessKey = defineSecret('S3_SECRET_ACCESS_KEY');
+const signInCodeSecret = defineSecret('SIGN_IN_CODE_SECRET');
+
+function getServices(): ServerServices {
+  const configuration = parseConfiguration({
+    MAIL_FROM: mailFrom.value(),
+    SMTP_URL: smtpUrl.value(),
+    S3_ENDPOINT: s3Endpoint.value(),
+    S3_REGION: s3Region.value(),
+    S3_BUCKET: s3Bucket.value(),
+    S3_ACCESS_KEY_ID: s3AccessKeyId.value(),
+    S3_SECRET_ACCESS_KEY: s3SecretAccessKey.value(),
+    SIGN_IN_CODE_SECRET: signInCodeSecret.value(),
+  });
+  return {
+    mailer: createSmtpMailer({ url: configuration.SMTP_URL, from: configuration.MAIL_FROM }),
+    mediaStore: createS3MediaStore({
+      endpoint: configuration.S3_ENDPOINT,
+      region: configuration.S3_REGION,
+      bucket: configuration.S3_BUCKET,
+      accessKeyId: configuration.S3_ACCESS_KEY_ID,
+      secretAccessKey: configuration.S3_SECRET_ACCESS_KEY,
+    }),
+    signInCodeSecret: configuration.SIGN_IN_CODE_SECRET,
+  };
+}
+
+export const deckroam = createFunctions({
+  getServices,
+  secrets: [smtpUrl, s3AccessKeyId, s3SecretAccessKey, signInCodeSecret],
+});
