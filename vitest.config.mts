@@ -10,10 +10,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
-          include: [
-            '{domain,functions,dev,scripts}/**/*.test.ts',
-            'mobile/src/{constants,lib}/**/*.test.ts',
-          ],
+          include: ['{domain,functions,dev,scripts}/**/*.test.ts', 'mobile/src/lib/**/*.test.ts'],
           exclude: ['**/node_modules/**', '**/*.{emulator,s3}.test.ts'],
           testTimeout: 60_000,
         },

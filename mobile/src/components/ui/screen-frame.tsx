@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '@/constants/theme';
+import { ContentPaddingContext } from '@/hooks/use-content-padding';
+import { useLayoutMetrics } from '@/hooks/use-layout-metrics';
+import { useTheme } from '@/hooks/use-theme';
+
+import { AppText } from './app-text';
+import { ScrollFade } from './scroll-fade';
+
+/** The display size is already large, and a fixed header must leave room for the content. */
+const MAX_TITLE_SCALE = 1.4;
+
+export interface ScreenProps {
+  title?: string;
+  subtitle?: string;
+  /** Sits beside the subtitle if there is one, otherwise beside the title. */
+  trailing?: ReactNode;
+  /** Allows the width of a card grid on tablets, instead of a reading column. */
+  isWide?: boolean;
+  children: ReactNode;
+}
+
+interface ScreenFrameProps extends ScreenProps {
+  /** Height of the floating controls that the content must clear. */
+  controlsHeight: number;
+  controls: ReactNode;
+}
+
+/** The layout that TabScreen and StackScreen share. */
+export function ScreenFrame({
+  title,
+  subtitle,
+  trailing,
+  isWide,
+  controlsHeight,
+  controls,
+  children,
+}: ScreenFrameProps) {
+  const { colors } = useTheme();
+  const { sideInset, topInset, bottomInset } = useLayoutMetrics(
+    isWide ? sizes.maxGridWidth : sizes.maxContentWidth,
+  );
+  const contentPadding = {
+    paddingTop: spacing.sm,
+    paddingHorizontal: sideInset,
+    paddingBottom: bottomInset + controlsHeight + spacing.xl,
+  };
+
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.background, paddingTop: topInset }]}>
+      {title ? (
+        <View style={[styles.header, { paddingHorizontal: sideInset }]}>
+          <View style={[styles.line, styles.titleLine]}>
+            <AppText
+              role="heading"
+              variant="display"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            >
+              {title}
+            </AppText>
+            {!subtitle && trailing}
+          </View>
+          {subtitle ? (
+            <View style={[styles.line, styles.subtitleLine]}>
+              <AppText variant="label" color="textMuted" numberOfLines={2}>
+                {subtitle}
+              </AppText>
+              {trailing}
+            </View>
+          ) : null}
+        </View>
+      ) : null}
+      <View style={styles.fill}>
+        <ContentPaddingContext value={contentPadding}>{children}</ContentPaddingContext>
+        <ScrollFade edge="top" height={spacing.sm} />
+        <ScrollFade edge="bottom" height={bottomInset + sizes.tabBar + spacing.xl} />
+      </View>
+      {controls}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { paddingTop: spacing.xxs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  subtitleLine: { marginTop: -spacing.xxs, marginBottom: spacing.sm },
+  titleLine: { minHeight: sizes.touchTarget, alignContent: 'center' },
+});

@@ -1,0 +1,18 @@
+import { create } from 'zustand';
+
+export interface Toast {
+  message: string;
+  tone?: 'success' | 'danger';
+  action?: { label: string; onPress: () => void };
+}
+
+export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+/** Replaces the visible toast, if any. */
+export function showToast(toast: Toast): void {
+  useToastStore.setState({ toast });
+}
+
+export function dismissToast(): void {
+  useToastStore.setState({ toast: null });
+}
