@@ -1,0 +1,113 @@
+import {
+  AppError,
+  callables,
+  parseRecord,
+  roleSchema,
+  type CallableName,
+  type CallableOutput,
+} from '@deckroam/domain';
+import { signInWithCustomToken, signOut } from 'firebase/auth';
+import { doc as getRealtimeReference, onSnapshot } from 'firebase/firestore';
+import { deleteDoc, doc, getDoc, getDocs, setDoc } from 'firebase/firestore/lite';
+import { httpsCallable } from 'firebase/functions';
+import { z } from 'zod';
+
+import type { Backend } from '../backend';
+import type { FirebaseClients } from './clients';
+import { convertBackendError } from './errors';
+import { createFirestoreQuery } from './queries';
+
+const SIGN_IN_CALLABLES: CallableName[] = ['requestSignInCode', 'verifySignInCode'];
+
+const claimsSchema = z.object({ orgId: z.string(), role: roleSchema });
+
+async function runRequest<Result>(request: () => Promise<Result>): Promise<Result> {
+  try {
+    return await request();
+  } catch (error) {
+    throw convertBackendError(error);
+  }
+}
+
+export function createFirebaseBackend(clients: FirebaseClients): Backend {
+  const { auth, firestore, realtimeFirestore, functions } = clients;
+
+  /**
+   * Obtains a valid ID token first. The Functions SDK sends a request without one when a refresh
+   * fails, and the answer would make an outage look like an expired sign-in.
+   */
+  function runAuthenticatedRequest<Result>(request: () => Promise<Result>): Promise<Result> {
+    return runRequest(async () => {
+      await auth.authStateReady();
+      if (!auth.currentUser) throw new AppError('unauthenticated', 'No user is signed in');
+      await auth.currentUser.getIdToken();
+      return request();
+    });
+  }
+
+  return {
+    signIn: (customToken) =>
+      runRequest(async () => {
+        await signInWithCustomToken(auth, customToken);
+      }),
+
+    signOut: () => runRequest(() => signOut(auth)),
+
+    getClaims: () =>
+      runRequest(async () => {
+        await auth.authStateReady();
+        const user = auth.currentUser;
+        if (!user) return null;
+        const { claims } = await user.getIdTokenResult();
+        return { userId: user.uid, ...claimsSchema.parse(claims) };
+      }),
+
+    call(name, input) {
+      const run = SIGN_IN_CALLABLES.includes(name) ? runRequest : runAuthenticatedRequest;
+      return run(async () => {
+        const { data } = await httpsCallable(functions, `deckroam-${name}`)(input);
+        return callables[name].output.parse(data) as CallableOutput<typeof name>;
+      });
+    },
+
+    getRecord: (collection, id) =>
+      runAuthenticatedRequest(async () => {
+        const snapshot = await getDoc(doc(firestore, collection, id));
+        return snapshot.exists() ? parseRecord(collection, snapshot.data()) : null;
+      }),
+
+    queryRecords: (query, page) =>
+      runAuthenticatedRequest(async () => {
+        const { docs } = await getDocs(createFirestoreQuery(firestore, query, page));
+        return docs.map((snapshot) => parseRecord(query.collection, snapshot.data()));
+      }),
+
+    setRecord: (collection, record) =>
+      runAuthenticatedRequest(() => setDoc(doc(firestore, collection, record.id), record)),
+
+    deleteRecord: (collection, id) =>
+      runAuthenticatedRequest(() => deleteDoc(doc(firestore, collection, id))),
+
+    watchRecord(collection, id, onChange, onError) {
+      const unsubscribe = onSnapshot(
+        getRealtimeReference(realtimeFirestore, collection, id),
+        // Without metadata changes, the server's confirmation of a cached state is not reported.
+        { includeMetadataChanges: true },
+        (snapshot) => {
+          if (snapshot.metadata.fromCache) return;
+          let record;
+          try {
+            record = snapshot.exists() ? parseRecord(collection, snapshot.data()) : null;
+          } catch (error) {
+            unsubscribe();
+            onError(convertBackendError(error));
+            return;
+          }
+          onChange(record);
+        },
+        (error) => onError(convertBackendError(error)),
+      );
+      return unsubscribe;
+    },
+  };
+}
