@@ -1,0 +1,51 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { NavigationBar } from 'expo-navigation-bar';
+import { lockAsync, OrientationLock } from 'expo-screen-orientation';
+import { Dimensions, Platform } from 'react-native';
+
+import { nativeDisplay } from '../display';
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
+jest.mock('expo-navigation-bar', () => ({ NavigationBar: { setHidden: jest.fn() } }));
+jest.mock('expo-screen-orientation', () => ({
+  ...jest.requireActual('expo-screen-orientation'),
+  lockAsync: jest.fn(),
+}));
+
+beforeEach(() => jest.clearAllMocks());
+
+test('releases the wake lock that Present mode acquired', async () => {
+  await nativeDisplay.enterPresentMode();
+  await nativeDisplay.exitPresentMode();
+
+  expect(deactivateKeepAwake).toHaveBeenCalledWith(activateKeepAwakeAsync.mock.lastCall[0]);
+});
+
+test('allows rotation with a lock that the platform supports', async () => {
+  await nativeDisplay.enterPresentMode();
+
+  const expected = Platform.select({ ios: OrientationLock.DEFAULT, android: OrientationLock.ALL });
+  expect(lockAsync).toHaveBeenCalledWith(expected);
+});
+
+test('hides and restores the navigation bar on Android only', async () => {
+  await nativeDisplay.enterPresentMode();
+  await nativeDisplay.exitPresentMode();
+
+  const expected = Platform.select({ ios: [], android: [true, false] });
+  expect(NavigationBar.setHidden.mock.calls.flat()).toEqual(expected);
+});
+
+test.each([
+  ['a phone in landscape', 'PORTRAIT_UP', { width: 844, height: 390 }],
+  ['a tablet', 'DEFAULT', { width: 820, height: 1180 }],
+])('returns %s to the %s lock', async (_device, lock, screen) => {
+  jest.spyOn(Dimensions, 'get').mockReturnValue(screen);
+
+  await nativeDisplay.exitPresentMode();
+
+  expect(lockAsync).toHaveBeenCalledWith(OrientationLock[lock]);
+});

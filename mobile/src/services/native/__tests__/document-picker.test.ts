@@ -1,0 +1,25 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import { nativeDocumentPicker } from '../document-picker';
+import { createDirectories, deleteDirectories, File, Paths } from './fake-file-system';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-file-system', () => jest.requireActual('./fake-file-system'));
+
+beforeEach(createDirectories);
+afterEach(deleteDirectories);
+
+test('takes the size from the file, not from the provider', async () => {
+  const file = new File(Paths.cache, 'copy.pdf');
+  file.write('12345');
+  const asset = { uri: file.uri, name: 'Deck.pdf' };
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ ...asset, size: 0 }] });
+
+  expect(await nativeDocumentPicker.pickFiles()).toEqual([{ ...asset, sizeBytes: 5 }]);
+});
+
+test('resolves to no files when cancelled', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await nativeDocumentPicker.pickFiles()).toEqual([]);
+});

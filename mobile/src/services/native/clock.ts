@@ -1,0 +1,6 @@
+import type { Clock } from '../device';
+
+export const systemClock: Clock = {
+  getTime: () => Date.now(),
+  getMonotonicTime: () => performance.now(),
+};

@@ -1,0 +1,39 @@
+import type { FirebaseOptions } from 'firebase/app';
+
+import { createAuthPersistence } from '../firebase/auth-persistence';
+import { createFirebaseBackend } from '../firebase/backend';
+import { createFirebaseClients, type FirebaseClients } from '../firebase/clients';
+import type { Services } from '../services';
+import { nativeAppLifecycle } from './app-lifecycle';
+import { systemClock } from './clock';
+import { nativeDeviceLock } from './device-lock';
+import { applyDefaultOrientation, nativeDisplay } from './display';
+import { nativeDocumentPicker } from './document-picker';
+import { nativeFileStore } from './file-store';
+import { nativeHaptics } from './haptics';
+import { nativeIdGenerator } from './id-generator';
+import { nativeKeyValueStore } from './key-value-store';
+import { createNativeNetworkMonitor } from './network-monitor';
+import { nativeSecureStore } from './secure-store';
+
+export function createNativeFirebaseClients(options: FirebaseOptions): FirebaseClients {
+  return createFirebaseClients(options, createAuthPersistence(nativeSecureStore));
+}
+
+/** Call once, at start-up. Also sets the screen orientation. */
+export function createNativeServices(firebaseClients: FirebaseClients): Services {
+  void applyDefaultOrientation();
+  return {
+    backend: createFirebaseBackend(firebaseClients),
+    files: nativeFileStore,
+    keyValueStore: nativeKeyValueStore,
+    network: createNativeNetworkMonitor(),
+    lifecycle: nativeAppLifecycle,
+    deviceLock: nativeDeviceLock,
+    documentPicker: nativeDocumentPicker,
+    display: nativeDisplay,
+    haptics: nativeHaptics,
+    clock: systemClock,
+    ids: nativeIdGenerator,
+  };
+}
