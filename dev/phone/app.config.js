@@ -1,0 +1,3 @@
+const { createAppConfig } = require('@deckroam/mobile/create-app-config');
+
+module.exports = createAppConfig('../../mobile');

@@ -1,0 +1,61 @@
+const APPLICATION_ID = 'com.deckroam.app';
+const FACE_ID_PERMISSION = 'Deckroam uses Face ID to unlock your presentations.';
+
+/**
+ * @param {string} appDirectory The path of this directory, relative to the Expo project's root.
+ * @returns {import('expo/config').ExpoConfig}
+ */
+function createAppConfig(appDirectory) {
+  const assetDirectory = `${appDirectory}/assets`;
+  return {
+    name: 'Deckroam',
+    slug: 'deckroam',
+    scheme: 'deckroam',
+    version: '1.0.0',
+    platforms: ['ios', 'android'],
+    // The display adapter locks phones to portrait outside Present mode.
+    orientation: 'default',
+    userInterfaceStyle: 'automatic',
+    icon: `${assetDirectory}/icon.png`,
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: APPLICATION_ID,
+      allowBackup: false,
+      adaptiveIcon: {
+        backgroundColor: '#4350B8',
+        foregroundImage: `${assetDirectory}/adaptive-icon.png`,
+        // White on transparent, so it is also the monochrome mask.
+        monochromeImage: `${assetDirectory}/adaptive-icon.png`,
+      },
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+    },
+    plugins: [
+      'expo-router',
+      ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
+      // Its backup rules also cover device-to-device transfer, which allowBackup does not.
+      ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION }],
+      ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
+      [
+        'expo-splash-screen',
+        {
+          image: `${assetDirectory}/splash-icon.png`,
+          imageWidth: 96,
+          backgroundColor: '#FFFFFF',
+          dark: { backgroundColor: '#0A0A0C' },
+        },
+      ],
+      [`${appDirectory}/plugins/with-async-storage-size`, { sizeMegabytes: 100 }],
+    ],
+    experiments: { reactCompiler: true },
+  };
+}
+
+module.exports = { createAppConfig };
