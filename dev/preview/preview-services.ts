@@ -1,0 +1,40 @@
+import { connectToEmulators, LOCAL_FIREBASE_OPTIONS } from '@deckroam/dev-phone/local-backend';
+import { browserLocalPersistence } from 'firebase/auth';
+
+import { createFirebaseBackend } from '@/services/firebase/backend';
+import { createFirebaseClients } from '@/services/firebase/clients';
+import { nativeAppLifecycle } from '@/services/native/app-lifecycle';
+import { systemClock } from '@/services/native/clock';
+import { nativeIdGenerator } from '@/services/native/id-generator';
+import { nativeKeyValueStore } from '@/services/native/key-value-store';
+import type { Services } from '@/services/services';
+
+import { previewDeviceLock } from './stand-ins/device-lock';
+import { previewDocumentPicker } from './stand-ins/document-picker';
+import { loadPreviewFileStore } from './stand-ins/file-store';
+import { enforceAirplaneMode, previewNetworkMonitor } from './stand-ins/network';
+
+/** Uses the phone's adapter wherever its library works in a browser, and a stand-in elsewhere. */
+export async function loadPreviewServices(): Promise<Services> {
+  const firebaseClients = createFirebaseClients(LOCAL_FIREBASE_OPTIONS, browserLocalPersistence);
+  connectToEmulators(firebaseClients, location.hostname, Number(location.port));
+  enforceAirplaneMode(firebaseClients.realtimeFirestore);
+
+  return {
+    backend: createFirebaseBackend(firebaseClients),
+    files: await loadPreviewFileStore(),
+    keyValueStore: nativeKeyValueStore,
+    network: previewNetworkMonitor,
+    lifecycle: nativeAppLifecycle,
+    deviceLock: previewDeviceLock,
+    documentPicker: previewDocumentPicker,
+    // A desktop browser has no orientation lock, navigation bar or vibrator.
+    display: {
+      enterPresentMode: () => Promise.resolve(),
+      exitPresentMode: () => Promise.resolve(),
+    },
+    haptics: { play: () => undefined },
+    clock: systemClock,
+    ids: nativeIdGenerator,
+  };
+}
