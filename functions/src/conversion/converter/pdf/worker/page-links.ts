@@ -7,6 +7,8 @@ import { readRectangle } from './rectangle';
 const PDFACTION_GOTO = 1;
 const PDFACTION_URI = 3;
 const ALLOWED_PROTOCOLS = ['http:', 'https:', 'mailto:', 'tel:'];
+/** Matches www.example.com and example.com/path, but not a file name such as report.pdf. */
+const SCHEMELESS_ADDRESS = /^(www\.|[\w-]+(\.[\w-]+)+\/)/i;
 /** PDFium maps to whole device pixels, so this size sets the precision of a link's bounds. */
 const DEVICE_SIZE = 100_000;
 
@@ -49,8 +51,7 @@ function readTarget({ api, handle }: PdfDocument, link: number): PageLink['targe
 }
 
 function parseUrlTarget(uri: string): { url: string } | null {
-  // PDF readers open an address such as www.example.com although it has no scheme.
-  const url = URL.parse(uri.replace(/^www\./i, 'https://www.'));
+  const url = URL.parse(SCHEMELESS_ADDRESS.test(uri) ? `https://${uri}` : uri);
   return url && ALLOWED_PROTOCOLS.includes(url.protocol) ? { url: url.href } : null;
 }
 
