@@ -1,0 +1,22 @@
+import { createSmtpMailer } from '@deckroam/functions/email/smtp-mailer';
+import type { ServerServices } from '@deckroam/functions/server-services';
+
+import { createDiskMediaStore } from '../media/disk-media-store';
+import { HOST, type Ports } from '../ports';
+
+export const MEDIA_URL_SECRET = 'development-media-url-secret';
+
+export function createLocalServices(ports: Ports, mediaDirectory: string): ServerServices {
+  return {
+    mediaStore: createDiskMediaStore({
+      directory: mediaDirectory,
+      port: ports.media,
+      secret: MEDIA_URL_SECRET,
+    }),
+    mailer: createSmtpMailer({
+      url: `smtp://${HOST}:${ports.smtp}`,
+      from: 'Deckroam <no-reply@example.com>',
+    }),
+    signInCodeSecret: 'development-sign-in-code-secret',
+  };
+}

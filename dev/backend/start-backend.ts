@@ -1,0 +1,83 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { sweepConversionJobs } from '@deckroam/functions/conversion/sweep-conversion-jobs';
+import type { ServerContext } from '@deckroam/functions/server-context';
+
+import { startMailServer } from '../mail/mail-server';
+import { startMediaServer } from '../media/media-server';
+import { getPorts } from '../ports';
+import { CommandError, registerCleanup } from '../process/command';
+import { assertPortsFree } from '../process/port-availability';
+import { findPrerequisite } from '../process/prerequisites';
+import { waitUntil } from '../wait-until';
+import { connectToBackend } from './connect-to-backend';
+import { startEmulators } from './emulators';
+import { MEDIA_URL_SECRET } from './local-services';
+import { warmUpFunctions } from './warm-up';
+
+/** The Functions emulator does not run scheduled functions, so a timer calls their handlers. */
+const SCHEDULED_HANDLERS = [sweepConversionJobs];
+const SCHEDULE_INTERVAL_MS = 60_000;
+
+interface BackendOptions {
+  basePort: number;
+  dataDirectory: string;
+  /** An empty file for the emulators' output. */
+  logPath: string;
+}
+
+export async function assertBackendCanStart(basePort: number): Promise<void> {
+  findPrerequisite('firebase');
+  findPrerequisite('java');
+  const { preview, ...backendPorts } = getPorts(basePort);
+  await assertPortsFree(Object.values(backendPorts));
+}
+
+function startScheduler(context: ServerContext): void {
+  const timer = setInterval(() => {
+    for (const handler of SCHEDULED_HANDLERS) handler(context).catch(console.error);
+  }, SCHEDULE_INTERVAL_MS);
+  registerCleanup(() => clearInterval(timer));
+}
+
+async function waitUntilEmulatorsReady(logPath: string): Promise<void> {
+  const log = await waitUntil(`the emulators are ready (see ${logPath})`, async () => {
+    const text = await readFile(logPath, 'utf8');
+    return text.includes('All emulators ready') && text;
+  });
+  if (log.includes('Failed to load function definition')) {
+    throw new CommandError(`The functions did not load. See ${logPath}.`);
+  }
+}
+
+/**
+ * Starts the emulators, the mail server and the media server. Call it inside `runCommand`, after
+ * `assertBackendCanStart`. They stop when the command ends.
+ */
+export async function startBackend({ basePort, dataDirectory, logPath }: BackendOptions) {
+  const ports = getPorts(basePort);
+  const directory = join(dataDirectory, 'media');
+
+  const mailServer = await startMailServer(ports);
+  registerCleanup(mailServer.stop);
+  const mediaServer = await startMediaServer({
+    directory,
+    port: ports.media,
+    secret: MEDIA_URL_SECRET,
+  });
+  registerCleanup(mediaServer.stop);
+
+  const emulators = await startEmulators({
+    ports,
+    exportDirectory: join(dataDirectory, 'emulators'),
+    logPath,
+    functionsEnv: { DECKROAM_BASE_PORT: String(basePort), DECKROAM_MEDIA_DIRECTORY: directory },
+  });
+  await waitUntilEmulatorsReady(logPath);
+  await warmUpFunctions(ports);
+
+  const context = await connectToBackend(ports);
+  startScheduler(context);
+  return { context, ...emulators };
+}

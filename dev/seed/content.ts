@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import type { LibraryDocument, Presentation, User } from '@deckroam/domain';
+import { importDocument } from '@deckroam/functions/documents/import-document';
+import { runInTemporaryDirectory } from '@deckroam/functions/media/media-files';
+import { assignPresentation } from '@deckroam/functions/presentations/assign-presentation';
+import { publishPresentation } from '@deckroam/functions/presentations/publish-presentation';
+import type { ServerContext } from '@deckroam/functions/server-context';
+
+import type { Deck } from './decks/deck';
+import { renderPdf } from './slides/canvas';
+
+export function createRecordId(owner: User): string {
+  return `${owner.id}_${randomUUID()}`;
+}
+
+/** Draws `deck` as a PDF and adds it to the library through the converter. */
+export function importDeck(
+  context: ServerContext,
+  owner: User,
+  deck: Deck,
+): Promise<LibraryDocument> {
+  const { title, folder, slides } = deck;
+  return runInTemporaryDirectory(async (directory) => {
+    const path = join(directory, 'deck.pdf');
+    await writeFile(path, await renderPdf(title, slides));
+    return importDocument(context, owner, { id: createRecordId(owner), title, folder, path });
+  });
+}
+
+interface Publication {
+  deck: Deck;
+  teamIds: string[];
+  /** An existing presentation's id publishes its next version. */
+  presentationId?: string;
+}
+
+/** Imports `deck`, publishes all of its pages and assigns the presentation to `teamIds`. */
+export async function publishDeck(
+  context: ServerContext,
+  owner: User,
+  { deck, teamIds, presentationId = createRecordId(owner) }: Publication,
+): Promise<Presentation> {
+  const document = await importDeck(context, owner, deck);
+  const slides = (document.content?.pageIds ?? []).map((pageId, index) => ({
+    id: `slide-${index + 1}`,
+    documentId: document.id,
+    pageId,
+    title: deck.slides[index]?.title ?? null,
+    notes: deck.slides[index]?.notes ?? null,
+  }));
+  await publishPresentation(context, owner, {
+    presentationId,
+    requestId: randomUUID(),
+    content: { title: deck.title, tags: deck.tags, slides, personalFields: [] },
+  });
+  const { presentation } = await assignPresentation(context, owner, {
+    presentationId,
+    assignedTeamIds: teamIds,
+    assignedUserIds: [],
+  });
+  return presentation;
+}

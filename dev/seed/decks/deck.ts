@@ -1,0 +1,20 @@
+import type { Slide } from '../slides/canvas';
+
+export interface Deck {
+  title: string;
+  folder: string;
+  tags: string[];
+  slides: Slide[];
+}
+
+export function formatThousands(value: number): string {
+  return `£${value}k`;
+}
+
+export function formatPercentage(value: number): string {
+  return `${value}%`;
+}
+
+export function formatPence(value: number): string {
+  return `${value}p`;
+}

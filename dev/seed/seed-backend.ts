@@ -1,0 +1,91 @@
+import type { ServerContext } from '@deckroam/functions/server-context';
+
+import { publishDeck } from './content';
+import { BATTERY_STORAGE } from './decks/battery-storage';
+import { COMMERCIAL_SOLAR } from './decks/commercial-solar';
+import type { Deck } from './decks/deck';
+import { PRICE_GUIDE } from './decks/price-guide';
+import { RETAIL_CASE_STUDY } from './decks/retail-case-study';
+import { SAVINGS_OUTLOOK } from './decks/savings-outlook';
+import { SERVICE_PLANS } from './decks/service-plans';
+import { DEMO_ORGANISATION, EMPTY_ORGANISATION, seedOrganisation } from './organisations';
+import { seedSession, type SessionSeed } from './sessions';
+
+/** In order of publication, so the last is the newest. The Sessions are the first rep's. */
+const PRESENTATIONS: { deck: Deck; teamNames: string[]; sessions?: SessionSeed[] }[] = [
+  { deck: SERVICE_PLANS, teamNames: ['South'] },
+  {
+    deck: BATTERY_STORAGE,
+    teamNames: ['North'],
+    sessions: [
+      {
+        daysAgo: 9,
+        startHour: 15,
+        outcome: 'negative',
+        notes: 'No room for a cabinet until the yard is extended.',
+        dwellSeconds: [25, 140, 96],
+      },
+    ],
+  },
+  {
+    deck: RETAIL_CASE_STUDY,
+    teamNames: ['North', 'South'],
+    sessions: [
+      {
+        daysAgo: 5,
+        startHour: 9,
+        outcome: 'positive',
+        notes: 'Would like to visit one of the pilot stores.',
+        dwellSeconds: [18, 122, 87, 64, 203, 71, 156, 40],
+      },
+    ],
+  },
+  { deck: SAVINGS_OUTLOOK, teamNames: ['North'] },
+  {
+    deck: PRICE_GUIDE,
+    teamNames: ['North', 'South'],
+    sessions: [
+      {
+        daysAgo: 2,
+        startHour: 14,
+        outcome: 'neutral',
+        notes: 'Comparing two other quotes. Call again after their board meeting.',
+        dwellSeconds: [12, 58, 274, 93, 131],
+      },
+    ],
+  },
+  {
+    deck: COMMERCIAL_SOLAR,
+    teamNames: ['North', 'South'],
+    sessions: [
+      {
+        daysAgo: 1,
+        startHour: 10,
+        outcome: 'positive',
+        notes: 'Example Foods prefers the lease. Survey agreed for the main warehouse.',
+        dwellSeconds: [34, 124, 365, 62, 98, 47, 55, 211, 88, 38],
+      },
+      {
+        daysAgo: 12,
+        startHour: 11,
+        outcome: 'none',
+        notes: '',
+        dwellSeconds: [21, 75, 160, 44, 109, 30],
+      },
+    ],
+  },
+];
+
+/** Creates the empty organisation, and the demo organisation with its content and Sessions. */
+export async function seedBackend(context: ServerContext): Promise<void> {
+  await seedOrganisation(context, EMPTY_ORGANISATION);
+  const { manager, rep, teams } = await seedOrganisation(context, DEMO_ORGANISATION);
+
+  for (const { deck, teamNames, sessions = [] } of PRESENTATIONS) {
+    const teamIds = teams.filter(({ name }) => teamNames.includes(name)).map(({ id }) => id);
+    const presentation = await publishDeck(context, manager, { deck, teamIds });
+    for (const session of sessions) {
+      await seedSession(context, { user: rep, presentation, deck }, session);
+    }
+  }
+}
