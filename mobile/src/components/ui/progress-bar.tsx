@@ -1,10 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii } from '@/constants/theme';
+import { type ColorToken, radii } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-/** `progress` runs from 0 to 1. */
-export function ProgressBar({ label, progress }: { label: string; progress: number }) {
+interface ProgressBarProps {
+  label: string;
+  /** From 0 to 1. */
+  progress: number;
+  trackColor?: ColorToken;
+}
+
+export function ProgressBar({ label, progress, trackColor = 'surfaceStrong' }: ProgressBarProps) {
   const { colors } = useTheme();
   const percent = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
   return (
@@ -15,7 +21,7 @@ export function ProgressBar({ label, progress }: { label: string; progress: numb
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.bar, { backgroundColor: colors.surfaceStrong }]}
+      style={[styles.bar, { backgroundColor: colors[trackColor] }]}
     >
       <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.accent }]} />
     </View>

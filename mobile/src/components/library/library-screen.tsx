@@ -1,0 +1,88 @@
+import { canManageContent } from '@deckroam/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { CatalogueLoading } from '@/components/content/catalogue-loading';
+import { SyncBadge } from '@/components/sync/sync-badge';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Notice } from '@/components/ui/notice';
+import { SearchField } from '@/components/ui/search-field';
+import { SectionHeader } from '@/components/ui/section-header';
+import { TabScreen } from '@/components/ui/tab-screen';
+import { useHasCatalogue } from '@/hooks/use-catalogue';
+import { useLibraryItems } from '@/hooks/use-library';
+import { useIsConnected, useUser } from '@/hooks/use-workspace';
+import { formatCount } from '@/lib/format';
+import { listFolders } from '@/lib/library/folders';
+import { createTitleSearch } from '@/lib/search/title-search';
+
+import { DocumentList } from './document-list';
+import { FolderGrid } from './folder-grid';
+import { LibrarySkeleton } from './library-skeleton';
+
+const UPLOAD_ACTION = { label: 'Upload a file', onPress: () => router.push('/upload') };
+
+function EmptyLibrary({ canUpload }: { canUpload: boolean }) {
+  if (!useHasCatalogue()) return <CatalogueLoading skeleton={<LibrarySkeleton />} />;
+  return canUpload ? (
+    <EmptyState
+      icon="folder-plus"
+      title="No documents yet"
+      message="Upload a PDF to keep it here and turn its pages into slides."
+      action={{ ...UPLOAD_ACTION, icon: 'upload' }}
+    />
+  ) : (
+    <EmptyState
+      icon="folder"
+      title="No documents assigned yet"
+      message="Brochures and price lists appear here when your manager assigns them to you."
+    />
+  );
+}
+
+export function LibraryScreen() {
+  const canUpload = canManageContent(useUser());
+  const isConnected = useIsConnected();
+  const items = useLibraryItems();
+  const [query, setQuery] = useState('');
+  const searchItems = createTitleSearch(items, ['title', 'folder']);
+  const results = searchItems(query);
+  const isSearching = query.trim() !== '';
+  const hasItems = items.length > 0;
+
+  const header = (
+    <>
+      <SearchField placeholder="Search documents" value={query} onChangeText={setQuery} />
+      {!isConnected && (
+        <Notice icon="wifi-off" message="You’re offline. This is the library as it last synced." />
+      )}
+      {!isSearching && <FolderGrid folders={listFolders(items)} />}
+      {results.length > 0 && (
+        <SectionHeader title={isSearching ? formatCount(results.length, 'result') : 'Recent'} />
+      )}
+    </>
+  );
+  const noResults = (
+    <EmptyState
+      icon="search"
+      tone="neutral"
+      title="No documents found"
+      message={`No title or folder matches “${query.trim()}”.`}
+      action={{ label: 'Show all documents', variant: 'secondary', onPress: () => setQuery('') }}
+    />
+  );
+
+  return (
+    <TabScreen
+      title="Library"
+      trailing={<SyncBadge />}
+      createAction={canUpload && hasItems ? UPLOAD_ACTION : undefined}
+    >
+      <DocumentList
+        items={results}
+        header={hasItems && header}
+        empty={hasItems ? noResults : <EmptyLibrary canUpload={canUpload} />}
+      />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,18 @@
+import { canManageContent } from '@deckroam/domain';
+import { useLocalSearchParams } from 'expo-router';
+
+import { NotFoundScreen } from '@/components/navigation/not-found-screen';
+import { useUser } from '@/hooks/use-workspace';
+
+import { UploadForm } from './upload-form';
+
+export function UploadScreen() {
+  const { folder = '' } = useLocalSearchParams<{ folder?: string }>();
+  if (canManageContent(useUser())) return <UploadForm initialFolder={folder} />;
+  return (
+    <NotFoundScreen
+      title="Only managers can upload"
+      message="Ask your manager to add the file to the library."
+    />
+  );
+}
