@@ -56,8 +56,8 @@ export function createFunctions({ getServices, secrets }: FunctionsOptions) {
       {
         ...triggerOptions,
         document: 'conversionJobs/{documentId}',
-        // Temporary files count as memory, and each worker thread holds a copy of the source.
-        memory: '8GiB',
+        // The source and the page images are temporary files, which count as memory.
+        memory: '4GiB',
         cpu: 4,
         concurrency: 1,
         timeoutSeconds: CONVERSION_FUNCTION_TIMEOUT_SECONDS,

@@ -1,0 +1,116 @@
+import {
+  createActiveUsersQuery,
+  createDocumentsQuery,
+  createDraftsQuery,
+  createPresentationsQuery,
+  createSessionsQuery,
+  createTeamsQuery,
+  LIMITS,
+} from '@deckroam/domain';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+
+import { createRulesEnvironment, USERS } from '../test-support/rules-environment';
+
+const MANAGERS = ['owner', 'manager', 'admin'];
+const MEMBERS = ['rep', 'teamlessRep', ...MANAGERS];
+
+const unassigned = { orgId: 'org', createdBy: 'owner', assignedTeamIds: [], assignedUserIds: [] };
+const teamAssigned = { ...unassigned, assignedTeamIds: ['team'] };
+const userAssigned = { ...unassigned, assignedUserIds: ['teamlessRep'] };
+
+/** Each record, and the callers who can read it. */
+const RECORDS = [
+  ['organisations/org', { id: 'org' }, MEMBERS],
+  ['teams/team', { orgId: 'org' }, MEMBERS],
+  ['users/stale', USERS.stale, [...MEMBERS, 'stale']],
+  ['users/inactive', USERS.inactive, [...MEMBERS, 'inactive']],
+  ['documents/none', unassigned, MANAGERS],
+  ['documents/team', teamAssigned, ['rep', ...MANAGERS]],
+  ['documents/user', userAssigned, ['teamlessRep', ...MANAGERS]],
+  ['presentations/none', { ...unassigned, status: 'published' }, MANAGERS],
+  ['presentations/team', { ...teamAssigned, status: 'published' }, ['rep', ...MANAGERS]],
+  ['presentations/user', { ...userAssigned, status: 'published' }, ['teamlessRep', ...MANAGERS]],
+  ['presentations/archived', { ...teamAssigned, status: 'archived' }, MANAGERS],
+  ['presentationVersions/team_1', { orgId: 'org', presentationId: 'team' }, ['rep', ...MANAGERS]],
+  ['presentationVersions/archived_1', { orgId: 'org', presentationId: 'archived' }, MANAGERS],
+  ['presentationDrafts/owner_a', { orgId: 'org', createdBy: 'owner' }, ['owner']],
+  ['presentationDrafts/stale_a', { orgId: 'org', createdBy: 'stale' }, []],
+  ['sessions/rep_a', { orgId: 'org', userId: 'rep', startedAt: 1 }, ['rep', ...MANAGERS]],
+  ['sessions/inactive_a', { orgId: 'org', userId: 'inactive', startedAt: 1 }, MANAGERS],
+  ['signInCodes/a', { orgId: 'org' }, []],
+  ['signInRequests/a', { orgId: 'org' }, []],
+  ['signInClients/a', { orgId: 'org' }, []],
+  ['userEmails/a', { orgId: 'org' }, []],
+  ['conversionJobs/a', { orgId: 'org' }, []],
+  ['convertedUploads/a', { orgId: 'org' }, []],
+];
+
+let rules;
+beforeAll(async () => {
+  rules = await createRulesEnvironment();
+  for (const [path, data] of RECORDS) await rules.seed(path, data);
+});
+afterAll(() => rules.cleanUp());
+
+test.each(RECORDS)('%s is readable only by its readers', async (path, _data, expected) => {
+  expect(await rules.listAllowedCallers((client) => client.get(path))).toEqual(expected);
+});
+
+test.each([
+  ['sessions/rep_absent', ['rep']],
+  ['presentationDrafts/owner_absent', ['owner']],
+  ['documents/absent', [...MEMBERS, 'outsider']],
+  ['presentations/absent', [...MEMBERS, 'outsider']],
+])('the absence of %s is readable by %j', async (path, expected) => {
+  expect(await rules.listAllowedCallers((client) => client.get(path))).toEqual(expected);
+});
+
+describe.each([
+  createActiveUsersQuery,
+  createDocumentsQuery,
+  createDraftsQuery,
+  createPresentationsQuery,
+  createSessionsQuery,
+  createTeamsQuery,
+])('$name', (createQuery) => {
+  test('passes for every member of the organisation and nobody else', async () => {
+    const allowedNames = await rules.listAllowedCallers((client, name) =>
+      client.queryIds(createQuery({ ...(USERS[name] ?? USERS.rep), orgId: 'org' })),
+    );
+
+    expect(allowedNames).toEqual(MEMBERS);
+  });
+});
+
+describe.each([createDocumentsQuery, createPresentationsQuery])('$name', (createQuery) => {
+  test.each([
+    ['rep', ['team']],
+    ['teamlessRep', ['user']],
+  ])('returns to %s only %j', async (name, expected) => {
+    expect(await rules.clients[name].queryIds(createQuery(USERS[name]))).toEqual(expected);
+  });
+
+  test('passes for a rep in the maximum number of teams', async () => {
+    const teamIds = Array.from({ length: LIMITS.teamsPerUser - 1 }, (_, index) => `team-${index}`);
+    const user = { ...USERS.rep, teamIds: [...teamIds, 'team'] };
+    await rules.seed('users/rep', user);
+
+    expect(await rules.clients.rep.queryIds(createQuery(user))).toEqual(['team']);
+  });
+
+  test.each([{ role: 'manager' }, { teamIds: ['team'] }, { id: 'rep' }])(
+    'is denied to a rep who builds it with %j',
+    async (change) => {
+      const query = createQuery({ ...USERS.teamlessRep, ...change });
+
+      expect(await rules.isAllowed('teamlessRep', (client) => client.queryIds(query))).toBe(false);
+    },
+  );
+});
+
+test.each([
+  ['drafts', createDraftsQuery(USERS.owner), ['owner']],
+  ['sessions', createSessionsQuery(USERS.rep), ['rep', ...MANAGERS]],
+])('one user’s %s are listable only by their readers', async (_name, query, expected) => {
+  expect(await rules.listAllowedCallers((client) => client.queryIds(query))).toEqual(expected);
+});
