@@ -1,0 +1,156 @@
+import {
+  AppError,
+  type CallableName,
+  type CallableOutput,
+  callables,
+  canManageContent,
+  getVersionId,
+  listManifestFiles,
+  listUploadParts,
+  type MediaSource,
+  type ParsedInput,
+  type User,
+} from '@deckroam/domain';
+
+import type { TokenClaims } from '@/services/backend';
+
+import { createEmptyDocument, publishVersion } from './fake-content';
+import { canRead } from './fake-rules';
+import { type FakeServer, SIGN_IN_CODE } from './fake-server';
+
+type Handler<Name extends CallableName> = (
+  server: FakeServer,
+  input: ParsedInput<Name>,
+  claims: TokenClaims | null,
+) => CallableOutput<Name>;
+
+function identifyUser(server: FakeServer, claims: TokenClaims | null): User {
+  const user = claims && server.getRecord('users', claims.userId);
+  if (!user) throw new AppError('unauthenticated', 'the request has no valid token');
+  if (!user.active) throw new AppError('account-deactivated', `user ${user.id} is not active`);
+  return user;
+}
+
+function authenticateUser(server: FakeServer, claims: TokenClaims | null): User {
+  const user = identifyUser(server, claims);
+  if (user.role !== claims?.role) throw new AppError('stale-token', `role is ${user.role}`);
+  return user;
+}
+
+function authenticateManager(server: FakeServer, claims: TokenClaims | null): User {
+  const user = authenticateUser(server, claims);
+  if (!canManageContent(user)) throw new AppError('permission-denied', `role is ${user.role}`);
+  return user;
+}
+
+function getClaims({ id, orgId, role }: User): TokenClaims {
+  return { userId: id, orgId, role };
+}
+
+function issueCredentials(server: FakeServer, user: User) {
+  const organisation = server.requireRecord('organisations', user.orgId);
+  return { customToken: JSON.stringify(getClaims(user)), user, organisation };
+}
+
+function listMissingParts(server: FakeServer, uploadId: string, sizeBytes: number) {
+  return listUploadParts(sizeBytes)
+    .map(({ index }) => ({ index, key: `staging/${uploadId}/${index}` }))
+    .filter(({ key }) => !server.media.objects.has(key));
+}
+
+function listReadableHashes(server: FakeServer, user: User, source: MediaSource): string[] {
+  if (!canRead(server, getClaims(user), `${source.kind}s`, source.id)) return [];
+  const content =
+    source.kind === 'document'
+      ? server.getRecord('documents', source.id)?.content
+      : server.getRecord('presentationVersions', getVersionId(source.id, source.version));
+  if (!content) return [];
+  const files = listManifestFiles(server.media.readManifest(content.manifest));
+  return [content.manifest, ...files].map(({ sha256 }) => sha256);
+}
+
+const handlers: { [Name in CallableName]: Handler<Name> } = {
+  requestSignInCode(server, { email }) {
+    server.signInCodes.set(email, SIGN_IN_CODE);
+    return {};
+  },
+
+  verifySignInCode(server, { email, code }) {
+    const user = server.listRecords('users').find((candidate) => candidate.email === email);
+    if (!user?.active || server.signInCodes.get(email) !== code) {
+      throw new AppError('sign-in-code-invalid', 'code is wrong or used');
+    }
+    server.signInCodes.delete(email);
+    return issueCredentials(server, user);
+  },
+
+  exchangeToken: (server, _input, claims) => issueCredentials(server, identifyUser(server, claims)),
+
+  beginUpload(server, { documentId, uploadId, title, folder, fileName, sizeBytes }, claims) {
+    const user = authenticateManager(server, claims);
+    const existing = server.getRecord('documents', documentId);
+    const document =
+      existing && (existing.content || existing.upload?.id === uploadId)
+        ? existing
+        : server.setRecord('documents', {
+            ...createEmptyDocument(user, documentId),
+            title,
+            folder,
+            sizeBytes,
+            upload: { id: uploadId, fileName, sizeBytes, pageCount: 0, convertedPageCount: 0 },
+          });
+    const missingParts = listMissingParts(server, uploadId, sizeBytes).map(({ index, key }) => ({
+      index,
+      url: server.media.signUrl(key),
+    }));
+    return { document, missingParts };
+  },
+
+  /** The document stays `converting` until the test calls `completeConversion`. */
+  completeUpload(server, { documentId, uploadId }, claims) {
+    authenticateManager(server, claims);
+    const document = server.requireRecord('documents', documentId);
+    if (document.content) return { document };
+    if (listMissingParts(server, uploadId, document.sizeBytes).length > 0) {
+      throw new AppError('upload-incomplete', `upload ${uploadId} lacks parts`);
+    }
+    const fields = { status: 'converting', error: null, errorCode: null } as const;
+    return { document: server.updateRecord('documents', documentId, fields) };
+  },
+
+  cancelUpload(server, { documentId, uploadId }, claims) {
+    authenticateManager(server, claims);
+    if (server.getRecord('documents', documentId)?.upload?.id === uploadId) {
+      server.deleteRecord('documents', documentId);
+    }
+    return {};
+  },
+
+  getMediaUrls(server, { requests }, claims) {
+    const user = authenticateUser(server, claims);
+    const hashes = requests.flatMap(({ source, hashes }) =>
+      listReadableHashes(server, user, source).filter((hash) => hashes.includes(hash)),
+    );
+    return { urls: Object.fromEntries(hashes.map((hash) => [hash, server.media.signUrl(hash)])) };
+  },
+
+  publishPresentation: (server, input, claims) => ({
+    presentation: publishVersion(server, authenticateManager(server, claims), input),
+  }),
+
+  assignPresentation(server, { presentationId, ...assignment }, claims) {
+    authenticateManager(server, claims);
+    return { presentation: server.updateRecord('presentations', presentationId, assignment) };
+  },
+};
+
+export function handleCall<Name extends CallableName>(
+  server: FakeServer,
+  claims: TokenClaims | null,
+  name: Name,
+  input: unknown,
+): CallableOutput<Name> {
+  const result = callables[name].input.safeParse(input);
+  if (!result.success) throw new AppError('invalid-input', result.error.message);
+  return handlers[name](server, result.data as ParsedInput<Name>, claims);
+}

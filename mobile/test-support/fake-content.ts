@@ -1,0 +1,140 @@
+import {
+  AppError,
+  getVersionId,
+  type LibraryDocument,
+  listManifestFiles,
+  listManifestPages,
+  type Manifest,
+  type ManifestSlide,
+  type DraftSlide,
+  type Page,
+  type ParsedInput,
+  type Presentation,
+  sumFileSizes,
+  type User,
+} from '@deckroam/domain';
+
+import type { FakeServer } from './fake-server';
+
+export function createEmptyDocument(owner: User, id: string): LibraryDocument {
+  return {
+    id,
+    orgId: owner.orgId,
+    title: '',
+    folder: '',
+    kind: 'pdf',
+    sourceUrl: null,
+    pageImageUrls: [],
+    sizeBytes: 0,
+    status: 'uploading',
+    error: null,
+    errorCode: null,
+    upload: null,
+    content: null,
+    assignedTeamIds: [],
+    assignedUserIds: [],
+    createdBy: owner.id,
+    updatedAt: Date.now(),
+  };
+}
+
+function storeManifest(server: FakeServer, content: Manifest) {
+  const [firstPage] = listManifestPages(content);
+  if (!firstPage) throw new AppError('invalid-input', 'the manifest has no pages');
+  const manifest = server.media.storeFile(JSON.stringify(content), 'application/json');
+  const downloadSizeBytes = sumFileSizes([manifest, ...listManifestFiles(content)]);
+  return { manifest, cover: firstPage.thumbnail, downloadSizeBytes };
+}
+
+/** Makes the document `ready`, with pages titled "Page 1", "Page 2" and so on. */
+export function completeConversion(
+  server: FakeServer,
+  documentId: string,
+  pageCount = 3,
+): LibraryDocument {
+  const pages = Array.from({ length: pageCount }, (_, index): Page => {
+    const number = index + 1;
+    return {
+      id: `page-${number}`,
+      image: server.media.storeFile(`image ${number} of ${documentId}`, 'image/webp'),
+      thumbnail: server.media.storeFile(`thumbnail ${number} of ${documentId}`, 'image/webp'),
+      width: 1920,
+      height: 1080,
+      title: `Page ${number}`,
+      text: `Text of page ${number}`,
+      notes: '',
+      links: [],
+    };
+  });
+  const source = server.media.storeFile(`source of ${documentId}`, 'application/pdf');
+  const summary = storeManifest(server, { schemaVersion: 1, kind: 'document', source, pages });
+  return server.updateRecord('documents', documentId, {
+    status: 'ready',
+    upload: null,
+    sourceUrl: source.sha256,
+    pageImageUrls: pages.map(({ image }) => image.sha256),
+    content: { ...summary, version: 1, pageIds: pages.map(({ id }) => id) },
+  });
+}
+
+function resolveSlide(server: FakeServer, slide: DraftSlide): ManifestSlide {
+  const { id, documentId, pageId, title, notes } = slide;
+  const content = server.getRecord('documents', documentId)?.content;
+  if (!content) throw new AppError('document-not-ready', `document ${documentId} has no content`);
+  const pageIndex = content.pageIds.indexOf(pageId);
+  const page = listManifestPages(server.media.readManifest(content.manifest))[pageIndex];
+  if (!page) throw new AppError('page-missing', `document ${documentId} has no page ${pageId}`);
+  return {
+    id,
+    documentId,
+    pageIndex,
+    page,
+    title: title ?? page.title,
+    notes: notes ?? page.notes,
+  };
+}
+
+export function publishVersion(
+  server: FakeServer,
+  owner: User,
+  { presentationId, requestId, content }: ParsedInput<'publishPresentation'>,
+): Presentation {
+  const previous = server.getRecord('presentations', presentationId);
+  if (previous && previous.createdBy !== owner.id) {
+    throw new AppError('not-owner', `createdBy is ${previous.createdBy}`);
+  }
+  const versions = server.listRecords('presentationVersions');
+  if (previous && versions.some((version) => version.requestId === requestId)) return previous;
+
+  const slides = content.slides.map((slide) => resolveSlide(server, slide));
+  const fields = {
+    ...content,
+    ...storeManifest(server, { schemaVersion: 1, kind: 'presentation', slides }),
+    orgId: owner.orgId,
+    version: (previous?.version ?? 0) + 1,
+    publishedAt: Date.now(),
+    slides: slides.map(({ id, documentId, pageIndex }, order) => ({
+      id,
+      documentId,
+      pageIndex,
+      order,
+    })),
+  };
+  server.setRecord('presentationVersions', {
+    ...fields,
+    id: getVersionId(presentationId, fields.version),
+    presentationId,
+    publishedBy: owner.id,
+    requestId,
+  });
+  server.deleteRecord('presentationDrafts', presentationId);
+  return server.setRecord('presentations', {
+    ...fields,
+    id: presentationId,
+    status: 'published',
+    assignedTeamIds: previous?.assignedTeamIds ?? [],
+    assignedUserIds: previous?.assignedUserIds ?? [],
+    createdBy: owner.id,
+    updatedAt: fields.publishedAt,
+  });
+}

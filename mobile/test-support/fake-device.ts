@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+
+import { AppError } from '@deckroam/domain';
+import { createStore } from 'zustand/vanilla';
+
+import type { TokenClaims } from '@/services/backend';
+import type { NetworkState, PickedFile } from '@/services/device';
+import type { Services } from '@/services/services';
+
+import { createFakeBackend } from './fake-backend';
+import type { FakeServer } from './fake-server';
+import { FaultInjector } from './fault-injector';
+import { createMemoryFileStore } from './memory-file-store';
+import { createMemoryKeyValueStore } from './memory-key-value-store';
+
+/** Returns `service` with methods that, after `signal` aborts, have no effect and never settle. */
+function bindToProcess<Service extends object>(service: Service, signal: AbortSignal): Service {
+  const pendingForever = new Promise(() => {});
+  const methods = Object.entries(service).map(([name, method]) => [
+    name,
+    (...parameters: unknown[]) => {
+      if (signal.aborted) return name === 'watchRecord' ? () => {} : pendingForever;
+      const result = method(...parameters);
+      if (!(result instanceof Promise)) return result;
+      return result.finally(() => signal.aborted && pendingForever);
+    },
+  ]);
+  return Object.fromEntries(methods);
+}
+
+/** A phone. Its fields outlive a process, so a second `startProcess` simulates a restart. */
+export class FakeDevice {
+  readonly faults = new FaultInjector();
+  readonly keyValueEntries = new Map<string, string>();
+  readonly files = new Map<string, Buffer>();
+  readonly network = createStore<NetworkState>(() => ({ isConnected: true, isMetered: false }));
+  readonly lifecycle = createStore(() => ({ isForeground: true }));
+  readonly playedHaptics: string[] = [];
+  /** The stored sign-in token. */
+  claims: TokenClaims | null = null;
+  /** A larger file cannot be written. Writing does not change the value. */
+  freeBytes = 2 ** 34;
+  /** Added to the wall clock, as when the user changes it. */
+  clockOffsetMs = 0;
+  isLockEnrolled = true;
+  isUnlockAccepted = true;
+  isInPresentMode = false;
+  private pickedFiles: PickedFile[] = [];
+  private processController = new AbortController();
+
+  constructor(readonly server: FakeServer) {}
+
+  setConnected(isConnected: boolean): void {
+    this.network.setState({ isConnected });
+  }
+
+  setMetered(isMetered: boolean): void {
+    this.network.setState({ isMetered });
+  }
+
+  setForeground(isForeground: boolean): void {
+    this.lifecycle.setState({ isForeground });
+  }
+
+  assertConnected(): void {
+    if (!this.network.getState().isConnected) {
+      throw new AppError('unavailable', 'isConnected is false');
+    }
+  }
+
+  /** Creates a temporary file, which the document picker returns the next time that it opens. */
+  addPickedFile(name: string, sizeBytes: number): PickedFile {
+    const file = { uri: `file:///cache/${randomUUID()}`, name, sizeBytes };
+    this.files.set(file.uri, Buffer.alloc(sizeBytes, name));
+    this.pickedFiles.push(file);
+    return file;
+  }
+
+  /** Cuts the running process off from storage and the network, with no chance to save. */
+  killProcess(): void {
+    this.processController.abort();
+  }
+
+  /** Kills the running process, and returns the services of a new one. */
+  startProcess(): Services {
+    this.killProcess();
+    this.processController = new AbortController();
+    const { signal } = this.processController;
+    return {
+      backend: bindToProcess(createFakeBackend(this), signal),
+      files: bindToProcess(createMemoryFileStore(this), signal),
+      keyValueStore: bindToProcess(
+        createMemoryKeyValueStore(this.keyValueEntries, this.faults),
+        signal,
+      ),
+      network: {
+        subscribe: (listener) => {
+          void Promise.resolve().then(() => listener(this.network.getState()));
+          return this.network.subscribe((state) => listener(state));
+        },
+      },
+      lifecycle: {
+        subscribe: (listener) =>
+          this.lifecycle.subscribe(({ isForeground }) => listener(isForeground)),
+      },
+      deviceLock: {
+        isEnrolled: async () => this.isLockEnrolled,
+        authenticate: async () => this.isUnlockAccepted,
+      },
+      documentPicker: { pickFiles: async () => this.pickedFiles.splice(0) },
+      display: {
+        enterPresentMode: async () => void (this.isInPresentMode = true),
+        exitPresentMode: async () => void (this.isInPresentMode = false),
+      },
+      haptics: { play: (feedback) => void this.playedHaptics.push(feedback) },
+      clock: {
+        getTime: () => Date.now() + this.clockOffsetMs,
+        getMonotonicTime: () => performance.now(),
+      },
+      ids: { createId: randomUUID },
+    };
+  }
+}
