@@ -18,6 +18,8 @@ export function createFirebaseClients(
   options: FirebaseOptions,
   persistence: Persistence,
 ): FirebaseClients {
+  // At the default level, the Lite SDK writes the body of each failed request to the device log.
+  lite.setLogLevel('error');
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence }),

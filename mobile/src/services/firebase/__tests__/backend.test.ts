@@ -1,5 +1,5 @@
 import { createSessionsQuery } from '@deckroam/domain';
-import { deleteApp, getApps, setLogLevel } from 'firebase/app';
+import { deleteApp, getApps } from 'firebase/app';
 
 import { createAuthPersistence } from '../auth-persistence';
 import { createFirebaseBackend } from '../backend';
@@ -72,7 +72,6 @@ function expireIdToken() {
 }
 
 beforeEach(() => {
-  setLogLevel('silent');
   storedValues = new Map();
   answerAuthRequest = acceptAuthRequest;
   answerDataRequest = jest.fn(() => Response.json({ result: {} }));
