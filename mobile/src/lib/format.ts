@@ -4,6 +4,10 @@ export function formatCount(count: number, singularNoun: string): string {
   return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
 
+export function formatPeopleCount(count: number): string {
+  return count === 1 ? '1 person' : `${count} people`;
+}
+
 export function formatBytes(sizeBytes: number): string {
   const kilobytes = Math.ceil(sizeBytes / 1024);
   if (kilobytes < 1000) return `${kilobytes} KB`;

@@ -14,9 +14,17 @@ const CHIP_HEIGHT = 32;
 interface ChipProps extends Action {
   isSelected?: boolean;
   icon?: IconName;
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
 }
 
-export function Chip({ label, onPress, isSelected = false, icon }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  isSelected = false,
+  icon,
+  accessibilityLabel = label,
+}: ChipProps) {
   const { colors } = useTheme();
   const { haptics } = useServices();
   const color = isSelected ? 'accent' : 'textMuted';
@@ -24,7 +32,7 @@ export function Chip({ label, onPress, isSelected = false, icon }: ChipProps) {
   return (
     <AppPressable
       role="button"
-      label={label}
+      label={accessibilityLabel}
       aria-selected={isSelected}
       onPress={() => {
         haptics.play('selection');

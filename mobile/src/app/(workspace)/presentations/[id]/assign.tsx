@@ -1,0 +1,1 @@
+export { AssignPresentationScreen as default } from '@/components/assign/assign-presentation-screen';

@@ -1,0 +1,1 @@
+export { ChoosePagesScreen as default } from '@/components/editor/choose-pages-screen';

@@ -1,0 +1,1 @@
+export { ChooseDocumentScreen as default } from '@/components/editor/choose-document-screen';

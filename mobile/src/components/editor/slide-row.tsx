@@ -1,0 +1,87 @@
+import type { DraftSlide } from '@deckroam/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MediaThumbnail } from '@/components/content/media-thumbnail';
+import { AppPressable } from '@/components/ui/app-pressable';
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { getRowLabel } from '@/components/ui/row-content';
+import { StatusLabel } from '@/components/ui/status-label';
+import { spacing } from '@/constants/theme';
+import { useSlidePage } from '@/hooks/use-slide-page';
+import { useTheme } from '@/hooks/use-theme';
+import type { DocumentSummary } from '@/lib/content/catalogue-records';
+import { getDefaultSlideTitle } from '@/lib/editor/draft-content';
+import { getSlideProblem, type SlideProblem } from '@/lib/editor/publish-checks';
+
+export const THUMBNAIL_WIDTH = 88;
+
+const PROBLEM_LABELS: Record<SlideProblem, string> = {
+  'document-missing': 'Its document was deleted',
+  'document-not-ready': 'Its document isn’t ready',
+  'page-missing': 'No longer in its document',
+};
+
+interface SlideRowProps {
+  slide: DraftSlide;
+  index: number;
+  document: DocumentSummary | undefined;
+  isExpanded: boolean;
+  onPress: () => void;
+  /** Shown under the row while it is expanded. */
+  children: ReactNode;
+}
+
+export function SlideRow({ slide, index, document, isExpanded, onPress, children }: SlideRowProps) {
+  const { colors } = useTheme();
+  const { page, content } = useSlidePage(slide, document);
+  const problem = getSlideProblem(slide, document);
+  const title = slide.title ?? getDefaultSlideTitle(page?.title ?? '', index);
+  const pageIndex = document?.content?.pageIds.indexOf(slide.pageId) ?? 0;
+  const subtitle = problem ? PROBLEM_LABELS[problem] : `Page ${pageIndex + 1} · ${document?.title}`;
+
+  return (
+    <View style={isExpanded && { backgroundColor: colors.surfaceStrong }}>
+      <AppPressable
+        role="button"
+        label={getRowLabel(`${index + 1}. ${title}`, subtitle)}
+        accessibilityHint="Move or remove this slide"
+        aria-expanded={isExpanded}
+        feedback="highlight"
+        onPress={onPress}
+        style={styles.row}
+      >
+        <AppText variant="badge" color="textMuted" isTabular isCentered style={styles.number}>
+          {index + 1}
+        </AppText>
+        <MediaThumbnail content={content} file={page?.thumbnail} width={THUMBNAIL_WIDTH} />
+        <View style={styles.text}>
+          <AppText numberOfLines={2}>{title}</AppText>
+          {problem ? (
+            <StatusLabel tone="danger" icon="alert-triangle" label={subtitle} />
+          ) : (
+            <AppText variant="caption" color="textMuted" numberOfLines={1}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        <Icon name={isExpanded ? 'chevron-up' : 'more-horizontal'} size={18} color="textMuted" />
+      </AppPressable>
+      {isExpanded && children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm + spacing.xxs,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.md,
+  },
+  number: { minWidth: spacing.xl, flexShrink: 0 },
+  text: { flex: 1, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,31 @@
+import { expect, test } from 'vitest';
+
+import { findPublishBlocker, getSlideProblem } from '../publish-checks';
+
+const DOCUMENT = { id: 'document', content: { pageIds: ['a', 'b'] } };
+const DOCUMENTS_BY_ID = new Map([[DOCUMENT.id, DOCUMENT]]);
+
+function createSlide(pageId) {
+  return { id: pageId, documentId: DOCUMENT.id, pageId, title: null, notes: null };
+}
+
+test.each([
+  ['a', DOCUMENT, null],
+  ['a', undefined, 'document-missing'],
+  ['a', { content: null }, 'document-not-ready'],
+  ['x', DOCUMENT, 'page-missing'],
+])('page %s of %j has the problem %s', (pageId, document, expected) => {
+  expect(getSlideProblem(createSlide(pageId), document)).toBe(expected);
+});
+
+test.each([
+  ['Offer', ['a', 'b'], undefined],
+  [' ', ['a'], 'Enter a title.'],
+  ['Offer', [], 'Add at least one slide.'],
+  ['Offer', ['a', 'x'], 'Slide 2 isn’t available. Remove it to publish.'],
+  ['Offer', ['x', 'a', 'y'], 'Slide 1 and 1 more aren’t available. Remove them to publish.'],
+])('title %j with pages %j is blocked by: %s', (title, pageIds, expected) => {
+  const content = { title, tags: [], personalFields: [], slides: pageIds.map(createSlide) };
+
+  expect(findPublishBlocker(content, DOCUMENTS_BY_ID)).toBe(expected);
+});

@@ -1,0 +1,89 @@
+import {
+  createTextSchema,
+  type DraftContent,
+  type DraftSlide,
+  foldText,
+  LIMITS,
+  type ManifestSlide,
+  truncateText,
+} from '@deckroam/domain';
+
+export const tagSchema = createTextSchema(LIMITS.tagLength).min(1, 'Enter a tag.');
+
+/** Returns the title that publishing gives a slide with no title of its own. */
+export function getDefaultSlideTitle(pageTitle: string, slideIndex: number): string {
+  return truncateText(pageTitle, LIMITS.titleLength) || `Slide ${slideIndex + 1}`;
+}
+
+/** Reverses publishing: a title or notes that came from the page follow the page again. */
+export function createDraftSlides(slides: ManifestSlide[]): DraftSlide[] {
+  return slides.map(({ id, documentId, page, title, notes }, slideIndex) => ({
+    id,
+    documentId,
+    pageId: page.id,
+    title: title === getDefaultSlideTitle(page.title, slideIndex) ? null : title,
+    notes: notes === page.notes ? null : notes,
+  }));
+}
+
+/** Drops the other fields of a draft or presentation record. */
+export function pickDraftContent(record: DraftContent): DraftContent {
+  const { title, tags, slides, personalFields } = record;
+  return { title, tags, slides, personalFields };
+}
+
+export function isContentEmpty({ title, tags, slides, personalFields }: DraftContent): boolean {
+  return title.trim() === '' && tags.length + slides.length + personalFields.length === 0;
+}
+
+export function setTitle(content: DraftContent, title: string): DraftContent {
+  return { ...content, title: truncateText(title, LIMITS.titleLength) };
+}
+
+function includesTag(tags: string[], tag: string): boolean {
+  return tags.some((other) => foldText(other) === foldText(tag));
+}
+
+/** Ignores a tag that differs from an existing one only by case or accents. */
+export function addTag(content: DraftContent, tag: string): DraftContent {
+  if (includesTag(content.tags, tag)) return content;
+  return { ...content, tags: [...content.tags, truncateText(tag, LIMITS.tagLength)] };
+}
+
+export function removeTag(content: DraftContent, tag: string): DraftContent {
+  return { ...content, tags: content.tags.filter((other) => other !== tag) };
+}
+
+/** Lists the `usedTags` that contain `query` and are not among `currentTags`, alphabetically. */
+export function suggestTags(usedTags: string[], currentTags: string[], query: string): string[] {
+  const foldedQuery = foldText(query.trim());
+  return [...new Set(usedTags)]
+    .filter((tag) => foldText(tag).includes(foldedQuery) && !includesTag(currentTags, tag))
+    .sort((first, second) => first.localeCompare(second));
+}
+
+export function appendPages(
+  content: DraftContent,
+  documentId: string,
+  pageIds: string[],
+  createSlideId: () => string,
+): DraftContent {
+  const slides = pageIds.map((pageId) => ({
+    id: createSlideId(),
+    documentId,
+    pageId,
+    title: null,
+    notes: null,
+  }));
+  return { ...content, slides: [...content.slides, ...slides] };
+}
+
+/** Places `slide` at `index`, moving it if `content` already has it. */
+export function placeSlide(content: DraftContent, slide: DraftSlide, index: number): DraftContent {
+  const { slides } = removeSlide(content, slide.id);
+  return { ...content, slides: [...slides.slice(0, index), slide, ...slides.slice(index)] };
+}
+
+export function removeSlide(content: DraftContent, slideId: string): DraftContent {
+  return { ...content, slides: content.slides.filter((slide) => slide.id !== slideId) };
+}
