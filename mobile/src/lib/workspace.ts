@@ -98,11 +98,12 @@ export class Workspace {
     await Promise.all([
       this.preferences.load(),
       this.lastSyncedAt.load(),
-      this.catalogue.state.load(),
+      // The next pull replaces an unreadable catalogue.
+      this.catalogue.state.load().catch(logFailure),
       this.queue.load().then(() => this.recorder.load()),
       this.downloads.load(),
       this.uploads.jobs.load(),
-      this.queryCache.load().catch(logFailure),
+      this.queryCache.load(),
       this.fetcher.deletePartialFiles(),
     ]);
   }
@@ -166,7 +167,7 @@ export class Workspace {
 
   private async readProfile(): Promise<Profile> {
     const { backend } = this.context;
-    const { user } = await backend.verifyUser();
+    const user = await backend.verifyUser();
     const organisation = await backend.getRecord('organisations', user.orgId);
     if (!organisation) throw new AppError('not-found', `organisation ${user.orgId} does not exist`);
     const profile = { user, organisation };
@@ -184,7 +185,8 @@ export class Workspace {
   private async applySentOperation(operation: WriteOperation): Promise<void> {
     switch (operation.type) {
       case 'create':
-        return addSyncedSession(this.context, this.queryCache.client, operation.record);
+        await addSyncedSession(this.context, this.queryCache.client, operation.record);
+        return this.queryCache.save();
       case 'set':
         return this.catalogue.saveDraft(operation.record);
       case 'delete':

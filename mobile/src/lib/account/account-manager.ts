@@ -2,6 +2,7 @@ import { type CallableOutput, type ErrorCode, getErrorCode } from '@deckroam/dom
 import { createStore } from 'zustand/vanilla';
 
 import { logFailure } from '@/lib/async/log-failure';
+import { throwIfCancelled } from '@/lib/async/run-transfer';
 import { withTimeout } from '@/lib/async/with-timeout';
 import { StoredValue } from '@/lib/storage/stored-value';
 import { Workspace } from '@/lib/workspace';
@@ -26,8 +27,8 @@ type Credentials = CallableOutput<'verifySignInCode'>;
 export class AccountManager {
   readonly store = createStore<AccessState>(() => ({ status: 'loading' }));
   private readonly account: StoredValue<Account | null>;
-  /** A code is single-use, so Retry reuses the request that already submitted it. */
-  private verification: { key: string; credentials: Promise<Credentials> } | null = null;
+  /** A code is single-use, so Retry reuses its result, even one that arrived after the timeout. */
+  private acceptedCode: { email: string; code: string; credentials: Credentials } | null = null;
 
   constructor(private readonly services: Services) {
     this.account = new StoredValue<Account | null>(services.keyValueStore, 'account', null);
@@ -69,11 +70,15 @@ export class AccountManager {
   }
 
   async signIn(email: string, code: string): Promise<void> {
-    const { user, organisation } = await withTimeout(this.authenticate(email, code), 'signIn');
-    this.verification = null;
+    const controller = new AbortController();
+    const { user, organisation } = await withTimeout(
+      this.authenticate(email, code, controller.signal),
+      'signIn',
+    ).finally(() => controller.abort());
     const account = { user, organisation, offlineMs: 0, measuredAt: this.services.clock.getTime() };
     const workspace = await this.loadWorkspace(account);
     await this.account.set(account);
+    this.acceptedCode = null;
     this.openWorkspace(workspace, 'unlocked');
   }
 
@@ -92,18 +97,19 @@ export class AccountManager {
     if ('workspace' in state) state.workspace.close();
   }
 
-  private async authenticate(email: string, code: string): Promise<Credentials> {
+  private async authenticate(
+    email: string,
+    code: string,
+    signal: AbortSignal,
+  ): Promise<Credentials> {
     const { backend } = this.services;
-    const key = `${email} ${code}`;
-    if (this.verification?.key !== key) {
-      const request = backend.call('verifySignInCode', { email, code });
-      const verification = { key, credentials: withTimeout(request, 'verifySignInCode') };
-      this.verification = verification;
-      verification.credentials.catch(() => {
-        if (this.verification === verification) this.verification = null;
-      });
+    if (this.acceptedCode?.email !== email || this.acceptedCode.code !== code) {
+      const credentials = await backend.call('verifySignInCode', { email, code });
+      this.acceptedCode = { email, code, credentials };
     }
-    const credentials = await this.verification.credentials;
+    // After the timeout, the token could replace that of a user who has signed in since.
+    throwIfCancelled(signal);
+    const { credentials } = this.acceptedCode;
     await backend.signIn(credentials.customToken);
     return credentials;
   }
@@ -122,6 +128,7 @@ export class AccountManager {
   }
 
   private openWorkspace(workspace: Workspace, status: 'locked' | 'unlocked'): void {
+    this.close();
     this.store.setState({ status, workspace }, true);
     workspace.start();
   }

@@ -1,12 +1,13 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import {
+  type Persister,
   persistQueryClientRestore,
   persistQueryClientSave,
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 
 import { coalesceRuns } from '@/lib/async/coalesce-runs';
+import { logFailure } from '@/lib/async/log-failure';
 import { createFileTextStorage } from '@/lib/storage/file-text-storage';
 import { SCHEMA_VERSION } from '@/lib/storage/stored-format';
 import type { UserContext } from '@/lib/user-context';
@@ -15,6 +16,20 @@ const STALE_TIME_MS = 5 * 60_000;
 
 /** The first element of the key of a query whose result is a local file, and is not persisted. */
 export const MEDIA_QUERY_SCOPE = 'media';
+
+/** Unlike the library's storage persisters, it writes without a delay and reports a failure. */
+function createFilePersister({ services, getPath }: UserContext): Persister {
+  const storage = createFileTextStorage(services);
+  const key = getPath('query-cache');
+  return {
+    persistClient: (client) => storage.setItem(key, JSON.stringify(client)),
+    restoreClient: async () => {
+      const text = await storage.getItem(key);
+      return text === null ? undefined : JSON.parse(text);
+    },
+    removeClient: () => services.keyValueStore.removeItem(key),
+  };
+}
 
 /** One user's remote lists, kept in a file so that they are readable offline. */
 export class QueryCache {
@@ -25,18 +40,14 @@ export class QueryCache {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  /** Resolves once the current data is durable. */
+  readonly save = coalesceRuns(() => persistQueryClientSave(this.options));
   private readonly options: PersistQueryClientOptions;
-  private readonly save = coalesceRuns(() => persistQueryClientSave(this.options));
 
   constructor(private readonly context: UserContext) {
-    const { keyValueStore } = context.services;
-    const storage = {
-      ...createFileTextStorage(context.services),
-      removeItem: (key: string) => keyValueStore.removeItem(key),
-    };
     this.options = {
       queryClient: this.client,
-      persister: createAsyncStoragePersister({ storage, key: context.getPath('query-cache') }),
+      persister: createFilePersister(context),
       buster: String(SCHEMA_VERSION),
       maxAge: Infinity,
       dehydrateOptions: {
@@ -48,10 +59,11 @@ export class QueryCache {
   }
 
   async load(): Promise<void> {
-    await persistQueryClientRestore(this.options);
+    await persistQueryClientRestore(this.options).catch(logFailure);
     const unsubscribe = this.client.getQueryCache().subscribe((event) => {
       const hasNewData = event.type === 'updated' && event.action.type === 'success';
-      if (hasNewData && event.query.queryKey[0] !== MEDIA_QUERY_SCOPE) void this.save();
+      if (hasNewData && event.query.queryKey[0] !== MEDIA_QUERY_SCOPE)
+        this.save().catch(logFailure);
     });
     this.context.signal.addEventListener('abort', unsubscribe);
   }

@@ -81,14 +81,13 @@ export class UserBackend {
   }
 
   /** Reads the user's own record, and exchanges the token if its role is stale. */
-  async verifyUser(): Promise<{ user: User; wasTokenStale: boolean }> {
+  async verifyUser(): Promise<User> {
     const user = await this.getRecord('users', this.userId);
     if (!user?.active) {
       throw new AppError('account-deactivated', `user ${this.userId} is inactive or deleted`);
     }
-    const wasTokenStale = (await this.getClaims()).role !== user.role;
-    if (wasTokenStale) await this.exchangeToken();
-    return { user, wasTokenStale };
+    if ((await this.getClaims()).role !== user.role) await this.exchangeToken();
+    return user;
   }
 
   private async exchangeToken(): Promise<void> {

@@ -36,7 +36,8 @@ function getPullKey({ user, organisation }: Profile): string {
 /** The phone's copy of the content records that the user may see. */
 export class Catalogue {
   readonly state: StoredValue<CatalogueState>;
-  private changesDuringPull: CatalogueChange[] = [];
+  /** Null while no pull is running. */
+  private changesDuringPull: CatalogueChange[] | null = null;
   private isInvalidated = false;
 
   constructor(private readonly context: UserContext) {
@@ -49,24 +50,19 @@ export class Catalogue {
     const pullKey = getPullKey(profile);
     if (pullKey === this.state.get().pullKey && !this.isInvalidated) return;
 
-    const { backend } = this.context;
-    const { user } = profile;
-    this.changesDuringPull = [];
-    const [presentations, documents, drafts] = await Promise.all([
-      backend.queryAllRecords(createPresentationsQuery(user)),
-      backend.queryAllRecords(createDocumentsQuery(user)),
-      canManageContent(user) ? backend.queryAllRecords(createDraftsQuery(user)) : [],
-    ]);
-    let state: CatalogueState = {
-      pullKey,
-      presentations: presentations.map(summarisePresentation),
-      documents: documents.map(summariseDocument),
-      drafts,
-    };
-    // A query can have been answered before a change that this phone has since made.
-    for (const change of this.changesDuringPull) state = { ...state, ...change(state) };
     this.isInvalidated = false;
-    await this.state.set(state);
+    this.changesDuringPull = [];
+    try {
+      let state: CatalogueState = { pullKey, ...(await this.queryRecords(profile)) };
+      // A query can have been answered before a change that this phone has since made.
+      for (const change of this.changesDuringPull) state = { ...state, ...change(state) };
+      await this.state.set(state);
+    } catch (error) {
+      this.invalidate();
+      throw error;
+    } finally {
+      this.changesDuringPull = null;
+    }
   }
 
   /** Makes the next pull read everything. A draft does not change the content revision. */
@@ -102,8 +98,22 @@ export class Catalogue {
     return this.applyChange(({ drafts }) => ({ drafts: removeRecord(drafts, id) }));
   }
 
+  private async queryRecords({ user }: Profile): Promise<CatalogueRecords> {
+    const { backend } = this.context;
+    const [presentations, documents, drafts] = await Promise.all([
+      backend.queryAllRecords(createPresentationsQuery(user)),
+      backend.queryAllRecords(createDocumentsQuery(user)),
+      canManageContent(user) ? backend.queryAllRecords(createDraftsQuery(user)) : [],
+    ]);
+    return {
+      presentations: presentations.map(summarisePresentation),
+      documents: documents.map(summariseDocument),
+      drafts,
+    };
+  }
+
   private applyChange(change: CatalogueChange): Promise<void> {
-    this.changesDuringPull.push(change);
+    this.changesDuringPull?.push(change);
     const state = this.state.get();
     return this.state.set({ ...state, ...change(state) });
   }

@@ -57,9 +57,7 @@ export class DownloadManager {
   /** Removes withdrawn content and downloads what is missing or outdated. Never rejects. */
   reconcile(): Promise<void> {
     const active = this.activeDownload;
-    const activeContent = this.listOutdatedContent().find(
-      ({ itemId }) => itemId === active?.itemId,
-    );
+    const activeContent = active && this.findOutdatedContent(active.itemId);
     if (!activeContent || this.getWaitingState(activeContent)) active?.controller.abort();
     this.resetActivities();
     return this.runReconciliation();
@@ -68,7 +66,7 @@ export class DownloadManager {
   /** Downloads the item now, on any connection, and keeps it up to date. */
   async download(itemId: string): Promise<void> {
     await this.choices.set(itemId, true);
-    this.requestedItemIds.add(itemId);
+    if (this.findOutdatedContent(itemId)) this.requestedItemIds.add(itemId);
     await this.reconcile();
   }
 
@@ -87,22 +85,27 @@ export class DownloadManager {
     await this.directory.deleteUnreferencedFiles(this.policy.listPinnedManifests());
   }
 
+  /** Frees space before each download, so that a removal never waits for the whole queue. */
   private async reconcileOnce(): Promise<void> {
-    if (this.context.signal.aborted) return;
-    await this.uninstallWithdrawnContent();
-    await this.collectGarbage();
-    for (let content = this.findQueuedContent(); content; content = this.findQueuedContent()) {
+    while (!this.context.signal.aborted) {
+      await this.uninstallWithdrawnContent();
+      await this.collectGarbage();
+      const content = this.findQueuedContent();
+      if (!content) return;
       await this.install(content);
     }
-    await this.collectGarbage();
   }
 
   private listOutdatedContent(): AvailableContent[] {
     return (this.policy.listAvailableContent() ?? []).filter((content) => {
       const installed = this.installed.get(content.itemId);
       const isKept = this.choices.get(content.itemId) ?? (content.isAssigned || !!installed);
-      return isKept && installed?.version !== content.version;
+      return isKept && (installed?.version ?? 0) < content.version;
     });
+  }
+
+  private findOutdatedContent(itemId: string): AvailableContent | undefined {
+    return this.listOutdatedContent().find((content) => content.itemId === itemId);
   }
 
   private getWaitingState({ itemId }: AvailableContent) {
@@ -170,7 +173,7 @@ export class DownloadManager {
   /** Recomputes one item's activity: a newer version may have arrived during its download. */
   private requeue(itemId: string): void {
     const { [itemId]: _, ...activities } = this.activities.getState();
-    const content = this.listOutdatedContent().find((candidate) => candidate.itemId === itemId);
+    const content = this.findOutdatedContent(itemId);
     if (content) activities[itemId] = { state: this.getWaitingState(content) ?? 'queued' };
     this.activities.setState(activities, true);
   }

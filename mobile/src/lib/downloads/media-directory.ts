@@ -30,7 +30,7 @@ export class MediaDirectory {
   }
 
   async readManifest(file: MediaFile): Promise<Manifest> {
-    return manifestSchema.parse(JSON.parse(await this.files.readText(this.getPath(file))));
+    return manifestSchema.parse(await this.readJson(file));
   }
 
   /** Deletes every file except `manifests` and the files that they list. */
@@ -44,9 +44,15 @@ export class MediaDirectory {
     for (const name of unreferencedNames) await this.files.delete(`${this.path}/${name}`);
   }
 
+  private async readJson(file: MediaFile): Promise<unknown> {
+    return JSON.parse(await this.files.readText(this.getPath(file)));
+  }
+
   private async listReferencedFiles(manifest: MediaFile): Promise<MediaFile[]> {
     try {
-      return [manifest, ...listManifestFiles(await this.readManifest(manifest))];
+      // None of the files of a manifest with a newer schema has been downloaded.
+      const { data } = manifestSchema.safeParse(await this.readJson(manifest));
+      return data ? [manifest, ...listManifestFiles(data)] : [manifest];
     } catch (error) {
       if (getErrorCode(error) === 'file-missing') return [];
       throw error;

@@ -1,4 +1,9 @@
-import type { DraftContent, PresentationDraft } from '@deckroam/domain';
+import {
+  AppError,
+  type DraftContent,
+  draftContentSchema,
+  type PresentationDraft,
+} from '@deckroam/domain';
 
 import type { Catalogue } from '@/lib/content/catalogue';
 import type { QueueItem } from '@/lib/sync/queue-item';
@@ -18,10 +23,23 @@ export function mergeDrafts(
   return [...drafts.values()];
 }
 
+function parseContent(content: DraftContent): DraftContent {
+  const result = draftContentSchema.safeParse(content);
+  if (!result.success) throw new AppError('invalid-input', `content: ${result.error.message}`);
+  return result.data;
+}
+
+/** Equal for contents that would publish the same version. */
+function getPublicationKey(presentationId: string, content: DraftContent): string {
+  return JSON.stringify([presentationId, parseContent(content)]);
+}
+
 /** Saves drafts through the write queue, so editing works offline. Publishing needs a connection. */
 export class DraftManager {
   /** Retrying the same content reuses its request id, so a lost reply makes no second version. */
   private lastPublication: { key: string; requestId: string } | null = null;
+  /** The last content saved since each presentation's publication began, by presentation id. */
+  private readonly latestEdits = new Map<string, DraftContent>();
 
   constructor(
     private readonly context: UserContext,
@@ -36,7 +54,9 @@ export class DraftManager {
     return presentationId;
   }
 
-  save(presentationId: string, content: DraftContent): Promise<void> {
+  async save(presentationId: string, content: DraftContent): Promise<void> {
+    // The rules check less than the schema, and a record that fails to parse fails every pull.
+    this.latestEdits.set(presentationId, parseContent(content));
     const { user } = this.context.profile.getState();
     const record: PresentationDraft = {
       ...content,
@@ -45,7 +65,7 @@ export class DraftManager {
       createdBy: user.id,
       updatedAt: this.context.services.clock.getTime(),
     };
-    return this.queue.add({
+    await this.queue.add({
       id: presentationId,
       title: `Draft: ${content.title || 'Untitled'}`,
       operation: { type: 'set', collection: 'presentationDrafts', record },
@@ -53,6 +73,7 @@ export class DraftManager {
   }
 
   discard(presentationId: string): Promise<void> {
+    this.latestEdits.delete(presentationId);
     return this.queue.add({
       id: presentationId,
       title: 'Delete a draft',
@@ -61,11 +82,12 @@ export class DraftManager {
   }
 
   async publish(presentationId: string, content: DraftContent): Promise<void> {
-    const key = JSON.stringify([presentationId, content]);
+    const key = getPublicationKey(presentationId, content);
     if (this.lastPublication?.key !== key) {
       this.lastPublication = { key, requestId: this.context.services.ids.createId() };
     }
     const { requestId } = this.lastPublication;
+    this.latestEdits.delete(presentationId);
     const { presentation } = await this.context.backend.call('publishPresentation', {
       presentationId,
       requestId,
@@ -73,7 +95,10 @@ export class DraftManager {
     });
     this.lastPublication = null;
     await this.catalogue.savePresentation(presentation);
-    // The server deleted the draft, but an autosave that was in flight can have recreated it.
-    await this.discard(presentationId);
+    // The server deleted the draft, but an autosave can have arrived before or after that.
+    const edit = this.latestEdits.get(presentationId);
+    if (edit && getPublicationKey(presentationId, edit) !== key)
+      await this.save(presentationId, edit);
+    else await this.discard(presentationId);
   }
 }

@@ -30,8 +30,9 @@ export async function addSyncedSession(
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, (list) => {
     const [firstPage = [], ...laterPages] = list?.pages ?? [];
+    const otherSessions = firstPage.filter(({ id }) => id !== session.id);
     return {
-      pages: [[{ ...session, syncState: 'synced' as const }, ...firstPage], ...laterPages],
+      pages: [[{ ...session, syncState: 'synced' as const }, ...otherSessions], ...laterPages],
       pageParams: list?.pageParams ?? [null],
     };
   });

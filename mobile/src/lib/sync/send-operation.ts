@@ -1,4 +1,4 @@
-import { getErrorCode } from '@deckroam/domain';
+import { AppError, getErrorCode } from '@deckroam/domain';
 
 import type { UserBackend } from '@/lib/backend/user-backend';
 
@@ -17,6 +17,17 @@ async function sendOnce(backend: UserBackend, operation: WriteOperation): Promis
   }
 }
 
+/** Resolves to false when the rules deny the write. */
+async function trySend(backend: UserBackend, operation: WriteOperation): Promise<boolean> {
+  try {
+    await sendOnce(backend, operation);
+    return true;
+  } catch (error) {
+    if (getErrorCode(error) === 'permission-denied') return false;
+    throw error;
+  }
+}
+
 /**
  * Resolves once the server holds the write. The rules also answer `permission-denied` to a
  * deactivated user, a stale role and the repeat of a committed create, so this rejects with that
@@ -26,15 +37,12 @@ export async function sendOperation(
   backend: UserBackend,
   operation: WriteOperation,
 ): Promise<void> {
-  try {
-    await sendOnce(backend, operation);
-  } catch (error) {
-    if (getErrorCode(error) !== 'permission-denied') throw error;
-    const { wasTokenStale } = await backend.verifyUser();
-    if (operation.type === 'create') {
-      if (await backend.getRecord(operation.collection, operation.record.id)) return;
-    }
-    if (!wasTokenStale) throw error;
-    await sendOnce(backend, operation);
+  if (await trySend(backend, operation)) return;
+  await backend.verifyUser();
+  // Even if the token is current: a concurrent request can have exchanged it since the denial.
+  if (await trySend(backend, operation)) return;
+  if (operation.type === 'create') {
+    if (await backend.getRecord(operation.collection, operation.record.id)) return;
   }
+  throw new AppError('permission-denied', `the ${operation.type} operation was denied twice`);
 }

@@ -1,5 +1,6 @@
 import { type ErrorCode, getErrorCode } from '@deckroam/domain';
 
+import { logFailure } from '@/lib/async/log-failure';
 import { isOutage } from '@/lib/backend/user-backend';
 import { StoredMap } from '@/lib/storage/stored-map';
 import type { UserContext } from '@/lib/user-context';
@@ -85,6 +86,11 @@ export class WriteQueue {
       const status = errorCode === 'internal' ? 'pending' : 'failed';
       return this.replaceUnchangedItem(item, { ...item, status, errorCode });
     }
+    // A storage failure leaves this item pending, and must not stop the items after it.
+    await this.removeSentItem(item).catch(logFailure);
+  }
+
+  private async removeSentItem(item: QueueItem): Promise<void> {
     await this.listener.onSent(item.operation);
     await this.replaceUnchangedItem(item, undefined);
   }

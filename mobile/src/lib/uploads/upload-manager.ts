@@ -1,4 +1,4 @@
-import { assertFileSize, getErrorCode } from '@deckroam/domain';
+import { assertFileSize, type CallableInput, getErrorCode } from '@deckroam/domain';
 import { createStore } from 'zustand/vanilla';
 
 import { coalesceRuns } from '@/lib/async/coalesce-runs';
@@ -28,7 +28,7 @@ export class UploadManager {
   /** The fraction sent, by document id, for the running job. */
   readonly progress = createStore<Record<string, number>>(() => ({}));
   private readonly runJobs = coalesceRuns(() => this.runWaitingJobs().catch(logFailure));
-  private activeUpload: { documentId: string; controller: AbortController } | null = null;
+  private activeUpload: { uploadId: string; controller: AbortController } | null = null;
 
   constructor(
     private readonly context: UserContext,
@@ -53,9 +53,10 @@ export class UploadManager {
       createdAt: clock.getTime(),
       errorCode: null,
     };
-    await this.deleteJob(job.documentId);
     await files.importFile(file.uri, this.getFilePath(job));
+    const previousJob = this.jobs.get(job.documentId);
     await this.jobs.set(job.documentId, job);
+    if (previousJob) await this.abortJob(previousJob);
     void this.runJobs();
     return job.documentId;
   }
@@ -80,12 +81,8 @@ export class UploadManager {
     const uploadId = job?.uploadId ?? document?.upload?.id;
     if (uploadId === undefined) return;
 
-    await this.deleteJob(documentId);
-    await this.queue.add({
-      id: this.context.createRecordId(),
-      title: `Cancel the upload of ${job?.title ?? document?.title}`,
-      operation: { type: 'call', name: 'cancelUpload', input: { documentId, uploadId } },
-    });
+    if (job) await this.abortJob(job);
+    await this.queueCancellation({ documentId, uploadId }, job?.title ?? document?.title);
     if (!document?.content) await this.catalogue.deleteDocument(documentId);
   }
 
@@ -106,9 +103,9 @@ export class UploadManager {
   }
 
   private async runJob(job: UploadJob): Promise<void> {
-    const { documentId } = job;
+    const { documentId, uploadId } = job;
     const controller = new AbortController();
-    this.activeUpload = { documentId, controller };
+    this.activeUpload = { uploadId, controller };
     try {
       const document = await sendUpload(this.context, job, this.getFilePath(job), {
         signal: controller.signal,
@@ -117,23 +114,42 @@ export class UploadManager {
       });
       if (controller.signal.aborted) return;
       await this.catalogue.saveDocument(document);
-      await this.deleteJob(documentId);
+      await this.deleteJob(job);
     } catch (error) {
-      if (controller.signal.aborted) return;
-      const errorCode = getErrorCode(error);
-      await this.jobs.update(documentId, (current) => current && { ...current, errorCode });
+      if (this.context.signal.aborted) return;
+      // The first cancellation can have reached the server before `beginUpload` did.
+      if (controller.signal.aborted)
+        await this.queueCancellation({ documentId, uploadId }, job.title);
+      else await this.replaceJob(job, { ...job, errorCode: getErrorCode(error) });
     } finally {
       this.activeUpload = null;
       this.progress.setState({}, true);
     }
   }
 
-  private async deleteJob(documentId: string): Promise<void> {
-    const job = this.jobs.get(documentId);
-    if (!job) return;
-    if (this.activeUpload?.documentId === documentId) this.activeUpload.controller.abort();
-    await this.jobs.delete(documentId);
+  private queueCancellation(input: CallableInput<'cancelUpload'>, title?: string): Promise<void> {
+    return this.queue.add({
+      id: input.uploadId,
+      title: `Cancel the upload of ${title}`,
+      operation: { type: 'call', name: 'cancelUpload', input },
+    });
+  }
+
+  private async abortJob(job: UploadJob): Promise<void> {
+    await this.deleteJob(job);
+    if (this.activeUpload?.uploadId === job.uploadId) this.activeUpload.controller.abort();
+  }
+
+  private async deleteJob(job: UploadJob): Promise<void> {
+    await this.replaceJob(job, undefined);
     await this.context.services.files.delete(this.getFilePath(job));
+  }
+
+  /** Has no effect once a newer job for the same document has replaced `job`. */
+  private replaceJob(job: UploadJob, replacement: UploadJob | undefined): Promise<void> {
+    return this.jobs.update(job.documentId, (current) =>
+      current?.uploadId === job.uploadId ? replacement : current,
+    );
   }
 
   private findDocument(documentId: string) {
