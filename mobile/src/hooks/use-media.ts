@@ -44,3 +44,13 @@ export function useManifest(content: ContentVersion | null): UseQueryResult<Mani
     queryFn: content ? () => workspace.loadManifest(content) : skipToken,
   });
 }
+
+/** Reads a manifest that is known to be on the phone, such as that of the running Session. */
+export function useStoredManifest(file: MediaFile): UseQueryResult<Manifest> {
+  const { directory } = useWorkspace().downloads;
+  return useQuery({
+    ...MEDIA_QUERY_OPTIONS,
+    queryKey: [MEDIA_QUERY_SCOPE, 'manifest', file.sha256],
+    queryFn: () => directory.readManifest(file),
+  });
+}

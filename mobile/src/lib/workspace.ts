@@ -4,13 +4,14 @@ import type { SignOutReason } from '@/lib/account/account';
 import { DEFAULT_PREFERENCES, type Preferences } from '@/lib/account/preferences';
 import { logFailure } from '@/lib/async/log-failure';
 import { QueryCache } from '@/lib/backend/query-cache';
+import { isOutage } from '@/lib/backend/user-backend';
 import { Catalogue } from '@/lib/content/catalogue';
 import { type ContentVersion, getItemId, listAvailableContent } from '@/lib/content/content-item';
 import { DownloadManager } from '@/lib/downloads/download-manager';
 import { MediaFetcher } from '@/lib/downloads/media-fetcher';
 import { PreviewCache } from '@/lib/downloads/preview-cache';
 import { DraftManager } from '@/lib/drafts/draft-manager';
-import { addSyncedSession } from '@/lib/sessions/session-list';
+import { addSyncedSession, prefetchSessions } from '@/lib/sessions/session-list';
 import { SessionRecorder } from '@/lib/sessions/session-recorder';
 import { StoredValue } from '@/lib/storage/stored-value';
 import type { WriteOperation } from '@/lib/sync/queue-item';
@@ -20,6 +21,8 @@ import { UploadManager } from '@/lib/uploads/upload-manager';
 import { watchConversions } from '@/lib/uploads/watch-conversions';
 import { createUserContext, type Profile, type UserContext } from '@/lib/user-context';
 import type { Services } from '@/services/services';
+
+export const TRANSFER_RETRY_DELAY_MS = 60_000;
 
 /** What each sync pass learnt about the user's right to use the app. */
 export interface AccessListener {
@@ -158,11 +161,19 @@ export class Workspace {
     await this.catalogue.pull(await this.readProfile());
     await this.lastSyncedAt.set(services.clock.getTime());
 
-    void this.downloads.reconcile();
-    this.uploads.resume().catch(logFailure);
+    this.transferFiles().catch(logFailure);
+    void prefetchSessions(this.context, this.queryCache.client);
     this.previews.retainItems(this.listItemIds()).catch(logFailure);
     void this.queryCache.refetchOutdatedQueries();
     return !this.queue.hasPendingItems();
+  }
+
+  private async transferFiles(): Promise<void> {
+    await Promise.all([this.downloads.reconcile(), this.uploads.resume()]);
+    const transfers = [...this.downloads.listFailures(), ...this.uploads.jobs.listValues()];
+    if (transfers.some(({ errorCode }) => isOutage(errorCode))) {
+      this.scheduler.scheduleSync(TRANSFER_RETRY_DELAY_MS);
+    }
   }
 
   private async readProfile(): Promise<Profile> {

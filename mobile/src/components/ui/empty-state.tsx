@@ -67,7 +67,8 @@ const styles = StyleSheet.create({
     maxWidth: sizes.maxDialogWidth,
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xxl,
+    paddingTop: 2 * spacing.xxl,
+    paddingBottom: spacing.xxl,
   },
   illustration: { width: 150, height: 112 },
   card: {

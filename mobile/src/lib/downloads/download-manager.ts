@@ -63,6 +63,12 @@ export class DownloadManager {
     return this.runReconciliation();
   }
 
+  listFailures() {
+    return Object.values(this.activities.getState()).filter(
+      (activity) => activity.state === 'failed',
+    );
+  }
+
   /** Downloads the item now, on any connection, and keeps it up to date. */
   async download(itemId: string): Promise<void> {
     await this.choices.set(itemId, true);

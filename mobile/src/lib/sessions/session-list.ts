@@ -19,6 +19,12 @@ export function createSessionListOptions({ backend, profile }: UserContext) {
   });
 }
 
+/** Reads the list once on a new phone, so that it is there offline before it is first opened. */
+export async function prefetchSessions(context: UserContext, queryClient: QueryClient) {
+  const options = createSessionListOptions(context);
+  if (!queryClient.getQueryData(options.queryKey)) await queryClient.prefetchInfiniteQuery(options);
+}
+
 /** Keeps a Session listed from the moment that it leaves the write queue. */
 export async function addSyncedSession(
   context: UserContext,

@@ -60,6 +60,13 @@ export class SyncScheduler {
     void this.requestSync();
   }
 
+  /** Replaces the time of the next pass. In the background, the return to the foreground starts it. */
+  scheduleSync(delayMs: number): void {
+    clearTimeout(this.timer);
+    if (!this.isForeground || this.context.signal.aborted) return;
+    this.timer = setTimeout(this.requestSync, delayMs);
+  }
+
   private async runPass(): Promise<void> {
     if (this.context.signal.aborted) return;
     clearTimeout(this.timer);
@@ -80,6 +87,6 @@ export class SyncScheduler {
   private scheduleNextPass(isComplete: boolean): void {
     const delayMs = isComplete ? SYNC_INTERVAL_MS : this.retryDelayMs;
     this.retryDelayMs = isComplete ? FIRST_RETRY_DELAY_MS : Math.min(delayMs * 2, SYNC_INTERVAL_MS);
-    if (this.isForeground) this.timer = setTimeout(this.requestSync, delayMs);
+    this.scheduleSync(delayMs);
   }
 }

@@ -1,0 +1,1 @@
+export { PresentationsScreen as default } from '@/components/presentations/presentations-screen';

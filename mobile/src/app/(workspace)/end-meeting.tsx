@@ -1,0 +1,1 @@
+export { EndMeetingScreen as default } from '@/components/meetings/end-meeting-screen';

@@ -1,0 +1,1 @@
+export { MeetingSummaryScreen as default } from '@/components/meetings/meeting-summary-screen';

@@ -1,0 +1,1 @@
+export { PresentScreen as default } from '@/components/present/present-screen';

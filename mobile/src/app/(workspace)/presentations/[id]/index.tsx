@@ -1,0 +1,1 @@
+export { PresentationScreen as default } from '@/components/presentations/presentation-screen';

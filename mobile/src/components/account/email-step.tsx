@@ -1,0 +1,72 @@
+import { callables, getUserMessage } from '@deckroam/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import { FormTextField } from '@/components/ui/form-text-field';
+import { Notice } from '@/components/ui/notice';
+import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
+import { StackScreen } from '@/components/ui/stack-screen';
+import { useAccountManager } from '@/hooks/use-access';
+import { useAction } from '@/hooks/use-action';
+import type { SignOutReason } from '@/lib/account/account';
+import { isOutage } from '@/lib/backend/user-backend';
+
+import { AccountIntro } from './account-intro';
+
+const SIGN_OUT_MESSAGES: Record<SignOutReason, string> = {
+  'offline-too-long':
+    'You’ve been offline for 30 days, so you need to sign in again. Your meetings are safe.',
+  'no-passcode':
+    'This phone has no passcode, so you need to sign in each time. Set one to open Deckroam offline.',
+  'token-invalid': 'You need to sign in again. Your meetings are safe.',
+  deactivated: getUserMessage('account-deactivated'),
+};
+
+interface EmailStepProps {
+  initialEmail: string;
+  signOutReason: SignOutReason | null;
+  onCodeSent: (email: string) => void;
+}
+
+export function EmailStep({ initialEmail, signOutReason, onCodeSent }: EmailStepProps) {
+  const accountManager = useAccountManager();
+  const form = useForm({
+    resolver: zodResolver(callables.requestSignInCode.input),
+    defaultValues: { email: initialEmail },
+  });
+  const request = useAction(async ({ email }: { email: string }) => {
+    await accountManager.requestCode(email);
+    onCodeSent(email);
+  });
+  const submit = () => void form.handleSubmit((values) => request.run(values))();
+
+  return (
+    <StackScreen
+      primaryAction={{
+        label: isOutage(request.errorCode) ? 'Retry' : 'Email me a code',
+        isLoading: request.isPending,
+        onPress: submit,
+      }}
+    >
+      <ScreenScrollView>
+        <AccountIntro title="Sign in to Deckroam">
+          Present anywhere, with or without a signal. We’ll email you a code to get started.
+        </AccountIntro>
+        {signOutReason && <Notice tone="warning" message={SIGN_OUT_MESSAGES[signOutReason]} />}
+        <FormTextField
+          control={form.control}
+          name="email"
+          label="Work email"
+          placeholder="name@example.com"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+          onSubmitEditing={submit}
+        />
+        {request.errorCode && <Notice tone="danger" message={getUserMessage(request.errorCode)} />}
+      </ScreenScrollView>
+    </StackScreen>
+  );
+}

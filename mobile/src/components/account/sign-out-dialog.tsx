@@ -1,0 +1,24 @@
+import { Dialog } from '@/components/ui/dialog';
+import type { ModalProps } from '@/components/ui/modal-frame';
+import { useAccountManager } from '@/hooks/use-access';
+import { useRunningSession } from '@/hooks/use-sessions';
+import { useSyncStatus } from '@/hooks/use-sync-status';
+import { formatCount } from '@/lib/format';
+
+export function SignOutDialog(modalProps: ModalProps) {
+  const accountManager = useAccountManager();
+  const { pendingCount, failedCount } = useSyncStatus();
+  const unsentCount = pendingCount + failedCount + (useRunningSession() ? 1 : 0);
+  const warning = `You have ${formatCount(unsentCount, 'item')} waiting to sync. Nothing is sent until you sign in on this phone again. `;
+
+  return (
+    <Dialog
+      title="Sign out?"
+      message={`${unsentCount > 0 ? warning : ''}You’ll need a connection to sign back in.`}
+      confirmLabel="Sign out"
+      isDestructive
+      onConfirm={() => void accountManager.signOut()}
+      {...modalProps}
+    />
+  );
+}

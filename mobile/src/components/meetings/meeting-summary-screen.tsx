@@ -1,0 +1,122 @@
+import { calculateDurationMs, type Session } from '@deckroam/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { MediaThumbnail } from '@/components/content/media-thumbnail';
+import { navigateBack } from '@/components/navigation/navigate-back';
+import { NotFoundScreen } from '@/components/navigation/not-found-screen';
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { MeterRow } from '@/components/ui/meter-row';
+import { RowGroupItem } from '@/components/ui/row-group';
+import { ScreenList } from '@/components/ui/screen-list';
+import { SectionHeader } from '@/components/ui/section-header';
+import { StackScreen } from '@/components/ui/stack-screen';
+import { StatTiles } from '@/components/ui/stat-tiles';
+import { spacing } from '@/constants/theme';
+import { usePresentation } from '@/hooks/use-catalogue';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useInstalledVersion } from '@/hooks/use-download';
+import { useManifest } from '@/hooks/use-media';
+import { useSessions } from '@/hooks/use-sessions';
+import { getItemId, getPresentationContent } from '@/lib/content/content-item';
+import { formatDayAndTime, formatDuration } from '@/lib/format';
+
+import { OUTCOMES } from './outcomes';
+import { SessionSyncBadge } from './session-sync-badge';
+
+const THUMBNAIL_WIDTH = 56;
+
+export function MeetingSummaryScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { sessions, query } = useSessions();
+  const session = sessions.find((candidate) => candidate.id === id);
+  if (session) return <MeetingSummary session={session} />;
+  if (query.isPending)
+    return (
+      <StackScreen title="Meeting summary" onBack={navigateBack}>
+        {null}
+      </StackScreen>
+    );
+  return (
+    <NotFoundScreen
+      title="This meeting isn’t available"
+      message="It isn’t among your meetings on this phone."
+    />
+  );
+}
+
+function MeetingSummary({ session }: { session: Session }) {
+  const startedAt = formatDayAndTime(session.startedAt, useCurrentTime());
+  // Slide ids are stable, so any version of the presentation can supply the thumbnails.
+  const presentation = usePresentation(session.presentationId);
+  const installed = useInstalledVersion(
+    getItemId({ kind: 'presentation', id: session.presentationId }),
+  );
+  const content = installed ?? (presentation ? getPresentationContent(presentation) : null);
+  const manifest = useManifest(content).data;
+  const slides = manifest?.kind === 'presentation' ? manifest.slides : [];
+  const thumbnails = new Map(slides.map((slide) => [slide.id, slide.page.thumbnail]));
+  const views = [...session.slideViews].sort((first, second) => second.ms - first.ms);
+  const longestMs = views[0]?.ms || 1;
+
+  return (
+    <StackScreen
+      title="Meeting summary"
+      subtitle={startedAt}
+      trailing={<SessionSyncBadge session={session} />}
+      primaryAction={{ label: 'Done', icon: 'check', onPress: navigateBack }}
+    >
+      <ScreenList
+        data={views}
+        keyExtractor={(view) => view.slideId}
+        header={
+          <>
+            <StatTiles
+              stats={[
+                { label: 'Duration', value: formatDuration(calculateDurationMs(session)) },
+                { label: 'Slides viewed', value: `${views.length}/${session.slideCount}` },
+                { label: 'Outcome', value: OUTCOMES[session.outcome].label },
+              ]}
+            />
+            <Card style={styles.card}>
+              <AppText variant="heading">{session.presentationTitle}</AppText>
+              <AppText variant="caption" color="textMuted">
+                Version {session.presentationVersion}
+              </AppText>
+            </Card>
+            {session.notes !== '' && (
+              <>
+                <SectionHeader title="Notes" />
+                <Card style={styles.card}>
+                  <AppText selectable>{session.notes}</AppText>
+                </Card>
+              </>
+            )}
+            <SectionHeader title="Time on each slide" />
+          </>
+        }
+        renderItem={({ item, index }) => (
+          <RowGroupItem isFirst={index === 0} isLast={index === views.length - 1}>
+            <MeterRow
+              title={item.title}
+              value={formatDuration(item.ms)}
+              fraction={item.ms / longestMs}
+              leading={
+                <MediaThumbnail
+                  content={content}
+                  file={thumbnails.get(item.slideId)}
+                  width={THUMBNAIL_WIDTH}
+                />
+              }
+            />
+          </RowGroupItem>
+        )}
+      />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

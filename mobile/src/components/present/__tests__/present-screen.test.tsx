@@ -1,0 +1,98 @@
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+
+import { pressButton, renderSignedIn, swipeToNextSlide } from '../../../../test-support/render-app';
+import { createRepScenario } from '../../../../test-support/rep-scenario';
+
+async function startMeeting() {
+  const scenario = createRepScenario();
+  const presentation = scenario.publishToRep();
+  await renderSignedIn(scenario.device, scenario.rep, `/presentations/${presentation.id}`);
+  await pressButton('Present');
+  await screen.findByRole('slider', { name: 'Slides' });
+  return { ...scenario, presentation };
+}
+
+test('acceptance 4: presents every slide offline and saves a local Session', async () => {
+  const { server, device } = await startMeeting();
+  act(() => device.setConnected(false));
+
+  for (const slideNumber of [2, 3]) {
+    await swipeToNextSlide();
+    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: slideNumber });
+  }
+  await swipeToNextSlide();
+  await pressButton('End');
+  await pressButton('Save meeting');
+
+  expect(await screen.findByText('3/3')).toBeOnTheScreen();
+  expect(screen.getByText('Saved on phone')).toBeOnTheScreen();
+  expect(server.listRecords('sessions')).toEqual([]);
+});
+
+test('acceptance 12: records version 1, then plays version 2', async () => {
+  const { server, device, presentation, publishToRep } = await startMeeting();
+  publishToRep({ title: 'Second edition' }, presentation.id);
+  act(() => device.setForeground(true));
+  await screen.findByText(/Version 2/, { includeHiddenElements: true });
+
+  await pressButton('End');
+  await pressButton('Save meeting');
+  await pressButton('Done');
+  await pressButton(/^Second edition/);
+  await pressButton('Present');
+  await pressButton('End');
+  await pressButton('Save meeting');
+
+  await waitFor(() =>
+    expect(server.listRecords('sessions')).toMatchObject([
+      { presentationVersion: 1 },
+      { presentationVersion: 2 },
+    ]),
+  );
+});
+
+test('holds the display in Present mode until End', async () => {
+  const { device } = await startMeeting();
+  expect(device.isInPresentMode).toBe(true);
+
+  await pressButton('End');
+
+  expect(device.isInPresentMode).toBe(false);
+});
+
+test('saves the outcome and notes', async () => {
+  const { server } = await startMeeting();
+  await pressButton('End');
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Negative' }));
+  fireEvent.changeText(screen.getByLabelText('Notes'), 'Budget is frozen.');
+  await pressButton('Save meeting');
+
+  await waitFor(() =>
+    expect(server.listRecords('sessions')).toMatchObject([
+      { outcome: 'negative', notes: 'Budget is frozen.' },
+    ]),
+  );
+});
+
+test('records nothing for a discarded meeting', async () => {
+  const { server } = await startMeeting();
+  await pressButton('End');
+
+  await pressButton('Discard this meeting');
+  await pressButton('Discard');
+
+  expect(await screen.findByText('1 of 1 ready offline')).toBeOnTheScreen();
+  expect(screen.queryByText('You have an unfinished meeting')).toBeNull();
+  expect(server.listRecords('sessions')).toEqual([]);
+});
+
+test('changes slide through a screen reader action', async () => {
+  await startMeeting();
+
+  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+
+  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: 'Slide 2 of 3' });
+});

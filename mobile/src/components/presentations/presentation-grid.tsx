@@ -1,0 +1,124 @@
+import { canManageContent } from '@deckroam/domain';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { CatalogueLoading } from '@/components/content/catalogue-loading';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ScreenList } from '@/components/ui/screen-list';
+import { SearchField } from '@/components/ui/search-field';
+import { sizes } from '@/constants/theme';
+import { useDrafts, useHasCatalogue, usePresentations } from '@/hooks/use-catalogue';
+import { useLayoutMetrics } from '@/hooks/use-layout-metrics';
+import { useRefresh } from '@/hooks/use-refresh';
+import { useUser } from '@/hooks/use-workspace';
+import { hasTag, listPresentations, listTags } from '@/lib/content/presentation-list';
+import { createTitleSearch } from '@/lib/search/title-search';
+
+import { CardGridSkeleton } from './card-grid-skeleton';
+import { OfflineReadiness } from './offline-readiness';
+import { DraftCard, PresentationCard } from './presentation-card';
+
+export function PresentationGrid({ header }: { header: ReactNode }) {
+  const { columnCount } = useLayoutMetrics(sizes.maxGridWidth);
+  const refreshProps = useRefresh();
+  const [query, setQuery] = useState('');
+  const [chosenTag, setChosenTag] = useState<string | null>(null);
+
+  const items = listPresentations(usePresentations(), useDrafts());
+  const search = createTitleSearch(items, ['title', 'tags']);
+  const tags = listTags(items);
+  // A sync can remove the last presentation that had the chosen tag.
+  const selectedTag = chosenTag !== null && tags.includes(chosenTag) ? chosenTag : null;
+  const matches = search(query).filter((item) => selectedTag === null || hasTag(item, selectedTag));
+
+  function clearFilters(): void {
+    setQuery('');
+    setChosenTag(null);
+  }
+
+  return (
+    <ScreenList
+      {...refreshProps}
+      data={matches}
+      columnCount={columnCount}
+      keyExtractor={(item) => item.id}
+      getItemType={(item) => item.kind}
+      renderItem={({ item }) =>
+        item.kind === 'draft' ? (
+          <DraftCard title={item.title} draft={item.draft} />
+        ) : (
+          <PresentationCard presentation={item.presentation} />
+        )
+      }
+      header={
+        <>
+          {header}
+          {items.length > 0 && (
+            <SearchField
+              placeholder="Search titles and tags"
+              value={query}
+              onChangeText={setQuery}
+            />
+          )}
+          {tags.length > 0 && (
+            <ChipRow>
+              <Chip
+                label="All"
+                isSelected={selectedTag === null}
+                onPress={() => setChosenTag(null)}
+              />
+              {tags.map((tag) => (
+                <Chip
+                  key={tag}
+                  label={tag}
+                  isSelected={tag === selectedTag}
+                  onPress={() => setChosenTag(tag === selectedTag ? null : tag)}
+                />
+              ))}
+            </ChipRow>
+          )}
+          {query === '' && <OfflineReadiness />}
+        </>
+      }
+      empty={
+        items.length === 0 ? (
+          <NoPresentations columnCount={columnCount} />
+        ) : (
+          <EmptyState
+            icon="search"
+            tone="neutral"
+            title="No matches"
+            message="Try another word or tag."
+            action={{ label: 'Show all', variant: 'secondary', onPress: clearFilters }}
+          />
+        )
+      }
+    />
+  );
+}
+
+function NoPresentations({ columnCount }: { columnCount: number }) {
+  const hasCatalogue = useHasCatalogue();
+  const user = useUser();
+  if (!hasCatalogue) {
+    return <CatalogueLoading skeleton={<CardGridSkeleton columnCount={columnCount} />} />;
+  }
+  if (canManageContent(user)) {
+    return (
+      <EmptyState
+        icon="upload"
+        title="No presentations yet"
+        message="Upload a PDF to make your first one."
+        action={{ label: 'Upload a file', icon: 'upload', onPress: () => router.push('/upload') }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="monitor"
+      title="No presentations assigned yet"
+      message="When your manager assigns one, it downloads here, ready to present offline."
+    />
+  );
+}

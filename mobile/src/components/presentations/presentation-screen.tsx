@@ -1,0 +1,116 @@
+import { getErrorCode, type ManifestSlide } from '@deckroam/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { navigateBack } from '@/components/navigation/navigate-back';
+import { NotFoundScreen } from '@/components/navigation/not-found-screen';
+import type { ButtonProps } from '@/components/ui/button';
+import { ErrorState } from '@/components/ui/error-state';
+import { ScreenList } from '@/components/ui/screen-list';
+import { StackScreen } from '@/components/ui/stack-screen';
+import { sizes } from '@/constants/theme';
+import { usePresentation } from '@/hooks/use-catalogue';
+import { useDownloadActivity, useInstalledVersion } from '@/hooks/use-download';
+import { useLayoutMetrics } from '@/hooks/use-layout-metrics';
+import { useManifest } from '@/hooks/use-media';
+import { useUnfinishedSession } from '@/hooks/use-sessions';
+import { useIsConnected, useWorkspace } from '@/hooks/use-workspace';
+import type { PresentationSummary } from '@/lib/content/catalogue-records';
+import { getPresentationContent } from '@/lib/content/content-item';
+import { formatBytes } from '@/lib/format';
+import { showErrorToast } from '@/store/show-error-toast';
+
+import { CardGridSkeleton } from './card-grid-skeleton';
+import { PresentationHeader } from './presentation-header';
+import { PresentationMenu } from './presentation-menu';
+import { SlideTile } from './slide-tile';
+import { useStartMeeting } from './use-start-meeting';
+
+export function PresentationScreen() {
+  const presentation = usePresentation(useLocalSearchParams<{ id: string }>().id);
+  if (!presentation) {
+    return (
+      <NotFoundScreen
+        title="This presentation isn’t available"
+        message="It may have been archived, or it isn’t assigned to you."
+      />
+    );
+  }
+  return <PresentationDetail presentation={presentation} />;
+}
+
+function PresentationDetail({ presentation }: { presentation: PresentationSummary }) {
+  const { downloads } = useWorkspace();
+  const { columnCount } = useLayoutMetrics(sizes.maxGridWidth);
+  const isConnected = useIsConnected();
+  const hasRunningSession = useUnfinishedSession() !== null;
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+
+  const newestContent = getPresentationContent(presentation);
+  const installed = useInstalledVersion(newestContent.itemId);
+  const activity = useDownloadActivity(newestContent.itemId);
+  // The screen shows the version that Present would play.
+  const content = installed ?? newestContent;
+  const manifest = useManifest(content);
+  const slides: ManifestSlide[] =
+    manifest.data?.kind === 'presentation' ? manifest.data.slides : [];
+  const startMeeting = useStartMeeting(installed, slides);
+
+  const primaryAction: ButtonProps = installed
+    ? {
+        label: 'Present',
+        icon: 'play',
+        isDisabled: !startMeeting,
+        disabledReason: hasRunningSession ? 'Finish your last meeting first.' : undefined,
+        onPress: () => startMeeting?.(0),
+      }
+    : {
+        label: `Download · ${formatBytes(content.downloadSizeBytes)}`,
+        icon: 'download',
+        isLoading: activity?.state === 'downloading' || activity?.state === 'queued',
+        disabledReason: isConnected ? undefined : 'Connect to download this presentation.',
+        onPress: () => downloads.download(content.itemId).catch(showErrorToast),
+      };
+
+  return (
+    <StackScreen
+      isWide
+      onBack={navigateBack}
+      primaryAction={primaryAction}
+      onMore={() => setIsMenuVisible(true)}
+    >
+      <ScreenList
+        data={slides}
+        columnCount={columnCount}
+        keyExtractor={(slide) => slide.id}
+        header={
+          <PresentationHeader presentation={presentation} content={content} slides={slides} />
+        }
+        renderItem={({ item, index }) => (
+          <SlideTile
+            content={content}
+            slide={item}
+            slideNumber={index + 1}
+            onPress={startMeeting && (() => startMeeting(index))}
+          />
+        )}
+        empty={
+          manifest.error ? (
+            <ErrorState
+              title="The slides can’t be shown"
+              errorCode={getErrorCode(manifest.error)}
+              onRetry={manifest.refetch}
+            />
+          ) : (
+            <CardGridSkeleton columnCount={columnCount} />
+          )
+        }
+      />
+      <PresentationMenu
+        presentation={presentation}
+        isVisible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import { getUserMessage } from '@deckroam/domain';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Row } from '@/components/ui/row';
+import { spacing } from '@/constants/theme';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useWorkspace } from '@/hooks/use-workspace';
+import { formatDayAndTime } from '@/lib/format';
+import type { QueueItem } from '@/lib/sync/queue-item';
+import { showErrorToast } from '@/store/show-error-toast';
+
+function describeReason(item: QueueItem, isOffline: boolean): string {
+  if (item.errorCode) return getUserMessage(item.errorCode);
+  return isOffline ? 'Waiting for a connection.' : 'Waiting to be sent.';
+}
+
+export function QueueItemRow({ item, isOffline }: { item: QueueItem; isOffline: boolean }) {
+  const { queue } = useWorkspace();
+  const queuedAt = formatDayAndTime(item.queuedAt, useCurrentTime());
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isAlert = isConfirming || item.status === 'failed';
+
+  return (
+    <View>
+      <Row
+        leading={
+          <IconTile
+            icon={isAlert ? 'alert-triangle' : 'clock'}
+            tone={isAlert ? 'danger' : 'warning'}
+          />
+        }
+        title={item.title}
+        subtitle={
+          isConfirming
+            ? 'This is the only copy. Discarding it can’t be undone.'
+            : `${queuedAt} · ${describeReason(item, isOffline)}`
+        }
+        subtitleTone={isAlert ? 'danger' : 'neutral'}
+      />
+      {isConfirming ? (
+        <View style={styles.actions}>
+          <Button
+            variant="danger"
+            label="Discard for good"
+            onPress={() => queue.discard(item.id).catch(showErrorToast)}
+          />
+          <Button variant="plain" label="Keep" onPress={() => setIsConfirming(false)} />
+        </View>
+      ) : (
+        <View style={styles.actions}>
+          <Button
+            variant="plain"
+            label="Discard"
+            accessibilityLabel={`Discard ${item.title}`}
+            onPress={() => setIsConfirming(true)}
+          />
+          <Button
+            variant="plain"
+            label="Retry"
+            accessibilityLabel={`Retry ${item.title}`}
+            onPress={() => queue.retry(item.id).catch(showErrorToast)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+});

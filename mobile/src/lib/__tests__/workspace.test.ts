@@ -1,0 +1,27 @@
+import { expect, test, vi } from 'vitest';
+
+import { createSessionListOptions } from '@/lib/sessions/session-list';
+import { TRANSFER_RETRY_DELAY_MS } from '@/lib/workspace';
+
+import { runBackgroundWork, runSync, signInRep } from './fixtures';
+
+test('repeats a download soon after an outage interrupted it', async () => {
+  const { workspace, faults, itemId, publishNextVersion } = await signInRep();
+  const removeFault = faults.reject('files.download', 'unavailable');
+  publishNextVersion();
+  await runSync(workspace);
+  removeFault();
+
+  await vi.advanceTimersByTimeAsync(TRANSFER_RETRY_DELAY_MS);
+  await runBackgroundWork();
+
+  expect(workspace.downloads.installed.get(itemId).version).toBe(2);
+});
+
+test('reads the meeting list before it is first opened', async () => {
+  const { workspace } = await signInRep();
+
+  const { queryKey } = createSessionListOptions(workspace.context);
+
+  expect(workspace.queryCache.client.getQueryData(queryKey).pages).toEqual([[]]);
+});
