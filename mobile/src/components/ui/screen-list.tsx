@@ -42,12 +42,15 @@ export function ScreenList<Item>({
       numColumns={columnCount}
       contentContainerStyle={{
         ...padding,
+        flexGrow: 1,
         paddingHorizontal: padding.paddingHorizontal - GRID_GAP / 2,
       }}
       ListHeaderComponent={
         header ? <View style={[styles.cell, styles.section]}>{header}</View> : null
       }
-      ListEmptyComponent={empty ? <View style={[styles.cell, styles.section]}>{empty}</View> : null}
+      ListEmptyComponent={
+        empty ? <View style={[styles.cell, styles.section, styles.empty]}>{empty}</View> : null
+      }
       ListFooterComponent={
         footer ? <View style={[styles.cell, styles.section, styles.footer]}>{footer}</View> : null
       }
@@ -65,5 +68,6 @@ const styles = StyleSheet.create({
   cell: { paddingHorizontal: GRID_GAP / 2 },
   gridCell: { flexGrow: 1, paddingBottom: GRID_GAP },
   section: { gap: spacing.md, paddingBottom: spacing.md },
+  empty: { flexGrow: 1 },
   footer: { paddingTop: spacing.md },
 });
