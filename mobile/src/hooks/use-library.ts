@@ -13,7 +13,7 @@ export function useLibraryItems(): LibraryItem[] {
   return listLibraryItems({ documents, jobs: jobs.values(), userId, isConnected });
 }
 
-/** Returns undefined until the transfer starts. Separate, so that progress re-renders one row. */
-export function useSentFraction(documentId: string): number | undefined {
-  return useStore(useWorkspace().uploads.progress, (fractions) => fractions[documentId]);
+/** Separate from the items, so that progress re-renders only one row. */
+export function useSentFraction(documentId: string): number {
+  return useStore(useWorkspace().uploads.progress, (fractions) => fractions[documentId] ?? 0);
 }

@@ -43,12 +43,12 @@ export function DocumentRow({ item }: { item: LibraryItem }) {
     );
   }
 
-  const { detail, tone, icon, progress } = describeUpload(state, sentFraction);
+  const { detail, summary, tone, icon, progress } = describeUpload(state, sentFraction);
   const canRetry = isOwner && state.status === 'failed';
   return (
     <Row
       title={title}
-      subtitle={detail}
+      subtitle={summary ?? detail}
       subtitleTone={progress === undefined ? tone : 'neutral'}
       progress={progress}
       leading={<IconTile icon={icon} tone={tone} width={PREVIEW_WIDTH} />}

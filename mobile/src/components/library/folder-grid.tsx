@@ -27,7 +27,7 @@ export function FolderGrid({ folders }: { folders: Folder[] }) {
               <FolderTile
                 title={name}
                 subtitle={formatCount(documentCount, 'document')}
-                onPress={() => router.push({ pathname: '/folder', params: { name } })}
+                onPress={() => router.push({ pathname: '/folder', params: { folder: name } })}
               />
             </View>
           ),

@@ -1,10 +1,11 @@
 import { canManageContent } from '@deckroam/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 
 import { navigateBack } from '@/components/navigation/navigate-back';
 import type { ButtonProps } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { StackScreen } from '@/components/ui/stack-screen';
+import { useFolderParam } from '@/hooks/use-folder-param';
 import { useLibraryItems } from '@/hooks/use-library';
 import { useUser } from '@/hooks/use-workspace';
 import { formatCount } from '@/lib/format';
@@ -12,7 +13,7 @@ import { formatCount } from '@/lib/format';
 import { DocumentList } from './document-list';
 
 export function FolderScreen() {
-  const { name } = useLocalSearchParams<{ name: string }>();
+  const name = useFolderParam();
   const canUpload = canManageContent(useUser());
   const items = useLibraryItems()
     .filter(({ folder }) => folder === name)

@@ -53,9 +53,7 @@ export function LibraryScreen() {
   const header = (
     <>
       <SearchField placeholder="Search documents" value={query} onChangeText={setQuery} />
-      {!isConnected && (
-        <Notice icon="wifi-off" message="You’re offline. This is the library as it last synced." />
-      )}
+      {!isConnected && <Notice icon="wifi-off" message="Showing the library as it last synced." />}
       {!isSearching && <FolderGrid folders={listFolders(items)} />}
       {results.length > 0 && (
         <SectionHeader title={isSearching ? formatCount(results.length, 'result') : 'Recent'} />

@@ -8,7 +8,6 @@ import {
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { MediaThumbnail } from '@/components/content/media-thumbnail';
 import { navigateBack } from '@/components/navigation/navigate-back';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
@@ -20,11 +19,12 @@ import { RowGroup } from '@/components/ui/row-group';
 import { ScreenList } from '@/components/ui/screen-list';
 import { SectionHeader } from '@/components/ui/section-header';
 import { StackScreen } from '@/components/ui/stack-screen';
+import { Thumbnail } from '@/components/ui/thumbnail';
 import { useAction } from '@/hooks/use-action';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useDisplayName } from '@/hooks/use-directory';
 import { useLayoutMetrics } from '@/hooks/use-layout-metrics';
-import { useManifest } from '@/hooks/use-media';
+import { useManifest, useMediaUri } from '@/hooks/use-media';
 import { useServices } from '@/hooks/use-services';
 import { useIsConnected, useUser, useWorkspace } from '@/hooks/use-workspace';
 import type { DocumentSummary } from '@/lib/content/catalogue-records';
@@ -61,6 +61,8 @@ export function ReadyDocumentScreen({ document }: { document: DocumentSummary })
   const content = getDocumentContent(document);
   const manifest = useManifest(content);
   const pages = manifest.data && listManifestPages(manifest.data);
+  const coverUri = useMediaUri(content, content?.cover);
+  const firstPageUri = useMediaUri(content, pages?.[0]?.image);
   const pageIds = document.content?.pageIds ?? [];
 
   const createDraft = useAction(() => {
@@ -80,7 +82,7 @@ export function ReadyDocumentScreen({ document }: { document: DocumentSummary })
 
   const header = (
     <>
-      <MediaThumbnail content={content} file={content?.cover} radius="card" />
+      <Thumbnail uri={firstPageUri ?? coverUri} recyclingKey={document.id} radius="card" />
       <DocumentHeading
         title={document.title}
         details={[

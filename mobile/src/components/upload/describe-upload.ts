@@ -6,26 +6,25 @@ import type { PendingState } from '@/lib/library/library-item';
 
 export interface UploadDescription {
   heading: string;
-  /** A line that makes sense without `heading`. */
   detail: string;
+  /** Replaces `detail` where there is no heading. */
+  summary?: string;
   tone: Tone;
   icon: IconName;
   /** From 0 to 1, while a step is running. */
   progress?: number;
 }
 
-export function describeUpload(state: PendingState, sentFraction?: number): UploadDescription {
+export function describeUpload(state: PendingState, sentFraction: number): UploadDescription {
   switch (state.status) {
     case 'uploading':
       return {
         heading: 'Uploading',
-        detail:
-          sentFraction === undefined
-            ? 'Waiting to upload'
-            : `${Math.floor(sentFraction * 100)}% uploaded`,
+        detail: `${Math.floor(sentFraction * 100)}% sent`,
+        summary: `Uploading, ${Math.floor(sentFraction * 100)}% sent`,
         tone: 'accent',
         icon: 'upload',
-        progress: sentFraction ?? 0,
+        progress: sentFraction,
       };
     case 'paused':
       return {
@@ -46,7 +45,8 @@ export function describeUpload(state: PendingState, sentFraction?: number): Uplo
       const pageNumber = Math.min(convertedPageCount + 1, pageCount);
       return {
         heading: 'Converting',
-        detail: pageCount ? `Converting page ${pageNumber} of ${pageCount}` : 'Opening the file',
+        detail: pageCount ? `Page ${pageNumber} of ${pageCount}` : 'Opening the file',
+        summary: pageCount ? `Converting page ${pageNumber} of ${pageCount}` : 'Converting',
         tone: 'accent',
         icon: 'layers',
         progress: pageCount ? convertedPageCount / pageCount : 0,

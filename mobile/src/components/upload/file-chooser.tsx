@@ -1,10 +1,9 @@
 import { getUserMessage, LIMITS } from '@deckroam/domain';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { FieldError } from '@/components/ui/field-error';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Row } from '@/components/ui/row';
@@ -14,6 +13,8 @@ import { useTheme } from '@/hooks/use-theme';
 import { formatBytes } from '@/lib/format';
 import { getFileErrorCode } from '@/lib/library/picked-file';
 import type { PickedFile } from '@/services/device';
+
+import { UploadStatusPanel } from './upload-status-panel';
 
 const FILE_HINT = `Up to ${formatBytes(LIMITS.fileSizeBytes)} and ${LIMITS.pageCount} pages`;
 
@@ -33,11 +34,11 @@ export function FileChooser({ file, onChoose }: FileChooserProps) {
         onPress={() => onChoose()}
         style={[styles.target, { backgroundColor: colors.accentTint, borderColor: colors.accent }]}
       >
-        <Icon name="file-plus" size={32} color="accent" />
-        <AppText variant="heading" color="accent" isCentered style={styles.targetTitle}>
+        <Icon name="file-plus" size={40} color="accent" />
+        <AppText variant="title" color="accent" isCentered style={styles.targetTitle}>
           Choose a PDF
         </AppText>
-        <AppText variant="caption" color="textMuted" isCentered>
+        <AppText variant="label" color="textMuted" isCentered>
           {FILE_HINT}
         </AppText>
       </AppPressable>
@@ -45,35 +46,43 @@ export function FileChooser({ file, onChoose }: FileChooserProps) {
   }
 
   const errorCode = getFileErrorCode(file);
+  if (errorCode) {
+    return (
+      <UploadStatusPanel
+        heading={`“${file.name}” can’t be uploaded`}
+        detail={getUserMessage(errorCode)}
+        tone="danger"
+        icon="alert-triangle"
+      />
+    );
+  }
+
   return (
-    <View style={styles.field}>
-      <RowGroup>
-        <Row
-          title={file.name}
-          subtitle={formatBytes(file.sizeBytes)}
-          leading={<IconTile icon="file-text" tone={errorCode ? 'danger' : 'accent'} />}
-          trailing={
-            <Button
-              variant="plain"
-              label="Change"
-              accessibilityLabel="Change file"
-              onPress={onChoose}
-            />
-          }
-        />
-      </RowGroup>
-      {errorCode && <FieldError message={getUserMessage(errorCode)} />}
-    </View>
+    <RowGroup>
+      <Row
+        title={file.name}
+        subtitle={formatBytes(file.sizeBytes)}
+        leading={<IconTile icon="file-text" />}
+        trailing={
+          <Button
+            variant="plain"
+            label="Change"
+            accessibilityLabel="Change file"
+            onPress={onChoose}
+          />
+        }
+      />
+    </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.sm },
   target: {
     ...getCornerStyle('card'),
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xxs,
+    gap: spacing.xs,
+    flexGrow: 1,
     minHeight: 200,
     padding: spacing.lg,
     borderWidth: borderWidths.hairline,

@@ -6,6 +6,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { navigateBack } from '@/components/navigation/navigate-back';
+import { UnsavedChangesGuard } from '@/components/navigation/unsaved-changes-guard';
 import type { ButtonProps } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Notice } from '@/components/ui/notice';
@@ -21,7 +22,6 @@ import { getDefaultTitle, getFileErrorCode } from '@/lib/library/picked-file';
 import type { UploadRequest } from '@/lib/uploads/upload-manager';
 import type { PickedFile } from '@/services/device';
 
-import { DiscardUploadDialog } from './discard-upload-dialog';
 import { FileChooser } from './file-chooser';
 import { FolderField } from './folder-field';
 import { pickFile } from './pick-file';
@@ -100,7 +100,10 @@ export function UploadForm({ initialFolder }: { initialFolder: string }) {
           </>
         )}
       </ScreenScrollView>
-      <DiscardUploadDialog hasChanges={isFileValid && documentId === undefined} />
+      <UnsavedChangesGuard
+        hasUnsavedChanges={isFileValid && documentId === undefined}
+        message="This file hasn’t been uploaded yet."
+      />
       {documentId && <Redirect href={`/documents/${documentId}`} />}
     </StackScreen>
   );

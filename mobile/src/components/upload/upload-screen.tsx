@@ -1,13 +1,13 @@
 import { canManageContent } from '@deckroam/domain';
-import { useLocalSearchParams } from 'expo-router';
 
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
+import { useFolderParam } from '@/hooks/use-folder-param';
 import { useUser } from '@/hooks/use-workspace';
 
 import { UploadForm } from './upload-form';
 
 export function UploadScreen() {
-  const { folder = '' } = useLocalSearchParams<{ folder?: string }>();
+  const folder = useFolderParam();
   if (canManageContent(useUser())) return <UploadForm initialFolder={folder} />;
   return (
     <NotFoundScreen

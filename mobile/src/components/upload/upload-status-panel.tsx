@@ -8,7 +8,6 @@ import { useTheme } from '@/hooks/use-theme';
 
 import type { UploadDescription } from './describe-upload';
 
-/** Occupies the position of the cover until the document has one. */
 export function UploadStatusPanel({ heading, detail, tone, icon, progress }: UploadDescription) {
   const { colors } = useTheme();
   const { color, tint } = tones[tone];
