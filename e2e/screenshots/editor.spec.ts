@@ -56,7 +56,7 @@ test('making and assigning a presentation', async ({ page, server, organisation 
   await captureScreen(page, 'editor-discard');
   await getButton(page, 'Keep editing').click();
 
-  await page.route('**/publishPresentation', (route) => route.abort(), { times: 1 });
+  await page.route(/publishPresentation$/, (route) => route.abort(), { times: 1 });
   await getButton(page, 'Publish').click();
   await expect(page.getByText(/^Not published/)).toBeVisible();
   await captureScreen(page, 'editor-publish-failed');
@@ -67,7 +67,7 @@ test('making and assigning a presentation', async ({ page, server, organisation 
   await page.getByRole('checkbox', { name: 'Sales, 2 people' }).click();
   await expect(page.getByText(/^Published “/)).toBeHidden();
   await captureScreen(page, 'assign');
-  await page.route('**/assignPresentation', (route) => route.abort(), { times: 1 });
+  await page.route(/assignPresentation$/, (route) => route.abort(), { times: 1 });
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'assign-failed');

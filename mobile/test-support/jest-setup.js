@@ -1,7 +1,11 @@
 /* global jest */
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+
+// Screen tests render the whole app, which can exceed the default second on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
 
 // Node's implementation lets tests reach local servers.
 for (const [name, value] of Object.entries(globalThis.nodeFetchGlobals)) {

@@ -28,5 +28,5 @@ export function findPublishBlocker(
   if (firstNumber === undefined) return undefined;
   return otherNumbers.length === 0
     ? `Slide ${firstNumber} isn’t available. Remove it to publish.`
-    : `Slide ${firstNumber} and ${otherNumbers.length} more aren’t available. Remove them to publish.`;
+    : `Remove ${otherNumbers.length + 1} unavailable slides, starting with slide ${firstNumber}.`;
 }

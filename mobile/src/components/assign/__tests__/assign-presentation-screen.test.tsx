@@ -47,11 +47,7 @@ test('finds one of 5,000 people', async () => {
   for (let index = 0; index < 5000; index += 1) addUser(server, { id: `rep-${index}` });
   await openAssign();
 
-  const searchField = await screen.findByLabelText(
-    'Search teams and people',
-    {},
-    { timeout: 30_000 },
-  );
+  const searchField = await screen.findByLabelText('Search teams and people');
   fireEvent.changeText(searchField, 'rep-4999@');
 
   expect(screen.getByRole('checkbox')).toHaveAccessibleName('Demo User, rep-4999@example.com');

@@ -101,7 +101,7 @@ test('discards a draft after confirmation', async () => {
   const { server, openEditor } = createScenario();
   await openEditor();
   await enterTitle('Spring offer');
-  await screen.findByText('Saved', {}, { timeout: 10_000 });
+  await screen.findByText('Saved');
 
   await pressButton('More options');
   await pressButton('Discard draft');
@@ -116,7 +116,7 @@ test('asks before leaving changes that could not be saved', async () => {
   await openEditor();
   await enterTitle('Spring offer');
   device.faults.reject('keyValueStore.setItem', 'storage-full');
-  await screen.findByText('Not saved', {}, { timeout: 10_000 });
+  await screen.findByText('Not saved');
 
   await pressButton('Back');
 
