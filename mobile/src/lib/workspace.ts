@@ -158,10 +158,15 @@ export class Workspace {
     const { network, services } = this.context;
     if (!network.getState().isConnected) throw new AppError('unavailable', 'isConnected is false');
     await this.queue.flush();
-    await this.catalogue.pull(await this.readProfile());
+    const profile = await this.readProfile();
+    try {
+      await this.catalogue.pull(profile);
+    } finally {
+      // Also when a full disk stops the catalogue being saved: this frees space, or asks for it.
+      this.transferFiles().catch(logFailure);
+    }
     await this.lastSyncedAt.set(services.clock.getTime());
 
-    this.transferFiles().catch(logFailure);
     void prefetchSessions(this.context, this.queryCache.client);
     this.previews.retainItems(this.listItemIds()).catch(logFailure);
     void this.queryCache.refetchOutdatedQueries();

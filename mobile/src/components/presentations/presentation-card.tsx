@@ -28,7 +28,7 @@ export function PresentationCard({ presentation }: { presentation: PresentationS
     <CardLayout
       cover={<MediaThumbnail content={shownContent} file={shownContent.cover} radius="cardTop" />}
       title={presentation.title}
-      details={`${formatCount(presentation.slideCount, 'slide')} · v${presentation.version}`}
+      details={[formatCount(presentation.slideCount, 'slide'), `v${presentation.version}`]}
       status={describeDownload(content, installed, activity)}
       progress={activity?.state === 'downloading' ? activity.progress : undefined}
       onPress={() => router.push(`/presentations/${presentation.id}`)}
@@ -50,7 +50,7 @@ export function DraftCard({ title, draft }: { title: string; draft: Presentation
         <MediaThumbnail content={content} file={cover} radius="cardTop" placeholderIcon="edit-2" />
       }
       title={title}
-      details={formatCount(draft.slides.length, 'slide')}
+      details={[formatCount(draft.slides.length, 'slide')]}
       status={{ label: 'Draft', tone: 'warning', icon: 'edit-2' }}
       onPress={() => router.push(`/presentations/${draft.id}/edit`)}
     />
@@ -60,7 +60,7 @@ export function DraftCard({ title, draft }: { title: string; draft: Presentation
 interface CardLayoutProps {
   cover: ReactNode;
   title: string;
-  details: string;
+  details: string[];
   status: StatusLabelProps;
   /** Replaces the status with a bar. */
   progress?: number;
@@ -71,7 +71,7 @@ function CardLayout({ cover, title, details, status, progress, onPress }: CardLa
   return (
     <AppPressable
       role="button"
-      label={`${title}, ${details}, ${status.label}`}
+      label={[title, ...details, status.label].join(', ')}
       onPress={onPress}
       style={styles.grow}
     >
@@ -82,7 +82,7 @@ function CardLayout({ cover, title, details, status, progress, onPress }: CardLa
             {title}
           </AppText>
           <AppText variant="caption" color="textMuted" style={styles.grow}>
-            {details}
+            {details.join(' · ')}
           </AppText>
           <View style={styles.status}>
             {progress === undefined ? (

@@ -39,10 +39,11 @@ test('offers Retry when the backend does not answer in time', async () => {
   services.backend.call = () => new Promise(() => {});
   renderApp(services);
   await screen.findByLabelText('Work email');
-  jest.useFakeTimers();
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   await submitEmail('rep@example.com');
 
   await act(() => jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS));
+  jest.useRealTimers();
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });

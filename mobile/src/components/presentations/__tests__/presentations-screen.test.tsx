@@ -15,7 +15,7 @@ test('lists the slide count, version and download state', async () => {
   await renderTwoPresentations();
 
   expect(
-    screen.getByRole('button', { name: 'Commercial solar, 3 slides, v1, Ready offline' }),
+    await screen.findByRole('button', { name: 'Commercial solar, 3 slides, v1, Ready offline' }),
   ).toBeOnTheScreen();
 });
 
