@@ -127,7 +127,8 @@ service cloud.firestore {
 
       function isValidDraft(draft) {
         return hasFields(draft, [
-            'id', 'orgId', 'createdBy', 'updatedAt', 'title', 'tags', 'slides', 'personalFields'
+            'id', 'orgId', 'createdBy', 'updatedAt', 'title', 'tags', 'slides', 'personalFields',
+            'expiresAt'
           ])
           && draft.id == presentationId
           && isId(draft.id)
@@ -136,7 +137,8 @@ service cloud.firestore {
           && isText(draft.title, 120)
           && isList(draft.tags, 20)
           && isList(draft.slides, 300)
-          && draft.personalFields is list;
+          && draft.personalFields is list
+          && (draft.expiresAt == null || isCount(draft.expiresAt));
       }
 
       allow get: if resource == null && ownsPresentationId();

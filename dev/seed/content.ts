@@ -54,7 +54,7 @@ export async function publishDeck(
   await publishPresentation(context, owner, {
     presentationId,
     requestId: randomUUID(),
-    content: { title: deck.title, tags: deck.tags, slides, personalFields: [] },
+    content: { title: deck.title, tags: deck.tags, slides, personalFields: [], expiresAt: null },
   });
   const { presentation } = await assignPresentation(context, owner, {
     presentationId,

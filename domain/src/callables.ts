@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   countSchema,
+  createTextSchema,
   emailSchema,
   folderSchema,
   idSchema,
@@ -90,6 +91,7 @@ export const callables = {
       presentationId: idSchema,
       requestId: idSchema,
       content: publishableContentSchema,
+      changeNote: createTextSchema(LIMITS.changeNoteLength).optional(),
     }),
     output: z.object({ presentation: presentationSchema }),
   },

@@ -10,6 +10,7 @@ export const LIMITS = {
   folderLength: 60,
   tagLength: 40,
   tagCount: 20,
+  changeNoteLength: 500,
   textLength: 10_000,
   captureCount: 200,
   captureValueLength: 1_000,

@@ -117,7 +117,7 @@ describe('documents', () => {
 
 describe('presentationDrafts', () => {
   function createDraft(createdBy, id = createId(createdBy)) {
-    const content = { title: '', tags: [], slides: [], personalFields: [] };
+    const content = { title: '', tags: [], slides: [], personalFields: [], expiresAt: null };
     return { id, orgId: 'org', createdBy, updatedAt: 1, ...content };
   }
   const saveDraft = (client, draft) => client.set(`presentationDrafts/${draft.id}`, draft);

@@ -53,7 +53,7 @@ export function createSlide(documentId: string, pageIndex: number): DraftSlide {
 }
 
 export function createPublishInput(presentationId: string, slides: DraftSlide[]) {
-  const content = { title: 'Pitch', tags: [], personalFields: [], slides };
+  const content = { title: 'Pitch', tags: [], personalFields: [], expiresAt: null, slides };
   return { presentationId, requestId: randomUUID(), content };
 }
 

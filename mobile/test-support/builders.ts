@@ -56,7 +56,14 @@ export function createDraftContent(
       ({ id, content }) => content?.pageIds.map((pageId) => ({ documentId: id, pageId })) ?? [],
     )
     .map((page, index) => ({ ...page, id: `slide-${index + 1}`, title: null, notes: null }));
-  return { title: 'Demo Presentation', tags: [], personalFields: [], slides, ...fields };
+  return {
+    title: 'Demo Presentation',
+    tags: [],
+    personalFields: [],
+    expiresAt: null,
+    slides,
+    ...fields,
+  };
 }
 
 /** Publishes a new presentation, or the next version of `presentationId`. */

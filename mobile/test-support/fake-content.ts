@@ -97,7 +97,7 @@ function resolveSlide(server: FakeServer, slide: DraftSlide): ManifestSlide {
 export function publishVersion(
   server: FakeServer,
   owner: User,
-  { presentationId, requestId, content }: ParsedInput<'publishPresentation'>,
+  { presentationId, requestId, content, changeNote = '' }: ParsedInput<'publishPresentation'>,
 ): Presentation {
   const previous = server.getRecord('presentations', presentationId);
   if (previous && previous.createdBy !== owner.id) {
@@ -113,6 +113,12 @@ export function publishVersion(
     orgId: owner.orgId,
     version: (previous?.version ?? 0) + 1,
     publishedAt: Date.now(),
+    documentVersions: Object.fromEntries(
+      slides.map(({ documentId }) => [
+        documentId,
+        server.requireRecord('documents', documentId).content?.version,
+      ]),
+    ),
     slides: slides.map(({ id, documentId, pageIndex }, order) => ({
       id,
       documentId,
@@ -125,6 +131,7 @@ export function publishVersion(
     id: getVersionId(presentationId, fields.version),
     presentationId,
     publishedBy: owner.id,
+    changeNote,
     requestId,
   });
   server.deleteRecord('presentationDrafts', presentationId);

@@ -24,7 +24,7 @@ test.each([
   ['refuses no slides', [], false],
   ['refuses a repeated slide id', [slide, slide], false],
 ])('publication %s', (_description, slides, expected) => {
-  const content = { title: 'Deck', tags: [], personalFields: [], slides };
+  const content = { title: 'Deck', tags: [], personalFields: [], expiresAt: null, slides };
 
   expect(publishableContentSchema.safeParse(content).success).toBe(expected);
 });

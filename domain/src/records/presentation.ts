@@ -47,6 +47,8 @@ export const draftContentSchema = z.object({
     .array(draftSlideSchema)
     .max(LIMITS.slideCount, `A presentation can have up to ${LIMITS.slideCount} slides.`),
   personalFields: z.array(personalFieldSchema),
+  /** From this time nobody can present the presentation. Null means never. */
+  expiresAt: timestampSchema.nullable(),
 });
 export type DraftContent = z.infer<typeof draftContentSchema>;
 
@@ -72,6 +74,9 @@ const publishedContentSchema = z.object({
   version: z.number().int().positive(),
   slides: z.array(slideSchema),
   personalFields: z.array(personalFieldSchema),
+  expiresAt: timestampSchema.nullable(),
+  /** The content version of each document that the slides came from, by document id. */
+  documentVersions: z.record(idSchema, z.number().int().positive()),
   manifest: mediaFileSchema,
   cover: mediaFileSchema,
   /** The total size of the manifest and the files that it lists. */
@@ -85,6 +90,7 @@ export const presentationVersionSchema = publishedContentSchema.extend({
   orgId: idSchema,
   presentationId: idSchema,
   publishedBy: idSchema,
+  changeNote: z.string(),
   /** The idempotency key of the request that published this version. */
   requestId: idSchema,
 });

@@ -40,7 +40,7 @@ async function isRequestPublished(firestore: Firestore, input: Input): Promise<b
 }
 
 async function buildVersionContent(context: ServerContext, orgId: string, { content }: Input) {
-  const slides = await resolveSlides(context, orgId, content.slides);
+  const { slides, documentVersions } = await resolveSlides(context, orgId, content.slides);
   const summary = await storeManifest(context, orgId, {
     schemaVersion: 1,
     kind: 'presentation',
@@ -51,6 +51,8 @@ async function buildVersionContent(context: ServerContext, orgId: string, { cont
     title: content.title,
     tags: content.tags,
     personalFields: content.personalFields,
+    expiresAt: content.expiresAt,
+    documentVersions,
     slides: slides.map(({ id, documentId, pageIndex }, order) => ({
       id,
       documentId,
@@ -98,6 +100,7 @@ export async function publishPresentation(
       orgId,
       presentationId,
       publishedBy: caller.id,
+      changeNote: input.changeNote ?? '',
       requestId,
     });
     transaction.set(getCollection(firestore, 'presentations').doc(presentationId), presentation);

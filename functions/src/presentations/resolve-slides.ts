@@ -13,11 +13,11 @@ import { loadManifest, MANIFEST_READ_CONCURRENCY } from '../media/manifests';
 import type { ServerContext } from '../server-context';
 import { getOrganisationRecords } from '../store/records';
 
-async function loadPagesByDocumentId(
+async function loadDocumentContents(
   context: ServerContext,
   orgId: string,
   documentIds: string[],
-): Promise<Map<string, Page[]>> {
+): Promise<Map<string, { version: number; pages: Page[] }>> {
   const documents = await getOrganisationRecords(
     context.firestore,
     'documents',
@@ -28,7 +28,7 @@ async function loadPagesByDocumentId(
   const entries = await limit.map(documents.values(), async ({ id, content }) => {
     if (!content) throw new AppError('document-not-ready', `document ${id} has no content`);
     const manifest = await loadManifest(context, orgId, content.manifest);
-    return [id, listManifestPages(manifest)] as const;
+    return [id, { version: content.version, pages: listManifestPages(manifest) }] as const;
   });
   return new Map(entries);
 }
@@ -38,12 +38,12 @@ export async function resolveSlides(
   context: ServerContext,
   orgId: string,
   slides: DraftSlide[],
-): Promise<ManifestSlide[]> {
+): Promise<{ slides: ManifestSlide[]; documentVersions: Record<string, number> }> {
   const documentIds = slides.map((slide) => slide.documentId);
-  const pagesByDocumentId = await loadPagesByDocumentId(context, orgId, documentIds);
+  const contents = await loadDocumentContents(context, orgId, documentIds);
 
-  return slides.map(({ id, documentId, pageId, title, notes }, slideIndex) => {
-    const pages = pagesByDocumentId.get(documentId) ?? [];
+  const resolvedSlides = slides.map(({ id, documentId, pageId, title, notes }, slideIndex) => {
+    const pages = contents.get(documentId)?.pages ?? [];
     const pageIndex = pages.findIndex((page) => page.id === pageId);
     const page = pages[pageIndex];
     if (!page) throw new AppError('page-missing', `document ${documentId} has no page ${pageId}`);
@@ -56,4 +56,6 @@ export async function resolveSlides(
       page,
     };
   });
+  const versions = [...contents].map(([documentId, { version }]) => [documentId, version]);
+  return { slides: resolvedSlides, documentVersions: Object.fromEntries(versions) };
 }

@@ -6,7 +6,7 @@ import { logFailure } from '@/lib/async/log-failure';
 import { QueryCache } from '@/lib/backend/query-cache';
 import { isOutage } from '@/lib/backend/user-backend';
 import { Catalogue } from '@/lib/content/catalogue';
-import { type ContentVersion, getItemId, listAvailableContent } from '@/lib/content/content-item';
+import { getItemId, listAvailableContent, type VersionReference } from '@/lib/content/content-item';
 import { DownloadManager } from '@/lib/downloads/download-manager';
 import { MediaFetcher } from '@/lib/downloads/media-fetcher';
 import { PreviewCache } from '@/lib/downloads/preview-cache';
@@ -129,13 +129,20 @@ export class Workspace {
     return this.scheduler.requestSync();
   }
 
-  /** Needs a connection only when `content` is neither installed nor previewed before. */
-  async loadManifest({ itemId, source, version, manifest }: ContentVersion): Promise<Manifest> {
-    const directory =
-      this.downloads.installed.get(itemId)?.version === version
-        ? this.downloads.directory
-        : await this.previews.loadFile({ source, file: manifest });
-    return directory.readManifest(manifest);
+  /** True when every file of `content` is on the phone: it is installed, or being presented. */
+  isStored({ itemId, version, manifest }: VersionReference): boolean {
+    return (
+      this.downloads.installed.get(itemId)?.version === version ||
+      this.recorder.session.get()?.manifest.sha256 === manifest.sha256
+    );
+  }
+
+  /** Needs a connection only when `content` is neither stored nor previewed before. */
+  async loadManifest(content: VersionReference): Promise<Manifest> {
+    const directory = this.isStored(content)
+      ? this.downloads.directory
+      : await this.previews.loadFile({ source: content.source, file: content.manifest });
+    return directory.readManifest(content.manifest);
   }
 
   async assignPresentation(presentationId: string, assignment: Assignment): Promise<void> {

@@ -12,7 +12,7 @@ const MANAGER_INPUTS = {
   publishPresentation: {
     presentationId: 'a',
     requestId: 'a',
-    content: { title: 'Pitch', tags: [], personalFields: [], slides: [slide] },
+    content: { title: 'Pitch', tags: [], personalFields: [], expiresAt: null, slides: [slide] },
   },
   assignPresentation: { presentationId: 'a', assignedTeamIds: [], assignedUserIds: [] },
 };

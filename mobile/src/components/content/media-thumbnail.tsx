@@ -3,11 +3,11 @@ import type { ComponentProps } from 'react';
 
 import { Thumbnail } from '@/components/ui/thumbnail';
 import { useMediaUri } from '@/hooks/use-media';
-import type { ContentVersion } from '@/lib/content/content-item';
+import type { VersionReference } from '@/lib/content/content-item';
 
 interface MediaThumbnailProps extends Omit<ComponentProps<typeof Thumbnail>, 'uri'> {
   /** The version that lists `file`. */
-  content: ContentVersion | null;
+  content: VersionReference | null;
   file: MediaFile | undefined;
 }
 

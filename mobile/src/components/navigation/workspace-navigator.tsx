@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 
 import { LockScreen } from '@/components/account/lock-screen';
+import { SLIDE_SCREEN_OPTIONS } from '@/components/slides/slide-stage';
 import { useAccess } from '@/hooks/use-access';
 import { WorkspaceContext } from '@/hooks/use-workspace';
 
@@ -18,11 +19,8 @@ export function WorkspaceNavigator() {
         ) : (
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Screen name="(tabs)" />
-            {/* The edge swipe for Back would compete with the swipe between slides. */}
-            <Stack.Screen
-              name="present"
-              options={{ animation: 'fade', gestureEnabled: false, autoHideHomeIndicator: true }}
-            />
+            <Stack.Screen name="present" options={SLIDE_SCREEN_OPTIONS} />
+            <Stack.Screen name="presentations/[id]/slides" options={SLIDE_SCREEN_OPTIONS} />
             <Stack.Screen name="end-meeting" options={{ animation: 'fade' }} />
           </Stack>
         )}

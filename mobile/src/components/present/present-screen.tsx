@@ -1,31 +1,21 @@
-import { getErrorCode, type ManifestSlide } from '@deckroam/domain';
-import { router, useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
+import { listPlayableSlides } from '@/components/slides/playable-slide';
+import { SlideShow } from '@/components/slides/slide-show';
+import { SlideStage } from '@/components/slides/slide-stage';
+import { SlidesError } from '@/components/slides/slides-error';
 import { Dialog } from '@/components/ui/dialog';
-import { ErrorState } from '@/components/ui/error-state';
-import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
-import { StackScreen } from '@/components/ui/stack-screen';
-import { presentColors } from '@/constants/theme';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
-import { useStoredManifest } from '@/hooks/use-media';
-import { ColorSchemeContext } from '@/hooks/use-theme';
+import { useManifest } from '@/hooks/use-media';
 import { useWorkspace } from '@/hooks/use-workspace';
-import type { RunningSession } from '@/lib/sessions/running-session';
+import type { VersionReference } from '@/lib/content/content-item';
+import { getSessionVersion } from '@/lib/sessions/running-session';
 import { dismissToast } from '@/store/toast-store';
 
-import { PageSlide } from './page-slide';
-import { PresenterTools } from './presenter-tools';
-import { SlidePager } from './slide-pager';
-import { usePresentMode } from './use-present-mode';
-
-function openEndMeeting(): void {
-  router.navigate('/end-meeting');
-}
+const END_ACTION = { label: 'End', onPress: () => router.navigate('/end-meeting') };
 
 export function PresentScreen() {
   const { recorder } = useWorkspace();
@@ -39,69 +29,26 @@ export function PresentScreen() {
       <NotFoundScreen title="No meeting is running" message="Choose a presentation to start one." />
     );
   }
-  return <SessionSlides session={session} />;
+  return <SessionSlides content={getSessionVersion(session)} />;
 }
 
-function SessionSlides({ session }: { session: RunningSession }) {
-  const manifest = useStoredManifest(session.manifest);
-  if (manifest.error) {
-    return (
-      <StackScreen primaryAction={{ label: 'End meeting', onPress: openEndMeeting }}>
-        <ScreenScrollView>
-          <ErrorState
-            title="The slides can’t be opened"
-            errorCode={getErrorCode(manifest.error)}
-            onRetry={manifest.refetch}
-          />
-        </ScreenScrollView>
-      </StackScreen>
-    );
-  }
-  return (
-    <ColorSchemeContext value="dark">
-      <View style={styles.stage}>
-        {manifest.data?.kind === 'presentation' && <SlideShow slides={manifest.data.slides} />}
-      </View>
-    </ColorSchemeContext>
-  );
-}
-
-function SlideShow({ slides }: { slides: ManifestSlide[] }) {
+function SessionSlides({ content }: { content: VersionReference }) {
   const { recorder } = useWorkspace();
-  const isFocused = useIsFocused();
+  const manifest = useManifest(content);
   const slideId = useStore(recorder.session.store, (session) => session?.currentSlideId);
-  const index = Math.max(
-    0,
-    slides.findIndex(({ id }) => id === slideId),
-  );
-  const [areToolsVisible, setAreToolsVisible] = useState(true);
   const [isEndDialogVisible, setIsEndDialogVisible] = useState(false);
-  usePresentMode();
+  useFocusEffect(useCallback(() => recorder.startTiming(), [recorder]));
   useHardwareBack(() => setIsEndDialogVisible(true));
 
-  /** A swipe past either end brings up the tools, which is where End is. */
-  function showSlide(nextIndex: number): void {
-    const slide = slides[nextIndex];
-    if (slide) recorder.showSlide(slide);
-    setAreToolsVisible(!slide);
-  }
-
+  if (manifest.error) return <SlidesError manifest={manifest} exitAction={END_ACTION} />;
   return (
-    <>
-      {isFocused && <StatusBar hidden />}
-      <SlidePager
-        slideCount={slides.length}
-        index={index}
-        renderSlide={(slideIndex) => slides[slideIndex] && <PageSlide slide={slides[slideIndex]} />}
-        onSwipe={showSlide}
-        onTap={() => setAreToolsVisible((areVisible) => !areVisible)}
-      />
-      {areToolsVisible && (
-        <PresenterTools
-          slides={slides}
-          currentIndex={index}
-          onSelect={showSlide}
-          onEnd={openEndMeeting}
+    <SlideStage>
+      {manifest.data && (
+        <SlideShow
+          slides={listPlayableSlides(content, manifest.data)}
+          currentSlideId={slideId}
+          onShowSlide={(slide) => recorder.showSlide(slide)}
+          exitAction={END_ACTION}
         />
       )}
       <Dialog
@@ -112,14 +59,10 @@ function SlideShow({ slides }: { slides: ManifestSlide[] }) {
         cancelLabel="Keep presenting"
         onConfirm={() => {
           setIsEndDialogVisible(false);
-          openEndMeeting();
+          END_ACTION.onPress();
         }}
         onClose={() => setIsEndDialogVisible(false)}
       />
-    </>
+    </SlideStage>
   );
 }
-
-const styles = StyleSheet.create({
-  stage: { flex: 1, backgroundColor: presentColors.background },
-});

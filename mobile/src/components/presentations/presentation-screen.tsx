@@ -3,7 +3,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { navigateBack } from '@/components/navigation/navigate-back';
-import { NotFoundScreen } from '@/components/navigation/not-found-screen';
 import type { ButtonProps } from '@/components/ui/button';
 import { ErrorState } from '@/components/ui/error-state';
 import { ScreenList } from '@/components/ui/screen-list';
@@ -23,19 +22,13 @@ import { showErrorToast } from '@/store/show-error-toast';
 import { CardGridSkeleton } from './card-grid-skeleton';
 import { PresentationHeader } from './presentation-header';
 import { PresentationMenu } from './presentation-menu';
+import { PresentationUnavailable } from './presentation-unavailable';
 import { SlideTile } from './slide-tile';
 import { useStartMeeting } from './use-start-meeting';
 
 export function PresentationScreen() {
   const presentation = usePresentation(useLocalSearchParams<{ id: string }>().id);
-  if (!presentation) {
-    return (
-      <NotFoundScreen
-        title="This presentation isn’t available"
-        message="It may have been archived, or it isn’t assigned to you."
-      />
-    );
-  }
+  if (!presentation) return <PresentationUnavailable />;
   return <PresentationDetail presentation={presentation} />;
 }
 

@@ -23,7 +23,13 @@ export function PresentationsScreen() {
   const segment = params.segment === 'meetings' ? 'meetings' : 'presentations';
 
   async function createPresentation(): Promise<void> {
-    const id = await drafts.create({ title: '', tags: [], slides: [], personalFields: [] });
+    const id = await drafts.create({
+      title: '',
+      tags: [],
+      slides: [],
+      personalFields: [],
+      expiresAt: null,
+    });
     router.push(`/presentations/${id}/edit`);
   }
 

@@ -2,14 +2,17 @@ import { isAssignedTo, type MediaFile, type MediaSource, type User } from '@deck
 
 import type { CatalogueRecords, DocumentSummary, PresentationSummary } from './catalogue-records';
 
-/** One version of a presentation or document, as the download code sees it. */
-export interface ContentVersion {
+/** Identifies one version of a presentation or document: enough to find its files. */
+export interface VersionReference {
   /** Identifies the presentation or document across versions and kinds. */
   itemId: string;
   source: MediaSource;
   version: number;
-  title: string;
   manifest: MediaFile;
+}
+
+export interface ContentVersion extends VersionReference {
+  title: string;
   cover: MediaFile;
   downloadSizeBytes: number;
 }

@@ -28,8 +28,8 @@ export function createDraftSlides(slides: ManifestSlide[]): DraftSlide[] {
 
 /** Drops the other fields of a draft or presentation record. */
 export function pickDraftContent(record: DraftContent): DraftContent {
-  const { title, tags, slides, personalFields } = record;
-  return { title, tags, slides, personalFields };
+  const { title, tags, slides, personalFields, expiresAt } = record;
+  return { title, tags, slides, personalFields, expiresAt };
 }
 
 export function isContentEmpty({ title, tags, slides, personalFields }: DraftContent): boolean {

@@ -10,6 +10,7 @@ export function createDocumentDraft(document: DocumentSummary, ids: IdGenerator)
     title: document.title,
     tags: [],
     personalFields: [],
+    expiresAt: null,
     slides: pageIds.map((pageId) => ({
       id: ids.createId(),
       documentId: document.id,

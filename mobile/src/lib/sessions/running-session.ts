@@ -1,12 +1,15 @@
 import {
   LIMITS,
   type MediaFile,
+  type MediaSource,
   type Outcome,
   type Session,
   type SlideView,
   truncateText,
   type User,
 } from '@deckroam/domain';
+
+import { getItemId, type VersionReference } from '@/lib/content/content-item';
 
 /** A Session that has not been finished. It names its manifest, so its version cannot change. */
 export interface RunningSession {
@@ -23,6 +26,12 @@ export interface RunningSession {
   slideViews: SlideView[];
   outcome: Outcome;
   notes: string;
+}
+
+export function getSessionVersion(session: RunningSession): VersionReference {
+  const { presentationId: id, presentationVersion: version, manifest } = session;
+  const source: MediaSource = { kind: 'presentation', id, version };
+  return { itemId: getItemId(source), source, version, manifest };
 }
 
 export interface ShownSlide {

@@ -11,7 +11,7 @@ import {
   suggestTags,
 } from '../draft-content';
 
-const EMPTY_CONTENT = { title: '', tags: [], slides: [], personalFields: [] };
+const EMPTY_CONTENT = { title: '', tags: [], slides: [], personalFields: [], expiresAt: null };
 
 function createSlide(id) {
   return { id, documentId: 'document', pageId: `page-${id}`, title: null, notes: null };

@@ -13,7 +13,7 @@ function createEditor() {
     discard: vi.fn(async () => {}),
     publish: vi.fn(async () => {}),
   };
-  const content = { title: 'Offer', tags: [], slides: [], personalFields: [] };
+  const content = { title: 'Offer', tags: [], slides: [], personalFields: [], expiresAt: null };
   const editor = new DraftEditor(drafts, 'id', { content, saveStatus: 'unchanged' });
   return {
     drafts,

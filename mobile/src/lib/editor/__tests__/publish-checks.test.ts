@@ -25,7 +25,13 @@ test.each([
   ['Offer', ['a', 'x'], 'Slide 2 isn’t available. Remove it to publish.'],
   ['Offer', ['x', 'a', 'y'], 'Remove 2 unavailable slides, starting with slide 1.'],
 ])('title %j with pages %j is blocked by: %s', (title, pageIds, expected) => {
-  const content = { title, tags: [], personalFields: [], slides: pageIds.map(createSlide) };
+  const content = {
+    title,
+    tags: [],
+    personalFields: [],
+    expiresAt: null,
+    slides: pageIds.map(createSlide),
+  };
 
   expect(findPublishBlocker(content, DOCUMENTS_BY_ID)).toBe(expected);
 });

@@ -47,6 +47,7 @@ function createDraft(suffix) {
     tags: [],
     slides: [],
     personalFields: [],
+    expiresAt: null,
   };
 }
 

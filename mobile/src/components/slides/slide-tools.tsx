@@ -1,7 +1,6 @@
-import type { ManifestSlide } from '@deckroam/domain';
 import { StyleSheet, View } from 'react-native';
 
-import { AppPressable } from '@/components/ui/app-pressable';
+import { type Action, AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { FrostedPanel } from '@/components/ui/frosted-panel';
 import { Icon } from '@/components/ui/icon';
@@ -9,15 +8,16 @@ import { sizes, spacing } from '@/constants/theme';
 import { useLayoutMetrics } from '@/hooks/use-layout-metrics';
 
 import { Filmstrip } from './filmstrip';
+import type { PlayableSlide } from './playable-slide';
 
-interface PresenterToolsProps {
-  slides: ManifestSlide[];
+interface SlideToolsProps {
+  slides: PlayableSlide[];
   currentIndex: number;
   onSelect: (index: number) => void;
-  onEnd: () => void;
+  exitAction: Action;
 }
 
-export function PresenterTools({ slides, currentIndex, onSelect, onEnd }: PresenterToolsProps) {
+export function SlideTools({ slides, currentIndex, onSelect, exitAction }: SlideToolsProps) {
   const { sideInset, topInset, bottomInset } = useLayoutMetrics(Infinity);
   return (
     <View
@@ -28,19 +28,21 @@ export function PresenterTools({ slides, currentIndex, onSelect, onEnd }: Presen
       ]}
     >
       <View style={styles.topBar}>
-        <AppPressable role="button" label="End" onPress={onEnd}>
+        <AppPressable role="button" label={exitAction.label} onPress={() => exitAction.onPress()}>
           <FrostedPanel style={styles.control}>
             <Icon name="x" />
-            <AppText variant="labelStrong">End</AppText>
+            <AppText variant="labelStrong">{exitAction.label}</AppText>
           </FrostedPanel>
         </AppPressable>
         <FrostedPanel style={styles.control}>
           <AppText variant="labelStrong" isTabular>
-            {currentIndex + 1} / {slides.length}
+            {slides.length > 0 ? `${currentIndex + 1} / ${slides.length}` : 'Loading…'}
           </AppText>
         </FrostedPanel>
       </View>
-      <Filmstrip slides={slides} currentIndex={currentIndex} onSelect={onSelect} />
+      {slides.length > 0 && (
+        <Filmstrip slides={slides} currentIndex={currentIndex} onSelect={onSelect} />
+      )}
     </View>
   );
 }

@@ -1,24 +1,23 @@
-import type { ManifestSlide } from '@deckroam/domain';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { MediaThumbnail } from '@/components/content/media-thumbnail';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { FrostedPanel } from '@/components/ui/frosted-panel';
-import { Thumbnail } from '@/components/ui/thumbnail';
 import { borderWidths, getCornerStyle, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
-import { useWorkspace } from '@/hooks/use-workspace';
+
+import type { PlayableSlide } from './playable-slide';
 
 const THUMBNAIL_WIDTH = 104;
 const ITEM_WIDTH = THUMBNAIL_WIDTH + 2 * borderWidths.focus + spacing.xs;
 
 interface FilmstripProps {
-  slides: ManifestSlide[];
+  slides: PlayableSlide[];
   currentIndex: number;
   onSelect: (index: number) => void;
 }
 
 export function Filmstrip({ slides, currentIndex, onSelect }: FilmstripProps) {
-  const { directory } = useWorkspace().downloads;
   const { colors } = useTheme();
   return (
     <FrostedPanel style={styles.panel}>
@@ -40,7 +39,11 @@ export function Filmstrip({ slides, currentIndex, onSelect }: FilmstripProps) {
               { borderColor: index === currentIndex ? colors.accent : colors.backgroundClear },
             ]}
           >
-            <Thumbnail uri={directory.getUri(item.page.thumbnail)} width={THUMBNAIL_WIDTH} />
+            <MediaThumbnail
+              content={item.content}
+              file={item.page.thumbnail}
+              width={THUMBNAIL_WIDTH}
+            />
           </AppPressable>
         )}
       />

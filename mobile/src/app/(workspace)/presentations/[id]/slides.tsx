@@ -1,0 +1,1 @@
+export { PresentationSlidesScreen as default } from '@/components/presentations/presentation-slides-screen';

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+
+import { navigateBack } from '@/components/navigation/navigate-back';
+import { useManifest } from '@/hooks/use-media';
+import type { VersionReference } from '@/lib/content/content-item';
+
+import { listPlayableSlides, type PlayableSlide } from './playable-slide';
+import { SlideShow } from './slide-show';
+import { SlideStage } from './slide-stage';
+import { SlidesError } from './slides-error';
+
+const CLOSE_ACTION = { label: 'Close', onPress: navigateBack };
+
+/** A screen that shows slides and records nothing. */
+export function SlideViewer({
+  slides,
+  initialSlideId,
+}: {
+  slides: PlayableSlide[];
+  initialSlideId?: string;
+}) {
+  const [slideId, setSlideId] = useState(initialSlideId);
+  return (
+    <SlideStage>
+      <SlideShow
+        slides={slides}
+        currentSlideId={slideId}
+        onShowSlide={({ id }) => setSlideId(id)}
+        exitAction={CLOSE_ACTION}
+      />
+    </SlideStage>
+  );
+}
+
+/** A SlideViewer of one version of a presentation or document. */
+export function VersionViewer({
+  content,
+  initialSlideId,
+}: {
+  content: VersionReference;
+  initialSlideId?: string;
+}) {
+  const manifest = useManifest(content);
+  if (manifest.error) return <SlidesError manifest={manifest} exitAction={CLOSE_ACTION} />;
+  const slides = manifest.data ? listPlayableSlides(content, manifest.data) : [];
+  return <SlideViewer slides={slides} initialSlideId={initialSlideId} />;
+}
