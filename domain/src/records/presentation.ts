@@ -68,10 +68,10 @@ export const presentationDraftSchema = draftContentSchema.extend({
 });
 export type PresentationDraft = z.infer<typeof presentationDraftSchema>;
 
-const publishedContentSchema = z.object({
+/** What a version contains, independent of when it was published. */
+export const versionContentSchema = z.object({
   title: z.string(),
   tags: z.array(z.string()),
-  version: z.number().int().positive(),
   slides: z.array(slideSchema),
   personalFields: z.array(personalFieldSchema),
   expiresAt: timestampSchema.nullable(),
@@ -81,6 +81,11 @@ const publishedContentSchema = z.object({
   cover: mediaFileSchema,
   /** The total size of the manifest and the files that it lists. */
   downloadSizeBytes: countSchema,
+});
+export type VersionContent = z.infer<typeof versionContentSchema>;
+
+const publishedContentSchema = versionContentSchema.extend({
+  version: z.number().int().positive(),
   publishedAt: timestampSchema,
 });
 

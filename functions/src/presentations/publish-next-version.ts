@@ -1,0 +1,128 @@
+import {
+  type DraftContent,
+  getVersionId,
+  type ManifestSlide,
+  type Presentation,
+  type User,
+  type VersionContent,
+} from '@deckroam/domain';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
+import { assertIdPrefix, assertManager, assertOwner } from '../auth/authorisation';
+import { storeManifest } from '../media/manifests';
+import type { ServerContext } from '../server-context';
+import { getCollection, incrementContentRevision } from '../store/records';
+
+interface VersionRequest {
+  presentationId: string;
+  /** The idempotency key: a repeated request publishes nothing. */
+  requestId: string;
+  changeNote: string;
+  /** Whether the version replaces the owner's draft. */
+  deletesDraft: boolean;
+  /** Runs inside the transaction. `previous` is undefined for a new presentation. */
+  buildContent(previous: Presentation | undefined): Promise<VersionContent>;
+}
+
+/** Returns undefined for a new presentation. Throws unless `caller` may publish under the id. */
+async function readOwnPresentation(
+  firestore: Firestore,
+  transaction: Transaction,
+  caller: User,
+  presentationId: string,
+): Promise<Presentation | undefined> {
+  const reference = getCollection(firestore, 'presentations').doc(presentationId);
+  const presentation = (await transaction.get(reference)).data();
+  if (presentation) assertOwner(caller, presentation);
+  else assertIdPrefix(caller, presentationId);
+  return presentation;
+}
+
+/** The presentation's lock also covers its versions, so this query needs no transaction. */
+async function isRequestPublished(firestore: Firestore, request: VersionRequest): Promise<boolean> {
+  const versions = await getCollection(firestore, 'presentationVersions')
+    .where('presentationId', '==', request.presentationId)
+    .where('requestId', '==', request.requestId)
+    .limit(1)
+    .get();
+  return !versions.empty;
+}
+
+/** Stores the manifest of `slides`. Its key is its hash, so a retry stores the same object. */
+export async function storeVersionContent(
+  context: ServerContext,
+  orgId: string,
+  details: Omit<DraftContent, 'slides'>,
+  resolved: { slides: ManifestSlide[]; documentVersions: Record<string, number> },
+): Promise<VersionContent> {
+  const { slides, documentVersions } = resolved;
+  const summary = await storeManifest(context, orgId, {
+    schemaVersion: 1,
+    kind: 'presentation',
+    slides,
+  });
+  return {
+    ...summary,
+    title: details.title,
+    tags: details.tags,
+    personalFields: details.personalFields,
+    expiresAt: details.expiresAt,
+    documentVersions,
+    slides: slides.map(({ id, documentId, pageIndex }, order) => ({
+      id,
+      documentId,
+      pageIndex,
+      order,
+    })),
+  };
+}
+
+/** Writes the next version of the caller's presentation, keeping its status and assignment. */
+export async function publishNextVersion(
+  context: ServerContext,
+  caller: User,
+  request: VersionRequest,
+): Promise<Presentation> {
+  assertManager(caller);
+  const { firestore } = context;
+  const { orgId } = caller;
+  const { presentationId, requestId, changeNote } = request;
+
+  return firestore.runTransaction(async (transaction) => {
+    const previous = await readOwnPresentation(firestore, transaction, caller, presentationId);
+    if (previous && (await isRequestPublished(firestore, request))) return previous;
+
+    const publishedContent = {
+      ...(await request.buildContent(previous)),
+      version: (previous?.version ?? 0) + 1,
+      publishedAt: context.getTime(),
+    };
+    const presentation: Presentation = {
+      ...publishedContent,
+      id: presentationId,
+      orgId,
+      status: previous?.status ?? 'published',
+      assignedTeamIds: previous?.assignedTeamIds ?? [],
+      assignedUserIds: previous?.assignedUserIds ?? [],
+      createdBy: caller.id,
+      updatedAt: publishedContent.publishedAt,
+    };
+    const versionId = getVersionId(presentationId, publishedContent.version);
+
+    transaction.create(getCollection(firestore, 'presentationVersions').doc(versionId), {
+      ...publishedContent,
+      id: versionId,
+      orgId,
+      presentationId,
+      publishedBy: caller.id,
+      changeNote,
+      requestId,
+    });
+    transaction.set(getCollection(firestore, 'presentations').doc(presentationId), presentation);
+    if (request.deletesDraft) {
+      transaction.delete(getCollection(firestore, 'presentationDrafts').doc(presentationId));
+    }
+    incrementContentRevision(firestore, transaction, orgId);
+    return presentation;
+  });
+}
