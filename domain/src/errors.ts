@@ -11,6 +11,7 @@ const USER_MESSAGES = {
   'invalid-input': 'Some of these details aren’t valid. Check them and try again.',
   'not-found': 'This is no longer available.',
   unauthenticated: 'Sign in again to continue.',
+  'token-missing': 'Sign in again to sync. Your downloads and meetings are safe.',
   'permission-denied': 'You don’t have permission to do this. Ask your administrator.',
   'stale-token': 'Your role has changed. Try again.',
   'account-deactivated': 'Your account has been deactivated. Ask your administrator.',

@@ -40,7 +40,7 @@ test('a meeting with no signal', async ({ page }) => {
   await signIn(page, 'rep@example.com');
   await expect(page.getByText(/^(\d+) of \1 ready offline$/)).toBeVisible();
   await captureScreen(page, 'presentations');
-  await page.getByLabel('Search titles and tags').fill('zzz');
+  await page.getByLabel('Search titles and slides').fill('zzz');
   await captureScreen(page, 'presentations-no-matches');
   await getButton(page, 'Show all').click();
 

@@ -14,6 +14,11 @@ export const test = baseTest.extend<{ organisation: TestOrganisation }, { server
     async ({}, provide) => provide(await connectToBackend(ports)),
     { scope: 'worker' },
   ],
+  // Against a running `npm run dev`, Metro's hot reload would restart the app during a test.
+  context: async ({ context }, provide) => {
+    await context.routeWebSocket(/\/(hot|message)\b/, () => {});
+    await provide(context);
+  },
   organisation: async ({ server }, provide) => provide(await createTestOrganisation(server)),
 });
 

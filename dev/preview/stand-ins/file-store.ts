@@ -4,7 +4,7 @@ import { createStore, delMany, entries, set } from 'idb-keyval';
 
 import type { FileStore, TransferOptions } from '@/services/file-store';
 import { runStorageOperation } from '@/services/native/storage-errors';
-import { assertSuccessStatus, runTransfer } from '@/services/native/transfer-errors';
+import { assertSuccessStatus, convertTransferErrors } from '@/services/native/transfer-errors';
 
 import { useDeviceState } from '../device-state';
 
@@ -102,10 +102,12 @@ export async function loadPreviewFileStore(): Promise<FileStore> {
       }),
 
     download: (url, path, options) =>
-      runTransfer(options.signal, async () => writeBlob(path, await fetchBlob(url, options))),
+      convertTransferErrors(options.signal, async () =>
+        writeBlob(path, await fetchBlob(url, options)),
+      ),
 
     upload: (url, path, { offset, sizeBytes }, { signal, onProgress }) =>
-      runTransfer(signal, async () => {
+      convertTransferErrors(signal, async () => {
         const body = getBlob(path).slice(offset, offset + sizeBytes);
         const response = await fetch(url, { method: 'PUT', body, signal });
         assertSuccessStatus(response.status);

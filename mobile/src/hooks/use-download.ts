@@ -11,3 +11,7 @@ export function useInstalledVersion(itemId: string): InstalledVersion | undefine
 export function useDownloadActivity(itemId: string): DownloadActivity | undefined {
   return useStore(useWorkspace().downloads.activities, (activities) => activities[itemId]);
 }
+
+export function useInstalledVersions(): InstalledVersion[] {
+  return [...useStore(useWorkspace().downloads.installed.store).values()];
+}

@@ -11,6 +11,8 @@ import { DownloadManager } from '@/lib/downloads/download-manager';
 import { MediaFetcher } from '@/lib/downloads/media-fetcher';
 import { PreviewCache } from '@/lib/downloads/preview-cache';
 import { DraftManager } from '@/lib/drafts/draft-manager';
+import { PageIndex } from '@/lib/search/page-index';
+import { DocumentManager } from '@/lib/library/document-manager';
 import { addSyncedSession, prefetchSessions } from '@/lib/sessions/session-list';
 import { SessionRecorder } from '@/lib/sessions/session-recorder';
 import { StoredValue } from '@/lib/storage/stored-value';
@@ -23,6 +25,9 @@ import { createUserContext, type Profile, type UserContext } from '@/lib/user-co
 import type { Services } from '@/services/services';
 
 export const TRANSFER_RETRY_DELAY_MS = 60_000;
+
+/** Keeps the check for missing files from competing with the first screen. */
+export const FILE_CHECK_DELAY_MS = 3_000;
 
 /** What each sync pass learnt about the user's right to use the app. */
 export interface AccessListener {
@@ -43,9 +48,11 @@ export class Workspace {
   readonly recorder: SessionRecorder;
   readonly downloads: DownloadManager;
   readonly previews: PreviewCache;
+  readonly pageIndex = new PageIndex((content) => this.loadManifest(content));
   readonly uploads: UploadManager;
   readonly drafts: DraftManager;
-  private readonly fetcher: MediaFetcher;
+  readonly documents: DocumentManager;
+  readonly fetcher: MediaFetcher;
   private readonly controller = new AbortController();
 
   constructor(
@@ -93,6 +100,13 @@ export class Workspace {
       allowsMobileData: () => this.preferences.get().downloadsOnMobileData,
     });
     this.uploads = new UploadManager(context, this.catalogue, this.queue);
+    this.documents = new DocumentManager(
+      context,
+      this.catalogue,
+      this.queue,
+      this.uploads,
+      requestSync,
+    );
     this.drafts = new DraftManager(context, this.catalogue, this.queue);
   }
 
@@ -117,6 +131,11 @@ export class Workspace {
     this.preferences.store.subscribe(reconcileDownloads);
     watchConversions(this.context, this.catalogue);
     this.scheduler.start();
+    const timer = setTimeout(
+      () => this.downloads.repairMissingFiles().catch(logFailure),
+      FILE_CHECK_DELAY_MS,
+    );
+    this.context.signal.addEventListener('abort', () => clearTimeout(timer));
   }
 
   close(): void {
@@ -212,6 +231,8 @@ export class Workspace {
         return this.queryCache.save();
       case 'set':
         return this.catalogue.saveDraft(operation.record);
+      case 'update':
+        return this.catalogue.updateDocument(operation.recordId, operation.fields);
       case 'delete':
         return this.catalogue.deleteDraft(operation.recordId);
     }

@@ -14,6 +14,7 @@ export function describeDownload(
   if (activity?.state === 'downloading' || activity?.state === 'queued') {
     return { label: installed ? 'Updating' : 'Downloading', tone: 'accent', icon: 'download' };
   }
+  if (installed?.isDamaged) return { label: 'Needs repair', tone: 'danger', icon: 'alert-circle' };
   if (installed && installed.version !== content.version) {
     return { label: `v${installed.version} ready offline`, tone: 'warning', icon: 'clock' };
   }

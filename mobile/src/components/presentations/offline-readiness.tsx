@@ -29,9 +29,12 @@ export function OfflineReadiness() {
     .map(getPresentationContent);
   if (contents.length === 0) return null;
 
-  const readyCount = contents.filter(({ itemId }) => installed.has(itemId)).length;
+  const readyCount = contents.filter(
+    ({ itemId }) => installed.get(itemId)?.isDamaged === false,
+  ).length;
   const outdated = contents.filter(
-    ({ itemId, version }) => installed.get(itemId)?.version !== version,
+    ({ itemId, version }) =>
+      installed.get(itemId)?.version !== version || installed.get(itemId)?.isDamaged,
   );
   const downloadAll = () =>
     Promise.all(outdated.map(({ itemId }) => downloads.download(itemId))).catch(showErrorToast);

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { CatalogueLoading } from '@/components/content/catalogue-loading';
+import { PageHits } from '@/components/search/page-hits';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScreenList } from '@/components/ui/screen-list';
@@ -10,8 +11,10 @@ import { SearchField } from '@/components/ui/search-field';
 import { sizes } from '@/constants/theme';
 import { useDrafts, useHasCatalogue, usePresentations } from '@/hooks/use-catalogue';
 import { useLayoutMetrics } from '@/hooks/use-layout-metrics';
+import { usePageSearch } from '@/hooks/use-page-search';
 import { useRefresh } from '@/hooks/use-refresh';
 import { useUser } from '@/hooks/use-workspace';
+import { getPresentationContent } from '@/lib/content/content-item';
 import { hasTag, listPresentations, listTags } from '@/lib/content/presentation-list';
 import { createTitleSearch } from '@/lib/search/title-search';
 
@@ -31,6 +34,15 @@ export function PresentationGrid({ header }: { header: ReactNode }) {
   // A sync can remove the last presentation that had the chosen tag.
   const selectedTag = chosenTag !== null && tags.includes(chosenTag) ? chosenTag : null;
   const matches = search(query).filter((item) => selectedTag === null || hasTag(item, selectedTag));
+
+  const pageSearch = usePageSearch(
+    items.flatMap((item) =>
+      item.kind === 'presentation' && (selectedTag === null || hasTag(item, selectedTag))
+        ? [getPresentationContent(item.presentation)]
+        : [],
+    ),
+    query,
+  );
 
   function clearFilters(): void {
     setQuery('');
@@ -56,7 +68,7 @@ export function PresentationGrid({ header }: { header: ReactNode }) {
           {header}
           {items.length > 0 && (
             <SearchField
-              placeholder="Search titles and tags"
+              placeholder="Search titles and slides"
               value={query}
               onChangeText={setQuery}
             />
@@ -81,10 +93,11 @@ export function PresentationGrid({ header }: { header: ReactNode }) {
           {query === '' && <OfflineReadiness />}
         </>
       }
+      footer={<PageHits search={pageSearch} query={query} noun="slide" />}
       empty={
         items.length === 0 ? (
           <NoPresentations columnCount={columnCount} />
-        ) : (
+        ) : pageSearch.hits.length > 0 || pageSearch.isLoading ? null : (
           <EmptyState
             icon="search"
             tone="neutral"

@@ -1,4 +1,5 @@
 import type { Role } from '@deckroam/domain';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -12,8 +13,10 @@ import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { TabScreen } from '@/components/ui/tab-screen';
+import { useInstalledVersions } from '@/hooks/use-download';
 import { useWorkspace } from '@/hooks/use-workspace';
 import type { Preferences } from '@/lib/account/preferences';
+import { sumDownloadSizes } from '@/lib/downloads/download-state';
 import { formatBytes } from '@/lib/format';
 import { showErrorToast } from '@/store/show-error-toast';
 
@@ -27,8 +30,7 @@ export function SettingsScreen() {
   const workspace = useWorkspace();
   const { user, organisation } = useStore(workspace.context.profile);
   const preferences = useStore(workspace.preferences.store);
-  const installed = [...useStore(workspace.downloads.installed.store).values()];
-  const downloadedBytes = installed.reduce((total, item) => total + item.downloadSizeBytes, 0);
+  const downloadedBytes = sumDownloadSizes(useInstalledVersions());
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
 
   function changePreferences(change: Partial<Preferences>): void {
@@ -63,6 +65,8 @@ export function SettingsScreen() {
             leading={<IconTile icon="hard-drive" />}
             title="Downloads"
             value={formatBytes(downloadedBytes)}
+            hasChevron
+            onPress={() => router.push('/downloads')}
           />
         </RowGroup>
         <SectionHeader title="Organisation" />

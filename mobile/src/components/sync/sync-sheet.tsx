@@ -9,19 +9,21 @@ import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Sheet } from '@/components/ui/sheet';
+import { useAccountManager } from '@/hooks/use-access';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useSyncStatus } from '@/hooks/use-sync-status';
+import { useUnsentItems } from '@/hooks/use-unsent-items';
 import { useIsConnected, useWorkspace } from '@/hooks/use-workspace';
+import { formatCount } from '@/lib/format';
 import type { SyncStatus } from '@/lib/sync/sync-status';
-import { sortQueueItems } from '@/lib/sync/write-queue';
 
 import { describeLastSync, describeSyncStatus } from './describe-sync-status';
-import { QueueItemRow } from './queue-item-row';
+import { UnsentItemRow } from './unsent-item-row';
 
 const MAXIMUM_ROW_COUNT = 30;
 
 const HEADLINES: Record<SyncStatus['state'], string> = {
-  synced: 'Everything is up to date',
+  synced: 'All your work is synced',
   syncing: 'Syncing now',
   pending: 'Some changes are waiting',
   offline: 'You’re offline',
@@ -39,7 +41,11 @@ export function SyncSheet(modalProps: ModalProps) {
 function SyncNowButton() {
   const workspace = useWorkspace();
   const isConnected = useIsConnected();
-  const { state } = useSyncStatus();
+  const accountManager = useAccountManager();
+  const { state, errorCode } = useSyncStatus();
+  if (errorCode === 'token-missing') {
+    return <Button label="Sign in" onPress={() => void accountManager.signOut('token-invalid')} />;
+  }
   return (
     <Button
       label="Sync now"
@@ -54,7 +60,11 @@ function SyncNowButton() {
 function SyncDetails() {
   const status = useSyncStatus();
   const currentTime = useCurrentTime();
-  const items = sortQueueItems(useStore(useWorkspace().queue.items.store).values());
+  const items = useUnsentItems();
+  const downloadCount = useStore(
+    useWorkspace().downloads.activities,
+    (activities) => Object.keys(activities).length,
+  );
   const failedItemsFirst = [
     ...items.filter((item) => item.status === 'failed'),
     ...items.filter((item) => item.status === 'pending'),
@@ -69,6 +79,13 @@ function SyncDetails() {
           title={HEADLINES[status.state]}
           subtitle={describeLastSync(status.lastSyncedAt, currentTime)}
         />
+        {downloadCount > 0 && (
+          <Row
+            leading={<IconTile icon="download" tone="warning" />}
+            title={`${formatCount(downloadCount, 'download')} unfinished`}
+            subtitle="Each item shows its progress, or why it stopped."
+          />
+        )}
       </RowGroup>
       {status.state === 'failed' && status.errorCode && (
         <AppText variant="label" color="danger">
@@ -80,7 +97,7 @@ function SyncDetails() {
           <SectionHeader title={`Saved on this phone (${items.length})`} />
           <RowGroup>
             {failedItemsFirst.slice(0, MAXIMUM_ROW_COUNT).map((item) => (
-              <QueueItemRow key={item.id} item={item} isOffline={status.state === 'offline'} />
+              <UnsentItemRow key={item.id} item={item} isOffline={status.state === 'offline'} />
             ))}
           </RowGroup>
         </>

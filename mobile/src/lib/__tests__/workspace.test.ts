@@ -3,7 +3,7 @@ import { expect, test, vi } from 'vitest';
 import { createSessionListOptions } from '@/lib/sessions/session-list';
 import { TRANSFER_RETRY_DELAY_MS } from '@/lib/workspace';
 
-import { runBackgroundWork, runSync, signInRep } from './fixtures';
+import { recordSession, runBackgroundWork, runSync, signInRep } from './fixtures';
 
 test('repeats a download soon after an outage interrupted it', async () => {
   const { workspace, faults, itemId, publishNextVersion } = await signInRep();
@@ -24,4 +24,14 @@ test('reads the meeting list before it is first opened', async () => {
   const { queryKey } = createSessionListOptions(workspace.context);
 
   expect(workspace.queryCache.client.getQueryData(queryKey).pages).toEqual([[]]);
+});
+
+test('keeps a meeting pending while the backend denies every request', async () => {
+  const { workspace, faults } = await signInRep();
+  faults.reject('backend.setRecord', 'permission-denied');
+  faults.reject('backend.getRecord', 'permission-denied');
+
+  const sessionId = await recordSession(workspace);
+
+  expect(workspace.queue.items.get(sessionId).status).toBe('pending');
 });

@@ -76,13 +76,27 @@ export class UserBackend {
     return this.send(`setRecord ${collection}`, () => this.backend.setRecord(collection, record));
   }
 
+  updateRecord<Name extends CollectionName>(
+    collection: Name,
+    id: string,
+    fields: Partial<RecordOf<Name>>,
+  ) {
+    return this.send(`updateRecord ${collection}`, () =>
+      this.backend.updateRecord(collection, id, fields),
+    );
+  }
+
   deleteRecord(collection: CollectionName, id: string) {
     return this.send(`deleteRecord ${collection}`, () => this.backend.deleteRecord(collection, id));
   }
 
   /** Reads the user's own record, and exchanges the token if its role is stale. */
   async verifyUser(): Promise<User> {
-    const user = await this.getRecord('users', this.userId);
+    const user = await this.getRecord('users', this.userId).catch((error: unknown) => {
+      if (getErrorCode(error) !== 'permission-denied') throw error;
+      // The rules always allow this read, so the whole backend is refusing requests.
+      throw new AppError('unavailable', `reading user ${this.userId} was denied`, { cause: error });
+    });
     if (!user?.active) {
       throw new AppError('account-deactivated', `user ${this.userId} is inactive or deleted`);
     }
@@ -100,8 +114,10 @@ export class UserBackend {
   private async getClaims(): Promise<TokenClaims> {
     const claims = await withTimeout(this.backend.getClaims(), 'getClaims');
     throwIfCancelled(this.signal);
-    if (claims?.userId !== this.userId) {
-      throw new AppError('unauthenticated', `no token exists for userId ${this.userId}`);
+    // Auth drops its stored user after any error answer at start-up, so this is not a refusal.
+    if (!claims) throw new AppError('token-missing', `no token exists for userId ${this.userId}`);
+    if (claims.userId !== this.userId) {
+      throw new AppError('unauthenticated', `the token is not for userId ${this.userId}`);
     }
     return claims;
   }

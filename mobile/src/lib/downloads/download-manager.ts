@@ -84,6 +84,28 @@ export class DownloadManager {
     await this.reconcile();
   }
 
+  /** Marks the versions that lack a file, starts their repair, and resolves to their number. */
+  async repairMissingFiles(): Promise<number> {
+    const versions = this.installed.listValues();
+    const incomplete = await this.directory.findIncompleteManifests(
+      versions.map(({ manifest }) => manifest),
+    );
+    for (const version of versions.filter(({ manifest }) => incomplete.includes(manifest))) {
+      // A version that was replaced during the check lost its files legitimately.
+      await this.installed.update(version.itemId, (current) =>
+        current === version ? { ...version, isDamaged: true } : current,
+      );
+    }
+    if (incomplete.length > 0) void this.reconcile();
+    return this.installed.listValues().filter(({ isDamaged }) => isDamaged).length;
+  }
+
+  /** As `repairMissingFiles`, after verifying the hash of every file. */
+  async verifyFiles(): Promise<number> {
+    await this.directory.deleteCorruptFiles();
+    return this.repairMissingFiles();
+  }
+
   /** Removes every download except the files of running Sessions. */
   async deleteAll(): Promise<void> {
     await this.runReconciliation();
@@ -106,7 +128,7 @@ export class DownloadManager {
     return (this.policy.listAvailableContent() ?? []).filter((content) => {
       const installed = this.installed.get(content.itemId);
       const isKept = this.choices.get(content.itemId) ?? (content.isAssigned || !!installed);
-      return isKept && (installed?.version ?? 0) < content.version;
+      return isKept && (!installed || installed.isDamaged || installed.version < content.version);
     });
   }
 
@@ -165,7 +187,12 @@ export class DownloadManager {
       });
       // This single write is the version switch.
       const localPath = this.directory.getPath(content.manifest);
-      await this.installed.set(itemId, { ...content, localPath, downloadedAt: clock.getTime() });
+      await this.installed.set(itemId, {
+        ...content,
+        localPath,
+        downloadedAt: clock.getTime(),
+        isDamaged: false,
+      });
       this.requestedItemIds.delete(itemId);
       this.requeue(itemId);
     } catch (error) {

@@ -7,6 +7,8 @@ export interface InstalledVersion extends ContentVersion {
   /** The manifest's path, relative to the app's files. */
   localPath: string;
   downloadedAt: number;
+  /** A check found a file missing. The version is downloaded again. */
+  isDamaged: boolean;
 }
 
 /** The state of a download that has not finished. */
@@ -14,3 +16,8 @@ export type DownloadActivity =
   | { state: 'queued' | 'waiting-for-connection' | 'waiting-for-wifi' }
   | { state: 'downloading'; progress: number }
   | { state: 'failed'; errorCode: ErrorCode; missingBytes: number | null };
+
+/** An upper bound: versions that share a file store it once. */
+export function sumDownloadSizes(versions: InstalledVersion[]): number {
+  return versions.reduce((total, { downloadSizeBytes }) => total + downloadSizeBytes, 0);
+}

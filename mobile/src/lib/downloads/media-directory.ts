@@ -44,6 +44,31 @@ export class MediaDirectory {
     for (const name of unreferencedNames) await this.files.delete(`${this.path}/${name}`);
   }
 
+  /** Returns those of `manifests` that are unreadable, or that list an absent file. */
+  async findIncompleteManifests(manifests: MediaFile[]): Promise<MediaFile[]> {
+    const names = await this.listNames();
+    const incomplete: MediaFile[] = [];
+    for (const manifest of manifests) {
+      const files = await this.listReferencedFiles(manifest);
+      const isComplete = files.length > 0 && files.every((file) => names.has(getFileName(file)));
+      if (!isComplete) incomplete.push(manifest);
+    }
+    return incomplete;
+  }
+
+  /** Deletes each file whose bytes no longer have the hash in its name. */
+  async deleteCorruptFiles(): Promise<void> {
+    for (const name of await this.listNames()) {
+      const path = `${this.path}/${name}`;
+      try {
+        if (!name.startsWith(await this.files.calculateSha256(path))) await this.files.delete(path);
+      } catch (error) {
+        // A download that finishes during the check deletes the files of its previous version.
+        if (getErrorCode(error) !== 'file-missing') throw error;
+      }
+    }
+  }
+
   private async readJson(file: MediaFile): Promise<unknown> {
     return JSON.parse(await this.files.readText(this.getPath(file)));
   }
@@ -54,7 +79,8 @@ export class MediaDirectory {
       const { data } = manifestSchema.safeParse(await this.readJson(manifest));
       return data ? [manifest, ...listManifestFiles(data)] : [manifest];
     } catch (error) {
-      if (getErrorCode(error) === 'file-missing') return [];
+      // An unreadable manifest is deleted as unreferenced, and downloaded again.
+      if (error instanceof SyntaxError || getErrorCode(error) === 'file-missing') return [];
       throw error;
     }
   }

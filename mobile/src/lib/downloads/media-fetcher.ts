@@ -74,6 +74,14 @@ export class MediaFetcher {
     }
   }
 
+  /** Resolves to the path of a copy that the caller deletes, or else `deletePartialFiles` does. */
+  async fetchTemporaryFile(sourcedFile: SourcedFile, options: TransferOptions): Promise<string> {
+    const name = `${this.context.services.ids.createId()}-${getFileName(sourcedFile.file)}`;
+    const path = this.context.getPath(`partial/${name}`);
+    await this.fetchFile(sourcedFile, await this.getUrl(sourcedFile), path, options);
+    return path;
+  }
+
   /** Deletes what an earlier run of the app left half-downloaded. */
   deletePartialFiles(): Promise<void> {
     return this.context.services.files.delete(this.context.getPath('partial'));

@@ -22,7 +22,8 @@ export function createSessionListOptions({ backend, profile }: UserContext) {
 /** Reads the list once on a new phone, so that it is there offline before it is first opened. */
 export async function prefetchSessions(context: UserContext, queryClient: QueryClient) {
   const options = createSessionListOptions(context);
-  if (!queryClient.getQueryData(options.queryKey)) await queryClient.prefetchInfiniteQuery(options);
+  if (queryClient.getQueryState(options.queryKey)?.dataUpdatedAt) return;
+  await queryClient.prefetchInfiniteQuery({ ...options, staleTime: 0 });
 }
 
 /** Keeps a Session listed from the moment that it leaves the write queue. */
@@ -34,14 +35,20 @@ export async function addSyncedSession(
   const { queryKey } = createSessionListOptions(context);
   // A fetch that started before the write would replace the list without this Session.
   await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(queryKey, (list) => {
-    const [firstPage = [], ...laterPages] = list?.pages ?? [];
-    const otherSessions = firstPage.filter(({ id }) => id !== session.id);
-    return {
-      pages: [[{ ...session, syncState: 'synced' as const }, ...otherSessions], ...laterPages],
-      pageParams: list?.pageParams ?? [null],
-    };
-  });
+  // Stays 0 until the server has been read, so that `prefetchSessions` still reads it.
+  const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+  queryClient.setQueryData(
+    queryKey,
+    (list) => {
+      const [firstPage = [], ...laterPages] = list?.pages ?? [];
+      const otherSessions = firstPage.filter(({ id }) => id !== session.id);
+      return {
+        pages: [[{ ...session, syncState: 'synced' as const }, ...otherSessions], ...laterPages],
+        pageParams: list?.pageParams ?? [null],
+      };
+    },
+    { updatedAt },
+  );
   await queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
 }
 

@@ -2,6 +2,7 @@ import type {
   CallableInput,
   CallableName,
   ErrorCode,
+  LibraryDocument,
   PresentationDraft,
   Session,
 } from '@deckroam/domain';
@@ -10,10 +11,13 @@ type CallOperation = {
   [Name in CallableName]: { type: 'call'; name: Name; input: CallableInput<Name> };
 }[CallableName];
 
-/** `create` writes a record once. `set` and `delete` are last-write-wins. `call` is idempotent. */
+type DocumentFields = Partial<Pick<LibraryDocument, 'title' | 'folder' | 'updatedAt'>>;
+
+/** `create` writes a record once, `call` is idempotent, and the others are last-write-wins. */
 export type WriteOperation =
   | { type: 'create'; collection: 'sessions'; record: Session }
   | { type: 'set'; collection: 'presentationDrafts'; record: PresentationDraft }
+  | { type: 'update'; collection: 'documents'; recordId: string; fields: DocumentFields }
   | { type: 'delete'; collection: 'presentationDrafts'; recordId: string }
   | CallOperation;
 

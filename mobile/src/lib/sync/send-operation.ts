@@ -10,6 +10,8 @@ async function sendOnce(backend: UserBackend, operation: WriteOperation): Promis
       return backend.setRecord(operation.collection, { ...operation.record, syncState: 'synced' });
     case 'set':
       return backend.setRecord(operation.collection, operation.record);
+    case 'update':
+      return backend.updateRecord(operation.collection, operation.recordId, operation.fields);
     case 'delete':
       return backend.deleteRecord(operation.collection, operation.recordId);
     case 'call':

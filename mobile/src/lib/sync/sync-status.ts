@@ -16,7 +16,7 @@ export interface SyncStatus {
 export function getSyncStatus(
   isConnected: boolean,
   { isSyncing, errorCode }: SyncActivity,
-  items: QueueItem[],
+  items: Pick<QueueItem, 'status'>[],
 ): SyncStatus {
   const failedCount = items.filter((item) => item.status === 'failed').length;
   const details = { pendingCount: items.length - failedCount, failedCount, errorCode };

@@ -9,7 +9,12 @@ import type { QueueEntry, QueueItem, WriteOperation } from './queue-item';
 import { sendOperation } from './send-operation';
 
 /** These causes concern the account, so no other item can succeed either. */
-const ACCOUNT_ERROR_CODES: ErrorCode[] = ['unauthenticated', 'account-deactivated', 'cancelled'];
+const ACCOUNT_ERROR_CODES: ErrorCode[] = [
+  'unauthenticated',
+  'token-missing',
+  'account-deactivated',
+  'cancelled',
+];
 
 export interface WriteQueueListener {
   /** An item became pending. */

@@ -8,7 +8,7 @@ import {
 } from '@deckroam/domain';
 import { signInWithCustomToken, signOut } from 'firebase/auth';
 import { doc as getRealtimeReference, onSnapshot } from 'firebase/firestore';
-import { deleteDoc, doc, getDoc, getDocs, setDoc } from 'firebase/firestore/lite';
+import { deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 import { z } from 'zod';
 
@@ -41,7 +41,14 @@ export function createFirebaseBackend(clients: FirebaseClients): Backend {
       await auth.authStateReady();
       if (!auth.currentUser) throw new AppError('unauthenticated', 'No user is signed in');
       await auth.currentUser.getIdToken();
-      return request();
+      try {
+        return await request();
+      } catch (error) {
+        if (convertBackendError(error).code !== 'unauthenticated') throw error;
+        // The SDK judges expiry by the phone's clock, which can be wrong.
+        await auth.currentUser?.getIdToken(true);
+        return request();
+      }
     });
   }
 
@@ -84,6 +91,9 @@ export function createFirebaseBackend(clients: FirebaseClients): Backend {
 
     setRecord: (collection, record) =>
       runAuthenticatedRequest(() => setDoc(doc(firestore, collection, record.id), record)),
+
+    updateRecord: (collection, id, fields: object) =>
+      runAuthenticatedRequest(() => updateDoc(doc(firestore, collection, id), fields)),
 
     deleteRecord: (collection, id) =>
       runAuthenticatedRequest(() => deleteDoc(doc(firestore, collection, id))),

@@ -5,7 +5,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStore } from '../file-store';
 import { calculateFileSha256, readRange } from './file-bytes';
 import { runStorageOperation } from './storage-errors';
-import { assertSuccessStatus, runTransfer } from './transfer-errors';
+import { assertSuccessStatus, convertTransferErrors } from './transfer-errors';
 
 function getFile(path: string): File {
   return new File(Paths.document, path);
@@ -59,7 +59,7 @@ export const nativeFileStore: FileStore = {
   importFile: (pickedUri, path) => runStorageOperation(() => moveFile(new File(pickedUri), path)),
 
   download: (url, path, { signal, onProgress }) =>
-    runTransfer(signal, async () => {
+    convertTransferErrors(signal, async () => {
       await File.downloadFileAsync(url, prepareTarget(path), {
         idempotent: true,
         signal,
@@ -68,7 +68,7 @@ export const nativeFileStore: FileStore = {
     }),
 
   upload: (url, path, range, { signal, onProgress }) =>
-    runTransfer(signal, async () => {
+    convertTransferErrors(signal, async () => {
       // The library uploads only whole files.
       const partFile = new File(Paths.cache, `upload-part-${randomUUID()}`);
       try {

@@ -14,7 +14,7 @@ export function assertSuccessStatus(status: number): void {
   if (status < 200 || status > 299) throw createStatusError(status);
 }
 
-export async function runTransfer(
+export async function convertTransferErrors(
   signal: AbortSignal,
   transfer: () => Promise<void>,
 ): Promise<void> {

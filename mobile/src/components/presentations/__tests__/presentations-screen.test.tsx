@@ -22,7 +22,7 @@ test('lists the slide count, version and download state', async () => {
 test('searches titles without regard to accents', async () => {
   await renderTwoPresentations();
 
-  fireEvent.changeText(screen.getByLabelText('Search titles and tags'), 'cafe');
+  fireEvent.changeText(screen.getByLabelText('Search titles and slides'), 'cafe');
 
   expect(screen.getByText('Café price guide')).toBeOnTheScreen();
   expect(screen.queryByText('Commercial solar')).toBeNull();

@@ -35,5 +35,5 @@ test('discards an item only after confirmation', async () => {
   expect(screen.getByText('Meeting: Demo Presentation')).toBeOnTheScreen();
   await pressButton('Discard for good');
 
-  expect(await screen.findByText('Everything is up to date')).toBeOnTheScreen();
+  expect(await screen.findByText('All your work is synced')).toBeOnTheScreen();
 });

@@ -149,10 +149,20 @@ describe('revocation', () => {
     expect(accountManager.store.getState().reason).toBe('deactivated');
   });
 
+  test('stays open when Auth has dropped its stored user', async () => {
+    const { device, workspace, accountManager } = await signInRep();
+
+    device.claims = null;
+    await runSync(workspace);
+
+    expect(accountManager.store.getState().status).toBe('unlocked');
+    expect(workspace.scheduler.store.getState().errorCode).toBe('token-missing');
+  });
+
   test('keeps the downloads when the token is invalid', async () => {
     const { device, workspace, accountManager, presentation, ...scenario } = await signInRep();
 
-    device.claims = null;
+    device.faults.reject('backend.getRecord', 'unauthenticated');
     await runSync(workspace);
 
     expect(accountManager.store.getState().reason).toBe('token-invalid');

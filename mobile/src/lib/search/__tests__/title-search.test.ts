@@ -10,6 +10,7 @@ test.each([
   ['matches all for a blank query', '  ', [CAFE, PRICING]],
   ['ignores case and accents', 'CAFE', [CAFE]],
   ['tolerates a typing error', 'pricng', [PRICING]],
+  ['accepts words in any order', '2027 pricing', [PRICING]],
   ['searches every key', 'retail', [CAFE]],
   ['treats punctuation as text', '(2027', [PRICING]],
   ['matches nothing for unrelated text', 'warehouse', []],

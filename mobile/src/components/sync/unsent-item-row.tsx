@@ -7,18 +7,16 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Row } from '@/components/ui/row';
 import { spacing } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { useWorkspace } from '@/hooks/use-workspace';
+import type { UnsentItem } from '@/hooks/use-unsent-items';
 import { formatDayAndTime } from '@/lib/format';
-import type { QueueItem } from '@/lib/sync/queue-item';
 import { showErrorToast } from '@/store/show-error-toast';
 
-function describeReason(item: QueueItem, isOffline: boolean): string {
+function describeReason(item: UnsentItem, isOffline: boolean): string {
   if (item.errorCode) return getUserMessage(item.errorCode);
   return isOffline ? 'Waiting for a connection.' : 'Waiting to be sent.';
 }
 
-export function QueueItemRow({ item, isOffline }: { item: QueueItem; isOffline: boolean }) {
-  const { queue } = useWorkspace();
+export function UnsentItemRow({ item, isOffline }: { item: UnsentItem; isOffline: boolean }) {
   const queuedAt = formatDayAndTime(item.queuedAt, useCurrentTime());
   const [isConfirming, setIsConfirming] = useState(false);
   const isAlert = isConfirming || item.status === 'failed';
@@ -35,7 +33,7 @@ export function QueueItemRow({ item, isOffline }: { item: QueueItem; isOffline: 
         title={item.title}
         subtitle={
           isConfirming
-            ? 'This is the only copy. Discarding it can’t be undone.'
+            ? 'It hasn’t been sent. Discarding it can’t be undone.'
             : `${queuedAt} · ${describeReason(item, isOffline)}`
         }
         subtitleTone={isAlert ? 'danger' : 'neutral'}
@@ -45,7 +43,7 @@ export function QueueItemRow({ item, isOffline }: { item: QueueItem; isOffline: 
           <Button
             variant="danger"
             label="Discard for good"
-            onPress={() => queue.discard(item.id).catch(showErrorToast)}
+            onPress={() => item.discard().catch(showErrorToast)}
           />
           <Button variant="plain" label="Keep" onPress={() => setIsConfirming(false)} />
         </View>
@@ -61,7 +59,7 @@ export function QueueItemRow({ item, isOffline }: { item: QueueItem; isOffline: 
             variant="plain"
             label="Retry"
             accessibilityLabel={`Retry ${item.title}`}
-            onPress={() => queue.retry(item.id).catch(showErrorToast)}
+            onPress={() => item.retry().catch(showErrorToast)}
           />
         </View>
       )}

@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { describeDownload } from '@/components/content/describe-download';
+import { AppPressable } from '@/components/ui/app-pressable';
+import { Dialog } from '@/components/ui/dialog';
+import { Icon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { getCornerStyle, sizes, spacing, tones } from '@/constants/theme';
+import { useDownloadActivity, useInstalledVersion } from '@/hooks/use-download';
+import { useWorkspace } from '@/hooks/use-workspace';
+import type { ContentVersion } from '@/lib/content/content-item';
+import { showErrorToast } from '@/store/show-error-toast';
+
+interface OfflineToggleProps {
+  /** The newest version. */
+  content: ContentVersion;
+}
+
+function useOfflineToggle(content: ContentVersion) {
+  const { itemId, title } = content;
+  const { downloads } = useWorkspace();
+  const installed = useInstalledVersion(itemId);
+  const activity = useDownloadActivity(itemId);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isKept = Boolean(installed ?? activity);
+
+  function removeDownload() {
+    setIsConfirming(false);
+    downloads.remove(itemId).catch(showErrorToast);
+  }
+
+  function toggle() {
+    if (installed) setIsConfirming(true);
+    else if (activity) removeDownload();
+    else downloads.download(itemId).catch(showErrorToast);
+  }
+
+  const dialog = (
+    <Dialog
+      isVisible={isConfirming}
+      title="Remove this download?"
+      message={`“${title}” stays in the library, but you’ll need a connection to read it.`}
+      confirmLabel="Remove download"
+      cancelLabel="Keep it"
+      isDestructive
+      onConfirm={removeDownload}
+      onClose={() => setIsConfirming(false)}
+    />
+  );
+  return { ...describeDownload(content, installed, activity), isKept, toggle, dialog };
+}
+
+/** The toggle as an icon, for the trailing edge of a row. */
+export function OfflineToggle({ content }: OfflineToggleProps) {
+  const { label, icon, tone, isKept, toggle, dialog } = useOfflineToggle(content);
+  return (
+    <>
+      <AppPressable
+        role="switch"
+        label={`Keep ${content.title} offline`}
+        accessibilityHint={label}
+        aria-checked={isKept}
+        feedback="highlight"
+        onPress={toggle}
+        style={styles.button}
+      >
+        <Icon name={icon} color={tones[tone].color} />
+      </AppPressable>
+      {dialog}
+    </>
+  );
+}
+
+export function OfflineSwitchRow({ content }: OfflineToggleProps) {
+  const { label, icon, tone, isKept, toggle, dialog } = useOfflineToggle(content);
+  return (
+    <>
+      <SwitchRow
+        title="Keep offline"
+        subtitle={label}
+        leading={<IconTile icon={icon} tone={isKept ? tone : 'accent'} />}
+        isChecked={isKept}
+        onChange={toggle}
+      />
+      {dialog}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    ...getCornerStyle('card'),
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    // Aligns the icon, not its touch target, with the row's padding.
+    marginHorizontal: -spacing.md,
+  },
+});
