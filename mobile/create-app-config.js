@@ -35,6 +35,7 @@ function createAppConfig(appDirectory) {
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
       ],
     },
     plugins: [
@@ -53,6 +54,7 @@ function createAppConfig(appDirectory) {
         },
       ],
       [`${appDirectory}/plugins/with-async-storage-size`, { sizeMegabytes: 100 }],
+      `${appDirectory}/plugins/with-pdf-packaging`,
     ],
     experiments: { reactCompiler: true },
   };

@@ -13,6 +13,7 @@ import { previewDeviceLock } from './stand-ins/device-lock';
 import { previewDocumentPicker } from './stand-ins/document-picker';
 import { loadPreviewFileStore } from './stand-ins/file-store';
 import { enforceAirplaneMode, previewNetworkMonitor } from './stand-ins/network';
+import { PreviewPdfView } from './stand-ins/pdf-view';
 
 /** Uses the phone's adapter wherever its library works in a browser, and a stand-in elsewhere. */
 export async function loadPreviewServices(): Promise<Services> {
@@ -28,6 +29,7 @@ export async function loadPreviewServices(): Promise<Services> {
     lifecycle: nativeAppLifecycle,
     deviceLock: previewDeviceLock,
     documentPicker: previewDocumentPicker,
+    PdfView: PreviewPdfView,
     // A desktop browser has no orientation lock, navigation bar or vibrator.
     display: {
       enterPresentMode: () => Promise.resolve(),

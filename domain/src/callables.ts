@@ -68,6 +68,15 @@ export const callables = {
   /** Abandons an upload. A document that has no content is deleted with it. */
   cancelUpload: { input: uploadKeySchema, output: emptySchema },
 
+  /** Replaces the assignment of a document that has content. */
+  assignDocument: {
+    input: assignmentSchema.extend({ documentId: idSchema }),
+    output: z.object({ document: documentSchema }),
+  },
+
+  /** Deletes the caller's document and abandons its upload. Published versions keep working. */
+  deleteDocument: { input: z.object({ documentId: idSchema }), output: emptySchema },
+
   /**
    * Returns download URLs by hash. Omits each hash that its source does not list, and every hash
    * of a source that is missing or that the caller cannot read.

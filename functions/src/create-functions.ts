@@ -11,6 +11,8 @@ import { CONVERSION_FUNCTION_TIMEOUT_SECONDS } from './conversion/conversion-job
 import { runConversionJob } from './conversion/run-conversion-job';
 import { sweepConversionJobs } from './conversion/sweep-conversion-jobs';
 import { propagateDocumentEdit } from './documents/propagate-document-edit';
+import { collectMedia } from './media/collection/collect-media';
+import { COLLECTION_FUNCTION_TIMEOUT_SECONDS } from './media/collection/deletion-marks';
 import { createServerContext, type ServerContext } from './server-context';
 import type { ServerServices } from './server-services';
 
@@ -39,6 +41,8 @@ export function createFunctions({ getServices, secrets }: FunctionsOptions) {
     beginUpload: createCallable('beginUpload'),
     completeUpload: createCallable('completeUpload'),
     cancelUpload: createCallable('cancelUpload'),
+    assignDocument: createCallable('assignDocument'),
+    deleteDocument: createCallable('deleteDocument'),
     getMediaUrls: createCallable('getMediaUrls'),
     publishPresentation: createCallable('publishPresentation'),
     assignPresentation: createCallable('assignPresentation'),
@@ -67,6 +71,17 @@ export function createFunctions({ getServices, secrets }: FunctionsOptions) {
 
     sweepConversionJobs: onSchedule({ ...options, schedule: 'every 5 minutes' }, () =>
       sweepConversionJobs(getContext()),
+    ),
+
+    collectMedia: onSchedule(
+      {
+        ...options,
+        schedule: 'every 60 minutes',
+        // A pass holds the hash of every file of one organisation.
+        memory: '2GiB',
+        timeoutSeconds: COLLECTION_FUNCTION_TIMEOUT_SECONDS,
+      },
+      () => collectMedia(getContext()),
     ),
 
     propagateDocumentEdit: onDocumentUpdated(

@@ -60,6 +60,12 @@ export function createFakeBackend(device: FakeDevice): Backend {
         server.setRecord(collection, record);
       }),
 
+    updateRecord: (collection, id, fields) =>
+      sendAuthenticated(`updateRecord ${collection}`, (claims) => {
+        assertAllowed(canWrite(server, claims, collection, id));
+        server.updateRecord(collection, id, fields);
+      }),
+
     deleteRecord: (collection, id) =>
       sendAuthenticated(`deleteRecord ${collection}`, (claims) => {
         assertAllowed(canWrite(server, claims, collection, id));

@@ -126,6 +126,17 @@ const handlers: { [Name in CallableName]: Handler<Name> } = {
     return {};
   },
 
+  assignDocument(server, { documentId, ...assignment }, claims) {
+    authenticateManager(server, claims);
+    return { document: server.updateRecord('documents', documentId, assignment) };
+  },
+
+  deleteDocument(server, { documentId }, claims) {
+    authenticateManager(server, claims);
+    server.deleteRecord('documents', documentId);
+    return {};
+  },
+
   getMediaUrls(server, { requests }, claims) {
     const user = authenticateUser(server, claims);
     const hashes = requests.flatMap(({ source, hashes }) =>

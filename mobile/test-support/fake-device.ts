@@ -8,6 +8,7 @@ import type { NetworkState, PickedFile } from '@/services/device';
 import type { Services } from '@/services/services';
 
 import { createFakeBackend } from './fake-backend';
+import { FakePdfView } from './fake-pdf-view';
 import type { FakeServer } from './fake-server';
 import { FaultInjector } from './fault-injector';
 import { createMemoryFileStore } from './memory-file-store';
@@ -107,7 +108,11 @@ export class FakeDevice {
         isEnrolled: async () => this.isLockEnrolled,
         authenticate: async () => this.isUnlockAccepted,
       },
-      documentPicker: { pickFiles: async () => this.pickedFiles.splice(0) },
+      documentPicker: {
+        pickFiles: async () => this.pickedFiles.splice(0),
+        discardFile: async ({ uri }) => void this.files.delete(uri),
+      },
+      PdfView: FakePdfView,
       display: {
         enterPresentMode: async () => void (this.isInPresentMode = true),
         exitPresentMode: async () => void (this.isInPresentMode = false),

@@ -49,5 +49,8 @@ export function canWrite(
   const user = findMember(server, claims);
   if (!user || !id.startsWith(`${user.id}_`)) return false;
   if (collection === 'sessions') return server.getRecord(collection, id) === null;
+  if (collection === 'documents') {
+    return canManageContent(user) && server.getRecord(collection, id) !== null;
+  }
   return collection === 'presentationDrafts' && canManageContent(user);
 }

@@ -25,7 +25,7 @@ interface Fault extends Required<FaultOptions> {
  * Intercepts one device's operations by the prefix of their name. The names are:
  *
  * - `backend.signIn`, `backend.getClaims`, `backend.call <callable>`, and
- *   `backend.<getRecord|queryRecords|setRecord|deleteRecord> <collection>`
+ *   `backend.<getRecord|queryRecords|setRecord|updateRecord|deleteRecord> <collection>`
  * - `keyValueStore.<method> <key>`
  * - `files.<method> <path>`
  */

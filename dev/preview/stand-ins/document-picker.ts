@@ -4,7 +4,7 @@ export const previewDocumentPicker: DocumentPicker = {
   async pickFiles() {
     const input = document.createElement('input');
     Object.assign(input, { type: 'file', multiple: true, hidden: true });
-    input.accept = '.pdf,.ppt,.pptx,.zip';
+    input.accept = '.pdf,.ppt,.pptx,.ppsx,.zip';
     document.body.append(input);
 
     await new Promise((resolve) => {
@@ -20,4 +20,6 @@ export const previewDocumentPicker: DocumentPicker = {
       sizeBytes: file.size,
     }));
   },
+
+  discardFile: async ({ uri }) => URL.revokeObjectURL(uri),
 };

@@ -18,9 +18,11 @@ import { authenticateUser, identifyUser } from '../auth/authenticate';
 import { issueCredentials } from '../auth/issue-credentials';
 import { requestSignInCode } from '../auth/request-sign-in-code';
 import { verifySignInCode } from '../auth/verify-sign-in-code';
+import { assignDocument } from '../documents/assign-document';
 import { beginUpload } from '../documents/begin-upload';
 import { cancelUpload } from '../documents/cancel-upload';
 import { completeUpload } from '../documents/complete-upload';
+import { deleteDocument } from '../documents/delete-document';
 import { getMediaUrls } from '../media/get-media-urls';
 import { assignPresentation } from '../presentations/assign-presentation';
 import { publishPresentation } from '../presentations/publish-presentation';
@@ -55,6 +57,8 @@ const HANDLERS: { [Name in CallableName]: Handler<Name, CallableRequest> } = {
   beginUpload: requireUser<'beginUpload'>(beginUpload),
   completeUpload: requireUser<'completeUpload'>(completeUpload),
   cancelUpload: requireUser<'cancelUpload'>(cancelUpload),
+  assignDocument: requireUser<'assignDocument'>(assignDocument),
+  deleteDocument: requireUser<'deleteDocument'>(deleteDocument),
   getMediaUrls: requireUser<'getMediaUrls'>(getMediaUrls),
   publishPresentation: requireUser<'publishPresentation'>(publishPresentation),
   assignPresentation: requireUser<'assignPresentation'>(assignPresentation),

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { DocumentSummary, PresentationSummary } from '@/lib/content/catalogue-records';
 import { mergeDrafts } from '@/lib/drafts/draft-manager';
+import { applyQueuedEdits } from '@/lib/library/document-edits';
 
 import { useWorkspace } from './use-workspace';
 
@@ -20,7 +21,9 @@ export function usePresentation(presentationId: string): PresentationSummary | u
 }
 
 export function useDocuments(): DocumentSummary[] {
-  return useStore(useWorkspace().catalogue.state.store, (state) => state.documents);
+  const { catalogue, queue } = useWorkspace();
+  const serverDocuments = useStore(catalogue.state.store, (state) => state.documents);
+  return applyQueuedEdits(serverDocuments, useStore(queue.items.store));
 }
 
 export function useDrafts(): PresentationDraft[] {

@@ -41,6 +41,12 @@ export interface Backend {
     page: QueryPage<Name>,
   ): Promise<RecordOf<Name>[]>;
   setRecord<Name extends CollectionName>(collection: Name, record: RecordOf<Name>): Promise<void>;
+  /** Changes only `fields`, of a record that exists. */
+  updateRecord<Name extends CollectionName>(
+    collection: Name,
+    id: string,
+    fields: Partial<RecordOf<Name>>,
+  ): Promise<void>;
   deleteRecord(collection: CollectionName, id: string): Promise<void>;
 
   /**

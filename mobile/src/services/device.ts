@@ -43,6 +43,8 @@ export interface PickedFile {
 export interface DocumentPicker {
   /** Resolves to an empty list when the user cancels. */
   pickFiles(): Promise<PickedFile[]>;
+  /** Deletes the picker's temporary copy. Succeeds when it has been imported or deleted. */
+  discardFile(file: PickedFile): Promise<void>;
 }
 
 export interface Display {

@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 import type { Backend } from './backend';
 import type {
   AppLifecycle,
@@ -11,6 +13,7 @@ import type {
   NetworkMonitor,
 } from './device';
 import type { FileStore } from './file-store';
+import type { PdfViewProps } from './pdf-view';
 
 /** Everything that the app needs from the device and the backend. An entry point supplies it. */
 export interface Services {
@@ -21,6 +24,7 @@ export interface Services {
   lifecycle: AppLifecycle;
   deviceLock: DeviceLock;
   documentPicker: DocumentPicker;
+  PdfView: ComponentType<PdfViewProps>;
   display: Display;
   haptics: Haptics;
   clock: Clock;

@@ -28,7 +28,7 @@ function EmptyLibrary({ canUpload }: { canUpload: boolean }) {
     <EmptyState
       icon="folder-plus"
       title="No documents yet"
-      message="Upload a PDF to keep it here and turn its pages into slides."
+      message="Upload PDF and PowerPoint files to keep them here and turn their pages into slides."
       action={{ ...UPLOAD_ACTION, icon: 'upload' }}
     />
   ) : (

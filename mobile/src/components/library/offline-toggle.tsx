@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { describeDownload } from '@/components/content/describe-download';
+import { RemoveDownloadDialog } from '@/components/content/remove-download-dialog';
 import { AppPressable } from '@/components/ui/app-pressable';
-import { Dialog } from '@/components/ui/dialog';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { SwitchRow } from '@/components/ui/switch-row';
@@ -19,33 +19,23 @@ interface OfflineToggleProps {
 }
 
 function useOfflineToggle(content: ContentVersion) {
-  const { itemId, title } = content;
+  const { itemId } = content;
   const { downloads } = useWorkspace();
   const installed = useInstalledVersion(itemId);
   const activity = useDownloadActivity(itemId);
   const [isConfirming, setIsConfirming] = useState(false);
   const isKept = Boolean(installed ?? activity);
 
-  function removeDownload() {
-    setIsConfirming(false);
-    downloads.remove(itemId).catch(showErrorToast);
-  }
-
   function toggle() {
     if (installed) setIsConfirming(true);
-    else if (activity) removeDownload();
+    else if (activity) downloads.remove(itemId).catch(showErrorToast);
     else downloads.download(itemId).catch(showErrorToast);
   }
 
   const dialog = (
-    <Dialog
+    <RemoveDownloadDialog
+      content={content}
       isVisible={isConfirming}
-      title="Remove this download?"
-      message={`“${title}” stays in the library, but you’ll need a connection to read it.`}
-      confirmLabel="Remove download"
-      cancelLabel="Keep it"
-      isDestructive
-      onConfirm={removeDownload}
       onClose={() => setIsConfirming(false)}
     />
   );

@@ -1,7 +1,8 @@
 import type { Page } from '@deckroam/domain';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MediaThumbnail } from '@/components/content/media-thumbnail';
+import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { Skeleton } from '@/components/ui/skeleton';
 import { SLIDE_ASPECT_RATIO, spacing } from '@/constants/theme';
@@ -12,12 +13,18 @@ interface PageTileProps {
   /** Undefined while the manifest loads. */
   page: Page | undefined;
   pageNumber: number;
+  onPress: () => void;
 }
 
-export function PageTile({ content, page, pageNumber }: PageTileProps) {
+export function PageTile({ content, page, pageNumber, onPress }: PageTileProps) {
   const label = `Page ${pageNumber}`;
   return (
-    <View style={styles.tile}>
+    <AppPressable
+      role="button"
+      label={`Read page ${pageNumber}`}
+      onPress={onPress}
+      style={styles.tile}
+    >
       {page ? (
         <MediaThumbnail content={content} file={page.thumbnail} label={label} />
       ) : (
@@ -26,7 +33,7 @@ export function PageTile({ content, page, pageNumber }: PageTileProps) {
       <AppText aria-hidden variant="caption" color="textMuted" isTabular>
         {label}
       </AppText>
-    </View>
+    </AppPressable>
   );
 }
 

@@ -7,6 +7,7 @@ import { TextField } from '@/components/ui/text-field';
 import { spacing } from '@/constants/theme';
 
 interface FolderFieldProps {
+  label?: string;
   folderNames: string[];
   /** The empty string selects no folder. */
   value: string;
@@ -14,7 +15,7 @@ interface FolderFieldProps {
   onChange: (folderName: string) => void;
 }
 
-export function FolderField({ folderNames, value, error, onChange }: FolderFieldProps) {
+export function FolderField({ label, folderNames, value, error, onChange }: FolderFieldProps) {
   const [isNew, setIsNew] = useState(value !== '' && !folderNames.includes(value));
 
   function selectFolder(folderName: string) {
@@ -29,9 +30,11 @@ export function FolderField({ folderNames, value, error, onChange }: FolderField
 
   return (
     <View>
-      <AppText variant="captionStrong" color="textMuted">
-        Folder
-      </AppText>
+      {label ? (
+        <AppText variant="captionStrong" color="textMuted">
+          {label}
+        </AppText>
+      ) : null}
       <View style={styles.chips}>
         {['', ...folderNames].map((name) => (
           <View key={name} style={styles.chip}>

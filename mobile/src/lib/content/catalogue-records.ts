@@ -25,3 +25,11 @@ export function removeRecord<Item extends { id: string }>(records: Item[], id: s
 export function upsertRecord<Item extends { id: string }>(records: Item[], record: Item): Item[] {
   return [...removeRecord(records, record.id), record];
 }
+
+export function updateRecord<Item extends { id: string }>(
+  records: Item[],
+  id: string,
+  fields: Partial<Item>,
+): Item[] {
+  return records.map((record) => (record.id === id ? { ...record, ...fields } : record));
+}

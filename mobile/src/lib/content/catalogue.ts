@@ -14,9 +14,11 @@ import type { Profile, UserContext } from '@/lib/user-context';
 
 import {
   type CatalogueRecords,
+  type DocumentSummary,
   removeRecord,
   summariseDocument,
   summarisePresentation,
+  updateRecord,
   upsertRecord,
 } from './catalogue-records';
 
@@ -83,6 +85,19 @@ export class Catalogue {
   saveDocument(document: LibraryDocument): Promise<void> {
     return this.applyChange(({ documents }) => ({
       documents: upsertRecord(documents, summariseDocument(document)),
+    }));
+  }
+
+  updateDocument(id: string, fields: Partial<DocumentSummary>): Promise<void> {
+    return this.applyChange(({ documents }) => ({
+      documents: updateRecord(documents, id, fields),
+    }));
+  }
+
+  /** Changes only the state in memory, because progress is not worth a write of the whole file. */
+  showConversionProgress({ id, upload }: LibraryDocument): void {
+    this.state.store.setState(({ documents }) => ({
+      documents: updateRecord(documents, id, { upload }),
     }));
   }
 

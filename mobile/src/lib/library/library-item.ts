@@ -20,7 +20,15 @@ export type PendingState =
   | { status: 'converting'; convertedPageCount: number; pageCount: number }
   | FailedState;
 
-export type LibraryItemState = PendingState | { status: 'ready'; document: DocumentSummary };
+/** The document has content, whatever its own `status`. */
+export interface ReadyState {
+  status: 'ready';
+  document: DocumentSummary;
+  /** The state of a new file for the document. Only its owner has one. */
+  replacement: PendingState | null;
+}
+
+export type LibraryItemState = PendingState | ReadyState;
 
 /** A document as the Library shows it, whether or not the server has a record of it yet. */
 export interface LibraryItem {
@@ -43,7 +51,7 @@ interface LibrarySources {
   isConnected: boolean;
 }
 
-function getDocumentState(document: DocumentSummary): LibraryItemState {
+function getUploadState(document: DocumentSummary): PendingState | null {
   switch (document.status) {
     case 'uploading':
       return { status: 'uploading-elsewhere' };
@@ -61,8 +69,15 @@ function getDocumentState(document: DocumentSummary): LibraryItemState {
         converterMessage: document.error,
       };
     case 'ready':
-      return { status: 'ready', document };
+      return null;
   }
+}
+
+function getDocumentState(document: DocumentSummary, userId: string): LibraryItemState {
+  const uploadState = getUploadState(document);
+  if (uploadState && !document.content) return uploadState;
+  const replacement = document.createdBy === userId ? uploadState : null;
+  return { status: 'ready', document, replacement };
 }
 
 function getJobState({ errorCode }: UploadJob, isConnected: boolean): PendingState {
@@ -71,7 +86,7 @@ function getJobState({ errorCode }: UploadJob, isConnected: boolean): PendingSta
   return { status: 'failed', step: 'upload', errorCode, converterMessage: null };
 }
 
-/** Lists the newest first. A job supersedes the server's record of the same document. */
+/** Lists the newest first. A job supersedes the record of a document that has no content. */
 export function listLibraryItems(sources: LibrarySources): LibraryItem[] {
   const items = new Map<string, LibraryItem>();
   for (const document of sources.documents) {
@@ -83,10 +98,16 @@ export function listLibraryItems(sources: LibrarySources): LibraryItem[] {
       sizeBytes: document.sizeBytes,
       ownerId: document.createdBy,
       updatedAt: document.updatedAt,
-      state: getDocumentState(document),
+      state: getDocumentState(document, sources.userId),
     });
   }
   for (const job of sources.jobs) {
+    const jobState = getJobState(job, sources.isConnected);
+    const item = items.get(job.documentId);
+    if (item?.state.status === 'ready') {
+      item.state.replacement = jobState;
+      continue;
+    }
     items.set(job.documentId, {
       id: job.documentId,
       title: job.title,
@@ -95,7 +116,7 @@ export function listLibraryItems(sources: LibrarySources): LibraryItem[] {
       sizeBytes: job.sizeBytes,
       ownerId: sources.userId,
       updatedAt: job.createdAt,
-      state: getJobState(job, sources.isConnected),
+      state: jobState,
     });
   }
   return [...items.values()].sort((first, second) => second.updatedAt - first.updatedAt);

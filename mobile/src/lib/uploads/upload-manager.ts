@@ -78,11 +78,14 @@ export class UploadManager {
   async cancel(documentId: string): Promise<void> {
     const job = this.jobs.get(documentId);
     const document = this.findDocument(documentId);
-    const uploadId = job?.uploadId ?? document?.upload?.id;
-    if (uploadId === undefined) return;
+    // The two differ until the server learns of a job that supersedes an earlier upload.
+    const uploadIds = new Set([job?.uploadId, document?.upload?.id]);
 
     if (job) await this.abortJob(job);
-    await this.queueCancellation({ documentId, uploadId }, job?.title ?? document?.title);
+    for (const uploadId of uploadIds) {
+      if (uploadId === undefined) continue;
+      await this.queueCancellation({ documentId, uploadId }, job?.title ?? document?.title);
+    }
     if (!document?.content) await this.catalogue.deleteDocument(documentId);
   }
 

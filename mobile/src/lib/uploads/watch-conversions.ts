@@ -1,29 +1,33 @@
+import type { LibraryDocument } from '@deckroam/domain';
+
 import { logFailure } from '@/lib/async/log-failure';
 import type { Catalogue } from '@/lib/content/catalogue';
 import type { UserContext } from '@/lib/user-context';
 
-/** Keeps the catalogue's record of each converting document live, until the workspace closes. */
+/** Keeps the records of the user's own converting documents live, until the workspace closes. */
 export function watchConversions(context: UserContext, catalogue: Catalogue): void {
   const subscriptions = new Map<string, () => void>();
+
+  async function applyRecord(documentId: string, document: LibraryDocument | null) {
+    if (!document) await catalogue.deleteDocument(documentId);
+    else if (document.status === 'converting') catalogue.showConversionProgress(document);
+    else await catalogue.saveDocument(document);
+  }
 
   function subscribe(documentId: string): () => void {
     return context.services.backend.watchRecord(
       'documents',
       documentId,
-      (document) => {
-        const change = document
-          ? catalogue.saveDocument(document)
-          : catalogue.deleteDocument(documentId);
-        change.catch(logFailure);
-      },
+      (document) => void applyRecord(documentId, document).catch(logFailure),
       () => subscriptions.delete(documentId),
     );
   }
 
   function updateSubscriptions(): void {
     const documents = context.signal.aborted ? [] : catalogue.state.get().documents;
+    const userId = context.profile.getState().user.id;
     const convertingIds = documents
-      .filter(({ status }) => status === 'converting')
+      .filter(({ status, createdBy }) => status === 'converting' && createdBy === userId)
       .map(({ id }) => id);
     for (const [documentId, unsubscribe] of subscriptions) {
       if (convertingIds.includes(documentId)) continue;

@@ -8,6 +8,7 @@ const MIME_TYPES = [
   'application/pdf',
   'application/vnd.ms-powerpoint',
   'application/vnd.openxmlformats-officedocument.presentationml.presentation',
+  'application/vnd.openxmlformats-officedocument.presentationml.slideshow',
   'application/zip',
   // Some providers report these types instead. The server identifies a file by its content.
   'application/x-zip-compressed',
@@ -24,5 +25,11 @@ export const nativeDocumentPicker: DocumentPicker = {
       });
       // The size that a provider reports can be missing or stale, so it comes from the copy.
       return (assets ?? []).map(({ uri, name }) => ({ uri, name, sizeBytes: new File(uri).size }));
+    }),
+
+  discardFile: ({ uri }) =>
+    runStorageOperation(() => {
+      const file = new File(uri);
+      if (file.exists) file.delete();
     }),
 };

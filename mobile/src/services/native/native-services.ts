@@ -14,6 +14,7 @@ import { nativeHaptics } from './haptics';
 import { nativeIdGenerator } from './id-generator';
 import { nativeKeyValueStore } from './key-value-store';
 import { createNativeNetworkMonitor } from './network-monitor';
+import { NativePdfView } from './pdf-view';
 import { nativeSecureStore } from './secure-store';
 
 export function createNativeFirebaseClients(options: FirebaseOptions): FirebaseClients {
@@ -31,6 +32,7 @@ export function createNativeServices(firebaseClients: FirebaseClients): Services
     lifecycle: nativeAppLifecycle,
     deviceLock: nativeDeviceLock,
     documentPicker: nativeDocumentPicker,
+    PdfView: NativePdfView,
     display: nativeDisplay,
     haptics: nativeHaptics,
     clock: systemClock,

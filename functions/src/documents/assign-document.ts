@@ -1,0 +1,30 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { AppError, type CallableOutput, type ParsedInput, type User } from '@deckroam/domain';
+
+import { assertManager, assertSameOrganisation } from '../auth/authorisation';
+import type { ServerContext } from '../server-context';
+import { validateAssignment } from '../users/validate-assignment';
+import { readDocument, writeDocument } from './document-records';
+
+/** Replaces the assignment. Any manager of the organisation may, not only the owner. */
+export async function assignDocument(
+  context: ServerContext,
+  caller: User,
+  input: ParsedInput<'assignDocument'>,
+): Promise<CallableOutput<'assignDocument'>> {
+  assertManager(caller);
+  const { firestore } = context;
+  const assignment = await validateAssignment(firestore, caller.orgId, input);
+
+  return firestore.runTransaction(async (transaction) => {
+    const previous = await readDocument(firestore, transaction, input.documentId);
+    assertSameOrganisation(caller, previous);
+    if (!previous.content) {
+      throw new AppError('document-not-ready', `document ${previous.id} has no content`);
+    }
+    const assigned = { ...previous, ...assignment };
+    if (isDeepStrictEqual(assigned, previous)) return { document: previous };
+    return { document: writeDocument(context, transaction, assigned) };
+  });
+}

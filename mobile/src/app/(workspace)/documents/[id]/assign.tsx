@@ -1,0 +1,1 @@
+export { AssignDocumentScreen as default } from '@/components/library/assign-document-screen';
