@@ -137,7 +137,7 @@ service cloud.firestore {
           && isText(draft.title, 120)
           && isList(draft.tags, 20)
           && isList(draft.slides, 300)
-          && draft.personalFields is list
+          && isList(draft.personalFields, 20)
           && (draft.expiresAt == null || isCount(draft.expiresAt));
       }
 

@@ -9,6 +9,7 @@ import { nativeIdGenerator } from '@/services/native/id-generator';
 import { nativeKeyValueStore } from '@/services/native/key-value-store';
 import type { Services } from '@/services/services';
 
+import { PreviewDatePicker } from './stand-ins/date-picker';
 import { previewDeviceLock } from './stand-ins/device-lock';
 import { previewDocumentPicker } from './stand-ins/document-picker';
 import { loadPreviewFileStore } from './stand-ins/file-store';
@@ -29,6 +30,7 @@ export async function loadPreviewServices(): Promise<Services> {
     lifecycle: nativeAppLifecycle,
     deviceLock: previewDeviceLock,
     documentPicker: previewDocumentPicker,
+    DatePicker: PreviewDatePicker,
     PdfView: PreviewPdfView,
     // A desktop browser has no orientation lock, navigation bar or vibrator.
     display: {

@@ -7,6 +7,7 @@ import {
   folderSchema,
   idSchema,
   signInCodeSchema,
+  timestampSchema,
   titleSchema,
 } from './fields';
 import { LIMITS } from './limits';
@@ -46,7 +47,7 @@ export const callables = {
   exchangeToken: { input: emptySchema, output: credentialsSchema },
 
   /**
-   * Creates the document, or starts a new upload for the caller's existing one. Returns a PUT URL
+   * Creates the document, or starts to replace the file of the caller's one. Returns a PUT URL
    * for each part (see `listUploadParts`) that the store lacks, so repeating it resumes.
    */
   beginUpload: {
@@ -104,6 +105,38 @@ export const callables = {
     }),
     output: z.object({ presentation: presentationSchema }),
   },
+
+  /**
+   * Publishes the current version again with the current pages of `documentIds`, unless no slide
+   * would change. `removedSlideIds` must list every slide whose page is gone. Keeps the draft.
+   */
+  updatePresentation: {
+    input: z.object({
+      presentationId: idSchema,
+      requestId: idSchema,
+      documentIds: z.array(idSchema).min(1).max(LIMITS.slideCount),
+      removedSlideIds: z.array(idSchema).max(LIMITS.slideCount),
+    }),
+    output: z.object({ presentation: presentationSchema }),
+  },
+
+  /** Publishes the content of `version` as the next version. Keeps the draft and the expiry. */
+  restoreVersion: {
+    input: z.object({
+      presentationId: idSchema,
+      requestId: idSchema,
+      version: presentationSchema.shape.version,
+    }),
+    output: z.object({ presentation: presentationSchema }),
+  },
+
+  /** Archives or unarchives. */
+  setPresentationStatus: {
+    input: z.object({ presentationId: idSchema, status: presentationSchema.shape.status }),
+    output: z.object({ presentation: presentationSchema }),
+  },
+
+  getServerTime: { input: emptySchema, output: z.object({ time: timestampSchema }) },
 
   assignPresentation: {
     input: assignmentSchema.extend({ presentationId: idSchema }),

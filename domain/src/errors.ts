@@ -37,6 +37,8 @@ const USER_MESSAGES = {
   'storage-full': 'There isn’t enough space on this phone. Free some space and try again.',
   'stored-data-newer': 'This data was saved by a newer Deckroam. Update the app to open it.',
   'document-not-ready': 'A slide’s file isn’t ready yet.',
+  'update-outdated': 'The file has changed again. Check the changes and try again.',
+  'expiry-passed': 'The expiry date has passed. Choose a later one, or remove it.',
   'page-missing': 'A slide is no longer in its file. Remove it to publish.',
 } as const;
 

@@ -11,6 +11,10 @@ export const LIMITS = {
   tagLength: 40,
   tagCount: 20,
   changeNoteLength: 500,
+  personalFieldCount: 20,
+  fieldLabelLength: 60,
+  /** All the speaker notes of a draft. Its other fields fit in the rest of Firestore's 1 MiB. */
+  notesSizeBytes: 700_000,
   textLength: 10_000,
   captureCount: 200,
   captureValueLength: 1_000,

@@ -59,6 +59,17 @@ export function createDraftsQuery(user: User): RecordQuery<'presentationDrafts'>
   };
 }
 
+export function createVersionsQuery(
+  user: User,
+  presentationId: string,
+): RecordQuery<'presentationVersions'> {
+  return {
+    collection: 'presentationVersions',
+    allOf: [matchOrganisation(user), ['presentationId', '==', presentationId]],
+    orderBy: { field: 'version', direction: 'desc' },
+  };
+}
+
 export function createSessionsQuery(user: User): RecordQuery<'sessions'> {
   return {
     collection: 'sessions',

@@ -58,6 +58,8 @@ test('making and assigning a presentation', async ({ page, server, organisation 
 
   await page.route(/publishPresentation$/, (route) => route.abort(), { times: 1 });
   await getButton(page, 'Publish').click();
+  await captureScreen(page, 'editor-publish');
+  await getButton(page, 'Publish now').click();
   await expect(page.getByText(/^Not published/)).toBeVisible();
   await captureScreen(page, 'editor-publish-failed');
   await getButton(page, 'Retry').click();

@@ -5,6 +5,7 @@ import {
   createPresentationsQuery,
   createSessionsQuery,
   createTeamsQuery,
+  createVersionsQuery,
   LIMITS,
 } from '@deckroam/domain';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -54,6 +55,17 @@ afterAll(() => rules.cleanUp());
 
 test.each(RECORDS)('%s is readable only by its readers', async (path, _data, expected) => {
   expect(await rules.listAllowedCallers((client) => client.get(path))).toEqual(expected);
+});
+
+test('a rep can no longer read a document once it is unassigned', async () => {
+  const path = 'documents/withdrawn';
+  const readDocument = (client) => client.get(path);
+  await rules.seed(path, teamAssigned);
+  expect(await rules.isAllowed('rep', readDocument)).toBe(true);
+
+  await rules.seed(path, unassigned);
+
+  expect(await rules.isAllowed('rep', readDocument)).toBe(false);
 });
 
 test.each([
@@ -114,3 +126,12 @@ test.each([
 ])('one user’s %s are listable only by their readers', async (_name, query, expected) => {
   expect(await rules.listAllowedCallers((client) => client.queryIds(query))).toEqual(expected);
 });
+
+test.each(['none', 'archived'])(
+  'only managers list the versions of presentations/%s',
+  async (id) => {
+    const query = createVersionsQuery(USERS.owner, id);
+
+    expect(await rules.listAllowedCallers((client) => client.queryIds(query))).toEqual(MANAGERS);
+  },
+);

@@ -170,6 +170,7 @@ describe('presentationDrafts', () => {
       title: EMOJI.repeat(LIMITS.titleLength),
       tags: createList(LIMITS.tagCount, 'tag'),
       slides: createList(LIMITS.slideCount, {}),
+      personalFields: createList(LIMITS.personalFieldCount, {}),
     };
 
     expect(await rules.isAllowed('owner', (client) => saveDraft(client, draft))).toBe(true);
@@ -181,6 +182,7 @@ describe('presentationDrafts', () => {
     ['title', EMOJI.repeat(LIMITS.titleLength + 1)],
     ['tags', createList(LIMITS.tagCount + 1, 'tag')],
     ['slides', createList(LIMITS.slideCount + 1, {})],
+    ['personalFields', createList(LIMITS.personalFieldCount + 1, {})],
     ['personalFields', 'text'],
     ['unknownField', 1],
   ])('refuses an update with an invalid %s', async (field, value) => {

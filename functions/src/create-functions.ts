@@ -45,6 +45,10 @@ export function createFunctions({ getServices, secrets }: FunctionsOptions) {
     deleteDocument: createCallable('deleteDocument'),
     getMediaUrls: createCallable('getMediaUrls'),
     publishPresentation: createCallable('publishPresentation'),
+    updatePresentation: createCallable('updatePresentation'),
+    restoreVersion: createCallable('restoreVersion'),
+    setPresentationStatus: createCallable('setPresentationStatus'),
+    getServerTime: createCallable('getServerTime'),
     assignPresentation: createCallable('assignPresentation'),
   } satisfies Record<CallableName, unknown>;
 

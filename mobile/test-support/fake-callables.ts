@@ -4,6 +4,7 @@ import {
   type CallableOutput,
   callables,
   canManageContent,
+  discardUpload,
   getVersionId,
   listManifestFiles,
   listUploadParts,
@@ -15,6 +16,8 @@ import {
 import type { TokenClaims } from '@/services/backend';
 
 import { createEmptyDocument, publishVersion } from './fake-content';
+import { publishUpdate } from './fake-replacement';
+import { restoreVersion } from './fake-restore';
 import { canRead } from './fake-rules';
 import { type FakeServer, SIGN_IN_CODE } from './fake-server';
 
@@ -89,14 +92,16 @@ const handlers: { [Name in CallableName]: Handler<Name> } = {
   beginUpload(server, { documentId, uploadId, title, folder, fileName, sizeBytes }, claims) {
     const user = authenticateManager(server, claims);
     const existing = server.getRecord('documents', documentId);
+    const fields = existing?.content
+      ? existing
+      : { ...createEmptyDocument(user, documentId), title, folder, sizeBytes };
+    const isSent = listMissingParts(server, uploadId, sizeBytes).length === 0;
     const document =
-      existing && (existing.content || existing.upload?.id === uploadId)
+      existing && (isSent || existing.upload?.id === uploadId)
         ? existing
         : server.setRecord('documents', {
-            ...createEmptyDocument(user, documentId),
-            title,
-            folder,
-            sizeBytes,
+            ...fields,
+            status: 'uploading',
             upload: { id: uploadId, fileName, sizeBytes, pageCount: 0, convertedPageCount: 0 },
           });
     const missingParts = listMissingParts(server, uploadId, sizeBytes).map(({ index, key }) => ({
@@ -110,8 +115,8 @@ const handlers: { [Name in CallableName]: Handler<Name> } = {
   completeUpload(server, { documentId, uploadId }, claims) {
     authenticateManager(server, claims);
     const document = server.requireRecord('documents', documentId);
-    if (document.content) return { document };
-    if (listMissingParts(server, uploadId, document.sizeBytes).length > 0) {
+    if (!document.upload) return { document };
+    if (listMissingParts(server, uploadId, document.upload.sizeBytes).length > 0) {
       throw new AppError('upload-incomplete', `upload ${uploadId} lacks parts`);
     }
     const fields = { status: 'converting', error: null, errorCode: null } as const;
@@ -120,9 +125,10 @@ const handlers: { [Name in CallableName]: Handler<Name> } = {
 
   cancelUpload(server, { documentId, uploadId }, claims) {
     authenticateManager(server, claims);
-    if (server.getRecord('documents', documentId)?.upload?.id === uploadId) {
-      server.deleteRecord('documents', documentId);
-    }
+    const document = server.getRecord('documents', documentId);
+    if (document?.upload?.id !== uploadId) return {};
+    if (document.content) server.setRecord('documents', discardUpload(document));
+    else server.deleteRecord('documents', documentId);
     return {};
   },
 
@@ -148,6 +154,24 @@ const handlers: { [Name in CallableName]: Handler<Name> } = {
   publishPresentation: (server, input, claims) => ({
     presentation: publishVersion(server, authenticateManager(server, claims), input),
   }),
+
+  updatePresentation(server, input, claims) {
+    authenticateManager(server, claims);
+    return { presentation: publishUpdate(server, input) };
+  },
+
+  restoreVersion: (server, input, claims) => ({
+    presentation: restoreVersion(server, authenticateManager(server, claims), input),
+  }),
+
+  setPresentationStatus(server, { presentationId, status }, claims) {
+    const user = authenticateManager(server, claims);
+    const { createdBy } = server.requireRecord('presentations', presentationId);
+    if (createdBy !== user.id) throw new AppError('not-owner', `createdBy is ${createdBy}`);
+    return { presentation: server.updateRecord('presentations', presentationId, { status }) };
+  },
+
+  getServerTime: () => ({ time: Date.now() }),
 
   assignPresentation(server, { presentationId, ...assignment }, claims) {
     authenticateManager(server, claims);

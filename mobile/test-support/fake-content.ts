@@ -38,7 +38,7 @@ export function createEmptyDocument(owner: User, id: string): LibraryDocument {
   };
 }
 
-function storeManifest(server: FakeServer, content: Manifest) {
+export function storeManifest(server: FakeServer, content: Manifest) {
   const [firstPage] = listManifestPages(content);
   if (!firstPage) throw new AppError('invalid-input', 'the manifest has no pages');
   const manifest = server.media.storeFile(JSON.stringify(content), 'application/json');
@@ -138,7 +138,7 @@ export function publishVersion(
   return server.setRecord('presentations', {
     ...fields,
     id: presentationId,
-    status: 'published',
+    status: previous?.status ?? 'published',
     assignedTeamIds: previous?.assignedTeamIds ?? [],
     assignedUserIds: previous?.assignedUserIds ?? [],
     createdBy: owner.id,

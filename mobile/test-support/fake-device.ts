@@ -4,6 +4,7 @@ import { AppError } from '@deckroam/domain';
 import { createStore } from 'zustand/vanilla';
 
 import type { TokenClaims } from '@/services/backend';
+import type { DatePickerProps } from '@/services/date-picker';
 import type { NetworkState, PickedFile } from '@/services/device';
 import type { Services } from '@/services/services';
 
@@ -46,6 +47,8 @@ export class FakeDevice {
   isLockEnrolled = true;
   isUnlockAccepted = true;
   isInPresentMode = false;
+  /** The props of the date picker that rendered last. A test chooses a date with `onChange`. */
+  datePickerProps: DatePickerProps | null = null;
   private pickedFiles: PickedFile[] = [];
   private processController = new AbortController();
 
@@ -113,6 +116,10 @@ export class FakeDevice {
         discardFile: async ({ uri }) => void this.files.delete(uri),
       },
       PdfView: FakePdfView,
+      DatePicker: (props) => {
+        this.datePickerProps = props;
+        return null;
+      },
       display: {
         enterPresentMode: async () => void (this.isInPresentMode = true),
         exitPresentMode: async () => void (this.isInPresentMode = false),

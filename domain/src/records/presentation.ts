@@ -11,10 +11,11 @@ import {
 import { LIMITS } from '../limits';
 import { mediaFileSchema } from '../media';
 import { assignmentSchema } from './assignment';
+import type { LibraryDocument } from './document';
 
 export const personalFieldSchema = z.object({
   key: idSchema,
-  label: titleSchema,
+  label: createTextSchema(LIMITS.fieldLabelLength).min(1, 'Enter a label.'),
   required: z.boolean(),
 });
 export type PersonalField = z.infer<typeof personalFieldSchema>;
@@ -39,14 +40,25 @@ export const draftSlideSchema = z.object({
 });
 export type DraftSlide = z.infer<typeof draftSlideSchema>;
 
+function measureNotesBytes(slides: DraftSlide[]): number {
+  return new TextEncoder().encode(slides.map(({ notes }) => notes ?? '').join('')).length;
+}
+
 /** What the editor edits. The title and the slide list may be empty until publication. */
 export const draftContentSchema = z.object({
   title: createTextSchema(LIMITS.titleLength),
   tags: tagsSchema,
   slides: z
     .array(draftSlideSchema)
-    .max(LIMITS.slideCount, `A presentation can have up to ${LIMITS.slideCount} slides.`),
-  personalFields: z.array(personalFieldSchema),
+    .max(LIMITS.slideCount, `A presentation can have up to ${LIMITS.slideCount} slides.`)
+    .refine(
+      (slides) => measureNotesBytes(slides) <= LIMITS.notesSizeBytes,
+      'This presentation has no room for more notes. Shorten the notes of some slides.',
+    ),
+  personalFields: z
+    .array(personalFieldSchema)
+    .max(LIMITS.personalFieldCount)
+    .refine((fields) => new Set(fields.map(({ key }) => key)).size === fields.length),
   /** From this time nobody can present the presentation. Null means never. */
   expiresAt: timestampSchema.nullable(),
 });
@@ -114,4 +126,16 @@ export type Presentation = z.infer<typeof presentationSchema>;
 
 export function getVersionId(presentationId: string, version: number): string {
   return `${presentationId}_${version}`;
+}
+
+export function isExpired({ expiresAt }: Pick<Presentation, 'expiresAt'>, time: number): boolean {
+  return expiresAt !== null && expiresAt <= time;
+}
+
+/** False while a first file or a replacement is in progress. A failed replacement changes no page. */
+export function canPublishPages({
+  status,
+  content,
+}: Pick<LibraryDocument, 'status' | 'content'>): boolean {
+  return content !== null && status !== 'uploading' && status !== 'converting';
 }

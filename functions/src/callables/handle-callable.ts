@@ -26,6 +26,9 @@ import { deleteDocument } from '../documents/delete-document';
 import { getMediaUrls } from '../media/get-media-urls';
 import { assignPresentation } from '../presentations/assign-presentation';
 import { publishPresentation } from '../presentations/publish-presentation';
+import { updatePresentation } from '../presentations/update-presentation';
+import { restoreVersion } from '../presentations/restore-version';
+import { setPresentationStatus } from '../presentations/set-presentation-status';
 import type { ServerContext } from '../server-context';
 import { parseInput } from './parse-input';
 
@@ -61,6 +64,10 @@ const HANDLERS: { [Name in CallableName]: Handler<Name, CallableRequest> } = {
   deleteDocument: requireUser<'deleteDocument'>(deleteDocument),
   getMediaUrls: requireUser<'getMediaUrls'>(getMediaUrls),
   publishPresentation: requireUser<'publishPresentation'>(publishPresentation),
+  updatePresentation: requireUser<'updatePresentation'>(updatePresentation),
+  restoreVersion: requireUser<'restoreVersion'>(restoreVersion),
+  setPresentationStatus: requireUser<'setPresentationStatus'>(setPresentationStatus),
+  getServerTime: requireUser<'getServerTime'>(async (context) => ({ time: context.getTime() })),
   assignPresentation: requireUser<'assignPresentation'>(assignPresentation),
 };
 

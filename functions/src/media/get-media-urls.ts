@@ -3,6 +3,7 @@ import {
   canManageContent,
   getVersionId,
   isAssignedTo,
+  isExpired,
   listManifestFiles,
   type MediaSource,
   type ParsedInput,
@@ -17,7 +18,7 @@ import { getOrganisationRecords } from '../store/records';
 
 /** Returns the content of each source, in order: undefined where `caller` cannot read it. */
 async function getReadableContents(
-  { firestore }: ServerContext,
+  { firestore, getTime }: ServerContext,
   caller: User,
   sources: MediaSource[],
 ): Promise<(ManifestSummary | undefined)[]> {
@@ -39,8 +40,11 @@ async function getReadableContents(
       return isManager || isAssignedTo(document, caller) ? document.content : undefined;
     }
     const presentation = presentations.get(source.id);
-    const isAssigned = presentation?.status === 'published' && isAssignedTo(presentation, caller);
-    if (!isManager && !isAssigned) return undefined;
+    const canPresent =
+      presentation?.status === 'published' &&
+      isAssignedTo(presentation, caller) &&
+      !isExpired(presentation, getTime());
+    if (!isManager && !canPresent) return undefined;
     return versions.get(getVersionId(source.id, source.version));
   });
 }

@@ -1,4 +1,10 @@
-import type { CallableOutput, ParsedInput, User } from '@deckroam/domain';
+import {
+  AppError,
+  type CallableOutput,
+  isExpired,
+  type ParsedInput,
+  type User,
+} from '@deckroam/domain';
 
 import type { ServerContext } from '../server-context';
 import { publishNextVersion, storeVersionContent } from './publish-next-version';
@@ -15,6 +21,9 @@ export async function publishPresentation(
     changeNote,
     deletesDraft: true,
     async buildContent() {
+      if (isExpired(content, context.getTime())) {
+        throw new AppError('expiry-passed', `expiresAt ${content.expiresAt} is in the past`);
+      }
       const resolved = await resolveSlides(context, caller.orgId, content.slides);
       return storeVersionContent(context, caller.orgId, content, resolved);
     },

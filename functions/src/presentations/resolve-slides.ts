@@ -1,11 +1,11 @@
 import {
   AppError,
+  canPublishPages,
   type DraftSlide,
-  LIMITS,
+  getDefaultSlideTitle,
   listManifestPages,
   type ManifestSlide,
   type Page,
-  truncateText,
 } from '@deckroam/domain';
 import pLimit from 'p-limit';
 
@@ -13,7 +13,7 @@ import { loadManifest, MANIFEST_READ_CONCURRENCY } from '../media/manifests';
 import type { ServerContext } from '../server-context';
 import { getOrganisationRecords } from '../store/records';
 
-async function loadDocumentContents(
+export async function loadDocumentContents(
   context: ServerContext,
   orgId: string,
   documentIds: string[],
@@ -25,8 +25,10 @@ async function loadDocumentContents(
     documentIds,
   );
   const limit = pLimit(MANIFEST_READ_CONCURRENCY);
-  const entries = await limit.map(documents.values(), async ({ id, content }) => {
-    if (!content) throw new AppError('document-not-ready', `document ${id} has no content`);
+  const entries = await limit.map(documents.values(), async ({ id, status, content }) => {
+    if (!content || !canPublishPages({ status, content })) {
+      throw new AppError('document-not-ready', `document ${id} has status ${status}`);
+    }
     const manifest = await loadManifest(context, orgId, content.manifest);
     return [id, { version: content.version, pages: listManifestPages(manifest) }] as const;
   });
@@ -51,7 +53,7 @@ export async function resolveSlides(
       id,
       documentId,
       pageIndex,
-      title: title || truncateText(page.title, LIMITS.titleLength) || `Slide ${slideIndex + 1}`,
+      title: title || getDefaultSlideTitle(page.title, slideIndex),
       notes: notes ?? page.notes,
       page,
     };

@@ -1,11 +1,15 @@
 import type { PresentationDraft } from '@deckroam/domain';
 import { useStore } from 'zustand';
 
-import type { DocumentSummary, PresentationSummary } from '@/lib/content/catalogue-records';
+import {
+  type DocumentSummary,
+  type PresentationSummary,
+  selectVisiblePresentations,
+} from '@/lib/content/catalogue-records';
 import { mergeDrafts } from '@/lib/drafts/draft-manager';
 import { applyQueuedEdits } from '@/lib/library/document-edits';
 
-import { useWorkspace } from './use-workspace';
+import { useUser, useWorkspace } from './use-workspace';
 
 /** False until the first complete pull, when an empty list does not yet mean "no content". */
 export function useHasCatalogue(): boolean {
@@ -13,7 +17,11 @@ export function useHasCatalogue(): boolean {
 }
 
 export function usePresentations(): PresentationSummary[] {
-  return useStore(useWorkspace().catalogue.state.store, (state) => state.presentations);
+  const presentations = useStore(
+    useWorkspace().catalogue.state.store,
+    (state) => state.presentations,
+  );
+  return selectVisiblePresentations(presentations, useUser());
 }
 
 export function usePresentation(presentationId: string): PresentationSummary | undefined {

@@ -1,14 +1,19 @@
 import type { Manifest, MediaFile } from '@deckroam/domain';
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryOptions, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { MEDIA_QUERY_SCOPE } from '@/lib/backend/query-cache';
 import type { VersionReference } from '@/lib/content/content-item';
+import type { Workspace } from '@/lib/workspace';
 
 import { useWorkspace } from './use-workspace';
 
 /** A file's content never changes, and an unused result is released soon. */
-const MEDIA_QUERY_OPTIONS = { staleTime: Infinity, gcTime: 60_000, structuralSharing: false };
+export const MEDIA_QUERY_OPTIONS = {
+  staleTime: Infinity,
+  gcTime: 60_000,
+  structuralSharing: false,
+};
 
 function useIsStored(content: VersionReference | null): boolean {
   const workspace = useWorkspace();
@@ -36,12 +41,15 @@ export function useMediaUri(
   return isStored && file ? downloads.directory.getUri(file) : preview.data;
 }
 
-/** Reads the manifest of `content`, from the stored files if there are any. */
-export function useManifest(content: VersionReference | null): UseQueryResult<Manifest> {
-  const workspace = useWorkspace();
-  return useQuery({
+export function createManifestOptions(workspace: Workspace, content: VersionReference | null) {
+  return queryOptions({
     ...MEDIA_QUERY_OPTIONS,
     queryKey: [MEDIA_QUERY_SCOPE, 'manifest', content?.manifest.sha256],
     queryFn: content ? () => workspace.loadManifest(content) : skipToken,
   });
+}
+
+/** Reads the manifest of `content`, from the stored files if there are any. */
+export function useManifest(content: VersionReference | null): UseQueryResult<Manifest> {
+  return useQuery(createManifestOptions(useWorkspace(), content));
 }

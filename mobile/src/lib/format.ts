@@ -31,6 +31,10 @@ export function formatDay(time: number, currentTime: number): string {
   return format(time, isSameYear(time, currentTime) ? 'd MMM' : 'd MMM yyyy');
 }
 
+export function formatDate(time: number): string {
+  return format(time, 'd MMM yyyy');
+}
+
 export function formatDayAndTime(time: number, currentTime: number): string {
   return `${formatDay(time, currentTime)}, ${format(time, 'HH:mm')}`;
 }

@@ -6,7 +6,9 @@ import { logFailure } from '@/lib/async/log-failure';
 import { QueryCache } from '@/lib/backend/query-cache';
 import { isOutage } from '@/lib/backend/user-backend';
 import { Catalogue } from '@/lib/content/catalogue';
+import { selectVisiblePresentations } from '@/lib/content/catalogue-records';
 import { getItemId, listAvailableContent, type VersionReference } from '@/lib/content/content-item';
+import { ExpiryMonitor } from '@/lib/content/expiry-monitor';
 import { DownloadManager } from '@/lib/downloads/download-manager';
 import { MediaFetcher } from '@/lib/downloads/media-fetcher';
 import { PreviewCache } from '@/lib/downloads/preview-cache';
@@ -53,6 +55,7 @@ export class Workspace {
   readonly drafts: DraftManager;
   readonly documents: DocumentManager;
   readonly fetcher: MediaFetcher;
+  private readonly expiry: ExpiryMonitor;
   private readonly controller = new AbortController();
 
   constructor(
@@ -99,6 +102,10 @@ export class Workspace {
       },
       allowsMobileData: () => this.preferences.get().downloadsOnMobileData,
     });
+    this.expiry = new ExpiryMonitor(context, this.catalogue, () => {
+      void this.downloads.reconcile();
+      this.previews.retainItems(this.listItemIds()).catch(logFailure);
+    });
     this.uploads = new UploadManager(context, this.catalogue, this.queue);
     this.documents = new DocumentManager(
       context,
@@ -115,6 +122,7 @@ export class Workspace {
     await Promise.all([
       this.preferences.load(),
       this.lastSyncedAt.load(),
+      this.expiry.minimumTime.load(),
       // The next pull replaces an unreadable catalogue.
       this.catalogue.state.load().catch(logFailure),
       this.queue.load().then(() => this.recorder.load()),
@@ -129,7 +137,8 @@ export class Workspace {
     const reconcileDownloads = () => void this.downloads.reconcile();
     this.context.network.subscribe(reconcileDownloads);
     this.preferences.store.subscribe(reconcileDownloads);
-    watchConversions(this.context, this.catalogue);
+    watchConversions(this.context, this.catalogue, reconcileDownloads);
+    this.expiry.start();
     this.scheduler.start();
     const timer = setTimeout(
       () => this.downloads.repairMissingFiles().catch(logFailure),
@@ -187,6 +196,7 @@ export class Workspace {
     const profile = await this.readProfile();
     try {
       await this.catalogue.pull(profile);
+      await this.expiry.verifyTime();
     } finally {
       // Also when a full disk stops the catalogue being saved: this frees space, or asks for it.
       this.transferFiles().catch(logFailure);
@@ -240,8 +250,11 @@ export class Workspace {
 
   private listItemIds(): Set<string> {
     const { presentations, documents } = this.catalogue.state.get();
+    const { user } = this.context.profile.getState();
     return new Set([
-      ...presentations.map(({ id }) => getItemId({ kind: 'presentation', id })),
+      ...selectVisiblePresentations(presentations, user).map(({ id }) =>
+        getItemId({ kind: 'presentation', id }),
+      ),
       ...documents.map(({ id }) => getItemId({ kind: 'document', id })),
     ]);
   }

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { Backend } from './backend';
+import type { DatePicker } from './date-picker';
 import type {
   AppLifecycle,
   Clock,
@@ -25,6 +26,7 @@ export interface Services {
   deviceLock: DeviceLock;
   documentPicker: DocumentPicker;
   PdfView: ComponentType<PdfViewProps>;
+  DatePicker: DatePicker;
   display: Display;
   haptics: Haptics;
   clock: Clock;

@@ -1,19 +1,25 @@
 import { LIMITS } from '@deckroam/domain';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
+import { Row } from '@/components/ui/row';
+import { RowGroup } from '@/components/ui/row-group';
 import { TextField } from '@/components/ui/text-field';
 import { spacing } from '@/constants/theme';
 import { useDraftEditor, useDraftEditorState } from '@/hooks/use-draft-editor';
 import { removeTag, setTitle } from '@/lib/editor/draft-content';
+import { formatCount, formatDate } from '@/lib/format';
 
+import { ExpirySheet } from './expiry-sheet';
 import { TagSheet } from './tag-sheet';
 
 export function DetailsFields() {
   const editor = useDraftEditor();
-  const { title, tags } = useDraftEditorState((state) => state.content);
+  const { title, tags, personalFields, expiresAt } = useDraftEditorState((state) => state.content);
   const [isAddingTag, setIsAddingTag] = useState(false);
+  const [isChoosingExpiry, setIsChoosingExpiry] = useState(false);
 
   return (
     <View style={styles.fields}>
@@ -38,6 +44,21 @@ export function DetailsFields() {
         ))}
         <Chip label="Add tag" icon="tag" onPress={() => setIsAddingTag(true)} />
       </View>
+      <RowGroup>
+        <Row
+          title="Personalisation"
+          value={personalFields.length > 0 ? formatCount(personalFields.length, 'field') : 'None'}
+          hasChevron
+          onPress={() => router.navigate(`/presentations/${editor.presentationId}/edit/fields`)}
+        />
+        <Row
+          title="Expiry date"
+          value={expiresAt === null ? 'Never' : formatDate(expiresAt)}
+          hasChevron
+          onPress={() => setIsChoosingExpiry(true)}
+        />
+      </RowGroup>
+      <ExpirySheet isVisible={isChoosingExpiry} onClose={() => setIsChoosingExpiry(false)} />
       <TagSheet isVisible={isAddingTag} onClose={() => setIsAddingTag(false)} />
     </View>
   );

@@ -36,7 +36,7 @@ export function DraftMenu({ publishedVersion, ...sheetProps }: DraftMenuProps) {
         title="Discard this draft?"
         message={
           publishedVersion
-            ? `Your changes will be deleted. Version ${publishedVersion} stays published.`
+            ? `Your changes will be deleted. Version ${publishedVersion} stays as it is.`
             : 'This can’t be undone. Its documents stay in the library.'
         }
         confirmLabel="Discard"

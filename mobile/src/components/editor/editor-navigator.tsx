@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { UnsavedChangesGuard } from '@/components/navigation/unsaved-changes-guard';
+import { SLIDE_SCREEN_OPTIONS } from '@/components/slides/slide-stage';
 import { DraftEditorContext } from '@/hooks/use-draft-editor';
 import { useServices } from '@/hooks/use-services';
 import { isContentEmpty } from '@/lib/editor/draft-content';
@@ -31,7 +32,10 @@ export function EditorNavigator({ editor }: { editor: DraftEditor }) {
 
   return (
     <DraftEditorContext value={editor}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="index" />
+        <Stack.Screen name="preview" options={SLIDE_SCREEN_OPTIONS} />
+      </Stack>
       <UnsavedChangesGuard
         hasUnsavedChanges={hasFailedSave}
         message="Your latest changes couldn’t be saved on this phone, and will be lost."

@@ -1,13 +1,11 @@
-import { getUserMessage } from '@deckroam/domain';
-import { router, useNavigation } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { navigateBack } from '@/components/navigation/navigate-back';
-import { PinnedNotice } from '@/components/ui/pinned-notice';
 import { StackScreen } from '@/components/ui/stack-screen';
-import { useAction } from '@/hooks/use-action';
 import { useDocuments, usePresentation } from '@/hooks/use-catalogue';
+import { useCurrentTime } from '@/hooks/use-current-time';
 import { useDraftEditor, useDraftEditorState } from '@/hooks/use-draft-editor';
 import { useServices } from '@/hooks/use-services';
 import { useIsConnected } from '@/hooks/use-workspace';
@@ -16,71 +14,75 @@ import { showToast } from '@/store/toast-store';
 
 import { DetailsFields } from './details-fields';
 import { DraftMenu } from './draft-menu';
+import { PublishSheet } from './publish-sheet';
 import { SaveBadge, SaveFailureNotice } from './save-status';
 import { SlideList } from './slide-list';
 
 export function EditorScreen() {
-  const navigation = useNavigation();
   const { haptics } = useServices();
-  const editor = useDraftEditor();
-  const { presentationId } = editor;
+  const { presentationId } = useDraftEditor();
   const { content, saveStatus, phase } = useDraftEditorState((state) => state);
-  const publishedVersion = usePresentation(presentationId)?.version;
   const documentsById = new Map(useDocuments().map((document) => [document.id, document]));
   const isConnected = useIsConnected();
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const currentTime = useCurrentTime();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'publish' | null>(null);
   const isEditing = phase === 'editing';
-  const hasDraft = saveStatus !== 'unchanged';
 
-  const publish = useAction(async () => {
-    await editor.publish();
+  // Not updated once publishing starts, so the screen keeps its wording while it leaves.
+  const latestPresentation = usePresentation(presentationId);
+  const [presentation, setPresentation] = useState(latestPresentation);
+  if (isEditing && presentation !== latestPresentation) setPresentation(latestPresentation);
+
+  function showPublished(): void {
     haptics.play('success');
     showToast({ message: `Published “${content.title.trim()}”` });
-    if (!navigation.isFocused()) return;
     router.dismissTo(`/presentations/${presentationId}`);
-    if (!publishedVersion) router.push(`/presentations/${presentationId}/assign`);
-  });
+    if (!presentation) router.push(`/presentations/${presentationId}/assign`);
+  }
 
   function getDisabledReason(): string | undefined {
-    const contentBlocker = findPublishBlocker(content, documentsById);
+    const contentBlocker = findPublishBlocker(content, documentsById, currentTime);
     if (contentBlocker) return contentBlocker;
-    if (!hasDraft) return 'Make a change to publish a new version.';
+    if (saveStatus === 'unchanged') return 'Make a change to publish a new version.';
     return isConnected ? undefined : 'You’re offline. Connect to publish.';
   }
 
   return (
     <StackScreen
-      title={publishedVersion ? 'Edit presentation' : 'New presentation'}
+      title={presentation ? 'Edit presentation' : 'New presentation'}
       subtitle={
-        publishedVersion
-          ? `Version ${publishedVersion} is published`
+        presentation
+          ? `Version ${presentation.version} is ${presentation.status}`
           : 'Only you can see this draft'
       }
       trailing={<SaveBadge />}
       onBack={navigateBack}
-      onMore={isEditing ? () => setIsMenuVisible(true) : undefined}
+      onMore={() => isEditing && setOpenSheet('menu')}
       primaryAction={{
-        label: publish.errorCode ? 'Retry' : 'Publish',
-        icon: publish.errorCode ? 'refresh-cw' : 'upload-cloud',
-        isLoading: publish.isPending,
+        label: 'Publish',
+        icon: 'upload-cloud',
+        isDisabled: !isEditing,
         disabledReason: getDisabledReason(),
-        onPress: publish.run,
+        onPress: () => {
+          Keyboard.dismiss();
+          setOpenSheet('publish');
+        },
       }}
     >
       <SaveFailureNotice />
-      {publish.errorCode && (
-        <PinnedNotice
-          tone="danger"
-          message={`Not published. ${getUserMessage(publish.errorCode)}`}
-        />
-      )}
       <View style={[styles.fill, !isEditing && styles.inactive]}>
         <SlideList header={<DetailsFields />} documentsById={documentsById} />
       </View>
       <DraftMenu
-        publishedVersion={publishedVersion}
-        isVisible={isMenuVisible}
-        onClose={() => setIsMenuVisible(false)}
+        publishedVersion={presentation?.version}
+        isVisible={openSheet === 'menu'}
+        onClose={() => setOpenSheet(null)}
+      />
+      <PublishSheet
+        presentation={presentation}
+        isVisible={openSheet === 'publish'}
+        onClose={() => setOpenSheet(null)}
+        onClosed={() => phase === 'finished' && showPublished()}
       />
     </StackScreen>
   );

@@ -5,8 +5,6 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { RowGroupItem } from '@/components/ui/row-group';
-import { ScreenList } from '@/components/ui/screen-list';
 import { SectionHeader } from '@/components/ui/section-header';
 import { spacing } from '@/constants/theme';
 import { useDraftEditor, useDraftEditorState } from '@/hooks/use-draft-editor';
@@ -14,19 +12,12 @@ import { useServices } from '@/hooks/use-services';
 import type { DocumentSummary } from '@/lib/content/catalogue-records';
 import { placeSlide, removeSlide } from '@/lib/editor/draft-content';
 import { formatCount } from '@/lib/format';
-import { dismissToast, showToast, useToastStore } from '@/store/toast-store';
 
+import { ReorderableRows } from './reorderable-rows';
 import { SlideRow } from './slide-row';
+import { SlideTextSheet } from './slide-text-sheet';
 import { SlideToolbar } from './slide-toolbar';
-
-const UNDO_LABEL = 'Undo';
-
-/** A focus effect: Undo is offered only while the list that it changes is visible. */
-function dismissUndoOnBlur() {
-  return () => {
-    if (useToastStore.getState().toast?.action?.label === UNDO_LABEL) dismissToast();
-  };
-}
+import { dismissUndoToastOnBlur, showUndoToast } from './undo-toast';
 
 interface SlideListProps {
   header: ReactNode;
@@ -38,7 +29,10 @@ export function SlideList({ header, documentsById }: SlideListProps) {
   const editor = useDraftEditor();
   const slides = useDraftEditorState((state) => state.content.slides);
   const [selectedSlideId, setSelectedSlideId] = useState<string | null>(null);
-  useFocusEffect(dismissUndoOnBlur);
+  const [isEditingText, setIsEditingText] = useState(false);
+  const selectedIndex = slides.findIndex(({ id }) => id === selectedSlideId);
+  const selectedSlide = slides[selectedIndex];
+  useFocusEffect(dismissUndoToastOnBlur);
 
   function moveSlide(slide: DraftSlide, index: number) {
     editor.edit((content) => placeSlide(content, slide, index));
@@ -48,10 +42,7 @@ export function SlideList({ header, documentsById }: SlideListProps) {
 
   function removeWithUndo(slide: DraftSlide, index: number) {
     editor.edit((content) => removeSlide(content, slide.id));
-    showToast({
-      message: `Slide ${index + 1} removed`,
-      action: { label: UNDO_LABEL, onPress: () => moveSlide(slide, index) },
-    });
+    showUndoToast(`Slide ${index + 1} removed`, () => moveSlide(slide, index));
   }
 
   const addAction = {
@@ -59,34 +50,44 @@ export function SlideList({ header, documentsById }: SlideListProps) {
     icon: 'plus',
     onPress: () => router.navigate(`/presentations/${editor.presentationId}/edit/documents`),
   } as const;
+  const previewAction = {
+    label: 'Preview',
+    icon: 'play',
+    onPress: () => router.navigate(`/presentations/${editor.presentationId}/edit/preview`),
+  } as const;
 
   return (
-    <ScreenList
-      data={slides}
-      keyExtractor={(slide) => slide.id}
-      header={
-        <>
-          {header}
-          {slides.length > 0 && (
-            <View style={styles.sectionHeader}>
-              <SectionHeader
-                title={formatCount(slides.length, 'slide')}
-                trailing={<Button variant="plain" {...addAction} />}
-              />
-            </View>
-          )}
-        </>
-      }
-      empty={
-        <EmptyState
-          icon="layers"
-          title="No slides yet"
-          message="Pick pages from any documents in your library, then put them in order."
-          action={addAction}
-        />
-      }
-      renderItem={({ item: slide, index }) => (
-        <RowGroupItem isFirst={index === 0} isLast={index === slides.length - 1}>
+    <>
+      <ReorderableRows
+        items={slides}
+        onMove={moveSlide}
+        header={
+          <>
+            {header}
+            {slides.length > 0 && (
+              <View style={styles.sectionHeader}>
+                <SectionHeader
+                  title={formatCount(slides.length, 'slide')}
+                  trailing={
+                    <View style={styles.actions}>
+                      <Button variant="plain" {...previewAction} />
+                      <Button variant="plain" {...addAction} />
+                    </View>
+                  }
+                />
+              </View>
+            )}
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="layers"
+            title="No slides yet"
+            message="Pick pages from any documents in your library, then put them in order."
+            action={addAction}
+          />
+        }
+        renderRow={(slide, index) => (
           <SlideRow
             slide={slide}
             index={index}
@@ -97,17 +98,35 @@ export function SlideList({ header, documentsById }: SlideListProps) {
             <SlideToolbar
               index={index}
               slideCount={slides.length}
+              onEdit={() => setIsEditingText(true)}
               onMove={(targetIndex) => moveSlide(slide, targetIndex)}
               onRemove={() => removeWithUndo(slide, index)}
             />
           </SlideRow>
-        </RowGroupItem>
+        )}
+      />
+      {selectedSlide && (
+        <SlideTextSheet
+          key={selectedSlide.id}
+          slide={selectedSlide}
+          index={selectedIndex}
+          document={documentsById.get(selectedSlide.documentId)}
+          isVisible={isEditingText}
+          onClose={() => setIsEditingText(false)}
+        />
       )}
-    />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  // Offsets the height of the button's touch target.
-  sectionHeader: { marginTop: -spacing.lg, marginBottom: -spacing.sm },
+  // Offsets the height of the buttons' touch targets.
+  sectionHeader: { marginTop: -spacing.md, marginBottom: -spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
 });

@@ -1,4 +1,4 @@
-import type { DraftSlide } from '@deckroam/domain';
+import { type DraftSlide, getDefaultSlideTitle } from '@deckroam/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,8 +12,9 @@ import { spacing } from '@/constants/theme';
 import { useSlidePage } from '@/hooks/use-slide-page';
 import { useTheme } from '@/hooks/use-theme';
 import type { DocumentSummary } from '@/lib/content/catalogue-records';
-import { getDefaultSlideTitle } from '@/lib/editor/draft-content';
 import { getSlideProblem, type SlideProblem } from '@/lib/editor/publish-checks';
+
+import { DragHandle } from './drag-handle';
 
 export const THUMBNAIL_WIDTH = 88;
 
@@ -43,45 +44,51 @@ export function SlideRow({ slide, index, document, isExpanded, onPress, children
 
   return (
     <View style={isExpanded && { backgroundColor: colors.surfaceStrong }}>
-      <AppPressable
-        role="button"
-        label={getRowLabel(`${index + 1}. ${title}`, subtitle)}
-        accessibilityHint="Move or remove this slide"
-        aria-expanded={isExpanded}
-        feedback="highlight"
-        onPress={onPress}
-        style={styles.row}
-      >
-        <AppText variant="badge" color="textMuted" isTabular isCentered style={styles.number}>
-          {index + 1}
-        </AppText>
-        <MediaThumbnail content={content} file={page?.thumbnail} width={THUMBNAIL_WIDTH} />
-        <View style={styles.text}>
-          <AppText numberOfLines={2}>{title}</AppText>
-          {problem ? (
-            <StatusLabel tone="danger" icon="alert-triangle" label={subtitle} />
-          ) : (
-            <AppText variant="caption" color="textMuted" numberOfLines={1}>
-              {subtitle}
-            </AppText>
+      <View style={styles.line}>
+        <AppPressable
+          role="button"
+          label={getRowLabel(`${index + 1}. ${title}`, subtitle)}
+          accessibilityHint="Edit, move or remove this slide"
+          aria-expanded={isExpanded}
+          feedback="highlight"
+          onPress={onPress}
+          style={styles.row}
+        >
+          <AppText variant="badge" color="textMuted" isTabular isCentered style={styles.number}>
+            {index + 1}
+          </AppText>
+          <MediaThumbnail content={content} file={page?.thumbnail} width={THUMBNAIL_WIDTH} />
+          <View style={styles.text}>
+            <AppText numberOfLines={2}>{title}</AppText>
+            {problem ? (
+              <StatusLabel tone="danger" icon="alert-triangle" label={subtitle} />
+            ) : (
+              <AppText variant="caption" color="textMuted" numberOfLines={1}>
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          {Boolean(slide.notes ?? page?.notes) && (
+            <Icon name="message-square" size={14} color="textMuted" />
           )}
-        </View>
-        <Icon name={isExpanded ? 'chevron-up' : 'more-horizontal'} size={18} color="textMuted" />
-      </AppPressable>
+        </AppPressable>
+        <DragHandle />
+      </View>
       {isExpanded && children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  line: { flexDirection: 'row' },
   row: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm + spacing.xxs,
     paddingLeft: spacing.xs,
-    paddingRight: spacing.md,
   },
   number: { minWidth: spacing.xl, flexShrink: 0 },
-  text: { flex: 1, paddingHorizontal: spacing.sm },
+  text: { flex: 1, paddingLeft: spacing.sm },
 });

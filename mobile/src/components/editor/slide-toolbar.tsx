@@ -34,11 +34,12 @@ function Tool({ label, caption, icon, color = 'accent', isDisabled, onPress }: T
 interface SlideToolbarProps {
   index: number;
   slideCount: number;
+  onEdit: () => void;
   onMove: (targetIndex: number) => void;
   onRemove: () => void;
 }
 
-export function SlideToolbar({ index, slideCount, onMove, onRemove }: SlideToolbarProps) {
+export function SlideToolbar({ index, slideCount, onEdit, onMove, onRemove }: SlideToolbarProps) {
   const lastIndex = slideCount - 1;
   const moves = [
     { label: 'Move to first', caption: 'First', icon: 'chevrons-up', targetIndex: 0 },
@@ -54,6 +55,7 @@ export function SlideToolbar({ index, slideCount, onMove, onRemove }: SlideToolb
 
   return (
     <View style={styles.toolbar}>
+      <Tool label="Edit title and notes" caption="Edit" icon="edit-2" onPress={onEdit} />
       {moves.map(({ targetIndex, ...tool }) => (
         <Tool
           key={tool.label}

@@ -21,6 +21,10 @@ export function WorkspaceNavigator() {
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="present" options={SLIDE_SCREEN_OPTIONS} />
             <Stack.Screen name="presentations/[id]/slides" options={SLIDE_SCREEN_OPTIONS} />
+            <Stack.Screen
+              name="presentations/[id]/versions/[version]"
+              options={SLIDE_SCREEN_OPTIONS}
+            />
             <Stack.Screen name="end-meeting" options={{ animation: 'fade' }} />
           </Stack>
         )}

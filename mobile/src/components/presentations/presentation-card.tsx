@@ -11,25 +11,39 @@ import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { StatusLabel, type StatusLabelProps } from '@/components/ui/status-label';
 import { spacing, typography } from '@/constants/theme';
-import { useDocuments } from '@/hooks/use-catalogue';
+import { useDocuments, usePresentation } from '@/hooks/use-catalogue';
 import { useDownloadActivity, useInstalledVersion } from '@/hooks/use-download';
 import { useManifest } from '@/hooks/use-media';
+import { useOwnUpdate } from '@/hooks/use-presentation-updates';
 import type { PresentationSummary } from '@/lib/content/catalogue-records';
 import { getDocumentContent, getPresentationContent } from '@/lib/content/content-item';
 import { formatCount } from '@/lib/format';
+
+const UNAVAILABLE_LABELS = {
+  archived: { label: 'Archived', tone: 'neutral', icon: 'archive' },
+  expired: { label: 'Expired', tone: 'warning', icon: 'calendar' },
+} as const;
+
+const UPDATE_FLAG = { label: 'File changed', tone: 'warning', icon: 'refresh-cw' } as const;
 
 export function PresentationCard({ presentation }: { presentation: PresentationSummary }) {
   const content = getPresentationContent(presentation);
   const installed = useInstalledVersion(content.itemId);
   const activity = useDownloadActivity(content.itemId);
   const shownContent = installed ?? content;
+  const hasUpdate = useOwnUpdate(presentation) !== undefined;
 
   return (
     <CardLayout
       cover={<MediaThumbnail content={shownContent} file={shownContent.cover} radius="cardTop" />}
       title={presentation.title}
       details={[formatCount(presentation.slideCount, 'slide'), `v${presentation.version}`]}
-      status={describeDownload(content, installed, activity)}
+      status={
+        presentation.status === 'published'
+          ? describeDownload(content, installed, activity)
+          : UNAVAILABLE_LABELS[presentation.status]
+      }
+      flag={hasUpdate ? UPDATE_FLAG : undefined}
       progress={activity?.state === 'downloading' ? activity.progress : undefined}
       onPress={() => router.push(`/presentations/${presentation.id}`)}
     />
@@ -37,6 +51,7 @@ export function PresentationCard({ presentation }: { presentation: PresentationS
 }
 
 export function DraftCard({ title, draft }: { title: string; draft: PresentationDraft }) {
+  const isPublished = usePresentation(draft.id) !== undefined;
   const firstSlide = draft.slides[0];
   const document = useDocuments().find(({ id }) => id === firstSlide?.documentId);
   const content = document ? getDocumentContent(document) : null;
@@ -51,7 +66,11 @@ export function DraftCard({ title, draft }: { title: string; draft: Presentation
       }
       title={title}
       details={[formatCount(draft.slides.length, 'slide')]}
-      status={{ label: 'Draft', tone: 'warning', icon: 'edit-2' }}
+      status={{
+        label: isPublished ? 'Unpublished changes' : 'Draft',
+        tone: 'warning',
+        icon: 'edit-2',
+      }}
       onPress={() => router.push(`/presentations/${draft.id}/edit`)}
     />
   );
@@ -62,16 +81,18 @@ interface CardLayoutProps {
   title: string;
   details: string[];
   status: StatusLabelProps;
+  /** Something that needs the owner's attention, above the status. */
+  flag?: StatusLabelProps;
   /** Replaces the status with a bar. */
   progress?: number;
   onPress: () => void;
 }
 
-function CardLayout({ cover, title, details, status, progress, onPress }: CardLayoutProps) {
+function CardLayout({ cover, title, details, status, flag, progress, onPress }: CardLayoutProps) {
   return (
     <AppPressable
       role="button"
-      label={[title, ...details, status.label].join(', ')}
+      label={[title, ...details, flag?.label, status.label].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.grow}
     >
@@ -84,6 +105,7 @@ function CardLayout({ cover, title, details, status, progress, onPress }: CardLa
           <AppText variant="caption" color="textMuted" style={styles.grow}>
             {details.join(' · ')}
           </AppText>
+          {flag && <StatusLabel {...flag} />}
           <View style={styles.status}>
             {progress === undefined ? (
               <StatusLabel {...status} />

@@ -15,20 +15,32 @@ import { usePageSearch } from '@/hooks/use-page-search';
 import { useRefresh } from '@/hooks/use-refresh';
 import { useUser } from '@/hooks/use-workspace';
 import { getPresentationContent } from '@/lib/content/content-item';
-import { hasTag, listPresentations, listTags } from '@/lib/content/presentation-list';
+import {
+  hasTag,
+  listPresentations,
+  listTags,
+  type PresentationFilter,
+} from '@/lib/content/presentation-list';
 import { createTitleSearch } from '@/lib/search/title-search';
 
 import { CardGridSkeleton } from './card-grid-skeleton';
 import { OfflineReadiness } from './offline-readiness';
 import { DraftCard, PresentationCard } from './presentation-card';
+import { EmptyFilter, StatusChips } from './status-filter';
 
 export function PresentationGrid({ header }: { header: ReactNode }) {
   const { columnCount } = useLayoutMetrics(sizes.maxGridWidth);
   const refreshProps = useRefresh();
   const [query, setQuery] = useState('');
   const [chosenTag, setChosenTag] = useState<string | null>(null);
+  const [chosenFilter, setChosenFilter] = useState<PresentationFilter>('published');
 
-  const items = listPresentations(usePresentations(), useDrafts());
+  const presentations = usePresentations();
+  const drafts = useDrafts();
+  const hasContent = presentations.length + drafts.length > 0;
+  const hasStatusChips = canManageContent(useUser()) && hasContent;
+  const filter = hasStatusChips ? chosenFilter : 'published';
+  const items = listPresentations(presentations, drafts, filter);
   const search = createTitleSearch(items, ['title', 'tags']);
   const tags = listTags(items);
   // A sync can remove the last presentation that had the chosen tag.
@@ -66,20 +78,29 @@ export function PresentationGrid({ header }: { header: ReactNode }) {
       header={
         <>
           {header}
-          {items.length > 0 && (
+          {hasContent && (
             <SearchField
               placeholder="Search titles and slides"
               value={query}
               onChangeText={setQuery}
             />
           )}
-          {tags.length > 0 && (
+          {(hasStatusChips || tags.length > 0) && (
             <ChipRow>
-              <Chip
-                label="All"
-                isSelected={selectedTag === null}
-                onPress={() => setChosenTag(null)}
-              />
+              {hasStatusChips ? (
+                <StatusChips
+                  filter={filter}
+                  draftCount={drafts.length}
+                  hasDivider={tags.length > 0}
+                  onChange={setChosenFilter}
+                />
+              ) : (
+                <Chip
+                  label="All"
+                  isSelected={selectedTag === null}
+                  onPress={() => setChosenTag(null)}
+                />
+              )}
               {tags.map((tag) => (
                 <Chip
                   key={tag}
@@ -90,13 +111,15 @@ export function PresentationGrid({ header }: { header: ReactNode }) {
               ))}
             </ChipRow>
           )}
-          {query === '' && <OfflineReadiness />}
+          {query === '' && filter === 'published' && <OfflineReadiness />}
         </>
       }
       footer={<PageHits search={pageSearch} query={query} noun="slide" />}
       empty={
-        items.length === 0 ? (
+        !hasContent ? (
           <NoPresentations columnCount={columnCount} />
+        ) : items.length === 0 ? (
+          <EmptyFilter filter={filter} />
         ) : pageSearch.hits.length > 0 || pageSearch.isLoading ? null : (
           <EmptyState
             icon="search"
@@ -122,7 +145,7 @@ function NoPresentations({ columnCount }: { columnCount: number }) {
       <EmptyState
         icon="upload"
         title="No presentations yet"
-        message="Upload a PDF to make your first one."
+        message="Upload a PDF or PowerPoint file to make your first one."
         action={{ label: 'Upload a file', icon: 'upload', onPress: () => router.push('/upload') }}
       />
     );

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeDownload } from '@/components/content/describe-download';
 import { DownloadNotice } from '@/components/content/download-notice';
 import { UnfinishedMeetingNotice } from '@/components/meetings/unfinished-meeting-notice';
+import { PresentationUpdateNotice } from '@/components/replace/update-notices';
 import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
 import { Notice } from '@/components/ui/notice';
@@ -21,6 +22,8 @@ import { useUser } from '@/hooks/use-workspace';
 import type { PresentationSummary } from '@/lib/content/catalogue-records';
 import { type ContentVersion, getPresentationContent } from '@/lib/content/content-item';
 import { formatCount, formatDay } from '@/lib/format';
+
+import { AvailabilityNotice } from './availability-notice';
 
 interface PresentationHeaderProps {
   presentation: PresentationSummary;
@@ -71,8 +74,10 @@ export function PresentationHeader({ presentation, content, slides }: Presentati
           </View>
         </View>
       </View>
+      <AvailabilityNotice presentation={presentation} />
       <DownloadNotice content={newestContent} />
       <UnfinishedMeetingNotice />
+      <PresentationUpdateNotice presentation={presentation} />
       <ManagerNotices presentation={presentation} />
       <SectionHeader title="Slides" />
     </>
@@ -85,14 +90,15 @@ function ManagerNotices({ presentation }: { presentation: PresentationSummary })
   if (!canManageContent(useUser())) return null;
   return (
     <>
-      {assignedTeamIds.length + assignedUserIds.length === 0 && (
-        <Notice
-          tone="accent"
-          icon="users"
-          message="No one has this presentation yet."
-          action={{ label: 'Assign', onPress: () => router.push(`/presentations/${id}/assign`) }}
-        />
-      )}
+      {presentation.status === 'published' &&
+        assignedTeamIds.length + assignedUserIds.length === 0 && (
+          <Notice
+            tone="accent"
+            icon="users"
+            message="No one has this presentation yet."
+            action={{ label: 'Assign', onPress: () => router.push(`/presentations/${id}/assign`) }}
+          />
+        )}
       {hasDraft && (
         <Notice
           tone="warning"

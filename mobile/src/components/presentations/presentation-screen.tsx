@@ -24,6 +24,7 @@ import { PresentationHeader } from './presentation-header';
 import { PresentationMenu } from './presentation-menu';
 import { PresentationUnavailable } from './presentation-unavailable';
 import { SlideTile } from './slide-tile';
+import { useReactivateAction } from './use-reactivate-action';
 import { useStartMeeting } from './use-start-meeting';
 
 export function PresentationScreen() {
@@ -47,7 +48,9 @@ function PresentationDetail({ presentation }: { presentation: PresentationSummar
   const manifest = useManifest(content);
   const slides: ManifestSlide[] =
     manifest.data?.kind === 'presentation' ? manifest.data.slides : [];
-  const startMeeting = useStartMeeting(installed, slides);
+  const isPublished = presentation.status === 'published';
+  const startMeeting = useStartMeeting(isPublished ? installed : undefined, slides);
+  const reactivateAction = useReactivateAction(presentation);
 
   const primaryAction: ButtonProps = installed
     ? {
@@ -69,7 +72,7 @@ function PresentationDetail({ presentation }: { presentation: PresentationSummar
     <StackScreen
       isWide
       onBack={navigateBack}
-      primaryAction={primaryAction}
+      primaryAction={reactivateAction ?? primaryAction}
       onMore={() => setIsMenuVisible(true)}
     >
       <ScreenList

@@ -4,7 +4,7 @@ export function PresentationUnavailable() {
   return (
     <NotFoundScreen
       title="This presentation isn’t available"
-      message="It may have been archived, or it isn’t assigned to you."
+      message="It may have expired or been archived, or it isn’t assigned to you."
     />
   );
 }

@@ -3,6 +3,7 @@ import {
   createDocumentsQuery,
   createDraftsQuery,
   createPresentationsQuery,
+  discardUpload,
   type LibraryDocument,
   type Presentation,
   type PresentationDraft,
@@ -15,6 +16,7 @@ import type { Profile, UserContext } from '@/lib/user-context';
 import {
   type CatalogueRecords,
   type DocumentSummary,
+  getStatusAtTime,
   removeRecord,
   summariseDocument,
   summarisePresentation,
@@ -82,6 +84,16 @@ export class Catalogue {
     }));
   }
 
+  /** Gives each presentation the status that it has at `time`. */
+  applyExpiry(time: number): Promise<void> {
+    return this.applyChange(({ presentations }) => ({
+      presentations: presentations.map((item) => ({
+        ...item,
+        status: getStatusAtTime(item, time),
+      })),
+    }));
+  }
+
   saveDocument(document: LibraryDocument): Promise<void> {
     return this.applyChange(({ documents }) => ({
       documents: upsertRecord(documents, summariseDocument(document)),
@@ -98,6 +110,13 @@ export class Catalogue {
   showConversionProgress({ id, upload }: LibraryDocument): void {
     this.state.store.setState(({ documents }) => ({
       documents: updateRecord(documents, id, { upload }),
+    }));
+  }
+
+  /** Shows a document as it was before its replacement began. */
+  discardUpload(id: string): Promise<void> {
+    return this.applyChange(({ documents }) => ({
+      documents: documents.map((item) => (item.id === id ? discardUpload(item) : item)),
     }));
   }
 

@@ -25,7 +25,9 @@ export function getItemId({ kind, id }: Pick<MediaSource, 'kind' | 'id'>): strin
   return `${kind}_${id}`;
 }
 
-export function getPresentationContent(presentation: PresentationSummary): ContentVersion {
+export function getPresentationContent(
+  presentation: Omit<ContentVersion, 'itemId' | 'source'> & { id: string },
+): ContentVersion {
   const { id, version, title, manifest, cover, downloadSizeBytes } = presentation;
   const source: MediaSource = { kind: 'presentation', id, version };
   return { itemId: getItemId(source), source, version, title, manifest, cover, downloadSizeBytes };

@@ -7,27 +7,32 @@ export type PresentationListItem = { id: string; title: string; tags: string[] }
   | { kind: 'draft'; draft: PresentationDraft }
 );
 
-/** Lists published presentations, newest first, after the drafts that were never published. */
+/** `drafts` includes unpublished changes, and `archived` includes expired presentations. */
+export type PresentationFilter = 'published' | 'drafts' | 'archived';
+
+/** Lists the items of one filter, newest first. */
 export function listPresentations(
   presentations: PresentationSummary[],
   drafts: PresentationDraft[],
+  filter: PresentationFilter,
 ): PresentationListItem[] {
-  const publishedIds = new Set(presentations.map(({ id }) => id));
-  const draftItems = drafts
-    .filter(({ id }) => !publishedIds.has(id))
-    .sort((first, second) => second.updatedAt - first.updatedAt)
-    .map((draft): PresentationListItem => {
-      const title = draft.title || 'Untitled';
-      return { kind: 'draft', id: draft.id, title, tags: draft.tags, draft };
-    });
-  const publishedItems = presentations
-    .filter(({ status }) => status === 'published')
+  if (filter === 'drafts') {
+    return [...drafts]
+      .sort((first, second) => second.updatedAt - first.updatedAt)
+      .map((draft) => {
+        const title = draft.title || 'Untitled';
+        return { kind: 'draft', id: draft.id, title, tags: draft.tags, draft };
+      });
+  }
+  return presentations
+    .filter(({ status }) =>
+      filter === 'published' ? status === 'published' : status !== 'published',
+    )
     .sort((first, second) => second.publishedAt - first.publishedAt)
-    .map((presentation): PresentationListItem => {
+    .map((presentation) => {
       const { id, title, tags } = presentation;
       return { kind: 'presentation', id, title, tags, presentation };
     });
-  return [...draftItems, ...publishedItems];
 }
 
 /** Lists each tag once, whatever its case or accents, most used first. */

@@ -81,7 +81,7 @@ export class DraftManager {
     });
   }
 
-  async publish(presentationId: string, content: DraftContent): Promise<void> {
+  async publish(presentationId: string, content: DraftContent, changeNote?: string): Promise<void> {
     const key = getPublicationKey(presentationId, content);
     if (this.lastPublication?.key !== key) {
       this.lastPublication = { key, requestId: this.context.services.ids.createId() };
@@ -92,6 +92,7 @@ export class DraftManager {
       presentationId,
       requestId,
       content,
+      changeNote: changeNote ?? '',
     });
     this.lastPublication = null;
     await this.catalogue.savePresentation(presentation);

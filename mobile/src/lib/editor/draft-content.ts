@@ -3,17 +3,15 @@ import {
   type DraftContent,
   type DraftSlide,
   foldText,
+  isExpired,
+  getDefaultSlideTitle,
   LIMITS,
   type ManifestSlide,
   truncateText,
 } from '@deckroam/domain';
+import { endOfDay } from 'date-fns';
 
 export const tagSchema = createTextSchema(LIMITS.tagLength).min(1, 'Enter a tag.');
-
-/** Returns the title that publishing gives a slide with no title of its own. */
-export function getDefaultSlideTitle(pageTitle: string, slideIndex: number): string {
-  return truncateText(pageTitle, LIMITS.titleLength) || `Slide ${slideIndex + 1}`;
-}
 
 /** Reverses publishing: a title or notes that came from the page follow the page again. */
 export function createDraftSlides(slides: ManifestSlide[]): DraftSlide[] {
@@ -32,6 +30,22 @@ export function pickDraftContent(record: DraftContent): DraftContent {
   return { title, tags, slides, personalFields, expiresAt };
 }
 
+const COPY_SUFFIX = ' (copy)';
+
+/** Returns the content of a duplicate. It has no expiry date if the original's is before `time`. */
+export function createCopyContent(
+  original: Omit<DraftContent, 'slides'>,
+  slides: ManifestSlide[],
+  time: number,
+): DraftContent {
+  return pickDraftContent({
+    ...original,
+    title: truncateText(original.title, LIMITS.titleLength - COPY_SUFFIX.length) + COPY_SUFFIX,
+    slides: createDraftSlides(slides),
+    expiresAt: isExpired(original, time) ? null : original.expiresAt,
+  });
+}
+
 export function isContentEmpty({ title, tags, slides, personalFields }: DraftContent): boolean {
   return title.trim() === '' && tags.length + slides.length + personalFields.length === 0;
 }
@@ -48,6 +62,11 @@ function includesTag(tags: string[], tag: string): boolean {
 export function addTag(content: DraftContent, tag: string): DraftContent {
   if (includesTag(content.tags, tag)) return content;
   return { ...content, tags: [...content.tags, truncateText(tag, LIMITS.tagLength)] };
+}
+
+/** The presentation stays available through the end of `lastDay`, in the phone's time zone. */
+export function setLastDay(content: DraftContent, lastDay: Date | null): DraftContent {
+  return { ...content, expiresAt: lastDay && endOfDay(lastDay).getTime() };
 }
 
 export function removeTag(content: DraftContent, tag: string): DraftContent {
@@ -82,6 +101,11 @@ export function appendPages(
 export function placeSlide(content: DraftContent, slide: DraftSlide, index: number): DraftContent {
   const { slides } = removeSlide(content, slide.id);
   return { ...content, slides: [...slides.slice(0, index), slide, ...slides.slice(index)] };
+}
+
+export function updateSlide(content: DraftContent, slide: DraftSlide): DraftContent {
+  const slides = content.slides.map((other) => (other.id === slide.id ? slide : other));
+  return { ...content, slides };
 }
 
 export function removeSlide(content: DraftContent, slideId: string): DraftContent {

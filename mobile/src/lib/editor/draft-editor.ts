@@ -71,11 +71,11 @@ export class DraftEditor {
     }
   }
 
-  publish(): Promise<void> {
+  publish(changeNote?: string): Promise<void> {
     // The draft must survive a failed request.
     void this.flush();
     return this.finish(() =>
-      this.drafts.publish(this.presentationId, this.store.getState().content),
+      this.drafts.publish(this.presentationId, this.store.getState().content, changeNote),
     );
   }
 

@@ -1,4 +1,11 @@
-import { type DraftContent, type DraftSlide, publishableContentSchema } from '@deckroam/domain';
+import {
+  canPublishPages,
+  type DraftContent,
+  type DraftSlide,
+  getUserMessage,
+  isExpired,
+  publishableContentSchema,
+} from '@deckroam/domain';
 
 import type { DocumentSummary } from '@/lib/content/catalogue-records';
 
@@ -10,7 +17,7 @@ export function getSlideProblem(
   document: DocumentSummary | undefined,
 ): SlideProblem | null {
   if (!document) return 'document-missing';
-  if (!document.content) return 'document-not-ready';
+  if (!document.content || !canPublishPages(document)) return 'document-not-ready';
   return document.content.pageIds.includes(slide.pageId) ? null : 'page-missing';
 }
 
@@ -18,12 +25,20 @@ export function getSlideProblem(
 export function findPublishBlocker(
   content: DraftContent,
   documentsById: ReadonlyMap<string, DocumentSummary>,
+  time: number,
 ): string | undefined {
   const result = publishableContentSchema.safeParse(content);
   if (!result.success) return result.error.issues[0]?.message;
+  if (isExpired(content, time)) return getUserMessage('expiry-passed');
 
-  const [firstNumber, ...otherNumbers] = content.slides.flatMap((slide, index) =>
-    getSlideProblem(slide, documentsById.get(slide.documentId)) ? [index + 1] : [],
+  const problems = content.slides.map((slide) =>
+    getSlideProblem(slide, documentsById.get(slide.documentId)),
+  );
+  const pendingIndex = problems.indexOf('document-not-ready');
+  if (pendingIndex >= 0) return `Slide ${pendingIndex + 1}’s file isn’t ready yet.`;
+
+  const [firstNumber, ...otherNumbers] = problems.flatMap((problem, index) =>
+    problem ? [index + 1] : [],
   );
   if (firstNumber === undefined) return undefined;
   return otherNumbers.length === 0

@@ -6,6 +6,7 @@ import { createFirebaseClients, type FirebaseClients } from '../firebase/clients
 import type { Services } from '../services';
 import { nativeAppLifecycle } from './app-lifecycle';
 import { systemClock } from './clock';
+import { NativeDatePicker } from './date-picker';
 import { nativeDeviceLock } from './device-lock';
 import { applyDefaultOrientation, nativeDisplay } from './display';
 import { nativeDocumentPicker } from './document-picker';
@@ -33,6 +34,7 @@ export function createNativeServices(firebaseClients: FirebaseClients): Services
     deviceLock: nativeDeviceLock,
     documentPicker: nativeDocumentPicker,
     PdfView: NativePdfView,
+    DatePicker: NativeDatePicker,
     display: nativeDisplay,
     haptics: nativeHaptics,
     clock: systemClock,

@@ -33,6 +33,7 @@ test('goes on to Assign after publishing a new presentation', async () => {
   await pressButton('Select all');
   await pressButton('Add 3 slides');
   await pressButton('Publish');
+  await pressButton('Publish now');
 
   expect(await screen.findByText('Reaches nobody')).toBeOnTheScreen();
 });
@@ -44,6 +45,7 @@ test('publishes a reordered version with the same slide ids', async () => {
   await pressButton(/^1\. Page 1/);
   await pressButton('Move down');
   await pressButton('Publish');
+  await pressButton('Publish now');
 
   await waitFor(() => expect(screen).toHavePathname(`/presentations/${id}`));
   expect(server.getRecord('presentations', id)).toMatchObject({
@@ -141,6 +143,7 @@ test('Retry after a lost reply publishes one version', async () => {
   device.faults.loseReply('backend.call publishPresentation', { count: 1 });
 
   await pressButton('Publish');
+  await pressButton('Publish now');
   await pressButton('Retry');
 
   await waitFor(() => expect(screen).toHavePathname(`/presentations/${id}`));
@@ -175,4 +178,62 @@ test('refuses a manager who is not the owner', async () => {
   await openEditor(addUser(server, { role: 'manager' }));
 
   expect(await screen.findByText('You can’t edit this')).toBeOnTheScreen();
+});
+
+test('publishes a slide’s title and notes', async () => {
+  const { server, id, openEditor } = createScenario();
+  await openEditor();
+
+  await pressButton(/^1\. Page 1/);
+  await pressButton('Edit title and notes');
+  fireEvent.changeText(screen.getByLabelText('Slide title'), 'Agenda');
+  fireEvent.changeText(screen.getByLabelText('Speaker notes'), 'Ask about budget');
+  await pressButton('Done');
+  await pressButton('Publish');
+  await pressButton('Publish now');
+
+  await waitFor(() => expect(screen).toHavePathname(`/presentations/${id}`));
+  const { slides } = server.media.readManifest(server.getRecord('presentations', id).manifest);
+  expect(slides[0]).toMatchObject({ title: 'Agenda', notes: 'Ask about budget' });
+});
+
+test('saves the end of the chosen day as the expiry', async () => {
+  const { server, device, id, openEditor } = createScenario();
+  await openEditor();
+
+  await pressButton(/^Expiry date/);
+  await pressButton(/^Last day/);
+  act(() => device.datePickerProps.onChange(new Date(2099, 2, 31, 9)));
+
+  await waitFor(() =>
+    expect(server.getRecord('presentationDrafts', id)?.expiresAt).toBe(
+      new Date(2099, 3, 1).getTime() - 1,
+    ),
+  );
+});
+
+test('a renamed field keeps its key', async () => {
+  await createScenario().openEditor();
+  await pressButton(/^Personalisation/);
+  await pressButton('Add a field');
+  fireEvent.changeText(screen.getByLabelText('Label'), 'Client name');
+  await pressButton('Add');
+  await waitFor(() => expect(screen.queryByLabelText('Label')).toBeNull());
+
+  await pressButton(/^Client name/);
+  fireEvent.changeText(screen.getByLabelText('Label'), 'Customer');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: /^Customer.*client_name/ })).toBeOnTheScreen();
+});
+
+test('a manager who is not the owner edits a copy', async () => {
+  const { server, device, id } = createScenario();
+  const otherManager = addUser(server, { role: 'manager' });
+  await renderSignedIn(device, otherManager, `/presentations/${id}`);
+
+  await pressButton('More options');
+  await pressButton('Edit a copy');
+
+  expect(await screen.findByDisplayValue('Demo Presentation (copy)')).toBeOnTheScreen();
 });

@@ -13,6 +13,9 @@ test.each([
   ['a', DOCUMENT, null],
   ['a', undefined, 'document-missing'],
   ['a', { content: null }, 'document-not-ready'],
+  ['a', { ...DOCUMENT, status: 'uploading' }, 'document-not-ready'],
+  ['a', { ...DOCUMENT, status: 'converting' }, 'document-not-ready'],
+  ['a', { ...DOCUMENT, status: 'failed' }, null],
   ['x', DOCUMENT, 'page-missing'],
 ])('page %s of %j has the problem %s', (pageId, document, expected) => {
   expect(getSlideProblem(createSlide(pageId), document)).toBe(expected);
@@ -33,5 +36,21 @@ test.each([
     slides: pageIds.map(createSlide),
   };
 
-  expect(findPublishBlocker(content, DOCUMENTS_BY_ID)).toBe(expected);
+  expect(findPublishBlocker(content, DOCUMENTS_BY_ID, 0)).toBe(expected);
+});
+
+const CONTENT = { title: 'Offer', tags: [], personalFields: [], slides: [createSlide('a')] };
+
+test('a past expiry date blocks publishing', () => {
+  expect(findPublishBlocker({ ...CONTENT, expiresAt: 1 }, DOCUMENTS_BY_ID, 2)).toMatch(
+    /has passed/,
+  );
+});
+
+test('a replacement in progress blocks publishing without asking to remove the slide', () => {
+  const documentsById = new Map([[DOCUMENT.id, { ...DOCUMENT, status: 'converting' }]]);
+
+  expect(findPublishBlocker({ ...CONTENT, expiresAt: null }, documentsById, 0)).toBe(
+    'Slide 1’s file isn’t ready yet.',
+  );
 });

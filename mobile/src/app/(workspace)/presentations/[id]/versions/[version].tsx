@@ -1,0 +1,1 @@
+export { VersionSlidesScreen as default } from '@/components/versions/version-slides-screen';

@@ -1,0 +1,1 @@
+export { VersionHistoryScreen as default } from '@/components/versions/version-history-screen';

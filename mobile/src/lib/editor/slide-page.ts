@@ -1,0 +1,24 @@
+import type { DraftSlide, ManifestSlide, Page } from '@deckroam/domain';
+
+import type { ContentVersion } from '@/lib/content/content-item';
+
+export interface SlidePage {
+  page: Page | undefined;
+  /** The version to load the page's files from. */
+  content: ContentVersion | null;
+}
+
+/**
+ * Finds a draft slide's page. The published version is preferred as its source when its image is
+ * current: it can be installed, and it outlives the document.
+ */
+export function findSlidePage(
+  slide: DraftSlide,
+  published: { content: ContentVersion | null; slides: ManifestSlide[] | undefined },
+  document: { content: ContentVersion | null; pages: Page[] },
+): SlidePage {
+  const publishedPage = published.slides?.find(({ id }) => id === slide.id)?.page;
+  const page = document.pages.find(({ id }) => id === slide.pageId) ?? publishedPage;
+  const isPublished = page?.image.sha256 === publishedPage?.image.sha256;
+  return { page, content: isPublished ? published.content : document.content };
+}
