@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { sweepConversionJobs } from '@deckroam/functions/conversion/sweep-conversion-jobs';
+import { collectMedia } from '@deckroam/functions/media/collection/collect-media';
 import type { ServerContext } from '@deckroam/functions/server-context';
 
 import { startMailServer } from '../mail/mail-server';
@@ -17,7 +18,7 @@ import { MEDIA_URL_SECRET } from './local-services';
 import { warmUpFunctions } from './warm-up';
 
 /** The Functions emulator does not run scheduled functions, so a timer calls their handlers. */
-const SCHEDULED_HANDLERS = [sweepConversionJobs];
+const SCHEDULED_HANDLERS = [sweepConversionJobs, collectMedia];
 const SCHEDULE_INTERVAL_MS = 60_000;
 
 interface BackendOptions {

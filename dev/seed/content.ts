@@ -3,30 +3,31 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { LibraryDocument, Presentation, User } from '@deckroam/domain';
-import { importDocument } from '@deckroam/functions/documents/import-document';
 import { runInTemporaryDirectory } from '@deckroam/functions/media/media-files';
 import { assignPresentation } from '@deckroam/functions/presentations/assign-presentation';
 import { publishPresentation } from '@deckroam/functions/presentations/publish-presentation';
 import type { ServerContext } from '@deckroam/functions/server-context';
 
 import type { Deck } from './decks/deck';
+import { importDocument } from './import-document';
 import { renderPdf } from './slides/canvas';
 
 export function createRecordId(owner: User): string {
   return `${owner.id}_${randomUUID()}`;
 }
 
-/** Draws `deck` as a PDF and adds it to the library through the converter. */
+/** Draws `deck` as a PDF and converts it. An existing `documentId` has its file replaced. */
 export function importDeck(
   context: ServerContext,
   owner: User,
   deck: Deck,
+  documentId = createRecordId(owner),
 ): Promise<LibraryDocument> {
   const { title, folder, slides } = deck;
   return runInTemporaryDirectory(async (directory) => {
     const path = join(directory, 'deck.pdf');
     await writeFile(path, await renderPdf(title, slides));
-    return importDocument(context, owner, { id: createRecordId(owner), title, folder, path });
+    return importDocument(context, owner, { id: documentId, title, folder, path });
   });
 }
 

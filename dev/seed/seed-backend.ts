@@ -1,13 +1,14 @@
+import { assignDocument } from '@deckroam/functions/documents/assign-document';
 import type { ServerContext } from '@deckroam/functions/server-context';
 
-import { publishDeck } from './content';
+import { importDeck, publishDeck } from './content';
 import { BATTERY_STORAGE } from './decks/battery-storage';
 import { COMMERCIAL_SOLAR } from './decks/commercial-solar';
 import type { Deck } from './decks/deck';
 import { PRICE_GUIDE } from './decks/price-guide';
 import { RETAIL_CASE_STUDY } from './decks/retail-case-study';
 import { SAVINGS_OUTLOOK } from './decks/savings-outlook';
-import { SERVICE_PLANS } from './decks/service-plans';
+import { REVISED_SERVICE_PLANS, SERVICE_PLANS } from './decks/service-plans';
 import { DEMO_ORGANISATION, EMPTY_ORGANISATION, seedOrganisation } from './organisations';
 import { seedSession, type SessionSeed } from './sessions';
 
@@ -76,6 +77,9 @@ const PRESENTATIONS: { deck: Deck; teamNames: string[]; sessions?: SessionSeed[]
   },
 ];
 
+/** The decks whose documents are assigned too, so that they appear in the reps' Library. */
+const HANDOUTS = [PRICE_GUIDE, RETAIL_CASE_STUDY];
+
 /** Creates the empty organisation, and the demo organisation with its content and Sessions. */
 export async function seedBackend(context: ServerContext): Promise<void> {
   await seedOrganisation(context, EMPTY_ORGANISATION);
@@ -84,6 +88,18 @@ export async function seedBackend(context: ServerContext): Promise<void> {
   for (const { deck, teamNames, sessions = [] } of PRESENTATIONS) {
     const teamIds = teams.filter(({ name }) => teamNames.includes(name)).map(({ id }) => id);
     const presentation = await publishDeck(context, manager, { deck, teamIds });
+    if (HANDOUTS.includes(deck)) {
+      for (const documentId of Object.keys(presentation.documentVersions)) {
+        await assignDocument(context, manager, {
+          documentId,
+          assignedTeamIds: teamIds,
+          assignedUserIds: [],
+        });
+      }
+    }
+    if (deck === SERVICE_PLANS) {
+      await importDeck(context, manager, REVISED_SERVICE_PLANS, presentation.slides[0]?.documentId);
+    }
     for (const session of sessions) {
       await seedSession(context, { user: rep, presentation, deck }, session);
     }

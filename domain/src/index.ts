@@ -5,6 +5,7 @@ export * from './fields';
 export * from './limits';
 export * from './manifests';
 export * from './media';
+export * from './presentation-updates';
 export * from './queries';
 export * from './records/assignment';
 export * from './records/document';

@@ -29,6 +29,15 @@ export const pageSchema = z.object({
 });
 export type Page = z.infer<typeof pageSchema>;
 
+/** Returns the id of a page that first appears in `contentVersion` of its document. */
+export function createPageId(contentVersion: number, pageIndex: number): string {
+  return `${contentVersion}-${pageIndex}`;
+}
+
+export function isPageAddedAfter(page: Page, contentVersion: number): boolean {
+  return Number.parseInt(page.id, 10) > contentVersion;
+}
+
 /** The converted content of a document, stored as a JSON media file. */
 export const documentManifestSchema = z.object({
   schemaVersion: z.literal(1),

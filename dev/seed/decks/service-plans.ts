@@ -80,3 +80,15 @@ export const SERVICE_PLANS: Deck = {
     ),
   ],
 };
+
+/** Replaces the file after publication, so that the presentation has an update to review. */
+export const REVISED_SERVICE_PLANS: Deck = {
+  ...SERVICE_PLANS,
+  slides: [
+    createCoverSlide(
+      { palette: ocean, title: 'Service\nplans', subtitle: 'Full output, every single year' },
+      drawPlanCards,
+    ),
+    ...SERVICE_PLANS.slides.slice(1),
+  ],
+};

@@ -41,6 +41,7 @@ export const documentSchema = z.object({
   /** Media ids. */
   pageImageUrls: z.array(sha256Schema),
   sizeBytes: countSchema,
+  /** The state of the newest upload. A document with `content` is usable whatever its status. */
   status: z.enum(['uploading', 'converting', 'ready', 'failed']),
   /** The converter's technical message. */
   error: z.string().nullable(),
@@ -54,3 +55,8 @@ export const documentSchema = z.object({
 
 /** The specification's Document, named to avoid the DOM type. */
 export type LibraryDocument = z.infer<typeof documentSchema>;
+
+/** Returns a document that has content as it was before its replacement began. */
+export function discardUpload<Fields extends Pick<LibraryDocument, 'content'>>(document: Fields) {
+  return { ...document, status: 'ready' as const, upload: null, error: null, errorCode: null };
+}

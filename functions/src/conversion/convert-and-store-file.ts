@@ -1,28 +1,34 @@
-import type { LibraryDocument, Page } from '@deckroam/domain';
+import {
+  type DocumentContent,
+  type LibraryDocument,
+  listManifestPages,
+  type MediaFile,
+} from '@deckroam/domain';
 import * as logger from 'firebase-functions/logger';
 import pLimit from 'p-limit';
 
-import { storeManifest } from '../media/manifests';
+import { loadManifest, storeManifest } from '../media/manifests';
 import {
   hashFile,
   type LocalFile,
   runInTemporaryDirectory,
-  storeMediaFile,
+  storeMediaFiles,
 } from '../media/media-files';
 import type { ServerContext } from '../server-context';
+import type { ConvertedDocument } from './converter/types';
+import { assignPageIds } from './page-matching/match-pages';
 
-const STORE_CONCURRENCY = 16;
+const HASH_CONCURRENCY = 16;
 const IMAGE_CONTENT_TYPE = 'image/webp';
-const FIRST_CONTENT_VERSION = 1;
 
 interface ConversionRequest {
   orgId: string;
   file: LocalFile;
+  /** The content that `file` replaces, whose page ids carry over. */
+  previousContent: DocumentContent | null;
   signal?: AbortSignal;
   onProgress?: (convertedPageCount: number, pageCount: number) => void;
 }
-
-type Conversion = Awaited<ReturnType<ServerContext['convertDocument']>>;
 
 /** The fields that a successful conversion sets on its document. */
 export type ConvertedFields = Pick<
@@ -31,34 +37,27 @@ export type ConvertedFields = Pick<
 >;
 
 async function storeFiles(
-  { mediaStore }: ServerContext,
+  context: ServerContext,
   { orgId, file, signal }: ConversionRequest,
-  conversion: Conversion,
+  conversion: ConvertedDocument,
 ) {
-  const limit = pLimit(STORE_CONCURRENCY);
-  const storeImage = (path: string) =>
-    limit(async () => {
-      signal?.throwIfAborted();
-      return storeMediaFile(mediaStore, orgId, await hashFile(path), IMAGE_CONTENT_TYPE);
-    });
-
-  async function storePage(page: Conversion['pages'][number], index: number): Promise<Page> {
-    const { imagePath, thumbnailPath, ...fields } = page;
-    const [image, thumbnail] = await Promise.all([
-      storeImage(imagePath),
-      storeImage(thumbnailPath),
-    ]);
-    return { id: `${FIRST_CONTENT_VERSION}-${index}`, image, thumbnail, ...fields };
+  const localFiles: (LocalFile & MediaFile)[] = [];
+  function addFile({ path, ...identity }: LocalFile, contentType: string): MediaFile {
+    localFiles.push({ path, ...identity, contentType });
+    return { ...identity, contentType };
   }
 
-  try {
-    return await Promise.all([
-      storeMediaFile(mediaStore, orgId, file, conversion.contentType),
-      Promise.all(conversion.pages.map(storePage)),
-    ]);
-  } finally {
-    limit.clearQueue();
-  }
+  const source = addFile(file, conversion.contentType);
+  const pages = await pLimit(HASH_CONCURRENCY).map(
+    conversion.pages,
+    async ({ imagePath, thumbnailPath, ...fields }) => ({
+      image: addFile(await hashFile(imagePath), IMAGE_CONTENT_TYPE),
+      thumbnail: addFile(await hashFile(thumbnailPath), IMAGE_CONTENT_TYPE),
+      ...fields,
+    }),
+  );
+  await storeMediaFiles(context, orgId, localFiles, signal);
+  return { source, pages };
 }
 
 /** Converts a file, then stores it with its page images and, last, the manifest that lists them. */
@@ -66,7 +65,7 @@ export function convertAndStoreFile(
   context: ServerContext,
   request: ConversionRequest,
 ): Promise<ConvertedFields> {
-  const { orgId, file, signal, onProgress } = request;
+  const { orgId, file, previousContent, signal, onProgress } = request;
   return runInTemporaryDirectory(async (outputDirectory) => {
     const conversion = await context.convertDocument({
       inputPath: file.path,
@@ -76,7 +75,12 @@ export function convertAndStoreFile(
     });
     for (const warning of conversion.warnings) logger.warn(`Source ${file.sha256}: ${warning}`);
 
-    const [source, pages] = await storeFiles(context, request, conversion);
+    const { source, pages: storedPages } = await storeFiles(context, request, conversion);
+    const previousPages = previousContent
+      ? listManifestPages(await loadManifest(context, orgId, previousContent.manifest))
+      : [];
+    const version = (previousContent?.version ?? 0) + 1;
+    const pages = assignPageIds(previousPages, storedPages, version);
     const summary = await storeManifest(context, orgId, {
       schemaVersion: 1,
       kind: 'document',
@@ -90,7 +94,7 @@ export function convertAndStoreFile(
       sourceUrl: source.sha256,
       pageImageUrls: pages.map((page) => page.image.sha256),
       sizeBytes: source.sizeBytes,
-      content: { ...summary, version: FIRST_CONTENT_VERSION, pageIds: pages.map(({ id }) => id) },
+      content: { ...summary, version, pageIds: pages.map(({ id }) => id) },
     };
   });
 }

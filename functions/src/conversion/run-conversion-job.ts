@@ -1,12 +1,14 @@
 import { join } from 'node:path';
 
 import { AppError } from '@deckroam/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import { getConvertedUploadReference, writeDocument } from '../documents/document-records';
 import { assembleParts, deleteParts } from '../documents/staging';
 import { runInTemporaryDirectory } from '../media/media-files';
 import type { ServerContext } from '../server-context';
+import { getRecord } from '../store/records';
 import {
   claimJob,
   CONVERSION_FUNCTION_TIMEOUT_SECONDS,
@@ -37,10 +39,17 @@ async function convertUpload(context: ServerContext, job: ConversionJob): Promis
   });
 
   try {
+    // Only the job that holds the lease can change the content, so this read stays current.
+    const document = await getRecord(context.firestore, 'documents', job.documentId);
     return await runInTemporaryDirectory(async (directory) => {
       const file = await assembleParts(context.mediaStore, job, join(directory, 'source'), signal);
-      const onProgress = reporter.reportProgress;
-      return convertAndStoreFile(context, { orgId: job.orgId, file, signal, onProgress });
+      return convertAndStoreFile(context, {
+        orgId: job.orgId,
+        file,
+        previousContent: document?.content ?? null,
+        signal,
+        onProgress: reporter.reportProgress,
+      });
     });
   } catch (error) {
     throw signal.aborted ? signal.reason : error;
@@ -59,7 +68,11 @@ async function finishJob(
   const { documentId, uploadId } = job;
   const isFinished = await writeIfJobUnchanged(context, job, (transaction, document) => {
     transaction.delete(getJobReference(firestore, documentId));
-    transaction.set(getConvertedUploadReference(firestore, documentId), { uploadId });
+    transaction.set(
+      getConvertedUploadReference(firestore, documentId),
+      { uploadIds: FieldValue.arrayUnion(uploadId) },
+      { merge: true },
+    );
     writeDocument(context, transaction, { ...document, ...fields });
   });
   if (isFinished) await deleteParts(mediaStore, job);

@@ -43,19 +43,22 @@ async function registerUpload(
       throw new AppError('invalid-input', `upload ${uploadId} began with another sizeBytes`);
     }
     if (await isUploadConverted(firestore, transaction, input)) return { document: existing };
-    if (existing.content) {
-      throw new AppError('invalid-input', `document ${documentId} already has content`);
-    }
     transaction.delete(getJobReference(firestore, documentId));
   } else {
     assertIdPrefix(caller, documentId);
   }
 
+  // A replacement changes only the status and the upload until its conversion succeeds.
+  const fields = existing?.content
+    ? existing
+    : {
+        ...(existing ?? createEmptyDocument(caller, { id: documentId, title, folder })),
+        title,
+        folder,
+        sizeBytes,
+      };
   const document = writeDocument(context, transaction, {
-    ...(existing ?? createEmptyDocument(caller, { id: documentId, title, folder })),
-    title,
-    folder,
-    sizeBytes,
+    ...fields,
     status: 'uploading',
     error: null,
     errorCode: null,

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { ServerContext } from '../server-context';
 import { createConverter, getCollection, incrementContentRevision } from '../store/records';
 
-const convertedUploadSchema = z.object({ uploadId: idSchema });
+const convertedUploadSchema = z.object({ uploadIds: z.array(idSchema) });
 
 export function createEmptyDocument(
   owner: User,
@@ -53,7 +53,7 @@ export function writeDocument(
   return document;
 }
 
-/** Names the upload that produced a document's content, so that a repeated call is recognised. */
+/** Lists a document's successfully converted uploads, so that a repeated call is recognised. */
 export function getConvertedUploadReference(firestore: Firestore, documentId: string) {
   return firestore
     .collection('convertedUploads')
@@ -67,5 +67,5 @@ export async function isUploadConverted(
   { documentId, uploadId }: { documentId: string; uploadId: string },
 ): Promise<boolean> {
   const snapshot = await transaction.get(getConvertedUploadReference(firestore, documentId));
-  return snapshot.data()?.uploadId === uploadId;
+  return snapshot.data()?.uploadIds.includes(uploadId) ?? false;
 }

@@ -84,7 +84,7 @@ export async function assembleParts(
   return { path, sha256: hash.digest('hex'), sizeBytes: output.bytesWritten };
 }
 
-/** Logs a failure instead of rejecting: the bucket's lifecycle rule deletes what remains. */
+/** Logs a failure instead of rejecting: `collectMedia` deletes what remains. */
 export async function deleteParts(mediaStore: MediaStore, upload: StagedUpload): Promise<void> {
   const keys = listUploadParts(upload.sizeBytes).map((part) => getPartKey(upload, part));
   try {

@@ -13,7 +13,8 @@ import {
 import { LRUCache } from 'lru-cache';
 
 import type { ServerContext } from '../server-context';
-import { getMediaKey, hashFile, runInTemporaryDirectory, storeMediaFile } from './media-files';
+import { retainMedia } from './collection/deletion-marks';
+import { getMediaKey, hashFile, runInTemporaryDirectory, storeMediaFiles } from './media-files';
 
 const CACHE_SIZE_BYTES = 32 * 2 ** 20;
 
@@ -56,14 +57,20 @@ export async function storeManifest(
   const [firstPage] = listManifestPages(manifest);
   if (!firstPage) throw new Error('manifest has no pages');
 
+  const listedFiles = listManifestFiles(manifest);
+  const listedHashes = listedFiles.map(({ sha256 }) => sha256);
+  await retainMedia(context, orgId, listedHashes);
   const file = await runInTemporaryDirectory(async (directory) => {
     const path = join(directory, 'manifest.json');
     await writeFile(path, JSON.stringify(manifest));
-    return storeMediaFile(context.mediaStore, orgId, await hashFile(path), 'application/json');
+    const { sha256, sizeBytes } = await hashFile(path);
+    const mediaFile = { sha256, sizeBytes, contentType: 'application/json' };
+    await storeMediaFiles(context, orgId, [{ ...mediaFile, path }]);
+    return mediaFile;
   });
   return {
     manifest: file,
     cover: firstPage.thumbnail,
-    downloadSizeBytes: sumFileSizes([file, ...listManifestFiles(manifest)]),
+    downloadSizeBytes: sumFileSizes([file, ...listedFiles]),
   };
 }

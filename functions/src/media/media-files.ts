@@ -5,8 +5,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import type { MediaFile } from '@deckroam/domain';
+import pLimit from 'p-limit';
 
-import type { MediaStore } from './media-store';
+import type { ServerContext } from '../server-context';
+import { retainMedia } from './collection/deletion-marks';
+
+const STORE_CONCURRENCY = 16;
 
 export interface LocalFile {
   path: string;
@@ -26,14 +30,24 @@ export async function hashFile(path: string): Promise<LocalFile> {
   return { path, sha256: hash.digest('hex'), sizeBytes: stream.bytesRead };
 }
 
-export async function storeMediaFile(
-  mediaStore: MediaStore,
+/** Stores each file under its hash, and cancels any pending deletion of it. */
+export async function storeMediaFiles(
+  context: ServerContext,
   orgId: string,
-  { path, sha256, sizeBytes }: LocalFile,
-  contentType: string,
-): Promise<MediaFile> {
-  await mediaStore.put({ id: getMediaKey(orgId, sha256), path, contentType });
-  return { sha256, sizeBytes, contentType };
+  files: (LocalFile & MediaFile)[],
+  signal?: AbortSignal,
+): Promise<void> {
+  const filesByHash = new Map(files.map((file) => [file.sha256, file]));
+  await retainMedia(context, orgId, [...filesByHash.keys()]);
+  const limit = pLimit(STORE_CONCURRENCY);
+  try {
+    await limit.map(filesByHash.values(), async ({ sha256, path, contentType }) => {
+      signal?.throwIfAborted();
+      await context.mediaStore.put({ id: getMediaKey(orgId, sha256), path, contentType });
+    });
+  } finally {
+    limit.clearQueue();
+  }
 }
 
 /** Deletes the directory when `run` settles. */

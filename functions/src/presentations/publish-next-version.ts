@@ -20,8 +20,11 @@ interface VersionRequest {
   changeNote: string;
   /** Whether the version replaces the owner's draft. */
   deletesDraft: boolean;
-  /** Runs inside the transaction. `previous` is undefined for a new presentation. */
-  buildContent(previous: Presentation | undefined): Promise<VersionContent>;
+  /**
+   * Runs inside the transaction. `previous` is undefined for a new presentation. Resolving to null
+   * leaves `previous` as the newest version.
+   */
+  buildContent(previous: Presentation | undefined): Promise<VersionContent | null>;
 }
 
 /** Returns undefined for a new presentation. Throws unless `caller` may publish under the id. */
@@ -92,8 +95,14 @@ export async function publishNextVersion(
     const previous = await readOwnPresentation(firestore, transaction, caller, presentationId);
     if (previous && (await isRequestPublished(firestore, request))) return previous;
 
+    const content = await request.buildContent(previous);
+    if (!content) {
+      assertOwner(caller, previous);
+      return previous;
+    }
+
     const publishedContent = {
-      ...(await request.buildContent(previous)),
+      ...content,
       version: (previous?.version ?? 0) + 1,
       publishedAt: context.getTime(),
     };

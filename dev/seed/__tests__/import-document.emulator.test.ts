@@ -1,12 +1,12 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { runInTemporaryDirectory } from '@deckroam/functions/media/media-files';
+import { createServerContext } from '@deckroam/functions/server-context';
 import { PDFDocument } from 'pdf-lib';
 import { expect, test } from 'vitest';
 
-import { createId, createTestServer } from '../../../test-support/test-server';
-import { runInTemporaryDirectory } from '../../media/media-files';
-import { createServerContext } from '../../server-context';
+import { createId, createTestServer } from '../../../functions/test-support/test-server';
 import { importDocument } from '../import-document';
 
 test('turns a PDF into a ready document with the real converter', async () => {
