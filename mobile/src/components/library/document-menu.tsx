@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { useReplaceFile } from '@/components/replace/use-replace-file';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import type { ModalProps } from '@/components/ui/modal-frame';
 import { useIsConnected, useUser, useWorkspace } from '@/hooks/use-workspace';
@@ -20,6 +21,7 @@ export function DocumentMenu({ document, ...modalProps }: DocumentMenuProps) {
   const isOwner = useUser().id === document.createdBy;
   const isConnected = useIsConnected();
   const [openModal, setOpenModal] = useState<'rename' | 'move' | 'delete' | null>(null);
+  const replaceFile = useReplaceFile(document);
   const closeModal = () => setOpenModal(null);
   const getOwnerReason = (verb: string) => (isOwner ? undefined : `Only its owner can ${verb} it.`);
 
@@ -35,6 +37,12 @@ export function DocumentMenu({ document, ...modalProps }: DocumentMenuProps) {
       icon: 'folder',
       disabledReason: getOwnerReason('move'),
       onPress: () => setOpenModal('move'),
+    },
+    {
+      label: 'Replace file',
+      icon: 'refresh-cw',
+      disabledReason: getOwnerReason('replace'),
+      onPress: replaceFile.run,
     },
     {
       label: 'Assign',

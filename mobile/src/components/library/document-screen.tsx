@@ -11,7 +11,7 @@ export function DocumentScreen() {
   const item = useLibraryItems().find((candidate) => candidate.id === id);
   if (!item) return <DocumentUnavailable />;
   return item.state.status === 'ready' ? (
-    <ReadyDocumentScreen document={item.state.document} />
+    <ReadyDocumentScreen {...item.state} />
   ) : (
     <UploadStatusScreen item={item} state={item.state} />
   );

@@ -8,6 +8,8 @@ import { useState } from 'react';
 
 import { DownloadNotice } from '@/components/content/download-notice';
 import { navigateBack } from '@/components/navigation/navigate-back';
+import { ReplacementPanel } from '@/components/replace/replacement-panel';
+import { DocumentUpdateNotice } from '@/components/replace/update-notices';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { Badge } from '@/components/ui/badge';
 import type { ButtonProps } from '@/components/ui/button';
@@ -20,9 +22,9 @@ import { useLayoutMetrics } from '@/hooks/use-layout-metrics';
 import { useReadableContent } from '@/hooks/use-library';
 import { useManifest, useMediaUri } from '@/hooks/use-media';
 import { useIsConnected, useUser } from '@/hooks/use-workspace';
-import type { DocumentSummary } from '@/lib/content/catalogue-records';
 import { getDocumentContent } from '@/lib/content/content-item';
 import { formatBytes, formatCount } from '@/lib/format';
+import type { ReadyState } from '@/lib/library/library-item';
 
 import { DocumentDetails } from './document-details';
 import { DocumentHeading } from './document-heading';
@@ -35,7 +37,7 @@ import { QueuedEditNotice } from './queued-edit-notice';
 import { useMakePresentation } from './use-make-presentation';
 
 /** A document that has content, whatever the status of a later upload. */
-export function ReadyDocumentScreen({ document }: { document: DocumentSummary }) {
+export function ReadyDocumentScreen({ document, replacement }: ReadyState) {
   const canManage = canManageContent(useUser());
   const isConnected = useIsConnected();
   const { columnCount } = useLayoutMetrics();
@@ -69,6 +71,8 @@ export function ReadyDocumentScreen({ document }: { document: DocumentSummary })
         ]}
         trailing={canManage && <Badge label="Ready" tone="success" icon="check" />}
       />
+      {replacement && <ReplacementPanel document={document} state={replacement} />}
+      {canManage && !replacement && <DocumentUpdateNotice document={document} />}
       <QueuedEditNotice documentId={document.id} />
       {newestContent && <DownloadNotice content={newestContent} />}
       <DocumentDetails document={document} />

@@ -1,8 +1,9 @@
-import { type ErrorCode, getUserMessage } from '@deckroam/domain';
+import type { ErrorCode } from '@deckroam/domain';
 import { useState } from 'react';
 
 import { DocumentHeading } from '@/components/library/document-heading';
 import { navigateBack } from '@/components/navigation/navigate-back';
+import { useReplaceFile } from '@/components/replace/use-replace-file';
 import { AppText } from '@/components/ui/app-text';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
@@ -11,16 +12,12 @@ import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useAction } from '@/hooks/use-action';
 import { useSentFraction } from '@/hooks/use-library';
-import { useServices } from '@/hooks/use-services';
 import { useIsConnected, useUser, useWorkspace } from '@/hooks/use-workspace';
 import { formatBytes } from '@/lib/format';
 import type { LibraryItem, PendingState } from '@/lib/library/library-item';
-import { getFileErrorCode } from '@/lib/library/picked-file';
 import { showErrorToast } from '@/store/show-error-toast';
-import { showToast } from '@/store/toast-store';
 
 import { describeUpload } from './describe-upload';
-import { pickFile } from './pick-file';
 import { UploadStatusPanel } from './upload-status-panel';
 import { UploadSteps } from './upload-steps';
 
@@ -36,7 +33,6 @@ const FILE_ERROR_CODES: ErrorCode[] = [
 /** A document that is not ready: its progress or failure, and what its owner can do about it. */
 export function UploadStatusScreen({ item, state }: { item: LibraryItem; state: PendingState }) {
   const { uploads } = useWorkspace();
-  const { documentPicker } = useServices();
   const isOwner = useUser().id === item.ownerId;
   const isConnected = useIsConnected();
   const sentFraction = useSentFraction(item.id);
@@ -45,16 +41,7 @@ export function UploadStatusScreen({ item, state }: { item: LibraryItem; state: 
   const cancelLabel = isFailed ? 'Remove upload' : 'Cancel upload';
 
   const retry = useAction(() => uploads.retry(item.id).catch(showErrorToast));
-  const replace = useAction(async () => {
-    const file = await pickFile(documentPicker);
-    if (!file) return;
-    const errorCode = getFileErrorCode(file);
-    if (errorCode) {
-      return showToast({ message: `${file.name}: ${getUserMessage(errorCode)}`, tone: 'danger' });
-    }
-    const { id: documentId, title, folder } = item;
-    await uploads.start({ file, documentId, title, folder }).catch(showErrorToast);
-  });
+  const replace = useReplaceFile(item);
 
   function cancelUpload() {
     setIsDialogVisible(false);

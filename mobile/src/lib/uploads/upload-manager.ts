@@ -86,7 +86,8 @@ export class UploadManager {
       if (uploadId === undefined) continue;
       await this.queueCancellation({ documentId, uploadId }, job?.title ?? document?.title);
     }
-    if (!document?.content) await this.catalogue.deleteDocument(documentId);
+    if (document?.content) await this.catalogue.discardUpload(documentId);
+    else await this.catalogue.deleteDocument(documentId);
   }
 
   /** Continues the jobs that an outage or a restart interrupted. */

@@ -5,13 +5,18 @@ import type { Catalogue } from '@/lib/content/catalogue';
 import type { UserContext } from '@/lib/user-context';
 
 /** Keeps the records of the user's own converting documents live, until the workspace closes. */
-export function watchConversions(context: UserContext, catalogue: Catalogue): void {
+export function watchConversions(
+  context: UserContext,
+  catalogue: Catalogue,
+  onConverted: () => void,
+): void {
   const subscriptions = new Map<string, () => void>();
 
   async function applyRecord(documentId: string, document: LibraryDocument | null) {
     if (!document) await catalogue.deleteDocument(documentId);
     else if (document.status === 'converting') catalogue.showConversionProgress(document);
     else await catalogue.saveDocument(document);
+    if (document?.status === 'ready') onConverted();
   }
 
   function subscribe(documentId: string): () => void {

@@ -1,0 +1,76 @@
+import type { Page, Route } from '@playwright/test';
+
+import { captureScreen, getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
+import { expect, test } from '../support/fixtures';
+import {
+  createRevisedFile,
+  importPriceGuide,
+  publishPages,
+  replaceFile,
+} from '../support/replace-driver';
+import { DAMAGED_FILE, isMediaStoreUrl } from '../support/upload-driver';
+
+async function captureAfterText(page: Page, text: string | RegExp, name: string): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, `replace-${name}`);
+}
+
+test('replacing a file and updating presentations', async ({ page, server, organisation }) => {
+  test.slow();
+  const { manager, admin } = organisation;
+  const document = await importPriceGuide(server, manager);
+  for (const [owner, title, pageIndexes] of [
+    [manager, 'Autumn campaign', [0, 1, 2, 3]],
+    [manager, 'Short pitch', [0, 4]],
+    [manager, 'Tariff handout', [1]],
+    [admin, 'Board briefing', [0, 3]],
+  ] as const) {
+    await publishPages(server, owner, { title, document, pageIndexes: [...pageIndexes] });
+  }
+  await signIn(page, manager.email);
+  await openTab(page, 'Library');
+  await getButton(page, /^Price guide, PDF/).click();
+
+  await replaceFile(page, DAMAGED_FILE);
+  await captureAfterText(page, 'The file wasn’t replaced', 'failed');
+
+  const uploadRoute = new Promise<Route>((resolve) => {
+    void page.route(isMediaStoreUrl, (route) =>
+      route.request().method() === 'PUT' ? resolve(route) : route.continue(),
+    );
+  });
+  await replaceFile(page, await createRevisedFile());
+  await captureAfterText(page, 'Replacing the file', 'uploading');
+  await (await uploadRoute).continue();
+  await captureAfterText(page, 'Update 3 presentations', 'offer');
+
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Presentations');
+  await captureAfterText(page, 'File changed', 'cards');
+  await getButton(page, /^Short pitch.*File changed/).click();
+  await captureAfterText(page, 'which affects 1 slide', 'presentation');
+  await getButton(page, 'Back').click();
+
+  await openTab(page, 'Library');
+  await getButton(page, /^Price guide, PDF/).click();
+  await getButton(page, 'Update 3 presentations').click();
+  await expect(page.getByLabel('Price guide, Changed').first().locator('img')).toHaveCount(2);
+  await captureAfterText(page, 'Will be removed', 'review');
+
+  await setDeviceState(page, { isAirplaneMode: true });
+  await page.getByText('Owned by others').hover();
+  await page.mouse.wheel(0, 2000);
+  await captureAfterText(page, 'Connect to update', 'review-offline');
+  await setDeviceState(page, { isAirplaneMode: false });
+
+  await getButton(page, 'Update 2 presentations').click();
+  await captureAfterText(page, 'Remove 1 slide?', 'confirm');
+  await page.route(/updatePresentation/, (route) => route.abort(), { times: 1 });
+  await getButton(page, 'Remove and update').click();
+  await page.getByText('wasn’t updated').scrollIntoViewIfNeeded();
+  await captureAfterText(page, 'wasn’t updated', 'update-failed');
+
+  await getButton(page, 'Update 2 presentations').click();
+  await getButton(page, 'Remove and update').click();
+  await captureAfterText(page, '2 presentations updated', 'updated');
+});

@@ -1,0 +1,1 @@
+export { UpdatePresentationsScreen as default } from '@/components/replace/update-presentations-screen';
