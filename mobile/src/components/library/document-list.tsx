@@ -11,9 +11,10 @@ interface DocumentListProps {
   items: LibraryItem[];
   header?: ReactNode;
   empty: ReactNode;
+  footer?: ReactNode;
 }
 
-export function DocumentList({ items, header, empty }: DocumentListProps) {
+export function DocumentList({ items, header, empty, footer }: DocumentListProps) {
   return (
     <ScreenList
       data={items}
@@ -25,6 +26,7 @@ export function DocumentList({ items, header, empty }: DocumentListProps) {
       )}
       header={header}
       empty={empty}
+      footer={footer}
       {...useRefresh()}
     />
   );

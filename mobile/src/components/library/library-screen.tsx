@@ -3,15 +3,18 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { CatalogueLoading } from '@/components/content/catalogue-loading';
+import { PageHits } from '@/components/search/page-hits';
 import { SyncBadge } from '@/components/sync/sync-badge';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { SearchField } from '@/components/ui/search-field';
 import { SectionHeader } from '@/components/ui/section-header';
 import { TabScreen } from '@/components/ui/tab-screen';
-import { useHasCatalogue } from '@/hooks/use-catalogue';
+import { useDocuments, useHasCatalogue } from '@/hooks/use-catalogue';
 import { useLibraryItems } from '@/hooks/use-library';
+import { usePageSearch } from '@/hooks/use-page-search';
 import { useIsConnected, useUser } from '@/hooks/use-workspace';
+import { getDocumentContent } from '@/lib/content/content-item';
 import { formatCount } from '@/lib/format';
 import { listFolders } from '@/lib/library/folders';
 import { createTitleSearch } from '@/lib/search/title-search';
@@ -48,6 +51,8 @@ export function LibraryScreen() {
   const searchItems = createTitleSearch(items, ['title', 'folder']);
   const results = searchItems(query);
   const isSearching = query.trim() !== '';
+  const contents = useDocuments().flatMap((document) => getDocumentContent(document) ?? []);
+  const pageSearch = usePageSearch(contents, query);
   const hasItems = items.length > 0;
 
   const header = (
@@ -60,12 +65,12 @@ export function LibraryScreen() {
       )}
     </>
   );
-  const noResults = (
+  const noResults = pageSearch.hits.length === 0 && !pageSearch.isLoading && (
     <EmptyState
       icon="search"
       tone="neutral"
       title="No documents found"
-      message={`No title or folder matches “${query.trim()}”.`}
+      message={`No title, folder or page matches “${query.trim()}”.`}
       action={{ label: 'Show all documents', variant: 'secondary', onPress: () => setQuery('') }}
     />
   );
@@ -80,6 +85,7 @@ export function LibraryScreen() {
         items={results}
         header={hasItems && header}
         empty={hasItems ? noResults : <EmptyLibrary canUpload={canUpload} />}
+        footer={<PageHits search={pageSearch} query={query} noun="page" />}
       />
     </TabScreen>
   );
