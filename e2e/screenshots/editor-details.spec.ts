@@ -1,6 +1,7 @@
 import { publishDeck } from '@deckroam/dev/seed/content';
 import { COMMERCIAL_SOLAR } from '@deckroam/dev/seed/decks/commercial-solar';
 import { PRICE_GUIDE } from '@deckroam/dev/seed/decks/price-guide';
+import { LIMITS } from '@deckroam/domain';
 import { getCollection } from '@deckroam/functions/store/records';
 
 import { captureScreen, getButton, restartApp, signIn } from '../support/app-driver';
@@ -69,6 +70,45 @@ test('editing details and restoring a version', async ({ page, server, organisat
   await captureScreen(page, 'versions');
   await getButton(page, /^Version 2,/).click();
   await expect(page.getByRole('slider', { name: 'Slides' })).toBeVisible();
+});
+
+test('dragging scrolls a presentation with the most slides', async ({
+  page,
+  server,
+  organisation,
+}) => {
+  const { manager } = organisation;
+  const document = await organisation.importDocument({ title: 'Brochure', pageCount: 1 });
+  const slides = Array.from({ length: LIMITS.slideCount }, (_, index) => ({
+    id: `slide-${index + 1}`,
+    documentId: document.id,
+    pageId: document.content?.pageIds[0] ?? '',
+    title: `Topic ${index + 1}`,
+    notes: null,
+  }));
+  const id = `${manager.id}_long`;
+  const draft = getCollection(server.firestore, 'presentationDrafts').doc(id);
+  const record = { id, orgId: organisation.id, createdBy: manager.id, updatedAt: Date.now() };
+  await draft.set({
+    ...record,
+    title: 'Catalogue',
+    tags: [],
+    personalFields: [],
+    expiresAt: null,
+    slides,
+  });
+  await signIn(page, manager.email);
+  await getButton(page, /^Drafts/).click();
+  await getButton(page, /^Catalogue,/).click();
+
+  await dragSlide(page, 0, 4);
+  await expect(getButton(page, /^20\. /)).toBeInViewport();
+  await page.mouse.up();
+
+  await expect
+    .poll(async () => (await draft.get()).data()?.slides.findIndex(({ id }) => id === 'slide-1'))
+    .toBeGreaterThan(10);
+  await captureScreen(page, 'editor-long');
 });
 
 test('drafts, archived and expired presentations', async ({ page, server, organisation }) => {

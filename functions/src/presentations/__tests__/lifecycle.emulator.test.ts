@@ -39,7 +39,10 @@ async function setStatus({ caller = server.manager, status = 'archived' } = {}) 
     .presentation;
 }
 
-describe.each([restore, setStatus])('$name', (call) => {
+describe.each([
+  ['restoreVersion', restore],
+  ['setPresentationStatus', setStatus],
+])('%s', (_name, call) => {
   test('refuses a manager who is not the owner', async () => {
     await expect(call({ caller: server.admin })).rejects.toMatchObject(matchFailure('not-owner'));
   });
@@ -116,7 +119,10 @@ describe('setPresentationStatus', () => {
     expect(await server.getContentRevision()).toBe(revision + 1);
   });
 
-  test.each([publishSecondPage, restore])('$name leaves it archived', async (publish) => {
+  test.each([
+    ['publishing', publishSecondPage],
+    ['restoring', restore],
+  ])('%s leaves it archived', async (_name, publish) => {
     await setStatus();
 
     expect((await publish()).status).toBe('archived');

@@ -18,6 +18,12 @@ import { PublishSheet } from './publish-sheet';
 import { SaveBadge, SaveFailureNotice } from './save-status';
 import { SlideList } from './slide-list';
 
+const STATUS_PHRASES = {
+  published: 'is published',
+  archived: 'is archived',
+  expired: 'has expired',
+};
+
 export function EditorScreen() {
   const { haptics } = useServices();
   const { presentationId } = useDraftEditor();
@@ -52,7 +58,7 @@ export function EditorScreen() {
       title={presentation ? 'Edit presentation' : 'New presentation'}
       subtitle={
         presentation
-          ? `Version ${presentation.version} is ${presentation.status}`
+          ? `Version ${presentation.version} ${STATUS_PHRASES[presentation.status]}`
           : 'Only you can see this draft'
       }
       trailing={<SaveBadge />}

@@ -9,7 +9,6 @@ import type { ModalProps } from '@/components/ui/modal-frame';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
-import { useCurrentTime } from '@/hooks/use-current-time';
 import { useDraftEditor, useDraftEditorState } from '@/hooks/use-draft-editor';
 import { useServices } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
@@ -17,18 +16,18 @@ import { setLastDay } from '@/lib/editor/draft-content';
 import { formatDate } from '@/lib/format';
 
 const PRESETS = [
-  { label: 'Never', getLastDay: () => null },
-  { label: 'Month end', getLastDay: (time: number) => endOfMonth(time) },
-  { label: 'Quarter end', getLastDay: (time: number) => endOfQuarter(time) },
-  { label: 'Year end', getLastDay: (time: number) => endOfYear(time) },
+  { label: 'Month end', getLastDay: endOfMonth },
+  { label: 'Quarter end', getLastDay: endOfQuarter },
+  { label: 'Year end', getLastDay: endOfYear },
 ];
 
 export function ExpirySheet({ isVisible, onClose }: ModalProps) {
-  const { DatePicker } = useServices();
+  const { DatePicker, clock } = useServices();
   const { scheme, colors } = useTheme();
   const editor = useDraftEditor();
   const expiresAt = useDraftEditorState((state) => state.content.expiresAt);
-  const currentTime = useCurrentTime();
+  // Android's open dialog resets its selection whenever `value` changes, so the time is read once.
+  const [currentTime] = useState(() => clock.getTime());
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const chooseLastDay = (day: Date | null) => editor.edit((content) => setLastDay(content, day));
 
@@ -38,7 +37,21 @@ export function ExpirySheet({ isVisible, onClose }: ModalProps) {
       isVisible={isVisible}
       onClose={onClose}
       onClosed={() => setIsPickerOpen(false)}
-      footer={<Button label="Done" onPress={onClose} />}
+      footer={
+        <>
+          <Button label="Done" onPress={onClose} />
+          {expiresAt !== null && (
+            <Button
+              variant="secondary"
+              label="Remove date"
+              onPress={() => {
+                chooseLastDay(null);
+                onClose();
+              }}
+            />
+          )}
+        </>
+      }
     >
       <AppText variant="label" color="textMuted">
         After its last day, no one can present it and it leaves your team’s phones, even offline.
@@ -50,7 +63,7 @@ export function ExpirySheet({ isVisible, onClose }: ModalProps) {
             <Chip
               key={label}
               label={label}
-              isSelected={expiresAt === (lastDay?.getTime() ?? null)}
+              isSelected={expiresAt === lastDay.getTime()}
               onPress={() => {
                 setIsPickerOpen(false);
                 chooseLastDay(lastDay);

@@ -63,7 +63,7 @@ export function FieldSheet({ field, ...modalProps }: FieldSheetProps) {
         />
         <Row
           title="Key"
-          subtitle="For slide authors. It never changes."
+          subtitle="For slide authors"
           value={field || label.trim() ? key : undefined}
         />
       </RowGroup>

@@ -10,7 +10,7 @@ import { spacing } from '@/constants/theme';
 import { useDraftEditor, useDraftEditorState } from '@/hooks/use-draft-editor';
 import { useServices } from '@/hooks/use-services';
 import type { DocumentSummary } from '@/lib/content/catalogue-records';
-import { placeSlide, removeSlide } from '@/lib/editor/draft-content';
+import { insertSlide, removeSlide } from '@/lib/editor/draft-content';
 import { formatCount } from '@/lib/format';
 
 import { ReorderableRows } from './reorderable-rows';
@@ -35,7 +35,7 @@ export function SlideList({ header, documentsById }: SlideListProps) {
   useFocusEffect(dismissUndoToastOnBlur);
 
   function moveSlide(slide: DraftSlide, index: number) {
-    editor.edit((content) => placeSlide(content, slide, index));
+    editor.edit((content) => insertSlide(content, slide, index));
     haptics.play('selection');
     AccessibilityInfo.announceForAccessibility(`Now slide ${index + 1} of ${slides.length}`);
   }
@@ -127,6 +127,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     flexShrink: 1,
     justifyContent: 'flex-end',
-    columnGap: spacing.md,
+    columnGap: spacing.lg,
   },
 });

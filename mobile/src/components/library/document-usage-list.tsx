@@ -15,7 +15,12 @@ import type { DocumentUsage } from '@/lib/library/document-usages';
 import { PREVIEW_WIDTH } from './document-row';
 
 const COLLAPSED_COUNT = 3;
-const STATUS_LABELS = { published: 'Published', archived: 'Archived', draft: 'Your draft' };
+const STATUS_LABELS = {
+  published: 'Published',
+  archived: 'Archived',
+  expired: 'Expired',
+  draft: 'Your draft',
+};
 
 function UsageRow({ presentationId, title, status }: DocumentUsage) {
   const presentation = usePresentation(presentationId);

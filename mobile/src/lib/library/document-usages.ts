@@ -1,10 +1,10 @@
-import type { CatalogueRecords } from '@/lib/content/catalogue-records';
+import type { CatalogueRecords, PresentationStatus } from '@/lib/content/catalogue-records';
 
 export interface DocumentUsage {
   presentationId: string;
   title: string;
   /** `draft` when only unpublished edits use the document. */
-  status: 'published' | 'archived' | 'draft';
+  status: PresentationStatus | 'draft';
 }
 
 /** Lists each presentation once whose newest version, or whose draft, has a page of the document. */
