@@ -116,7 +116,7 @@ export function publishVersion(
     documentVersions: Object.fromEntries(
       slides.map(({ documentId }) => [
         documentId,
-        server.requireRecord('documents', documentId).content?.version,
+        server.requireRecord('documents', documentId).content?.version ?? 1,
       ]),
     ),
     slides: slides.map(({ id, documentId, pageIndex }, order) => ({

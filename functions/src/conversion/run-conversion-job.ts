@@ -4,11 +4,6 @@ import { AppError } from '@deckroam/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
-import { getConvertedUploadReference, writeDocument } from '../documents/document-records';
-import { assembleParts, deleteParts } from '../documents/staging';
-import { runInTemporaryDirectory } from '../media/media-files';
-import type { ServerContext } from '../server-context';
-import { getRecord } from '../store/records';
 import {
   claimJob,
   CONVERSION_FUNCTION_TIMEOUT_SECONDS,
@@ -19,6 +14,11 @@ import {
 } from './conversion-jobs';
 import { convertAndStoreFile, type ConvertedFields } from './convert-and-store-file';
 import { createProgressReporter } from './progress-reporter';
+import { getConvertedUploadReference, writeDocument } from '../documents/document-records';
+import { assembleParts, deleteParts } from '../documents/staging';
+import { runInTemporaryDirectory } from '../media/media-files';
+import type { ServerContext } from '../server-context';
+import { getRecord } from '../store/records';
 
 /** Leaves time to record the failure before the function is terminated. */
 export const CONVERSION_TIMEOUT_MS = (CONVERSION_FUNCTION_TIMEOUT_SECONDS - 60) * 1000;

@@ -14,9 +14,9 @@ import {
 
 import { loadManifest } from '../media/manifests';
 import type { ServerContext } from '../server-context';
-import { getOrganisationRecords } from '../store/records';
 import { publishNextVersion, storeVersionContent } from './publish-next-version';
 import { loadDocumentContents } from './resolve-slides';
+import { getOrganisationRecords } from '../store/records';
 
 type Input = ParsedInput<'updatePresentation'>;
 

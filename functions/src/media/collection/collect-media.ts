@@ -1,10 +1,10 @@
 import { DAY_MS } from '@deckroam/domain';
 import * as logger from 'firebase-functions/logger';
 
-import type { ServerContext } from '../../server-context';
 import { deleteCheckpoint, loadCheckpoint, saveCheckpoint } from './checkpoint';
 import { advancePass, startPass } from './collection-pass';
 import { COLLECTION_FUNCTION_TIMEOUT_SECONDS, getCollectionReference } from './deletion-marks';
+import type { ServerContext } from '../../server-context';
 
 /** The rest of the timeout is for the step that is running, and for the checkpoint. */
 export const COLLECTION_BUDGET_MS = (COLLECTION_FUNCTION_TIMEOUT_SECONDS / 2) * 1000;
