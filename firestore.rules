@@ -112,9 +112,7 @@ service cloud.firestore {
     }
 
     match /presentationVersions/{versionId} {
-      allow read: if isMemberOf(resource.data.orgId)
-        && (hasManagerRole()
-          || isPresenter(getRecord('presentations', resource.data.presentationId)));
+      allow read: if isMemberOf(resource.data.orgId) && hasManagerRole();
     }
 
     match /presentationDrafts/{presentationId} {

@@ -5,10 +5,22 @@ export function truncateText(text: string, maximumLength: number): string {
   return Array.from(text.replace(LONE_SURROGATE, '\uFFFD')).slice(0, maximumLength).join('');
 }
 
+/** Letters that Unicode does not decompose. */
+const LETTER_FOLDS: Record<string, string> = {
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+};
+
 /** Returns the form used for comparison: lower case, without accents. */
 export function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[łøđıßæœ]/g, (letter) => LETTER_FOLDS[letter] ?? letter);
 }

@@ -32,7 +32,7 @@ const RECORDS = [
   ['presentations/team', { ...teamAssigned, status: 'published' }, ['rep', ...MANAGERS]],
   ['presentations/user', { ...userAssigned, status: 'published' }, ['teamlessRep', ...MANAGERS]],
   ['presentations/archived', { ...teamAssigned, status: 'archived' }, MANAGERS],
-  ['presentationVersions/team_1', { orgId: 'org', presentationId: 'team' }, ['rep', ...MANAGERS]],
+  ['presentationVersions/team_1', { orgId: 'org', presentationId: 'team' }, MANAGERS],
   ['presentationVersions/archived_1', { orgId: 'org', presentationId: 'archived' }, MANAGERS],
   ['presentationDrafts/owner_a', { orgId: 'org', createdBy: 'owner' }, ['owner']],
   ['presentationDrafts/stale_a', { orgId: 'org', createdBy: 'stale' }, []],

@@ -42,6 +42,8 @@ async function getReadableContents(
     const presentation = presentations.get(source.id);
     const canPresent =
       presentation?.status === 'published' &&
+      // An earlier version can hold slides that were withdrawn.
+      presentation.version === source.version &&
       isAssignedTo(presentation, caller) &&
       !isExpired(presentation, getTime());
     if (!isManager && !canPresent) return undefined;

@@ -13,8 +13,8 @@ import { DownloadManager } from '@/lib/downloads/download-manager';
 import { MediaFetcher } from '@/lib/downloads/media-fetcher';
 import { PreviewCache } from '@/lib/downloads/preview-cache';
 import { DraftManager } from '@/lib/drafts/draft-manager';
-import { PageIndex } from '@/lib/search/page-index';
 import { DocumentManager } from '@/lib/library/document-manager';
+import { PageIndex } from '@/lib/search/page-index';
 import { addSyncedSession, prefetchSessions } from '@/lib/sessions/session-list';
 import { SessionRecorder } from '@/lib/sessions/session-recorder';
 import { StoredValue } from '@/lib/storage/stored-value';
@@ -212,7 +212,8 @@ export class Workspace {
   private async transferFiles(): Promise<void> {
     await Promise.all([this.downloads.reconcile(), this.uploads.resume()]);
     const transfers = [...this.downloads.listFailures(), ...this.uploads.jobs.listValues()];
-    if (transfers.some(({ errorCode }) => isOutage(errorCode))) {
+    // `not-found` means that a newer version was published during a download.
+    if (transfers.some(({ errorCode }) => isOutage(errorCode) || errorCode === 'not-found')) {
       this.scheduler.scheduleSync(TRANSFER_RETRY_DELAY_MS);
     }
   }

@@ -38,7 +38,8 @@ function RemotePdfReader({ sourcedFile, onRetry, ...readerProps }: RemotePdfRead
 /** Opens at the `pageIndex` parameter, or at the first page when the document has no such page. */
 export function ReaderScreen() {
   const { id, pageIndex } = useLocalSearchParams<{ id: string; pageIndex?: string }>();
-  const { downloads } = useWorkspace();
+  const { downloads, context } = useWorkspace();
+  const [wasMetered] = useState(() => context.network.getState().isMetered);
   const title = useDocuments().find((document) => document.id === id)?.title;
   const installed = useInstalledVersion(getItemId({ kind: 'document', id }));
   const content = useReadableContent(id);
@@ -51,7 +52,8 @@ export function ReaderScreen() {
 
   const { source: file, pages } = manifest;
   const initialPageIndex = pages[Number(pageIndex)] ? Number(pageIndex) : 0;
-  if (file.contentType !== 'application/pdf') {
+  // Page images load one at a time, which suits mobile data better than a whole PDF.
+  if (file.contentType !== 'application/pdf' || (!installed && wasMetered)) {
     return (
       <>
         <Stack.Screen options={SLIDE_SCREEN_OPTIONS} />

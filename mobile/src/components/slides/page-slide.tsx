@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -12,7 +13,11 @@ export function PageSlide({ slide: { title, page, content } }: { slide: Playable
   const imageUri = useMediaUri(content, page.image);
   const thumbnailUri = useMediaUri(content, page.thumbnail);
   const isConnected = useIsConnected();
-  const uri = imageUri ?? thumbnailUri;
+  // A file of a damaged download can be absent.
+  const [failedUris, setFailedUris] = useState<string[]>([]);
+  const uri = [imageUri, thumbnailUri].find(
+    (candidate) => candidate && !failedUris.includes(candidate),
+  );
 
   return (
     <View style={styles.frame}>
@@ -25,11 +30,12 @@ export function PageSlide({ slide: { title, page, content } }: { slide: Playable
           allowDownscaling={false}
           cachePolicy="none"
           loading="eager"
+          onError={() => setFailedUris((uris) => [...uris, uri])}
           style={StyleSheet.absoluteFill}
         />
       ) : (
         <AppText color="textMuted" isCentered>
-          {isConnected ? 'Loading…' : 'This page isn’t on your phone. Connect to see it.'}
+          {isConnected && failedUris.length === 0 ? 'Loading…' : 'This page isn’t on your phone.'}
         </AppText>
       )}
     </View>

@@ -10,7 +10,7 @@ const MAX_CHECK_DELAY_MS = 30_000;
 
 /** Keeps the `expired` status of the catalogue's presentations current, without a connection. */
 export class ExpiryMonitor {
-  /** The time of the last status change. An earlier clock reading is ignored. */
+  /** The last time read from the server, or of a status change. An earlier clock reading is ignored. */
   readonly minimumTime: StoredValue<number>;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -36,12 +36,15 @@ export class ExpiryMonitor {
   }
 
   /**
-   * A clock behind `minimumTime` was either set back, or corrected after running ahead. Only the
-   * server's time distinguishes the two.
+   * Reads the server's time while anything can expire, because the phone's clock can be slow. A
+   * clock behind `minimumTime` can also have been corrected after running ahead.
    */
   async verifyTime(): Promise<void> {
     const { services, backend } = this.context;
-    if (services.clock.getTime() >= this.minimumTime.get()) return;
+    const canExpire = this.catalogue.state
+      .get()
+      .presentations.some(({ status, expiresAt }) => status === 'published' && expiresAt !== null);
+    if (!canExpire && services.clock.getTime() >= this.minimumTime.get()) return;
     const { time } = await backend.call('getServerTime', {});
     await this.minimumTime.set(time);
     this.updateStatuses();

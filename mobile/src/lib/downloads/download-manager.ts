@@ -9,7 +9,8 @@ import { StoredMap } from '@/lib/storage/stored-map';
 import type { UserContext } from '@/lib/user-context';
 
 import type { DownloadActivity, InstalledVersion } from './download-state';
-import { downloadVersion, InsufficientSpaceError } from './download-version';
+import { downloadVersion } from './download-version';
+import { InsufficientSpaceError } from './free-space';
 import { MediaDirectory } from './media-directory';
 import type { MediaFetcher } from './media-fetcher';
 

@@ -1,9 +1,10 @@
-import { AppError, listManifestFiles, type MediaFile, sumFileSizes } from '@deckroam/domain';
+import { listManifestFiles, type MediaFile, sumFileSizes } from '@deckroam/domain';
 import pLimit from 'p-limit';
 
 import type { ContentVersion } from '@/lib/content/content-item';
 import type { FileStore } from '@/services/file-store';
 
+import { assertFreeSpace } from './free-space';
 import type { MediaDirectory } from './media-directory';
 import { getFileName, type MediaFetcher } from './media-fetcher';
 
@@ -11,15 +12,6 @@ const CONCURRENT_TRANSFER_COUNT = 6;
 
 /** URLs are signed for this many files at a time, so that few expire on a slow connection. */
 const URL_BATCH_SIZE = 100;
-
-/** Left free so that a download cannot stop a meeting from being saved. */
-export const RESERVED_BYTES = 50 * 1024 * 1024;
-
-export class InsufficientSpaceError extends AppError {
-  constructor(readonly missingBytes: number) {
-    super('storage-full', `the download needs ${missingBytes} more free bytes`);
-  }
-}
 
 export interface DownloadJob {
   content: ContentVersion;
@@ -44,8 +36,7 @@ export async function downloadVersion(job: DownloadJob): Promise<void> {
 async function downloadFiles(job: DownloadJob, missingFiles: MediaFile[]): Promise<void> {
   if (missingFiles.length === 0) return;
   const totalBytes = sumFileSizes(missingFiles);
-  const missingBytes = totalBytes + RESERVED_BYTES - (await job.files.getFreeBytes());
-  if (missingBytes > 0) throw new InsufficientSpaceError(missingBytes);
+  await assertFreeSpace(job.files, totalBytes);
 
   let receivedBytes = 0;
   const addProgress = (byteCount: number) => {

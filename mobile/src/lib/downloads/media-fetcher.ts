@@ -12,6 +12,8 @@ import { runTransfer } from '@/lib/async/run-transfer';
 import type { UserContext } from '@/lib/user-context';
 import type { TransferOptions } from '@/services/file-store';
 
+import { assertFreeSpace } from './free-space';
+
 const URL_BATCH_DELAY_MS = 10;
 
 export interface SourcedFile {
@@ -76,6 +78,7 @@ export class MediaFetcher {
 
   /** Resolves to the path of a copy that the caller deletes, or else `deletePartialFiles` does. */
   async fetchTemporaryFile(sourcedFile: SourcedFile, options: TransferOptions): Promise<string> {
+    await assertFreeSpace(this.context.services.files, sourcedFile.file.sizeBytes);
     const name = `${this.context.services.ids.createId()}-${getFileName(sourcedFile.file)}`;
     const path = this.context.getPath(`partial/${name}`);
     await this.fetchFile(sourcedFile, await this.getUrl(sourcedFile), path, options);

@@ -98,7 +98,7 @@ export function appendPages(
 }
 
 /** Places `slide` at `index`, moving it if `content` already has it. */
-export function placeSlide(content: DraftContent, slide: DraftSlide, index: number): DraftContent {
+export function insertSlide(content: DraftContent, slide: DraftSlide, index: number): DraftContent {
   const { slides } = removeSlide(content, slide.id);
   return { ...content, slides: [...slides.slice(0, index), slide, ...slides.slice(index)] };
 }

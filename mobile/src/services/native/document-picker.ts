@@ -1,30 +1,36 @@
+import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { DocumentPicker } from '../device';
 import { runStorageOperation } from './storage-errors';
 
-const MIME_TYPES = [
-  'application/pdf',
-  'application/vnd.ms-powerpoint',
-  'application/vnd.openxmlformats-officedocument.presentationml.presentation',
-  'application/vnd.openxmlformats-officedocument.presentationml.slideshow',
-  'application/zip',
-  // Some providers report these types instead. The server identifies a file by its content.
-  'application/x-zip-compressed',
-  'application/octet-stream',
-];
+/** On Android the picker's own copy runs on the main thread, and a large file freezes the app. */
+const PICKER_COPIES_FILES = Platform.OS === 'ios';
+
+async function copyToCache(uri: string): Promise<File> {
+  const copy = new File(Paths.cache, randomUUID());
+  await new File(uri).copy(copy);
+  return copy;
+}
 
 export const nativeDocumentPicker: DocumentPicker = {
   pickFiles: () =>
     runStorageOperation(async () => {
       const { assets } = await getDocumentAsync({
-        type: MIME_TYPES,
+        // Providers report wrong types. The server identifies a file by its content.
+        type: '*/*',
         multiple: true,
-        copyToCacheDirectory: true,
+        copyToCacheDirectory: PICKER_COPIES_FILES,
       });
-      // The size that a provider reports can be missing or stale, so it comes from the copy.
-      return (assets ?? []).map(({ uri, name }) => ({ uri, name, sizeBytes: new File(uri).size }));
+      return Promise.all(
+        (assets ?? []).map(async ({ uri, name }) => {
+          const copy = PICKER_COPIES_FILES ? new File(uri) : await copyToCache(uri);
+          // The size that a provider reports can be missing or stale.
+          return { uri: copy.uri, name, sizeBytes: copy.size };
+        }),
+      );
     }),
 
   discardFile: ({ uri }) =>

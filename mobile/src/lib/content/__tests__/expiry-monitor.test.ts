@@ -94,3 +94,14 @@ test('a sync downloads again what a clock that ran ahead had hidden', async () =
 
   expect(workspace.downloads.installed.get(itemId)).toBeDefined();
 });
+
+test('hides an expired presentation after a sync, although the clock is slow', async () => {
+  const { device, countVisible } = await createOfflineScenario();
+  device.clockOffsetMs = -DAY_MS;
+  await advanceTime(LIFETIME_MS);
+
+  device.setConnected(true);
+  await advanceTime(1000);
+
+  expect(countVisible()).toBe(0);
+});

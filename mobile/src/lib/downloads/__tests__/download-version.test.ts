@@ -11,7 +11,7 @@ import {
 import { STALL_TIMEOUT_MS } from '@/lib/async/run-transfer';
 
 import { addDocument } from '../../../../test-support/builders';
-import { RESERVED_BYTES } from '../download-version';
+import { RESERVED_BYTES } from '../free-space';
 
 test('installs assigned content by itself', async () => {
   const { workspace, itemId, presentation, listStoredFiles, listVersionFiles } = await signInRep();

@@ -5,7 +5,7 @@ import {
   appendPages,
   createDraftSlides,
   isContentEmpty,
-  placeSlide,
+  insertSlide,
   removeSlide,
   setTitle,
   suggestTags,
@@ -56,7 +56,7 @@ describe('slides', () => {
     ['a', 1, ['b', 'a', 'c']],
     ['a', 2, ['b', 'c', 'a']],
   ])('moves slide %s to index %i', (id, index, expectedIds) => {
-    const content = placeSlide(createContent('a', 'b', 'c'), createSlide(id), index);
+    const content = insertSlide(createContent('a', 'b', 'c'), createSlide(id), index);
 
     expect(content).toEqual(createContent(...expectedIds));
   });
@@ -64,7 +64,7 @@ describe('slides', () => {
   test('restores a removed slide at its index', () => {
     const content = removeSlide(createContent('a', 'b', 'c'), 'b');
 
-    expect(placeSlide(content, createSlide('b'), 1)).toEqual(createContent('a', 'b', 'c'));
+    expect(insertSlide(content, createSlide('b'), 1)).toEqual(createContent('a', 'b', 'c'));
   });
 });
 

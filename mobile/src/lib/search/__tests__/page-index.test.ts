@@ -24,6 +24,7 @@ test.each([
   ['words in another order', 'Battery storage', 'storage battery'],
   ['punctuation before a word', 'Ten-year (warranty)', 'year warranty'],
   ['a curly apostrophe', 'O’Brien', "o'brien"],
+  ['letters with a stroke', 'Łódź and Ørsted', 'lodz orsted'],
   ['a ligature', 'Eﬃcient panels', 'efficient'],
   ['text without spaces', '太陽光発電の導入', '発電'],
   ['regular expression syntax', 'Save 20% (net)', '(net'],

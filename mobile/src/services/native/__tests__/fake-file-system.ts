@@ -57,6 +57,10 @@ export class File extends Entry {
     fs.writeFileSync(this.uri, content);
   }
 
+  async copy(target) {
+    fs.copyFileSync(this.uri, target.uri);
+  }
+
   async move(target, { overwrite }) {
     if (target.exists && !overwrite) throw new Error('Destination already exists');
     fs.renameSync(this.uri, target.uri);

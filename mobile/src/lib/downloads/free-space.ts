@@ -1,0 +1,17 @@
+import { AppError } from '@deckroam/domain';
+
+import type { FileStore } from '@/services/file-store';
+
+/** Left free so that a download cannot stop a meeting from being saved. */
+export const RESERVED_BYTES = 50 * 1024 * 1024;
+
+export class InsufficientSpaceError extends AppError {
+  constructor(readonly missingBytes: number) {
+    super('storage-full', `the download needs ${missingBytes} more free bytes`);
+  }
+}
+
+export async function assertFreeSpace(files: FileStore, sizeBytes: number): Promise<void> {
+  const missingBytes = sizeBytes + RESERVED_BYTES - (await files.getFreeBytes());
+  if (missingBytes > 0) throw new InsufficientSpaceError(missingBytes);
+}
