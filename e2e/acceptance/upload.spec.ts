@@ -1,7 +1,7 @@
 import { createEncryptedPdf } from '@deckroam/functions/conversion/converter/test-support/pdf-fixtures';
 import type { Page } from '@playwright/test';
 
-import { getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
+import { getButton, setDeviceState, signIn } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
 import { createPdfFile } from '../support/sample-deck';
 import { chooseFile, DAMAGED_FILE, isMediaStoreUrl, uploadFile } from '../support/upload-driver';
@@ -35,7 +35,7 @@ test('acceptance 1: a manager of a new organisation sees the empty state and Upl
 
   await getButton(page, 'Upload a file').click();
 
-  await expect(getButton(page, 'Choose a PDF')).toBeVisible();
+  await expect(getButton(page, 'Choose files')).toBeVisible();
 });
 
 test('acceptance 2: a 10-page PDF goes uploading, converting, ready, with 10 page images', async ({
@@ -115,20 +115,20 @@ test('a file that is added offline uploads on reconnecting', async ({ page }) =>
   await expectReady(page);
 });
 
-test('a folder whose name has URL syntax opens with its document', async ({ page }) => {
+test('several files upload into a new folder whose name has URL syntax', async ({ page }) => {
   const folder = 'R&D / 50%25 #1?';
-  await openTab(page, 'Library');
-  await expect(page.getByText('No documents yet')).toBeVisible();
   await getButton(page, 'Upload a file').click();
-  await chooseFile(page, await createPdfFile({ title: 'Price list', pageCount: 1 }));
+  await chooseFile(page, [
+    await createPdfFile({ title: 'Price list', pageCount: 1 }),
+    await createPdfFile({ title: 'Warranty', pageCount: 1 }),
+  ]);
   await getButton(page, 'New folder').click();
   await page.getByLabel('Folder name').fill(folder);
-  await getButton(page, 'Upload').click();
-  await expectReady(page);
-  await getButton(page, 'Back').click();
 
-  await getButton(page, `${folder}, 1 document`).click();
+  await getButton(page, 'Upload 2 files').click();
 
+  await expect(getButton(page, /^Warranty, PDF/)).toBeVisible({ timeout: 90_000 });
+  await getButton(page, `${folder}, 2 documents`).click();
   await expect(page.getByRole('heading', { name: folder })).toBeVisible();
   await expect(getButton(page, /^Price list, PDF/)).toBeVisible();
 });

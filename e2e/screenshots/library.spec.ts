@@ -97,39 +97,43 @@ test('library, folder and documents', async ({ page, server, organisation }) => 
   await captureWithText(page, 'Upload to this folder', 'library-folder');
   await getButton(page, 'Back').click();
 
-  await page.getByLabel('Search documents').fill('turbines');
-  await captureWithText(page, 'No documents found', 'library-no-results');
-  await getButton(page, 'Show all documents').click();
-
   await setDeviceState(page, { isAirplaneMode: true });
   await captureWithText(page, 'as it last synced', 'library-offline');
   await getButton(page, /^Retail case study/).click();
   await captureWithText(page, 'pages appear when you reconnect', 'document-offline');
+  await getButton(page, 'Read').click();
+  await captureWithText(page, 'isn’t on your phone', 'reader-offline');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+
+  // A search made online would have fetched the manifests that the steps above lack.
+  await page.getByLabel('Search documents').fill('turbines');
+  await captureWithText(page, 'No documents found', 'library-no-results');
 });
 
 test('upload form and transfer', async ({ page, organisation }) => {
   await signIn(page, organisation.manager.email);
   await getButton(page, 'Upload a file').click();
-  await captureWithText(page, 'Choose a PDF', 'upload');
+  await captureWithText(page, 'Choose files', 'upload');
 
   await chooseFile(page, EMPTY_FILE);
   await captureWithText(page, 'This file is empty', 'upload-refused');
 
   const file = await createPdfFile({ title: 'Price list', pageCount: 3 });
-  await chooseFile(page, file, 'Choose another file');
-  await page.getByLabel('Title').fill('');
+  await chooseFile(page, file);
+  await page.getByLabel('Title', { exact: true }).fill('');
   await getButton(page, 'New folder').click();
   await page.getByLabel('Folder name').fill('Pricing');
   await getButton(page, 'Upload').click();
   await captureWithText(page, 'Enter a title.', 'upload-invalid');
 
-  await page.getByLabel('Title').fill('Price list');
+  await page.getByLabel('Title', { exact: true }).fill('Price list');
   await getButton(page, 'Back').click();
   await captureWithText(page, 'Leave without saving?', 'upload-discard');
   await getButton(page, 'Keep editing').click();
 
   await setDeviceState(page, { isAirplaneMode: true });
-  await captureWithText(page, 'Add your file now', 'upload-offline');
+  await captureWithText(page, 'Add your files now', 'upload-offline');
   await getButton(page, 'Upload').click();
   await captureWithText(page, 'Uploads when you reconnect', 'document-paused');
 
@@ -138,4 +142,64 @@ test('upload form and transfer', async ({ page, organisation }) => {
   await captureWithText(page, /^Uploading$/, 'document-uploading');
   await (await storeRoute).abort('connectionrefused');
   await captureWithText(page, 'Upload failed', 'document-upload-failed');
+});
+
+test('several files', async ({ page, organisation }) => {
+  await signIn(page, organisation.manager.email);
+  await getButton(page, 'Upload a file').click();
+  const file = await createPdfFile({ title: 'Price list', pageCount: 3 });
+  await chooseFile(page, [file, EMPTY_FILE, DAMAGED_FILE]);
+  await captureWithText(page, 'Folder for all files', 'upload-several');
+
+  await getButton(page, /^Folder for Price list/).click();
+  await captureWithText(page, 'Folder for this file', 'upload-folder');
+});
+
+test('document actions and the reader', async ({ page, organisation }) => {
+  await organisation.publishPresentation({ title: 'Price list', pageCount: 6 });
+  await signIn(page, organisation.manager.email);
+  await openTab(page, 'Library');
+  await getButton(page, /^Price list, PDF/).click();
+  await expect(page.getByAltText('Page 1')).toBeAttached();
+  await captureWithText(page, 'Used in', 'document-used-in');
+
+  const heldRoutes: Route[] = [];
+  await page.route(isMediaStoreUrl, (route) => void heldRoutes.push(route));
+  await getButton(page, 'Read').click();
+  await captureWithText(page, 'Opening Price list', 'reader-loading');
+  await page.route(isMediaStoreUrl, (route) => route.continue());
+  await Promise.all(heldRoutes.map((route) => route.continue()));
+  await expect(page.getByRole('img', { name: 'PDF page 1' })).toBeVisible({ timeout: 90_000 });
+  await captureScreen(page, 'reader');
+  await getButton(page, 'Back').click();
+
+  await page.getByRole('switch', { name: /^Keep offline/ }).click();
+  await getButton(page, 'More options').click();
+  await captureWithText(page, 'Move to folder', 'document-menu');
+  await getButton(page, 'Delete').click();
+  await captureWithText(page, 'keep working', 'document-delete');
+  await getButton(page, 'Keep it').click();
+
+  await setDeviceState(page, { isAirplaneMode: true });
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Rename').click();
+  await page.getByLabel('Title', { exact: true }).fill('Price list for 2027');
+  await captureScreen(page, 'document-rename');
+  await getButton(page, 'Save').click();
+  await captureWithText(page, 'waiting to sync', 'document-edit-pending');
+});
+
+test('a rep’s library and document', async ({ page, organisation }) => {
+  for (const title of ['Price list', 'Warranty']) {
+    const { id } = await organisation.importDocument({ title, pageCount: 4 });
+    await organisation.assignDocument(id);
+  }
+  await signIn(page, organisation.rep.email, { isMetered: true });
+  await openTab(page, 'Library');
+  await getButton(page, /^Price list, PDF/).click();
+  await captureWithText(page, 'Download now', 'document-rep');
+  await getButton(page, 'Download now').click();
+  await expect(page.getByRole('switch', { name: 'Keep offline, Ready offline' })).toBeVisible();
+  await getButton(page, 'Back').click();
+  await captureWithText(page, 'Waiting for Wi-Fi', 'library-rep');
 });

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { importDeck, publishDeck } from '@deckroam/dev/seed/content';
 import { createMinimalSeed, seedOrganisation } from '@deckroam/dev/seed/organisations';
 import type { CollectionName } from '@deckroam/domain';
+import { assignDocument } from '@deckroam/functions/documents/assign-document';
 import type { ServerContext } from '@deckroam/functions/server-context';
 import { getCollection } from '@deckroam/functions/store/records';
 
@@ -25,6 +26,14 @@ export async function createTestOrganisation(server: ServerContext) {
     /** Adds a converted document of the manager's to the library. */
     importDocument: (options: SampleDeckOptions) =>
       importDeck(server, manager, createSampleDeck(options)),
+
+    /** Assigns the document to `team`. */
+    assignDocument: (documentId: string) =>
+      assignDocument(server, manager, {
+        documentId,
+        assignedTeamIds: [team.id],
+        assignedUserIds: [],
+      }),
 
     /** Publishes and assigns to `team`. An existing `presentationId` gets its next version. */
     publishPresentation: (options: SampleDeckOptions & { presentationId?: string }) =>

@@ -22,7 +22,7 @@ export function isMediaStoreUrl(url: URL): boolean {
 }
 
 /** Presses the button that opens the picker, and answers the picker with `file`. */
-export async function chooseFile(page: Page, file: ChosenFile, buttonName = 'Choose a PDF') {
+export async function chooseFile(page: Page, file: ChosenFile, buttonName = 'Choose files') {
   const chooser = page.waitForEvent('filechooser');
   await getButton(page, buttonName).click();
   await (await chooser).setFiles(file);

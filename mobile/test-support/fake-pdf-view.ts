@@ -1,6 +1,4 @@
-import type { PdfViewProps } from '@/services/pdf-view';
-
 /** Draws nothing. A test finds it by type, to read its props and to call its handlers. */
-export function FakePdfView(_props: PdfViewProps): null {
+export function FakePdfView(): null {
   return null;
 }

@@ -32,8 +32,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// expo-router/testing-library installs Reanimated's mock, which lacks this hook.
+// expo-router/testing-library installs Reanimated's mock, which lacks these hooks.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
+  useComposedEventHandler: () => () => {},
 }));

@@ -4,8 +4,8 @@ import { AppError, type CallableOutput, type ParsedInput, type User } from '@dec
 
 import { assertManager, assertSameOrganisation } from '../auth/authorisation';
 import type { ServerContext } from '../server-context';
-import { validateAssignment } from '../users/validate-assignment';
 import { readDocument, writeDocument } from './document-records';
+import { validateAssignment } from '../users/validate-assignment';
 
 /** Replaces the assignment. Any manager of the organisation may, not only the owner. */
 export async function assignDocument(

@@ -3,13 +3,13 @@ import type { CallableOutput, ParsedInput, User } from '@deckroam/domain';
 import { assertManager, assertOwner } from '../auth/authorisation';
 import { getJobReference } from '../conversion/conversion-jobs';
 import type { ServerContext } from '../server-context';
-import { incrementContentRevision } from '../store/records';
 import {
   getConvertedUploadReference,
   getDocumentReference,
   readDocument,
 } from './document-records';
 import { deleteParts, getStagedUpload } from './staging';
+import { incrementContentRevision } from '../store/records';
 
 /** Deletes no media: a published version lists its own files, and keeps working. */
 export async function deleteDocument(

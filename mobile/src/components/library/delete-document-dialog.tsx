@@ -37,7 +37,7 @@ export function DeleteDocumentDialog({
   return (
     <Dialog
       title={`Delete “${title}”?`}
-      message={`It leaves everyone’s library, and this can’t be undone. ${describeUsages(usages)}`}
+      message={`It leaves everyone’s library, and this can’t be undone.\n\n${describeUsages(usages)}`}
       confirmLabel="Delete document"
       cancelLabel="Keep it"
       isDestructive

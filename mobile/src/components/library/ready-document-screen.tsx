@@ -74,8 +74,8 @@ export function ReadyDocumentScreen({ document, replacement }: ReadyState) {
       {replacement && <ReplacementPanel document={document} state={replacement} />}
       {canManage && !replacement && <DocumentUpdateNotice document={document} />}
       <QueuedEditNotice documentId={document.id} />
-      {newestContent && <DownloadNotice content={newestContent} />}
       <DocumentDetails document={document} />
+      {newestContent && <DownloadNotice content={newestContent} />}
       {canManage && <DocumentUsageList documentId={document.id} />}
       <SectionHeader title="Pages" />
     </>

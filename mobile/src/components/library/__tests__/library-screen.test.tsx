@@ -33,7 +33,7 @@ describe('the Library tab', () => {
 
     await pressButton('Upload a file');
 
-    expect(await screen.findByText('Choose a PDF')).toBeOnTheScreen();
+    expect(await screen.findByText('Add PDF or PowerPoint files')).toBeOnTheScreen();
   });
 
   test('offers a rep no upload', async () => {

@@ -44,3 +44,18 @@ test.each([
 
   expect(item.state.status).toBe(status);
 });
+
+test('keeps a document with content ready while a job replaces its file', () => {
+  const [item] = listItems({ documents: [{ ...document, content: {} }], jobs: [job] });
+
+  expect(item.state).toMatchObject({ status: 'ready', replacement: { status: 'uploading' } });
+});
+
+test.each([
+  ['manager', { status: 'failed' }],
+  ['colleague', null],
+])('the failed replacement of a document of %s is %j', (createdBy, replacement) => {
+  const documents = [{ ...document, content: {}, status: 'failed', createdBy }];
+
+  expect(listItems({ documents })[0].state).toMatchObject({ status: 'ready', replacement });
+});
