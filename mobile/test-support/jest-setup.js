@@ -37,4 +37,5 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
   useComposedEventHandler: () => () => {},
+  useComposedEventHandler: () => () => {},
 }));
