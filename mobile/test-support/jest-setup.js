@@ -37,5 +37,6 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
   useComposedEventHandler: () => () => {},
-  useComposedEventHandler: () => () => {},
+  // The real ref is also a function; the mock's is only an object.
+  useAnimatedRef: () => Object.assign(() => {}, { current: null }),
 }));
