@@ -13,13 +13,14 @@ interface BundleOptions {
   nodeVersion?: string | number;
 }
 
-/** The Firebase SDKs, and packages with native code, WebAssembly or font files. */
+/** The Firebase SDKs, the container's server, and packages with native code, WebAssembly or font files. */
 const EXTERNAL_PACKAGES = [
   '@embedpdf/fonts-jp',
   '@embedpdf/fonts-kr',
   '@embedpdf/fonts-sc',
   '@embedpdf/fonts-tc',
   '@embedpdf/pdfium',
+  '@google-cloud/functions-framework',
   'firebase-admin',
   'firebase-functions',
   'sharp',

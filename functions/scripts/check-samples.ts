@@ -24,10 +24,6 @@ const samples = hasDocuments
   ? sampleManifestSchema.parse(JSON.parse(await readFile(documentManifestPath, 'utf8')))
   : [];
 for (const { file, expected } of samples) {
-  if (!file.endsWith('.pdf')) {
-    console.log(`NOT COVERED documents/${file}`);
-    continue;
-  }
   const mismatches = await checkDocumentSample(join(samplesDirectory, 'documents', file), expected);
   console.log(`${mismatches.length === 0 ? 'PASS' : 'FAIL'} documents/${file}`);
   for (const mismatch of mismatches) console.log(`  ${mismatch}`);

@@ -2,7 +2,7 @@ import type { CallableName } from '@deckroam/domain';
 import { initializeApp } from 'firebase-admin/app';
 import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
 import { onCall } from 'firebase-functions/https';
-import type { SecretParam } from 'firebase-functions/params';
+import type { Expression, SecretParam } from 'firebase-functions/params';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { sendSignInCode } from './auth/send-sign-in-code';
@@ -21,10 +21,16 @@ export interface FunctionsOptions {
   getServices(): ServerServices;
   /** The secrets that `getServices` reads. */
   secrets: SecretParam[];
+  /** When true, the Firebase CLI does not deploy `runConversionJob`: a container runs it. */
+  isConversionInContainer?: Expression<boolean>;
 }
 
 /** An entry point exports the result as `deckroam`, which names each function `deckroam-<key>`. */
-export function createFunctions({ getServices, secrets }: FunctionsOptions) {
+export function createFunctions({
+  getServices,
+  secrets,
+  isConversionInContainer,
+}: FunctionsOptions) {
   initializeApp();
   let context: ServerContext | undefined;
   const getContext = () => (context ??= createServerContext(getServices()));
@@ -64,6 +70,7 @@ export function createFunctions({ getServices, secrets }: FunctionsOptions) {
       {
         ...triggerOptions,
         document: 'conversionJobs/{documentId}',
+        omit: isConversionInContainer,
         // The source and the page images are temporary files, which count as memory.
         memory: '4GiB',
         cpu: 4,

@@ -1,4 +1,4 @@
-import { defineSecret, defineString } from 'firebase-functions/params';
+import { defineBoolean, defineSecret, defineString } from 'firebase-functions/params';
 
 import { parseConfiguration } from './configuration';
 import { createFunctions } from './create-functions';
@@ -10,6 +10,7 @@ const mailFrom = defineString('MAIL_FROM');
 const s3Endpoint = defineString('S3_ENDPOINT');
 const s3Region = defineString('S3_REGION');
 const s3Bucket = defineString('S3_BUCKET');
+const isConversionInContainer = defineBoolean('CONVERSION_IN_CONTAINER', { default: false });
 
 const smtpUrl = defineSecret('SMTP_URL');
 const s3AccessKeyId = defineSecret('S3_ACCESS_KEY_ID');
@@ -43,4 +44,5 @@ function getServices(): ServerServices {
 export const deckroam = createFunctions({
   getServices,
   secrets: [smtpUrl, s3AccessKeyId, s3SecretAccessKey, signInCodeSecret],
+  isConversionInContainer,
 });

@@ -17,9 +17,7 @@ export async function writePageImages(
   const imagePath = resolve(outputDirectory, `page-${pageNumber}.webp`);
   const thumbnailPath = resolve(outputDirectory, `thumbnail-${pageNumber}.webp`);
 
-  const image = sharp(pixels, { raw: { width, height, channels: 4 } })
-    .removeAlpha()
-    .webp(WEBP_OPTIONS);
+  const image = sharp(pixels, { raw: { width, height, channels: 3 } }).webp(WEBP_OPTIONS);
   await image.toFile(imagePath);
   await image
     .resize({ ...fitToLongEdge(width, height, THUMBNAIL_LONG_EDGE), fit: 'fill' })

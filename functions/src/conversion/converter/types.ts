@@ -35,7 +35,7 @@ export interface ConvertedDocument extends ConvertedContent {
   contentType: string;
 }
 
-/** Row-major RGBA pixels. */
+/** Row-major RGB pixels. */
 export interface Bitmap {
   width: number;
   height: number;

@@ -12,6 +12,7 @@ import {
   createTextPdf,
   drawUnembeddedText,
 } from '../test-support/pdf-fixtures';
+import { createZip } from '../test-support/powerpoint-fixtures';
 
 const PAGE_TEXTS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six'];
 
@@ -84,7 +85,7 @@ test.each([
   ['an empty file', 'file-empty', () => ''],
   ['a PDF without pages', 'file-empty', () => createPdf()],
   ['a text file', 'file-unsupported', () => 'Meeting notes'],
-  ['a ZIP that contains a PDF', 'file-unsupported', () => 'PK\x03\x04deck.pdf%PDF-1.7'],
+  ['a ZIP that contains a PDF', 'file-unsupported', () => createZip({ 'deck.pdf': '%PDF-1.7' })],
   ['a user password', 'file-password-protected', () => createEncryptedPdf('secret')],
   ['a signature without a body', 'file-damaged', () => '%PDF-1.7\nnot a PDF'],
   ['half of a PDF', 'file-damaged', async () => (await createTextPdf('One')).subarray(0, 500)],

@@ -85,11 +85,20 @@ test('leaves distant text of the same size out of the title', async () => {
   expect(title).toBe('Pricing');
 });
 
-test('does not take a large figure as the title', async () => {
-  const { title } = await convertLines(['Growth', 30, 340], ['42%', 120, 150]);
+test.each(['3 steps', '2030 roadmap'])('takes the heading %s as the title', async (heading) => {
+  const { title } = await convertLines([heading, 40, 340], ['Body', 20, 150]);
 
-  expect(title).toBe('Growth');
+  expect(title).toBe(heading);
 });
+
+test.each(['42%', '4 yr', '20 ms', '$3.5bn'])(
+  'does not take the figure %s as the title',
+  async (figure) => {
+    const { title } = await convertLines(['Growth', 30, 340], [figure, 120, 150]);
+
+    expect(title).toBe('Growth');
+  },
+);
 
 test('takes the first line as the title of a page of body text', async () => {
   const lines = ['First', 'Second', 'Third', 'Fourth'];

@@ -3,7 +3,7 @@ import { stat } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { text as readText } from 'node:stream/consumers';
 
-import { AppError, LIMITS, truncateText } from '@deckroam/domain';
+import { AppError, LIMITS, type PageLink, truncateText } from '@deckroam/domain';
 
 import { writePageImages } from '../page-images';
 import type { ConversionRequest, ConvertedContent, ConvertedPage } from '../types';
@@ -16,7 +16,11 @@ const TRAILER_SIZE_BYTES = 1024;
 
 const REPAIR_WARNING = 'This file was damaged and has been repaired. Check its pages.';
 
-export async function convertPdf(request: ConversionRequest): Promise<ConvertedContent> {
+/** `listPageIndexes` selects the pages to convert. Links to the others are dropped. */
+export async function convertPdf(
+  request: ConversionRequest,
+  listPageIndexes = (pageCount: number) => [...Array(pageCount).keys()],
+): Promise<ConvertedContent> {
   const { inputPath, outputDirectory, signal, onProgress } = request;
   const { size: sizeBytes } = await stat(inputPath);
   const failure = new AbortController();
@@ -27,10 +31,10 @@ export async function convertPdf(request: ConversionRequest): Promise<ConvertedC
   let nextPageIndex = 0;
   let convertedPageCount = 0;
 
-  async function convertRemainingPages(renderer: Renderer, pageCount: number): Promise<void> {
-    while (nextPageIndex < pageCount) {
+  async function convertRemainingPages(renderer: Renderer, sourceIndexes: number[]): Promise<void> {
+    while (nextPageIndex < sourceIndexes.length) {
       const pageIndex = nextPageIndex++;
-      const page = await renderer.renderPage(pageIndex);
+      const page = await renderer.renderPage(sourceIndexes[pageIndex] as number);
       page.missingFontNames.forEach((fontName) => missingFontNames.add(fontName));
       pages[pageIndex] = {
         ...(await writePageImages(page.bitmap, outputDirectory, pageIndex)),
@@ -39,19 +43,24 @@ export async function convertPdf(request: ConversionRequest): Promise<ConvertedC
         title: truncateText(page.title, LIMITS.titleLength),
         text: page.text,
         notes: '',
-        links: page.links,
+        links: page.links.flatMap((link) => retargetLink(link, sourceIndexes)),
       };
-      onProgress?.(++convertedPageCount, pageCount);
+      onProgress?.(++convertedPageCount, sourceIndexes.length);
     }
   }
 
   const firstRenderer = new Renderer(inputPath, stopSignal);
   const renderers = [firstRenderer];
   try {
-    const { pageCount, isRepaired } = await firstRenderer.openDocument();
+    // sharp loads while the first worker starts.
+    const [{ pageCount, isRepaired }] = await Promise.all([
+      firstRenderer.openDocument(),
+      import('sharp'),
+    ]);
     assertPageCount(pageCount);
     if (isRepaired) await assertNotTruncated(inputPath, sizeBytes);
-    onProgress?.(0, pageCount);
+    const sourceIndexes = listPageIndexes(pageCount);
+    onProgress?.(0, sourceIndexes.length);
 
     while (renderers.length < calculateWorkerCount(pageCount, sizeBytes)) {
       renderers.push(new Renderer(inputPath, stopSignal));
@@ -59,7 +68,7 @@ export async function convertPdf(request: ConversionRequest): Promise<ConvertedC
     // The first failure stops every loop. Waiting for all of them leaves no write in progress.
     await Promise.all(
       renderers.map((renderer) =>
-        convertRemainingPages(renderer, pageCount).catch((error) => failure.abort(error)),
+        convertRemainingPages(renderer, sourceIndexes).catch((error) => failure.abort(error)),
       ),
     );
     failure.signal.throwIfAborted();
@@ -69,6 +78,12 @@ export async function convertPdf(request: ConversionRequest): Promise<ConvertedC
   } finally {
     await Promise.all(renderers.map((renderer) => renderer.terminateWorker()));
   }
+}
+
+function retargetLink(link: PageLink, sourceIndexes: number[]): PageLink[] {
+  if ('url' in link.target) return [link];
+  const pageIndex = sourceIndexes.indexOf(link.target.pageIndex);
+  return pageIndex < 0 ? [] : [{ ...link, target: { pageIndex } }];
 }
 
 function calculateWorkerCount(pageCount: number, sizeBytes: number): number {

@@ -2,6 +2,11 @@ import type { PageLink } from '@deckroam/domain';
 
 import type { Bitmap } from '../types';
 
+export interface WorkerData {
+  inputPath: string;
+  pdfiumModule: WebAssembly.Module;
+}
+
 export type WorkerRequest = { type: 'open' } | { type: 'render'; pageIndex: number };
 
 /** The reply to `open`. */

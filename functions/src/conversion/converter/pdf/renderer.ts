@@ -1,14 +1,25 @@
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
 
 import { AppError } from '@deckroam/domain';
 
-import type { OpenResult, RenderedPage, WorkerRequest } from './messages';
+import type { OpenResult, RenderedPage, WorkerData, WorkerRequest } from './messages';
 
 const WORKER_URL = new URL('./render-worker.mjs', import.meta.url);
 
 const FPDF_ERR_PASSWORD = 4;
 const FPDF_ERR_SECURITY = 5;
+
+let pdfiumModule: WebAssembly.Module | undefined;
+
+/** All workers and conversions share one module, and so the code that V8 has optimised in it. */
+function getPdfiumModule(): WebAssembly.Module {
+  return (pdfiumModule ??= new WebAssembly.Module(
+    readFileSync(createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm')),
+  ));
+}
 
 /** A worker thread with one PDF open in its own PDFium instance. It takes one call at a time. */
 export class Renderer {
@@ -18,7 +29,8 @@ export class Renderer {
   constructor(inputPath: string, signal: AbortSignal) {
     const failure = new AbortController();
     this.signal = AbortSignal.any([signal, failure.signal]);
-    this.worker = new Worker(WORKER_URL, { workerData: inputPath, execArgv: [] })
+    const workerData: WorkerData = { inputPath, pdfiumModule: getPdfiumModule() };
+    this.worker = new Worker(WORKER_URL, { workerData, execArgv: [] })
       .on('error', (error) => failure.abort(error))
       .on('exit', (exitCode) => failure.abort(new Error(`worker exited with code ${exitCode}`)));
   }

@@ -2,7 +2,7 @@ import { fstatSync, openSync, readSync } from 'node:fs';
 
 import { init } from '@embedpdf/pdfium';
 
-import type { OpenResult } from '../messages';
+import type { OpenResult, WorkerData } from '../messages';
 import { registerFallbackFonts } from './fallback-fonts';
 import { allocateStruct, getBytes, type Pdfium } from './memory';
 
@@ -15,8 +15,14 @@ export interface PdfDocument {
   missingFontNames: Set<string>;
 }
 
-export async function openDocument(inputPath: string): Promise<PdfDocument> {
-  const api = await init({});
+export async function openDocument({ inputPath, pdfiumModule }: WorkerData): Promise<PdfDocument> {
+  const api = await init({
+    instantiateWasm(imports, receiveInstance) {
+      const instance = new WebAssembly.Instance(pdfiumModule, imports);
+      receiveInstance(instance);
+      return instance.exports;
+    },
+  });
   api.PDFiumExt_Init();
   const missingFontNames = new Set<string>();
   registerFallbackFonts(api, (fontName) => missingFontNames.add(fontName));

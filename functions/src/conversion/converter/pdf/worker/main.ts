@@ -1,11 +1,11 @@
 import { parentPort, workerData } from 'node:worker_threads';
 
-import type { WorkerRequest } from '../messages';
+import type { WorkerData, WorkerRequest } from '../messages';
 import { describeDocument, openDocument } from './document';
 import { renderPage } from './render-page';
 
 // PDFium has no state worth releasing: terminating the thread frees its memory and its file.
-const documentPromise = openDocument(workerData as string);
+const documentPromise = openDocument(workerData as WorkerData);
 
 parentPort?.on('message', async (request: WorkerRequest) => {
   const document = await documentPromise;

@@ -39,10 +39,13 @@ export function readFloatStruct<Name extends string>(
   fieldNames: readonly Name[],
   writeOutput: (pointer: number) => unknown,
 ): Record<Name, number> {
-  const output = readOutput(api, fieldNames.length * WORD_SIZE_BYTES, writeOutput);
-  const fields = fieldNames.map((name, index) => [
-    name,
-    output.readFloatLE(index * WORD_SIZE_BYTES),
-  ]);
-  return Object.fromEntries(fields) as Record<Name, number>;
+  // This runs twice for each character, so it reads the heap in place.
+  const pointer = api.pdfium.wasmExports.malloc(fieldNames.length * WORD_SIZE_BYTES);
+  const startIndex = pointer / WORD_SIZE_BYTES;
+  api.pdfium.HEAPF32.fill(0, startIndex, startIndex + fieldNames.length);
+  writeOutput(pointer);
+  const fields = {} as Record<Name, number>;
+  fieldNames.forEach((name, index) => (fields[name] = api.pdfium.HEAPF32[startIndex + index] ?? 0));
+  api.pdfium.wasmExports.free(pointer);
+  return fields;
 }

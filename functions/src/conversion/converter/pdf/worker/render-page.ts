@@ -8,11 +8,13 @@ import { readTextLines } from './page-text';
 import { findTitle } from './page-title';
 
 const FPDF_ANNOT = 0x01;
-/** RGBA instead of BGRA. */
+/** RGB instead of BGR. */
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
 const RENDER_FLAGS = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
 const OPAQUE_WHITE = 0xffffffff;
-const BYTES_PER_PIXEL = 4;
+/** A fourth channel makes sharp's resize more than twice as slow. */
+const FPDF_BITMAP_BGR = 2;
+const BYTES_PER_PIXEL = 3;
 
 export function renderPage(document: PdfDocument, pageIndex: number): RenderedPage | null {
   const { api, handle, formHandle } = document;
@@ -41,15 +43,20 @@ function drawBitmap({ api, formHandle }: PdfDocument, page: number): Bitmap {
     api.FPDF_GetPageHeightF(page),
     IMAGE_LONG_EDGE,
   );
-  const bitmap = api.FPDFBitmap_Create(width, height, 0);
+  // PDFium pads the rows of a buffer that it allocates, and sharp takes only unpadded rows.
+  const rowSizeBytes = width * BYTES_PER_PIXEL;
+  const sizeBytes = rowSizeBytes * height;
+  const pointer = api.pdfium.wasmExports.malloc(sizeBytes);
+  const bitmap =
+    pointer && api.FPDFBitmap_CreateEx(width, height, FPDF_BITMAP_BGR, pointer, rowSizeBytes);
   if (!bitmap) throw new Error(`PDFium could not allocate a ${width} x ${height} bitmap`);
 
   api.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
   api.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, RENDER_FLAGS);
   api.FPDF_FFLDraw(formHandle, bitmap, page, 0, 0, width, height, 0, RENDER_FLAGS);
 
-  const sizeBytes = width * height * BYTES_PER_PIXEL;
-  const pixels = new Uint8Array(getBytes(api, api.FPDFBitmap_GetBuffer(bitmap), sizeBytes));
+  const pixels = new Uint8Array(getBytes(api, pointer, sizeBytes));
   api.FPDFBitmap_Destroy(bitmap);
+  api.pdfium.wasmExports.free(pointer);
   return { width, height, pixels };
 }
