@@ -41,7 +41,7 @@ async function startContainerCommand() {
   server.close();
   const child = spawn(command, args, {
     cwd: directory,
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: 'ignore',
     env: {
       ...process.env,
       ...Object.fromEntries(variables.map((variable) => variable.split('='))),
