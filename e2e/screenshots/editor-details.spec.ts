@@ -65,7 +65,7 @@ test('editing details and restoring a version', async ({ page, server, organisat
   await getButton(page, 'Version history').click();
   await getButton(page, 'Restore version 1').click();
   await captureScreen(page, 'versions-restore');
-  await getButton(page, 'Restore').click();
+  await getButton(page, 'Restore now').click();
   await expect(getButton(page, /^Version 3, Current/)).toBeVisible();
   await captureScreen(page, 'versions');
   await getButton(page, /^Version 2,/).click();

@@ -14,6 +14,7 @@ import {
 } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 
+import { parseInput } from './parse-input';
 import { authenticateUser, identifyUser } from '../auth/authenticate';
 import { issueCredentials } from '../auth/issue-credentials';
 import { requestSignInCode } from '../auth/request-sign-in-code';
@@ -26,11 +27,10 @@ import { deleteDocument } from '../documents/delete-document';
 import { getMediaUrls } from '../media/get-media-urls';
 import { assignPresentation } from '../presentations/assign-presentation';
 import { publishPresentation } from '../presentations/publish-presentation';
-import { updatePresentation } from '../presentations/update-presentation';
 import { restoreVersion } from '../presentations/restore-version';
 import { setPresentationStatus } from '../presentations/set-presentation-status';
+import { updatePresentation } from '../presentations/update-presentation';
 import type { ServerContext } from '../server-context';
-import { parseInput } from './parse-input';
 
 type Handler<Name extends CallableName, Caller> = (
   context: ServerContext,

@@ -9,8 +9,8 @@ import {
 
 import { assertSameOrganisation } from '../auth/authorisation';
 import type { ServerContext } from '../server-context';
-import { getRecord } from '../store/records';
 import { publishNextVersion } from './publish-next-version';
+import { getRecord } from '../store/records';
 
 /** Reuses the old version's manifest, so its documents need not exist any more. */
 export async function restoreVersion(

@@ -36,7 +36,8 @@ export function PreviewScreen() {
     });
     if (!page || !content) return [];
     const title = slide.title ?? getDefaultSlideTitle(page.title, index);
-    return [{ id: slide.id, title, page, content }];
+    const pageIndex = manifest ? listManifestPages(manifest).indexOf(page) : -1;
+    return [{ ...slide, title, notes: slide.notes ?? page.notes, pageIndex, page, content }];
   });
 
   if (playableSlides.length === slides.length && slides.length > 0) {

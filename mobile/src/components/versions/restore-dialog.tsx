@@ -47,7 +47,7 @@ export function RestoreDialog({ presentation, version, onRestored, onClosed }: R
           ? `Not restored. ${getUserMessage(restore.errorCode)}`
           : consequences.filter(Boolean).join(' ')
       }
-      confirmLabel={restore.errorCode ? 'Retry' : 'Restore'}
+      confirmLabel={restore.errorCode ? 'Retry' : 'Restore now'}
       isLoading={restore.isPending}
       isVisible={isVisible}
       onConfirm={restore.run}

@@ -1,6 +1,6 @@
 import { isAssignedTo, type MediaFile, type MediaSource, type User } from '@deckroam/domain';
 
-import type { CatalogueRecords, DocumentSummary, PresentationSummary } from './catalogue-records';
+import type { CatalogueRecords, DocumentSummary } from './catalogue-records';
 
 /** Identifies one version of a presentation or document: enough to find its files. */
 export interface VersionReference {

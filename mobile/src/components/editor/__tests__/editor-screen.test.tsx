@@ -218,7 +218,7 @@ test('a renamed field keeps its key', async () => {
   await pressButton('Add a field');
   fireEvent.changeText(screen.getByLabelText('Label'), 'Client name');
   await pressButton('Add');
-  await waitFor(() => expect(screen.queryByLabelText('Label')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Label')).not.toBeOnTheScreen());
 
   await pressButton(/^Client name/);
   fireEvent.changeText(screen.getByLabelText('Label'), 'Customer');

@@ -19,7 +19,7 @@ test('Retry after a lost reply restores once', async () => {
   device.faults.loseReply('backend.call restoreVersion', { count: 1 });
 
   await pressButton('Restore version 1');
-  await pressButton('Restore');
+  await pressButton('Restore now');
   await pressButton('Retry');
 
   expect(await screen.findByText('Version 3')).toBeOnTheScreen();
