@@ -5,6 +5,8 @@ export const DAY_MS = 24 * 60 * MINUTE_MS;
 export const LIMITS = {
   fileSizeBytes: 200 * MEGABYTE,
   pageCount: 500,
+  zipEntryCount: 5_000,
+  zipUnpackedBytes: 500 * MEGABYTE,
   slideCount: 300,
   titleLength: 120,
   folderLength: 60,
@@ -17,6 +19,7 @@ export const LIMITS = {
   notesSizeBytes: 700_000,
   textLength: 10_000,
   captureCount: 200,
+  captureKeyLength: 64,
   captureValueLength: 1_000,
   teamsPerUser: 25,
   assigneeCount: 1_000,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { countSchema, idSchema } from './fields';
+import { htmlPackagesSchema, htmlPageSchema } from './html-packages';
 import { deduplicateFiles, type MediaFile, mediaFileSchema } from './media';
 
 /** `x`, `y`, `width` and `height` are fractions of the page image, from its top left corner. */
@@ -26,6 +27,8 @@ export const pageSchema = z.object({
   text: z.string(),
   notes: z.string(),
   links: z.array(pageLinkSchema),
+  /** Present on a page of an HTML5 package, whose `image` is then only its cover. */
+  html: htmlPageSchema.optional(),
 });
 export type Page = z.infer<typeof pageSchema>;
 
@@ -44,6 +47,7 @@ export const documentManifestSchema = z.object({
   kind: z.literal('document'),
   source: mediaFileSchema,
   pages: z.array(pageSchema),
+  packages: htmlPackagesSchema.optional(),
 });
 export type DocumentManifest = z.infer<typeof documentManifestSchema>;
 
@@ -53,6 +57,10 @@ export const manifestSlideSchema = z.object({
   pageIndex: countSchema,
   title: z.string(),
   notes: z.string(),
+  /** A name by which a slide's script can go to this slide. */
+  key: z.string().optional(),
+  /** One of the package's `scriptPaths`, run after the page's own scripts. */
+  entryFile: z.string().optional(),
   page: pageSchema,
 });
 export type ManifestSlide = z.infer<typeof manifestSlideSchema>;
@@ -62,6 +70,8 @@ export const presentationManifestSchema = z.object({
   schemaVersion: z.literal(1),
   kind: z.literal('presentation'),
   slides: z.array(manifestSlideSchema),
+  /** The packages that the slides' pages belong to. */
+  packages: htmlPackagesSchema.optional(),
 });
 export type PresentationManifest = z.infer<typeof presentationManifestSchema>;
 
@@ -78,7 +88,9 @@ export function listManifestPages(manifest: Manifest): Page[] {
 /** Lists each file that `manifest` refers to, once. */
 export function listManifestFiles(manifest: Manifest): MediaFile[] {
   const pageFiles = listManifestPages(manifest).flatMap((page) => [page.thumbnail, page.image]);
-  return deduplicateFiles(
-    manifest.kind === 'document' ? [...pageFiles, manifest.source] : pageFiles,
+  const packageFiles = Object.values(manifest.packages ?? {}).flatMap(({ files }) =>
+    files.map(({ file }) => file),
   );
+  const sourceFiles = manifest.kind === 'document' ? [manifest.source] : [];
+  return deduplicateFiles([...pageFiles, ...packageFiles, ...sourceFiles]);
 }

@@ -136,3 +136,12 @@ export const motion = {
   skeletonPulseMs: 900,
   pressedOpacity: 0.65,
 } as const;
+
+/** The presenter's laser dot, which must show on a slide of any colour. */
+export const pointerAppearance = {
+  size: 20,
+  fingerOffset: 44,
+  fill: '#FF3B30',
+  ring: '#FFFFFF',
+  glow: '0 0 14px 6px #FF3B3099',
+} as const;

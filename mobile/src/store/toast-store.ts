@@ -8,9 +8,18 @@ export interface Toast {
 
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
+let suppressionCount = 0;
+
+/** Drops every toast until the returned function is called, so that none covers a slide. */
+export function suppressToasts(): () => void {
+  suppressionCount += 1;
+  dismissToast();
+  return () => void (suppressionCount -= 1);
+}
+
 /** Replaces the visible toast, if any. */
 export function showToast(toast: Toast): void {
-  useToastStore.setState({ toast });
+  if (suppressionCount === 0) useToastStore.setState({ toast });
 }
 
 export function dismissToast(): void {

@@ -8,7 +8,8 @@ import { NotFoundScreen } from '@/components/navigation/not-found-screen';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { MeterRow } from '@/components/ui/meter-row';
-import { RowGroupItem } from '@/components/ui/row-group';
+import { Row } from '@/components/ui/row';
+import { RowGroup, RowGroupItem } from '@/components/ui/row-group';
 import { ScreenList } from '@/components/ui/screen-list';
 import { SectionHeader } from '@/components/ui/section-header';
 import { StackScreen } from '@/components/ui/stack-screen';
@@ -26,6 +27,9 @@ import { OUTCOMES } from './outcomes';
 import { SessionSyncBadge } from './session-sync-badge';
 
 const THUMBNAIL_WIDTH = 56;
+
+/** A longer answer goes under its key, instead of beside it. */
+const SHORT_ANSWER_LENGTH = 24;
 
 export function MeetingSummaryScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -85,6 +89,20 @@ function MeetingSummary({ session }: { session: Session }) {
                 Version {session.presentationVersion}
               </AppText>
             </Card>
+            {session.captures.length > 0 && (
+              <>
+                <SectionHeader title="Answers" />
+                <RowGroup>
+                  {session.captures.map(({ key, value }) =>
+                    value.length > SHORT_ANSWER_LENGTH ? (
+                      <Row key={key} title={key} subtitle={value} />
+                    ) : (
+                      <Row key={key} title={key} value={value} isValueStrong />
+                    ),
+                  )}
+                </RowGroup>
+              </>
+            )}
             {session.notes !== '' && (
               <>
                 <SectionHeader title="Notes" />

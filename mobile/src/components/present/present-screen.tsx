@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
-import { listPlayableSlides } from '@/components/slides/playable-slide';
+import { listPlayableSlides, type PlayableSlide } from '@/components/slides/playable-slide';
 import { SlideShow } from '@/components/slides/slide-show';
 import { SlideStage } from '@/components/slides/slide-stage';
 import { SlidesError } from '@/components/slides/slides-error';
@@ -11,58 +11,76 @@ import { Dialog } from '@/components/ui/dialog';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useManifest } from '@/hooks/use-media';
 import { useWorkspace } from '@/hooks/use-workspace';
-import type { VersionReference } from '@/lib/content/content-item';
-import { getSessionVersion } from '@/lib/sessions/running-session';
-import { dismissToast } from '@/store/toast-store';
+import { getSessionVersion, type RunningSession } from '@/lib/sessions/running-session';
 
-const END_ACTION = { label: 'End', onPress: () => router.navigate('/end-meeting') };
+import { ClosingScreen } from './closing-screen';
 
 export function PresentScreen() {
   const { recorder } = useWorkspace();
   // Read once: the screen keeps its content while it is dismissed after the Session finishes.
   const [session] = useState(() => recorder.session.get());
   useEffect(() => recorder.open(), [recorder]);
-  useEffect(dismissToast, []);
 
   if (!session) {
     return (
       <NotFoundScreen title="No meeting is running" message="Choose a presentation to start one." />
     );
   }
-  return <SessionSlides content={getSessionVersion(session)} />;
+  return <MeetingStage session={session} />;
 }
 
-function SessionSlides({ content }: { content: VersionReference }) {
-  const { recorder } = useWorkspace();
+function MeetingStage({ session }: { session: RunningSession }) {
+  const content = getSessionVersion(session);
   const manifest = useManifest(content);
+  const [hasEnded, setHasEnded] = useState(false);
+
+  if (manifest.error) {
+    const exitAction = { label: 'End', onPress: () => router.navigate('/end-meeting') };
+    return <SlidesError manifest={manifest} exitAction={exitAction} />;
+  }
+  return (
+    <SlideStage>
+      {hasEnded ? (
+        <ClosingScreen title={session.presentationTitle} onBack={() => setHasEnded(false)} />
+      ) : (
+        manifest.data && (
+          <MeetingSlides
+            slides={listPlayableSlides(content, manifest.data)}
+            onEnd={() => setHasEnded(true)}
+          />
+        )
+      )}
+    </SlideStage>
+  );
+}
+
+function MeetingSlides({ slides, onEnd }: { slides: PlayableSlide[]; onEnd: () => void }) {
+  const { recorder } = useWorkspace();
+  const [captures] = useState(() => recorder.captures);
   const slideId = useStore(recorder.session.store, (session) => session?.currentSlideId);
   const [isEndDialogVisible, setIsEndDialogVisible] = useState(false);
   useFocusEffect(useCallback(() => recorder.startTiming(), [recorder]));
   useHardwareBack(() => setIsEndDialogVisible(true));
 
-  if (manifest.error) return <SlidesError manifest={manifest} exitAction={END_ACTION} />;
   return (
-    <SlideStage>
-      {manifest.data && (
-        <SlideShow
-          slides={listPlayableSlides(content, manifest.data)}
-          currentSlideId={slideId}
-          onShowSlide={(slide) => recorder.showSlide(slide)}
-          exitAction={END_ACTION}
-        />
-      )}
+    <>
+      <SlideShow
+        slides={slides}
+        currentSlideId={slideId}
+        personalValues={{}}
+        captures={captures}
+        onShowSlide={(slide) => recorder.showSlide(slide)}
+        exitAction={{ label: 'End', onPress: onEnd }}
+      />
       <Dialog
         isVisible={isEndDialogVisible}
         title="End this meeting?"
         message="Everything so far is saved."
         confirmLabel="End meeting"
         cancelLabel="Keep presenting"
-        onConfirm={() => {
-          setIsEndDialogVisible(false);
-          END_ACTION.onPress();
-        }}
+        onConfirm={onEnd}
         onClose={() => setIsEndDialogVisible(false)}
       />
-    </SlideStage>
+    </>
   );
 }

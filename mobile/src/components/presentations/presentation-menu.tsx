@@ -91,6 +91,11 @@ export function PresentationMenu({ presentation, ...modalProps }: PresentationMe
         label="Presentation options"
         actions={[
           ...managerActions,
+          {
+            label: 'Rehearse',
+            icon: 'repeat',
+            onPress: () => router.push(`/presentations/${id}/slides`),
+          },
           ...(status === 'published' ? [downloadAction] : []),
           ...(canArchive ? [archiveAction] : []),
         ]}

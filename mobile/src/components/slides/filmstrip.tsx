@@ -1,15 +1,12 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
-import { MediaThumbnail } from '@/components/content/media-thumbnail';
-import { AppPressable } from '@/components/ui/app-pressable';
 import { FrostedPanel } from '@/components/ui/frosted-panel';
-import { borderWidths, getCornerStyle, spacing } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { spacing } from '@/constants/theme';
 
 import type { PlayableSlide } from './playable-slide';
+import { SlideChoice } from './slide-choice';
 
-const THUMBNAIL_WIDTH = 104;
-const ITEM_WIDTH = THUMBNAIL_WIDTH + 2 * borderWidths.focus + spacing.xs;
+const ITEM_WIDTH = 112;
 
 interface FilmstripProps {
   slides: PlayableSlide[];
@@ -18,7 +15,6 @@ interface FilmstripProps {
 }
 
 export function Filmstrip({ slides, currentIndex, onSelect }: FilmstripProps) {
-  const { colors } = useTheme();
   return (
     <FrostedPanel style={styles.panel}>
       <FlatList
@@ -27,24 +23,17 @@ export function Filmstrip({ slides, currentIndex, onSelect }: FilmstripProps) {
         keyExtractor={(slide) => slide.id}
         getItemLayout={(_, index) => ({ index, length: ITEM_WIDTH, offset: index * ITEM_WIDTH })}
         initialScrollIndex={Math.max(0, currentIndex - 1)}
+        windowSize={3}
         showsHorizontalScrollIndicator={false}
         renderItem={({ item, index }) => (
-          <AppPressable
-            role="button"
-            label={`Go to slide ${index + 1}: ${item.title}`}
-            aria-selected={index === currentIndex}
-            onPress={() => onSelect(index)}
-            style={[
-              styles.item,
-              { borderColor: index === currentIndex ? colors.accent : colors.backgroundClear },
-            ]}
-          >
-            <MediaThumbnail
-              content={item.content}
-              file={item.page.thumbnail}
-              width={THUMBNAIL_WIDTH}
+          <View style={styles.item}>
+            <SlideChoice
+              slide={item}
+              index={index}
+              isSelected={index === currentIndex}
+              onSelect={onSelect}
             />
-          </AppPressable>
+          </View>
         )}
       />
     </FrostedPanel>
@@ -53,9 +42,5 @@ export function Filmstrip({ slides, currentIndex, onSelect }: FilmstripProps) {
 
 const styles = StyleSheet.create({
   panel: { alignSelf: 'center', maxWidth: '100%', padding: spacing.xs + spacing.xxs },
-  item: {
-    ...getCornerStyle('tile'),
-    marginHorizontal: spacing.xxs,
-    borderWidth: borderWidths.focus,
-  },
+  item: { width: ITEM_WIDTH, paddingHorizontal: spacing.xxs },
 });

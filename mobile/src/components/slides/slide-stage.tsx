@@ -7,6 +7,7 @@ import { presentColors } from '@/constants/theme';
 import { useServices } from '@/hooks/use-services';
 import { ColorSchemeContext } from '@/hooks/use-theme';
 import { logFailure } from '@/lib/async/log-failure';
+import { suppressToasts } from '@/store/toast-store';
 
 /** The stack options of a screen with slides. The edge swipe for Back would compete with theirs. */
 export const SLIDE_SCREEN_OPTIONS = {
@@ -22,7 +23,11 @@ export function SlideStage({ children }: { children?: ReactNode }) {
   useFocusEffect(
     useCallback(() => {
       display.enterPresentMode().catch(logFailure);
-      return () => void display.exitPresentMode().catch(logFailure);
+      const allowToasts = suppressToasts();
+      return () => {
+        allowToasts();
+        display.exitPresentMode().catch(logFailure);
+      };
     }, [display]),
   );
 

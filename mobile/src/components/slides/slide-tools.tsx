@@ -1,56 +1,94 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { type Action, AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { FrostedPanel } from '@/components/ui/frosted-panel';
-import { Icon } from '@/components/ui/icon';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
 import { sizes, spacing } from '@/constants/theme';
-import { useLayoutMetrics } from '@/hooks/use-layout-metrics';
 
 import { Filmstrip } from './filmstrip';
 import type { PlayableSlide } from './playable-slide';
+import { ToolsOverlay } from './tools-overlay';
+
+export type Tool = 'grid' | 'notes' | 'pointer';
 
 interface SlideToolsProps {
   slides: PlayableSlide[];
   currentIndex: number;
-  onSelect: (index: number) => void;
   exitAction: Action;
+  onSelect: (index: number) => void;
+  onOpenTool: (tool: Tool) => void;
+  onHide: () => void;
 }
 
-export function SlideTools({ slides, currentIndex, onSelect, exitAction }: SlideToolsProps) {
-  const { sideInset, topInset, bottomInset } = useLayoutMetrics(Infinity);
+export function SlideTools({
+  slides,
+  currentIndex,
+  exitAction,
+  onSelect,
+  onOpenTool,
+  onHide,
+}: SlideToolsProps) {
+  const hasSlides = slides.length > 0;
+  const panel = (
+    <FrostedPanel style={styles.toolGroup}>
+      <IconButton icon="grid" label="All slides" onPress={() => onOpenTool('grid')} />
+      <IconButton icon="file-text" label="Speaker notes" onPress={() => onOpenTool('notes')} />
+      <IconButton icon="crosshair" label="Pointer" onPress={() => onOpenTool('pointer')} />
+      <AppPressable role="button" label="Hide tools" onPress={onHide} style={styles.counter}>
+        <AppText variant="labelStrong" isTabular maxFontSizeMultiplier={1.3}>
+          {hasSlides ? `${currentIndex + 1} / ${slides.length}` : '…'}
+        </AppText>
+      </AppPressable>
+    </FrostedPanel>
+  );
   return (
-    <View
-      style={[
-        StyleSheet.absoluteFill,
-        styles.overlay,
-        { paddingHorizontal: sideInset, paddingTop: topInset, paddingBottom: bottomInset },
-      ]}
-    >
-      <View style={styles.topBar}>
-        <AppPressable role="button" label={exitAction.label} onPress={() => exitAction.onPress()}>
-          <FrostedPanel style={styles.control}>
-            <Icon name="x" />
-            <AppText variant="labelStrong">{exitAction.label}</AppText>
-          </FrostedPanel>
-        </AppPressable>
-        <FrostedPanel style={styles.control}>
-          <AppText variant="labelStrong" isTabular>
-            {slides.length > 0 ? `${currentIndex + 1} / ${slides.length}` : 'Loading…'}
-          </AppText>
-        </FrostedPanel>
-      </View>
-      {slides.length > 0 && (
-        <Filmstrip slides={slides} currentIndex={currentIndex} onSelect={onSelect} />
-      )}
-    </View>
+    <ToolsOverlay
+      top={
+        <>
+          {panel}
+          <ToolButton icon="x" {...exitAction} />
+        </>
+      }
+      bottom={
+        hasSlides && <Filmstrip slides={slides} currentIndex={currentIndex} onSelect={onSelect} />
+      }
+    />
+  );
+}
+
+export function ToolButton({ icon, label, onPress }: Action & { icon: IconName }) {
+  return (
+    <AppPressable role="button" label={label} onPress={() => onPress()}>
+      <FrostedPanel style={styles.button}>
+        <Icon name={icon} />
+        <AppText variant="labelStrong" maxFontSizeMultiplier={1.3}>
+          {label}
+        </AppText>
+      </FrostedPanel>
+    </AppPressable>
+  );
+}
+
+/** A slide that takes every tap needs a control of its own, so that the rep can always leave it. */
+export function ShowToolsButton({ onPress }: { onPress: () => void }) {
+  return (
+    <FrostedPanel>
+      <IconButton icon="more-horizontal" label="Show tools" onPress={onPress} />
+    </FrostedPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { justifyContent: 'space-between', pointerEvents: 'box-none' },
-  topBar: { flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'box-none' },
-  control: {
+  toolGroup: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.xs },
+  counter: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.lg,
+  },
+  button: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -2,7 +2,9 @@ import { useState } from 'react';
 
 import { navigateBack } from '@/components/navigation/navigate-back';
 import { useManifest } from '@/hooks/use-media';
+import { useServices } from '@/hooks/use-services';
 import type { VersionReference } from '@/lib/content/content-item';
+import { CaptureLog } from '@/lib/sessions/capture-log';
 
 import { listPlayableSlides, type PlayableSlide } from './playable-slide';
 import { SlideShow } from './slide-show';
@@ -20,11 +22,15 @@ export function SlideViewer({
   initialSlideId?: string;
 }) {
   const [slideId, setSlideId] = useState(initialSlideId);
+  const { clock } = useServices();
+  const [captures] = useState(() => new CaptureLog(() => clock.getTime()));
   return (
     <SlideStage>
       <SlideShow
         slides={slides}
         currentSlideId={slideId}
+        personalValues={{}}
+        captures={captures}
         onShowSlide={({ id }) => setSlideId(id)}
         exitAction={CLOSE_ACTION}
       />

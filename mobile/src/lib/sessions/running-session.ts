@@ -1,4 +1,5 @@
 import {
+  type Capture,
   LIMITS,
   type MediaFile,
   type MediaSource,
@@ -54,7 +55,11 @@ export function addDwellTime(session: RunningSession, ms: number, time: number):
   return { ...session, slideViews, lastActiveAt: time };
 }
 
-export function createSessionRecord(session: RunningSession, user: User): Session {
+export function createSessionRecord(
+  session: RunningSession,
+  captures: Capture[],
+  user: User,
+): Session {
   const { manifest, lastActiveAt, currentSlideId, notes, ...fields } = session;
   return {
     ...fields,
@@ -65,7 +70,7 @@ export function createSessionRecord(session: RunningSession, user: User): Sessio
     endedAt: Math.max(session.startedAt, lastActiveAt),
     notes: truncateText(notes.trim(), LIMITS.textLength),
     lastSlideId: currentSlideId,
-    captures: [],
+    captures,
     crmLogged: false,
     syncState: 'local',
   };

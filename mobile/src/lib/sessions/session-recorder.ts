@@ -6,6 +6,8 @@ import { StoredValue } from '@/lib/storage/stored-value';
 import type { WriteQueue } from '@/lib/sync/write-queue';
 import type { UserContext } from '@/lib/user-context';
 
+import { CaptureLog } from './capture-log';
+import { CaptureStorage } from './capture-storage';
 import {
   addDwellTime,
   createSessionRecord,
@@ -20,6 +22,9 @@ export const CHECKPOINT_INTERVAL_MS = 5_000;
 /** Records the running Session, and saves it at every change. */
 export class SessionRecorder {
   readonly session: StoredValue<RunningSession | null>;
+  /** The answers of the running Session. Each Session has a new log. */
+  captures = new CaptureLog(() => this.context.services.clock.getTime());
+  private readonly captureStorage: CaptureStorage;
   private openScreenCount = 0;
   private timing: { lastReading: number; timer: ReturnType<typeof setInterval> } | null = null;
 
@@ -35,6 +40,7 @@ export class SessionRecorder {
       key,
       null,
     );
+    this.captureStorage = new CaptureStorage(context);
     context.signal.addEventListener('abort', () => this.pauseTiming());
   }
 
@@ -47,8 +53,10 @@ export class SessionRecorder {
   async load(): Promise<void> {
     await this.session.load();
     const session = this.session.get();
-    // The app was killed between the two writes of `finish`.
-    if (session && this.queue.items.get(session.id)) await this.session.set(null);
+    if (!session) return;
+    // A queued Session means that the app was killed between the two writes of `finish`.
+    if (this.queue.items.get(session.id)) await this.clear();
+    else this.captures = await this.captureStorage.loadLog(session.id);
   }
 
   /** Synchronous, so the version is pinned before a download can replace it. */
@@ -70,6 +78,7 @@ export class SessionRecorder {
       outcome: 'none',
       notes: '',
     };
+    this.captures = this.captureStorage.createLog(session.id);
     this.session.set(showSlide(session, firstSlide)).catch(logFailure);
   }
 
@@ -108,7 +117,11 @@ export class SessionRecorder {
     this.pauseTiming();
     const session = this.session.get();
     if (!session) throw new AppError('not-found', 'no Session is running');
-    const record = createSessionRecord(session, this.context.profile.getState().user);
+    const record = createSessionRecord(
+      session,
+      this.captures.listCaptures(),
+      this.context.profile.getState().user,
+    );
     await this.queue.add({
       id: record.id,
       title: `Meeting: ${record.presentationTitle}`,
@@ -120,8 +133,13 @@ export class SessionRecorder {
 
   async discard(): Promise<void> {
     this.pauseTiming();
-    await this.session.set(null);
+    await this.clear();
     this.onReleased();
+  }
+
+  private async clear(): Promise<void> {
+    await this.session.set(null);
+    this.captureStorage.deleteFinishedLogs(() => this.session.get()?.id).catch(logFailure);
   }
 
   private resumeTiming(): void {

@@ -1,5 +1,8 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
+import { showToast } from '@/store/toast-store';
+
+import { assignPresentation } from '../../../../test-support/builders';
 import { pressButton, renderSignedIn, swipeToNextSlide } from '../../../../test-support/render-app';
 import { createRepScenario } from '../../../../test-support/rep-scenario';
 
@@ -12,6 +15,11 @@ async function startMeeting() {
   return { ...scenario, presentation };
 }
 
+async function endMeeting() {
+  await pressButton('End');
+  await pressButton('Continue');
+}
+
 test('acceptance 4: presents every slide offline and saves a local Session', async () => {
   const { server, device } = await startMeeting();
   act(() => device.setConnected(false));
@@ -21,7 +29,7 @@ test('acceptance 4: presents every slide offline and saves a local Session', asy
     expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: slideNumber });
   }
   await swipeToNextSlide();
-  await pressButton('End');
+  await endMeeting();
   await pressButton('Save meeting');
 
   expect(await screen.findByText('3/3')).toBeOnTheScreen();
@@ -35,12 +43,12 @@ test('acceptance 12: records version 1, then plays version 2', async () => {
   act(() => device.setForeground(true));
   await screen.findByText(/Version 2/, { includeHiddenElements: true });
 
-  await pressButton('End');
+  await endMeeting();
   await pressButton('Save meeting');
   await pressButton('Done');
   await pressButton(/^Second edition/);
   await pressButton('Present');
-  await pressButton('End');
+  await endMeeting();
   await pressButton('Save meeting');
 
   await waitFor(() =>
@@ -55,14 +63,14 @@ test('holds the display in Present mode until End', async () => {
   const { device } = await startMeeting();
   expect(device.isInPresentMode).toBe(true);
 
-  await pressButton('End');
+  await endMeeting();
 
   expect(device.isInPresentMode).toBe(false);
 });
 
 test('saves the outcome and notes', async () => {
   const { server } = await startMeeting();
-  await pressButton('End');
+  await endMeeting();
 
   fireEvent.press(await screen.findByRole('radio', { name: 'Negative' }));
   fireEvent.changeText(screen.getByLabelText('Notes'), 'Budget is frozen.');
@@ -77,7 +85,7 @@ test('saves the outcome and notes', async () => {
 
 test('records nothing for a discarded meeting', async () => {
   const { server } = await startMeeting();
-  await pressButton('End');
+  await endMeeting();
 
   await pressButton('Discard this meeting');
   await pressButton('Discard');
@@ -95,4 +103,58 @@ test('changes slide through a screen reader action', async () => {
   });
 
   expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: 'Slide 2 of 3' });
+});
+
+test('shows the client a closing screen without the outcome or notes', async () => {
+  await startMeeting();
+
+  await pressButton('End');
+
+  expect(screen.getByText('Thank you')).toBeOnTheScreen();
+  expect(screen.queryByText(/Positive|Notes/)).toBeNull();
+});
+
+test('reaches any slide from the grid', async () => {
+  await startMeeting();
+
+  await pressButton('All slides');
+  await pressButton('Go to slide 3: Page 3');
+
+  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 3 });
+});
+
+test('shows no toast over a slide', async () => {
+  await startMeeting();
+
+  act(() => showToast({ message: 'Moved to Archived' }));
+
+  expect(screen.queryByText('Moved to Archived')).toBeNull();
+});
+
+test('finishes and uploads a meeting whose presentation was unassigned during it', async () => {
+  const { server, device, presentation } = await startMeeting();
+  assignPresentation(server, presentation.id, {});
+  act(() => device.setForeground(true));
+  await screen.findByText('This presentation isn’t available', { includeHiddenElements: true });
+
+  await swipeToNextSlide();
+  await swipeToNextSlide();
+  await swipeToNextSlide();
+  await endMeeting();
+  await pressButton('Save meeting');
+
+  await waitFor(() => expect(server.listRecords('sessions')[0]?.slideViews).toHaveLength(3));
+});
+
+test('records nothing in a rehearsal', async () => {
+  const { server, device, rep, publishToRep } = createRepScenario();
+  await renderSignedIn(device, rep, `/presentations/${publishToRep().id}`);
+  await pressButton('More options');
+  await pressButton('Rehearse');
+  await screen.findByRole('slider');
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('button', { name: 'Present', disabled: false })).toBeOnTheScreen();
+  expect(server.listRecords('sessions')).toEqual([]);
 });

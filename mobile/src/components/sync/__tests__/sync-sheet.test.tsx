@@ -7,7 +7,14 @@ async function openSheetWithRefusedMeeting() {
   const { server, device, rep, publishToRep } = createRepScenario();
   await renderSignedIn(device, rep, `/presentations/${publishToRep().id}`);
   const removeFault = device.faults.reject('backend.setRecord sessions', 'permission-denied');
-  for (const label of ['Present', 'End', 'Save meeting', 'Done', /^Sync status: 1 failed/]) {
+  for (const label of [
+    'Present',
+    'End',
+    'Continue',
+    'Save meeting',
+    'Done',
+    /^Sync status: 1 failed/,
+  ]) {
     await pressButton(label);
   }
   return { server, removeFault };

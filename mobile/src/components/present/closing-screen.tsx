@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { ToolButton } from '@/components/slides/slide-tools';
+import { ToolsOverlay } from '@/components/slides/tools-overlay';
+import { AppText } from '@/components/ui/app-text';
+import { BrandMark } from '@/components/ui/brand-mark';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { presentColors, spacing } from '@/constants/theme';
+
+/** What the client sees after the last slide. It holds nothing about the meeting's outcome. */
+export function ClosingScreen({ title, onBack }: { title: string; onBack: () => void }) {
+  useHardwareBack(onBack);
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.screen]}>
+      <BrandMark />
+      <AppText role="heading" variant="display" isCentered style={styles.heading}>
+        Thank you
+      </AppText>
+      <AppText color="textMuted" isCentered numberOfLines={3}>
+        {title}
+      </AppText>
+      <ToolsOverlay
+        top={null}
+        bottom={
+          <View style={styles.actions}>
+            <ToolButton icon="chevron-left" label="Back to slides" onPress={onBack} />
+            <ToolButton
+              icon="check"
+              label="Continue"
+              onPress={() => router.navigate('/end-meeting')}
+            />
+          </View>
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.xxl,
+    backgroundColor: presentColors.background,
+  },
+  heading: { marginTop: spacing.lg },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+});

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { MediaThumbnail } from '@/components/content/media-thumbnail';
+import { AppPressable } from '@/components/ui/app-pressable';
+import { AppText } from '@/components/ui/app-text';
+import { borderWidths, getCornerStyle, spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+import type { PlayableSlide } from './playable-slide';
+
+interface SlideChoiceProps {
+  slide: PlayableSlide;
+  index: number;
+  isSelected: boolean;
+  hasCaption?: boolean;
+  onSelect: (index: number) => void;
+}
+
+/** A thumbnail, in the filmstrip or the grid, that goes to its slide. */
+export function SlideChoice({ slide, index, isSelected, hasCaption, onSelect }: SlideChoiceProps) {
+  const { colors } = useTheme();
+  return (
+    <AppPressable
+      role="button"
+      label={`Go to slide ${index + 1}: ${slide.title}`}
+      aria-selected={isSelected}
+      onPress={() => onSelect(index)}
+      style={styles.choice}
+    >
+      <View
+        style={[styles.ring, { borderColor: isSelected ? colors.accent : colors.backgroundClear }]}
+      >
+        <MediaThumbnail content={slide.content} file={slide.page.thumbnail} />
+      </View>
+      {hasCaption && (
+        <AppText variant="caption" color={isSelected ? 'accent' : 'textMuted'} numberOfLines={1}>
+          {index + 1} · {slide.title}
+        </AppText>
+      )}
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: { gap: spacing.xs },
+  ring: { ...getCornerStyle('tile'), borderWidth: borderWidths.focus },
+});

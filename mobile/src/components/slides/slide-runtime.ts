@@ -1,0 +1,27 @@
+import { createContext, use } from 'react';
+
+import type { CaptureLog } from '@/lib/sessions/capture-log';
+
+import type { PlayableSlide } from './playable-slide';
+
+/** What a meeting, or a viewer that records nothing, gives its slides. */
+export interface SlideData {
+  /** By personal field key. */
+  personalValues: Record<string, string>;
+  captures: CaptureLog;
+}
+
+/** What a slide can read and do. Only the active slide may change anything. */
+export interface SlideRuntime extends SlideData {
+  slides: PlayableSlide[];
+  /** An index past either end brings up the tools instead. */
+  showSlide(index: number): void;
+}
+
+export const SlideRuntimeContext = createContext<SlideRuntime | null>(null);
+
+export function useSlideRuntime(): SlideRuntime {
+  const runtime = use(SlideRuntimeContext);
+  if (!runtime) throw new Error('useSlideRuntime requires a SlideRuntimeContext provider');
+  return runtime;
+}
