@@ -78,6 +78,7 @@ export default defineConfig([
     settings: { 'import/internal-regex': '^@/' },
   },
   restrictImports(['domain/**'], ['@deckroam/*', 'node:*', 'firebase*', 'react*']),
+  restrictImports(['player/{src,browser}/**'], [...DEV_CODE, ...SERVER_CODE, '@deckroam/mobile']),
   restrictImports(['functions/**'], [...DEV_CODE, '@deckroam/mobile']),
   ...MOBILE_LAYERS.map(restrictMobileLayer),
   {

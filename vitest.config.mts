@@ -10,7 +10,10 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
-          include: ['{domain,functions,dev,scripts}/**/*.test.ts', 'mobile/src/lib/**/*.test.ts'],
+          include: [
+            '{domain,player,functions,dev,scripts}/**/*.test.ts',
+            'mobile/src/lib/**/*.test.ts',
+          ],
           exclude: ['**/node_modules/**', '**/*.{emulator,s3}.test.ts'],
           testTimeout: 60_000,
         },

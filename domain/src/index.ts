@@ -1,3 +1,4 @@
+export * from './bridge';
 export * from './callables';
 export * from './captures';
 export * from './collections';
@@ -7,6 +8,7 @@ export * from './html-packages';
 export * from './limits';
 export * from './manifests';
 export * from './media';
+export * from './package-archive';
 export * from './presentation-updates';
 export * from './queries';
 export * from './records/assignment';
@@ -15,3 +17,4 @@ export * from './records/organisation';
 export * from './records/presentation';
 export * from './records/session';
 export * from './text';
+export * from './web-storage';

@@ -21,6 +21,12 @@ export const LIMITS = {
   captureCount: 200,
   captureKeyLength: 64,
   captureValueLength: 1_000,
+  /** Characters in the keys and values of a package's web storage, cookies included. */
+  webStorageLength: 200_000,
+  webStorageEntryCount: 1_000,
+  scriptErrorLength: 500,
+  /** Distinct script errors that one page reports. */
+  scriptErrorCount: 10,
   teamsPerUser: 25,
   assigneeCount: 1_000,
   mediaUrlsPerRequest: 1_000,
