@@ -23,11 +23,18 @@ const USER_MESSAGES = {
   'email-in-use': 'This email address already belongs to someone.',
   'file-empty': 'This file is empty.',
   'file-too-large': `This file is larger than the ${LIMITS.fileSizeBytes / 2 ** 20} MB limit.`,
-  'file-unsupported': 'This isn’t a PDF or PowerPoint file. Export it as a PDF and upload that.',
+  'file-unsupported':
+    'This isn’t a PDF, a PowerPoint file or an HTML5 ZIP. Export it as a PDF and upload that.',
   'file-too-complex': 'This file holds too much to convert. Split it, or export it as a PDF.',
   'file-password-protected': 'This file needs a password. Save a copy without one.',
   'file-damaged': 'This file is damaged and can’t be opened. Export it again.',
   'file-too-many-pages': `This file has more than ${LIMITS.pageCount} pages.`,
+  'file-index-missing': 'This ZIP has no index.html. Add one at its top level and zip it again.',
+  'file-zip-too-large': `This ZIP holds more than ${LIMITS.zipEntryCount} files or ${LIMITS.zipUnpackedBytes / 2 ** 20} MB. Remove what the slides don’t use.`,
+  'file-zip-unsafe':
+    'This ZIP has a link or a file that points outside its folder. Zip only the files themselves.',
+  'file-zip-names':
+    'This ZIP has a file name that is too long, isn’t valid, or differs from another only by capitals. Rename it.',
   'file-missing': 'This file is no longer on your phone. Choose it again.',
   'upload-incomplete': 'Part of this file didn’t arrive. Try again.',
   'conversion-timeout': 'This file took too long to convert. Try again, or split it.',

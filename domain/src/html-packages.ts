@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { countSchema } from './fields';
 import { mediaFileSchema, sha256Schema } from './media';
 
 /** A converted HTML5 package. Its pages are UTF-8, and hold neither a CSP nor the bridge. */
@@ -13,5 +14,18 @@ export type HtmlPackage = z.infer<typeof htmlPackageSchema>;
 
 /** By package id: a hash of the package's paths and files. */
 export const htmlPackagesSchema = z.record(sha256Schema, htmlPackageSchema);
+
+export type HtmlPackages = z.infer<typeof htmlPackagesSchema>;
+
+/** What will not work when a package is presented. Each list is bounded. */
+export const packageReportSchema = z.object({
+  remoteUrls: z.array(z.string()),
+  missingFiles: z.array(z.string()),
+  /** Each is a script's path and the reason why it could not be converted. */
+  scriptProblems: z.array(z.string()),
+  /** The number of further items that the lists leave out. */
+  omittedCount: countSchema,
+});
+export type PackageReport = z.infer<typeof packageReportSchema>;
 
 export const htmlPageSchema = z.object({ packageId: sha256Schema, path: z.string() });

@@ -21,6 +21,7 @@ const EXTERNAL_PACKAGES = [
   '@embedpdf/fonts-tc',
   '@embedpdf/pdfium',
   '@google-cloud/functions-framework',
+  'esbuild',
   'firebase-admin',
   'firebase-functions',
   'sharp',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { errorCodeSchema } from '../errors';
 import { countSchema, idSchema, timestampSchema } from '../fields';
+import { packageReportSchema } from '../html-packages';
 import { mediaFileSchema, sha256Schema } from '../media';
 import { assignmentSchema } from './assignment';
 
@@ -17,6 +18,8 @@ export const documentContentSchema = z.object({
   pageIds: z.array(idSchema),
   /** The total size of the manifest and the files that it lists. */
   downloadSizeBytes: countSchema,
+  /** Present for an HTML5 package. */
+  report: packageReportSchema.optional(),
 });
 export type DocumentContent = z.infer<typeof documentContentSchema>;
 

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import {
   type DocumentContent,
   type LibraryDocument,
@@ -15,7 +17,7 @@ import {
   storeMediaFiles,
 } from '../media/media-files';
 import type { ServerContext } from '../server-context';
-import type { ConvertedDocument } from './converter/types';
+import type { ConvertedDocument, ConvertedPackage } from './converter/types';
 import { assignPageIds } from './page-matching/match-pages';
 
 const HASH_CONCURRENCY = 16;
@@ -47,17 +49,31 @@ async function storeFiles(
     return { ...identity, contentType };
   }
 
+  async function addPackage({ files: convertedFiles, scriptPaths }: ConvertedPackage) {
+    const files = await pLimit(HASH_CONCURRENCY).map(
+      convertedFiles,
+      async ({ path, localPath, contentType }) => ({
+        path,
+        file: addFile(await hashFile(localPath), contentType),
+      }),
+    );
+    const id = createHash('sha256').update(JSON.stringify(files)).digest('hex');
+    return { id, content: { files, scriptPaths } };
+  }
+
   const source = addFile(file, conversion.contentType);
+  const htmlPackage = conversion.htmlPackage && (await addPackage(conversion.htmlPackage));
   const pages = await pLimit(HASH_CONCURRENCY).map(
     conversion.pages,
-    async ({ imagePath, thumbnailPath, ...fields }) => ({
+    async ({ imagePath, thumbnailPath, htmlPath, ...fields }) => ({
       image: addFile(await hashFile(imagePath), IMAGE_CONTENT_TYPE),
       thumbnail: addFile(await hashFile(thumbnailPath), IMAGE_CONTENT_TYPE),
       ...fields,
+      ...(htmlPackage && htmlPath && { html: { packageId: htmlPackage.id, path: htmlPath } }),
     }),
   );
   await storeMediaFiles(context, orgId, localFiles, signal);
-  return { source, pages };
+  return { source, pages, packages: htmlPackage && { [htmlPackage.id]: htmlPackage.content } };
 }
 
 /** Converts a file, then stores it with its page images and, last, the manifest that lists them. */
@@ -75,7 +91,7 @@ export function convertAndStoreFile(
     });
     for (const warning of conversion.warnings) logger.warn(`Source ${file.sha256}: ${warning}`);
 
-    const { source, pages: storedPages } = await storeFiles(context, request, conversion);
+    const { source, pages: storedPages, packages } = await storeFiles(context, request, conversion);
     const previousPages = previousContent
       ? listManifestPages(await loadManifest(context, orgId, previousContent.manifest))
       : [];
@@ -86,6 +102,7 @@ export function convertAndStoreFile(
       kind: 'document',
       source,
       pages,
+      packages,
     });
     return {
       status: 'ready',
@@ -94,7 +111,12 @@ export function convertAndStoreFile(
       sourceUrl: source.sha256,
       pageImageUrls: pages.map((page) => page.image.sha256),
       sizeBytes: source.sizeBytes,
-      content: { ...summary, version, pageIds: pages.map(({ id }) => id) },
+      content: {
+        ...summary,
+        version,
+        pageIds: pages.map(({ id }) => id),
+        ...(conversion.htmlPackage && { report: conversion.htmlPackage.report }),
+      },
     };
   });
 }

@@ -1,6 +1,8 @@
 import {
+  createSlideRecord,
   type DraftContent,
   getVersionId,
+  type HtmlPackages,
   type ManifestSlide,
   type Presentation,
   type User,
@@ -51,18 +53,30 @@ async function isRequestPublished(firestore: Firestore, request: VersionRequest)
   return !versions.empty;
 }
 
+/** Returns undefined when no slide is an HTML page. */
+function selectUsedPackages(slides: ManifestSlide[], packages: HtmlPackages) {
+  const usedIds = new Set(slides.map(({ page }) => page.html?.packageId));
+  const entries = Object.entries(packages).filter(([id]) => usedIds.has(id));
+  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+}
+
 /** Stores the manifest of `slides`. Its key is its hash, so a retry stores the same object. */
 export async function storeVersionContent(
   context: ServerContext,
   orgId: string,
   details: Omit<DraftContent, 'slides'>,
-  resolved: { slides: ManifestSlide[]; documentVersions: Record<string, number> },
+  resolved: {
+    slides: ManifestSlide[];
+    documentVersions: Record<string, number>;
+    packages: HtmlPackages;
+  },
 ): Promise<VersionContent> {
   const { slides, documentVersions } = resolved;
   const summary = await storeManifest(context, orgId, {
     schemaVersion: 1,
     kind: 'presentation',
     slides,
+    packages: selectUsedPackages(slides, resolved.packages),
   });
   return {
     ...summary,
@@ -71,12 +85,7 @@ export async function storeVersionContent(
     personalFields: details.personalFields,
     expiresAt: details.expiresAt,
     documentVersions,
-    slides: slides.map(({ id, documentId, pageIndex }, order) => ({
-      id,
-      documentId,
-      pageIndex,
-      order,
-    })),
+    slides: slides.map(createSlideRecord),
   };
 }
 

@@ -2,10 +2,12 @@ import {
   AppError,
   canPublishPages,
   type DraftSlide,
-  getDefaultSlideTitle,
+  type HtmlPackages,
   listManifestPages,
   type ManifestSlide,
   type Page,
+  resolvePageSlide,
+  resolveQuestionSlide,
 } from '@deckroam/domain';
 import pLimit from 'p-limit';
 
@@ -13,11 +15,21 @@ import { loadManifest, MANIFEST_READ_CONCURRENCY } from '../media/manifests';
 import type { ServerContext } from '../server-context';
 import { getOrganisationRecords } from '../store/records';
 
+interface LoadedContent {
+  version: number;
+  pages: Page[];
+  packages?: HtmlPackages;
+}
+
+export function mergePackages(sources: { packages?: HtmlPackages }[]): HtmlPackages {
+  return Object.fromEntries(sources.flatMap(({ packages = {} }) => Object.entries(packages)));
+}
+
 export async function loadDocumentContents(
   context: ServerContext,
   orgId: string,
   documentIds: string[],
-): Promise<Map<string, { version: number; pages: Page[] }>> {
+): Promise<Map<string, LoadedContent>> {
   const documents = await getOrganisationRecords(
     context.firestore,
     'documents',
@@ -30,7 +42,10 @@ export async function loadDocumentContents(
       throw new AppError('document-not-ready', `document ${id} has status ${status}`);
     }
     const manifest = await loadManifest(context, orgId, content.manifest);
-    return [id, { version: content.version, pages: listManifestPages(manifest) }] as const;
+    return [
+      id,
+      { version: content.version, pages: listManifestPages(manifest), packages: manifest.packages },
+    ] as const;
   });
   return new Map(entries);
 }
@@ -40,24 +55,27 @@ export async function resolveSlides(
   context: ServerContext,
   orgId: string,
   slides: DraftSlide[],
-): Promise<{ slides: ManifestSlide[]; documentVersions: Record<string, number> }> {
-  const documentIds = slides.map((slide) => slide.documentId);
+): Promise<{
+  slides: ManifestSlide[];
+  documentVersions: Record<string, number>;
+  packages: HtmlPackages;
+}> {
+  const documentIds = slides.flatMap((slide) => slide.documentId ?? []);
   const contents = await loadDocumentContents(context, orgId, documentIds);
 
-  const resolvedSlides = slides.map(({ id, documentId, pageId, title, notes }, slideIndex) => {
+  const resolvedSlides = slides.map((slide, slideIndex) => {
+    if (slide.question) return resolveQuestionSlide(slide);
+    const { documentId, pageId } = slide;
     const pages = contents.get(documentId)?.pages ?? [];
     const pageIndex = pages.findIndex((page) => page.id === pageId);
     const page = pages[pageIndex];
     if (!page) throw new AppError('page-missing', `document ${documentId} has no page ${pageId}`);
-    return {
-      id,
-      documentId,
-      pageIndex,
-      title: title || getDefaultSlideTitle(page.title, slideIndex),
-      notes: notes ?? page.notes,
-      page,
-    };
+    return resolvePageSlide(slide, slideIndex, page, pageIndex);
   });
   const versions = [...contents].map(([documentId, { version }]) => [documentId, version]);
-  return { slides: resolvedSlides, documentVersions: Object.fromEntries(versions) };
+  return {
+    slides: resolvedSlides,
+    documentVersions: Object.fromEntries(versions),
+    packages: mergePackages([...contents.values()]),
+  };
 }

@@ -15,7 +15,7 @@ import {
 import { loadManifest } from '../media/manifests';
 import type { ServerContext } from '../server-context';
 import { publishNextVersion, storeVersionContent } from './publish-next-version';
-import { loadDocumentContents } from './resolve-slides';
+import { loadDocumentContents, mergePackages } from './resolve-slides';
 import { getOrganisationRecords } from '../store/records';
 
 type Input = ParsedInput<'updatePresentation'>;
@@ -46,8 +46,9 @@ async function buildUpdatedContent(
   if (unconfirmedSlide) {
     throw new AppError('update-outdated', `removedSlideIds lacks ${unconfirmedSlide.id}`);
   }
-  if (plan.slides.length === 0) throw new AppError('page-missing', 'every slide’s page is gone');
-  return storeVersionContent(context, orgId, presentation, plan);
+  if (!plan.slides.some(({ page }) => page)) throw new AppError('page-missing', 'every slide’s page is gone');
+  const packages = mergePackages([manifest, ...documents.values()]);
+  return storeVersionContent(context, orgId, presentation, { ...plan, packages });
 }
 
 export async function updatePresentation(

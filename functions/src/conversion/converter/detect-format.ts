@@ -2,14 +2,15 @@ import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 
-import { AppError, type DocumentKind } from '@deckroam/domain';
+import { AppError, type DocumentKind, isOfficeArchive } from '@deckroam/domain';
 import CFB from 'cfb';
 
+import { convertPackage } from './html/convert-package';
 import { convertPdf } from './pdf/convert-pdf';
 import { convertPpt, convertPptx } from './powerpoint/convert-powerpoint';
 import { findPresentationPart } from './powerpoint/package-parts';
 import type { ConversionRequest, ConvertedContent } from './types';
-import { readZipArchive } from './zip-archive';
+import { readZipArchive, readZipEntries } from './zip-archive';
 
 interface Format {
   kind: DocumentKind;
@@ -22,6 +23,11 @@ const PPT_FORMAT: Format = {
   kind: 'ppt',
   contentType: 'application/vnd.ms-powerpoint',
   convertFile: convertPpt,
+};
+const PACKAGE_FORMAT: Format = {
+  kind: 'html5',
+  contentType: 'application/zip',
+  convertFile: convertPackage,
 };
 
 const PDF_SIGNATURE = '%PDF-';
@@ -47,7 +53,8 @@ export async function detectFormat(inputPath: string): Promise<Format> {
   );
 }
 
-function detectZipFormat(inputPath: string): Promise<Format> {
+async function detectZipFormat(inputPath: string): Promise<Format> {
+  if (!(await readZipEntries(inputPath, isOfficeArchive))) return PACKAGE_FORMAT;
   return readZipArchive(inputPath, async (archive) => {
     const part = await findPresentationPart(archive);
     if (part) return { kind: 'ppt', contentType: part.fileContentType, convertFile: convertPptx };

@@ -1,4 +1,4 @@
-import type { DocumentKind, PageLink } from '@deckroam/domain';
+import type { DocumentKind, PackageReport, PageLink } from '@deckroam/domain';
 
 export interface ConversionRequest {
   inputPath: string;
@@ -22,11 +22,21 @@ export interface ConvertedPage extends PageImages {
   text: string;
   notes: string;
   links: PageLink[];
+  /** The path of the page within its HTML5 package. */
+  htmlPath?: string;
+}
+
+export interface ConvertedPackage {
+  /** `path` is relative to the package's root, and `localPath` is absolute. */
+  files: { path: string; localPath: string; contentType: string }[];
+  scriptPaths: string[];
+  report: PackageReport;
 }
 
 export interface ConvertedContent {
   warnings: string[];
   pages: ConvertedPage[];
+  htmlPackage?: ConvertedPackage;
 }
 
 export interface ConvertedDocument extends ConvertedContent {

@@ -1,12 +1,13 @@
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
-import { AppError, LIMITS } from '@deckroam/domain';
-import { type Entry, openPromise, type ZipFile } from 'yauzl';
+import { AppError, decodeZipEntryName, LIMITS, type ZipEntry } from '@deckroam/domain';
+import { type Entry, getFileNameLowLevel, openPromise, type ZipFile } from 'yauzl';
 
 const MAXIMUM_ENTRY_COUNT = 20_000;
 const MAXIMUM_UNCOMPRESSED_SIZE_BYTES = 4 * LIMITS.fileSizeBytes;
 const MAXIMUM_BUFFERED_ENTRY_SIZE_BYTES = 32 * 2 ** 20;
+const UNICODE_PATH_FIELD_ID = 0x7075;
 
 export interface ZipArchive {
   entryNames: string[];
@@ -37,6 +38,42 @@ export async function readZipArchive<Result>(
   } finally {
     zipFile.close();
   }
+}
+
+interface ReadableZipEntry extends ZipEntry {
+  openStream(): Promise<Readable>;
+}
+
+/** Opens an archive for the duration of `read`, which gets every entry with its name unchecked. */
+export async function readZipEntries<Result>(
+  inputPath: string,
+  read: (entries: ReadableZipEntry[]) => Result | Promise<Result>,
+): Promise<Result> {
+  const options = { autoClose: false, decodeStrings: false };
+  const zipFile = await openPromise(inputPath, options).catch(throwZipError);
+  try {
+    return await read(await listUncheckedEntries(zipFile).catch(throwZipError));
+  } finally {
+    zipFile.close();
+  }
+}
+
+async function listUncheckedEntries(zipFile: ZipFile): Promise<ReadableZipEntry[]> {
+  assertAtMost('entryCount', zipFile.entryCount, MAXIMUM_ENTRY_COUNT);
+  const entries: ReadableZipEntry[] = [];
+  for await (const entry of zipFile.eachEntry()) {
+    const { fileNameRaw, extraFields, uncompressedSize, generalPurposeBitFlag } = entry;
+    entries.push({
+      name: extraFields.some(({ id }) => id === UNICODE_PATH_FIELD_ID)
+        ? getFileNameLowLevel(generalPurposeBitFlag, fileNameRaw, extraFields, true)
+        : decodeZipEntryName(fileNameRaw),
+      uncompressedSize,
+      generalPurposeBitFlag,
+      externalFileAttributes: entry.externalFileAttributes,
+      openStream: () => zipFile.openReadStreamPromise(entry),
+    });
+  }
+  return entries;
 }
 
 export function throwZipError(cause: unknown): never {

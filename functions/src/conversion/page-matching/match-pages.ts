@@ -1,4 +1,4 @@
-import { createPageId, type Page } from '@deckroam/domain';
+import { createPageId, foldPath, type Page } from '@deckroam/domain';
 
 import { PagePairs, type Side } from './page-pairs';
 import { createTextComparer, listWords, type TextSimilarity } from './text-similarity';
@@ -73,7 +73,9 @@ function matchPages(pages: Record<Side, UnidentifiedPage[]>): PagePairs {
     previous: pages.previous.map(getValue),
     next: pages.next.map(getValue),
   });
-  const hashes = mapPages((page) => page.image.sha256);
+  const htmlPaths = mapPages((page) => foldPath(page.html?.path ?? ''));
+  // The image of an HTML page is only its cover, which other pages can share.
+  const hashes = mapPages((page) => (page.html ? '' : page.image.sha256));
   const words = mapPages((page, index) => listWords(page.text, index));
   const texts = {
     previous: words.previous.map((pageWords) => pageWords.join(' ')),
@@ -81,9 +83,10 @@ function matchPages(pages: Record<Side, UnidentifiedPage[]>): PagePairs {
   };
   const pairs = new PagePairs({ previous: pages.previous.length, next: pages.next.length });
 
+  pairUniqueKeys(pairs, htmlPaths);
   pairUniqueKeys(pairs, hashes);
   pairDuplicateKeys(pairs, hashes);
-  pairInOrder(pairs, (side, index) => hashes[side][index] ?? null);
+  pairInOrder(pairs, (side, index) => hashes[side][index] || null);
   pairUniqueKeys(pairs, texts);
 
   const compareText = createTextComparer(words.previous, words.next);
