@@ -16,6 +16,7 @@ export * from './records/assignment';
 export * from './records/document';
 export * from './records/organisation';
 export * from './records/presentation';
+export * from './records/script-error';
 export * from './records/session';
 export * from './slide-resolution';
 export * from './text';

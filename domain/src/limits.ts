@@ -15,7 +15,19 @@ export const LIMITS = {
   changeNoteLength: 500,
   personalFieldCount: 20,
   fieldLabelLength: 60,
-  /** All the speaker notes of a draft. Its other fields fit in the rest of Firestore's 1 MiB. */
+  slideKeyLength: 40,
+  /** On one slide. */
+  textBoxCount: 6,
+  textBoxLength: 300,
+  optionCount: 8,
+  optionLength: 80,
+  /** With a unit in brackets, an answer's name fits `captureKeyLength`. */
+  answerNameLength: 48,
+  unitLength: 12,
+  /**
+   * All the speaker notes, text boxes, questions, keys and entry files of a draft. Its other fields
+   * fit in the rest of Firestore's 1 MiB.
+   */
   notesSizeBytes: 700_000,
   textLength: 10_000,
   captureCount: 200,
@@ -27,6 +39,7 @@ export const LIMITS = {
   scriptErrorLength: 500,
   /** Distinct script errors that one page reports. */
   scriptErrorCount: 10,
+  scriptErrorLength: 300,
   teamsPerUser: 25,
   assigneeCount: 1_000,
   mediaUrlsPerRequest: 1_000,

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { countSchema, idSchema } from './fields';
 import { htmlPackagesSchema, htmlPageSchema } from './html-packages';
 import { deduplicateFiles, type MediaFile, mediaFileSchema } from './media';
+import { absentSchema, pageSlideShape, questionSlideShape } from './slide-options';
 
 /** `x`, `y`, `width` and `height` are fractions of the page image, from its top left corner. */
 export const pageLinkSchema = z.object({
@@ -51,18 +52,25 @@ export const documentManifestSchema = z.object({
 });
 export type DocumentManifest = z.infer<typeof documentManifestSchema>;
 
-export const manifestSlideSchema = z.object({
-  id: idSchema,
+const manifestSlideBaseSchema = z.object({ id: idSchema, title: z.string(), notes: z.string() });
+
+const pageManifestSlideSchema = manifestSlideBaseSchema.extend({
+  ...pageSlideShape,
   documentId: idSchema,
   pageIndex: countSchema,
-  title: z.string(),
-  notes: z.string(),
-  /** A name by which a slide's script can go to this slide. */
-  key: z.string().optional(),
-  /** One of the package's `scriptPaths`, run after the page's own scripts. */
-  entryFile: z.string().optional(),
   page: pageSchema,
 });
+export type PageManifestSlide = z.infer<typeof pageManifestSlideSchema>;
+
+const questionManifestSlideSchema = manifestSlideBaseSchema.extend({
+  ...questionSlideShape,
+  pageIndex: absentSchema,
+  page: absentSchema,
+});
+export type QuestionManifestSlide = z.infer<typeof questionManifestSlideSchema>;
+
+/** Test `slide.page` or `slide.question` to narrow it. */
+export const manifestSlideSchema = z.union([pageManifestSlideSchema, questionManifestSlideSchema]);
 export type ManifestSlide = z.infer<typeof manifestSlideSchema>;
 
 /** The playable content of one published version, stored as a JSON media file. */
@@ -82,7 +90,9 @@ export const manifestSchema = z.discriminatedUnion('kind', [
 export type Manifest = z.infer<typeof manifestSchema>;
 
 export function listManifestPages(manifest: Manifest): Page[] {
-  return manifest.kind === 'document' ? manifest.pages : manifest.slides.map((slide) => slide.page);
+  return manifest.kind === 'document'
+    ? manifest.pages
+    : manifest.slides.flatMap((slide) => slide.page ?? []);
 }
 
 /** Lists each file that `manifest` refers to, once. */

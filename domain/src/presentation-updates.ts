@@ -1,5 +1,10 @@
 import { LIMITS } from './limits';
-import { isPageAddedAfter, type ManifestSlide, type Page } from './manifests';
+import {
+  isPageAddedAfter,
+  type ManifestSlide,
+  type Page,
+  type PageManifestSlide,
+} from './manifests';
 import { truncateText } from './text';
 
 /** The current pages of a document. */
@@ -13,9 +18,9 @@ export interface UpdatePlan {
   /** The slides of the next version. */
   slides: ManifestSlide[];
   documentVersions: Record<string, number>;
-  changedSlides: { previous: ManifestSlide; next: ManifestSlide }[];
+  changedSlides: { previous: PageManifestSlide; next: PageManifestSlide }[];
   /** The slides whose page is gone. */
-  removedSlides: ManifestSlide[];
+  removedSlides: PageManifestSlide[];
   /** The number of pages that were added since the version was published. */
   newPageCount: number;
 }
@@ -26,7 +31,7 @@ export function getDefaultSlideTitle(pageTitle: string, slideIndex: number): str
 }
 
 /** A title or notes that came from the previous page follow `page`; custom ones stay. */
-function applyPage(slide: ManifestSlide, page: Page, previousIndex: number, nextIndex: number) {
+function applyPage(slide: PageManifestSlide, page: Page, previousIndex: number, nextIndex: number) {
   const hasDefaultTitle = slide.title === getDefaultSlideTitle(slide.page.title, previousIndex);
   return {
     ...slide,
@@ -37,7 +42,7 @@ function applyPage(slide: ManifestSlide, page: Page, previousIndex: number, next
 }
 
 /** Omits page indexes, which shift whenever a page is inserted. */
-function serialiseVisibleContent({ page, notes }: ManifestSlide): string {
+function serialiseVisibleContent({ page, notes }: PageManifestSlide): string {
   const urls = page.links.map(({ target }) => ('url' in target ? target.url : null));
   return JSON.stringify([page.image.sha256, notes, urls]);
 }
@@ -56,6 +61,7 @@ export function planUpdate(
   };
 
   published.slides.forEach((previous, previousIndex) => {
+    if (previous.question) return void plan.slides.push(previous);
     const pages = documents.get(previous.documentId)?.pages;
     const pageIndex = pages?.findIndex(({ id }) => id === previous.page.id) ?? previous.pageIndex;
     const page = pages ? pages[pageIndex] : previous.page;

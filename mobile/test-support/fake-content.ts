@@ -1,5 +1,7 @@
 import {
   AppError,
+  createSlideRecord,
+  resolveQuestionSlide,
   getVersionId,
   type LibraryDocument,
   listManifestFiles,
@@ -78,15 +80,16 @@ export function completeConversion(
 }
 
 function resolveSlide(server: FakeServer, slide: DraftSlide): ManifestSlide {
-  const { id, documentId, pageId, title, notes } = slide;
+  if (slide.question) return resolveQuestionSlide(slide);
+  const { pageId, title, notes, ...options } = slide;
+  const { documentId } = slide;
   const content = server.getRecord('documents', documentId)?.content;
   if (!content) throw new AppError('document-not-ready', `document ${documentId} has no content`);
   const pageIndex = content.pageIds.indexOf(pageId);
   const page = listManifestPages(server.media.readManifest(content.manifest))[pageIndex];
   if (!page) throw new AppError('page-missing', `document ${documentId} has no page ${pageId}`);
   return {
-    id,
-    documentId,
+    ...options,
     pageIndex,
     page,
     title: title ?? page.title,
@@ -114,17 +117,14 @@ export function publishVersion(
     version: (previous?.version ?? 0) + 1,
     publishedAt: Date.now(),
     documentVersions: Object.fromEntries(
-      slides.map(({ documentId }) => [
-        documentId,
-        server.requireRecord('documents', documentId).content?.version ?? 1,
-      ]),
+      slides
+        .flatMap(({ documentId }) => documentId ?? [])
+        .map((documentId) => [
+          documentId,
+          server.requireRecord('documents', documentId).content?.version ?? 1,
+        ]),
     ),
-    slides: slides.map(({ id, documentId, pageIndex }, order) => ({
-      id,
-      documentId,
-      pageIndex,
-      order,
-    })),
+    slides: slides.map(createSlideRecord),
   };
   server.setRecord('presentationVersions', {
     ...fields,

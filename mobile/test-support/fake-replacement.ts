@@ -1,5 +1,6 @@
 import {
   AppError,
+  createSlideRecord,
   documentManifestSchema,
   getVersionId,
   isUpdateNeeded,
@@ -56,7 +57,7 @@ export function publishUpdate(
     ...storeManifest(server, { schemaVersion: 1, kind: 'presentation', slides: plan.slides }),
     version: previous.version + 1,
     documentVersions: plan.documentVersions,
-    slides: plan.slides.map(({ page, title, notes, ...slide }, order) => ({ ...slide, order })),
+    slides: plan.slides.map(createSlideRecord),
   };
   server.setRecord('presentationVersions', {
     ...presentation,

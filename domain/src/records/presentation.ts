@@ -10,6 +10,7 @@ import {
 } from '../fields';
 import { LIMITS } from '../limits';
 import { mediaFileSchema } from '../media';
+import { pageSlideShape, questionSlideShape } from '../slide-options';
 import { assignmentSchema } from './assignment';
 import type { LibraryDocument } from './document';
 
@@ -22,26 +23,44 @@ export type PersonalField = z.infer<typeof personalFieldSchema>;
 
 export const slideSchema = z.object({
   id: idSchema,
-  documentId: idSchema,
-  pageIndex: countSchema,
+  /** A question slide has neither `documentId` nor `pageIndex`. */
+  documentId: idSchema.optional(),
+  pageIndex: countSchema.optional(),
+  entryFile: pageSlideShape.entryFile,
   order: countSchema,
 });
 export type Slide = z.infer<typeof slideSchema>;
 
-export const draftSlideSchema = z.object({
+const draftSlideBaseSchema = z.object({
   /** Stable across versions. */
   id: idSchema,
-  documentId: idSchema,
-  pageId: idSchema,
-  /** Null selects the page's own title. */
+  /** Null selects the page's own title, or the question's prompt. */
   title: createTextSchema(LIMITS.titleLength).nullable(),
   /** Null selects the page's own speaker notes. */
   notes: createTextSchema(LIMITS.textLength).nullable(),
 });
+
+const pageDraftSlideSchema = draftSlideBaseSchema.extend({
+  ...pageSlideShape,
+  documentId: idSchema,
+  pageId: idSchema,
+});
+export type PageDraftSlide = z.infer<typeof pageDraftSlideSchema>;
+
+const questionDraftSlideSchema = draftSlideBaseSchema.extend(questionSlideShape);
+export type QuestionDraftSlide = z.infer<typeof questionDraftSlideSchema>;
+
+/** Test `slide.question` to narrow it. */
+export const draftSlideSchema = z.union([pageDraftSlideSchema, questionDraftSlideSchema]);
 export type DraftSlide = z.infer<typeof draftSlideSchema>;
 
-function measureNotesBytes(slides: DraftSlide[]): number {
-  return new TextEncoder().encode(slides.map(({ notes }) => notes ?? '').join('')).length;
+/** Measures the fields that `LIMITS.notesSizeBytes` covers. */
+function measureOptionalBytes(slides: DraftSlide[]): number {
+  const texts = slides.map(({ notes, key, entryFile, textBoxes, question }) => {
+    const json = JSON.stringify({ key, entryFile, textBoxes, question });
+    return (notes ?? '') + json.slice('{'.length, -'}'.length);
+  });
+  return new TextEncoder().encode(texts.join('')).length;
 }
 
 /** What the editor edits. The title and the slide list may be empty until publication. */
@@ -52,8 +71,8 @@ export const draftContentSchema = z.object({
     .array(draftSlideSchema)
     .max(LIMITS.slideCount, `A presentation can have up to ${LIMITS.slideCount} slides.`)
     .refine(
-      (slides) => measureNotesBytes(slides) <= LIMITS.notesSizeBytes,
-      'This presentation has no room for more notes. Shorten the notes of some slides.',
+      (slides) => measureOptionalBytes(slides) <= LIMITS.notesSizeBytes,
+      'This presentation has no room for more notes or text. Shorten those of some slides.',
     ),
   personalFields: z
     .array(personalFieldSchema)
@@ -68,6 +87,10 @@ export const publishableContentSchema = draftContentSchema.extend({
   title: titleSchema,
   slides: draftContentSchema.shape.slides
     .min(1, 'Add at least one slide.')
+    .refine(
+      (slides) => slides.some((slide) => !slide.question),
+      'Add a slide from a document, for the cover.',
+    )
     .refine((slides) => new Set(slides.map((slide) => slide.id)).size === slides.length),
 });
 

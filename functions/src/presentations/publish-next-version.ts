@@ -55,7 +55,7 @@ async function isRequestPublished(firestore: Firestore, request: VersionRequest)
 
 /** Returns undefined when no slide is an HTML page. */
 function selectUsedPackages(slides: ManifestSlide[], packages: HtmlPackages) {
-  const usedIds = new Set(slides.map(({ page }) => page.html?.packageId));
+  const usedIds = new Set(slides.map(({ page }) => page?.html?.packageId));
   const entries = Object.entries(packages).filter(([id]) => usedIds.has(id));
   return entries.length > 0 ? Object.fromEntries(entries) : undefined;
 }

@@ -46,7 +46,8 @@ async function buildUpdatedContent(
   if (unconfirmedSlide) {
     throw new AppError('update-outdated', `removedSlideIds lacks ${unconfirmedSlide.id}`);
   }
-  if (!plan.slides.some(({ page }) => page)) throw new AppError('page-missing', 'every slide’s page is gone');
+  if (!plan.slides.some(({ page }) => page))
+    throw new AppError('page-missing', 'every slide’s page is gone');
   const packages = mergePackages([manifest, ...documents.values()]);
   return storeVersionContent(context, orgId, presentation, { ...plan, packages });
 }

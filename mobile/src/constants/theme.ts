@@ -145,3 +145,6 @@ export const pointerAppearance = {
   ring: '#FFFFFF',
   glow: '0 0 14px 6px #FF3B3099',
 } as const;
+
+/** The gradient behind a question slide, from its top left corner. */
+export const questionBackdrop = ['#232858', '#0E1022'] as const;

@@ -51,7 +51,9 @@ export function ChoosePagesScreen() {
   const isEveryPageChosen = chosenIds.length === pageIds.length;
   const excessCount = slides.length + chosenIds.length - LIMITS.slideCount;
   const usedIds = new Set(
-    slides.filter((slide) => slide.documentId === documentId).map((slide) => slide.pageId),
+    slides.flatMap((slide) =>
+      !slide.question && slide.documentId === documentId ? slide.pageId : [],
+    ),
   );
 
   function togglePage(pageId: string) {

@@ -1,4 +1,4 @@
-import { getDefaultSlideTitle, listManifestPages } from '@deckroam/domain';
+import { listManifestPages, resolvePageSlide, resolveQuestionSlide } from '@deckroam/domain';
 import { useQueries } from '@tanstack/react-query';
 
 import { navigateBack } from '@/components/navigation/navigate-back';
@@ -28,6 +28,11 @@ export function PreviewScreen() {
   });
 
   const playableSlides = slides.flatMap((slide, index): PlayableSlide[] => {
+    if (slide.question) {
+      // A question has no files, so any version will do.
+      const content = contents[0] ?? published.content;
+      return content ? [{ ...resolveQuestionSlide(slide), content }] : [];
+    }
     const contentIndex = contents.findIndex(({ source }) => source.id === slide.documentId);
     const manifest = manifests[contentIndex]?.data;
     const { page, content } = findSlidePage(slide, published, {
@@ -35,9 +40,8 @@ export function PreviewScreen() {
       pages: manifest ? listManifestPages(manifest) : [],
     });
     if (!page || !content) return [];
-    const title = slide.title ?? getDefaultSlideTitle(page.title, index);
     const pageIndex = manifest ? listManifestPages(manifest).indexOf(page) : -1;
-    return [{ ...slide, title, notes: slide.notes ?? page.notes, pageIndex, page, content }];
+    return [{ ...resolvePageSlide(slide, index, page, pageIndex), content }];
   });
 
   if (playableSlides.length === slides.length && slides.length > 0) {

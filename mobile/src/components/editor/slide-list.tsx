@@ -11,6 +11,7 @@ import { useDraftEditor, useDraftEditorState } from '@/hooks/use-draft-editor';
 import { useServices } from '@/hooks/use-services';
 import type { DocumentSummary } from '@/lib/content/catalogue-records';
 import { insertSlide, removeSlide } from '@/lib/editor/draft-content';
+import { findSlideDocument } from '@/lib/editor/publish-checks';
 import { formatCount } from '@/lib/format';
 
 import { ReorderableRows } from './reorderable-rows';
@@ -91,7 +92,7 @@ export function SlideList({ header, documentsById }: SlideListProps) {
           <SlideRow
             slide={slide}
             index={index}
-            document={documentsById.get(slide.documentId)}
+            document={findSlideDocument(slide, documentsById)}
             isExpanded={slide.id === selectedSlideId}
             onPress={() => setSelectedSlideId(slide.id === selectedSlideId ? null : slide.id)}
           >
@@ -110,7 +111,7 @@ export function SlideList({ header, documentsById }: SlideListProps) {
           key={selectedSlide.id}
           slide={selectedSlide}
           index={selectedIndex}
-          document={documentsById.get(selectedSlide.documentId)}
+          document={findSlideDocument(selectedSlide, documentsById)}
           isVisible={isEditingText}
           onClose={() => setIsEditingText(false)}
         />

@@ -1,8 +1,9 @@
-import { type DraftSlide, getDefaultSlideTitle } from '@deckroam/domain';
+import { type DraftSlide } from '@deckroam/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MediaThumbnail } from '@/components/content/media-thumbnail';
+import { QUESTION_KINDS } from '@/components/questions/question-kinds';
+import { SlideThumbnail } from '@/components/slides/slide-thumbnail';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
@@ -13,6 +14,7 @@ import { useSlidePage } from '@/hooks/use-slide-page';
 import { useTheme } from '@/hooks/use-theme';
 import type { DocumentSummary } from '@/lib/content/catalogue-records';
 import { getSlideProblem, type SlideProblem } from '@/lib/editor/publish-checks';
+import { getDefaultTitle } from '@/lib/editor/slide-page';
 
 import { DragHandle } from './drag-handle';
 
@@ -23,6 +25,14 @@ const PROBLEM_LABELS: Record<SlideProblem, string> = {
   'document-not-ready': 'Its document isn’t ready',
   'page-missing': 'No longer in its document',
 };
+
+function describeSource(slide: DraftSlide, document: DocumentSummary | undefined): string {
+  if (slide.question) {
+    return `${QUESTION_KINDS[slide.question.kind].label} question · ${slide.question.answerName}`;
+  }
+  const pageIndex = document?.content?.pageIds.indexOf(slide.pageId) ?? 0;
+  return `Page ${pageIndex + 1} · ${document?.title}`;
+}
 
 interface SlideRowProps {
   slide: DraftSlide;
@@ -38,9 +48,8 @@ export function SlideRow({ slide, index, document, isExpanded, onPress, children
   const { colors } = useTheme();
   const { page, content } = useSlidePage(slide, document);
   const problem = getSlideProblem(slide, document);
-  const title = slide.title ?? getDefaultSlideTitle(page?.title ?? '', index);
-  const pageIndex = document?.content?.pageIds.indexOf(slide.pageId) ?? 0;
-  const subtitle = problem ? PROBLEM_LABELS[problem] : `Page ${pageIndex + 1} · ${document?.title}`;
+  const title = slide.title ?? getDefaultTitle(slide, page, index);
+  const subtitle = problem ? PROBLEM_LABELS[problem] : describeSource(slide, document);
 
   return (
     <View style={isExpanded && { backgroundColor: colors.surfaceStrong }}>
@@ -57,7 +66,7 @@ export function SlideRow({ slide, index, document, isExpanded, onPress, children
           <AppText variant="badge" color="textMuted" isTabular isCentered style={styles.number}>
             {index + 1}
           </AppText>
-          <MediaThumbnail content={content} file={page?.thumbnail} width={THUMBNAIL_WIDTH} />
+          <SlideThumbnail slide={{ ...slide, page, content }} width={THUMBNAIL_WIDTH} />
           <View style={styles.text}>
             <AppText numberOfLines={2}>{title}</AppText>
             {problem ? (

@@ -2,9 +2,9 @@ import { calculateDurationMs, type Session } from '@deckroam/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { MediaThumbnail } from '@/components/content/media-thumbnail';
 import { navigateBack } from '@/components/navigation/navigate-back';
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
+import { SlideThumbnail } from '@/components/slides/slide-thumbnail';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { MeterRow } from '@/components/ui/meter-row';
@@ -60,7 +60,7 @@ function MeetingSummary({ session }: { session: Session }) {
   const content = installed ?? (presentation ? getPresentationContent(presentation) : null);
   const manifest = useManifest(content).data;
   const slides = manifest?.kind === 'presentation' ? manifest.slides : [];
-  const thumbnails = new Map(slides.map((slide) => [slide.id, slide.page.thumbnail]));
+  const slidesById = new Map(slides.map((slide) => [slide.id, slide]));
   const views = [...session.slideViews].sort((first, second) => second.ms - first.ms);
   const longestMs = views[0]?.ms || 1;
 
@@ -121,9 +121,8 @@ function MeetingSummary({ session }: { session: Session }) {
               value={formatDuration(item.ms)}
               fraction={item.ms / longestMs}
               leading={
-                <MediaThumbnail
-                  content={content}
-                  file={thumbnails.get(item.slideId)}
+                <SlideThumbnail
+                  slide={{ ...slidesById.get(item.slideId), content }}
                   width={THUMBNAIL_WIDTH}
                 />
               }

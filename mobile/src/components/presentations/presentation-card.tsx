@@ -52,7 +52,7 @@ export function PresentationCard({ presentation }: { presentation: PresentationS
 
 export function DraftCard({ title, draft }: { title: string; draft: PresentationDraft }) {
   const isPublished = usePresentation(draft.id) !== undefined;
-  const firstSlide = draft.slides[0];
+  const firstSlide = draft.slides.find((slide) => !slide.question);
   const document = useDocuments().find(({ id }) => id === firstSlide?.documentId);
   const content = document ? getDocumentContent(document) : null;
   const manifest = useManifest(content).data;

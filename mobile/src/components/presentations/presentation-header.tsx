@@ -37,7 +37,7 @@ export function PresentationHeader({ presentation, content, slides }: Presentati
   const installed = useInstalledVersion(content.itemId);
   const activity = useDownloadActivity(content.itemId);
   const coverUri = useMediaUri(content, content.cover);
-  const imageUri = useMediaUri(content, slides[0]?.page.image);
+  const imageUri = useMediaUri(content, slides.find(({ page }) => page)?.page?.image);
   const publishedDay = formatDay(presentation.publishedAt, useCurrentTime());
   const ownerName = useDisplayName(presentation.createdBy);
   const isSideBySide = useLayoutMetrics(sizes.maxGridWidth).contentWidth > sizes.maxContentWidth;

@@ -1,7 +1,7 @@
 import type { ManifestSlide } from '@deckroam/domain';
 import { StyleSheet } from 'react-native';
 
-import { MediaThumbnail } from '@/components/content/media-thumbnail';
+import { SlideThumbnail } from '@/components/slides/slide-thumbnail';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { spacing } from '@/constants/theme';
@@ -23,7 +23,7 @@ export function SlideTile({ content, slide, slideNumber, onPress }: SlideTilePro
       onPress={onPress}
       style={styles.tile}
     >
-      <MediaThumbnail content={content} file={slide.page.thumbnail} radius="tile" />
+      <SlideThumbnail slide={{ ...slide, content }} radius="tile" />
       <AppText variant="caption" color="textMuted" numberOfLines={1}>
         {slideNumber} · {slide.title}
       </AppText>

@@ -1,4 +1,4 @@
-import type { ManifestSlide } from '@deckroam/domain';
+import type { PageManifestSlide } from '@deckroam/domain';
 import { StyleSheet, View } from 'react-native';
 
 import { MediaThumbnail } from '@/components/content/media-thumbnail';
@@ -13,12 +13,12 @@ import type { PresentationUpdate } from '@/lib/replace/presentation-updates';
 
 interface SlideChangeRowProps {
   update: PresentationUpdate;
-  previous: ManifestSlide;
+  previous: PageManifestSlide;
   /** Absent when the slide's page is gone. */
-  next?: ManifestSlide;
+  next?: PageManifestSlide;
 }
 
-function describeChange(previous: ManifestSlide, next: ManifestSlide | undefined): string {
+function describeChange(previous: PageManifestSlide, next: PageManifestSlide | undefined): string {
   if (!next) return 'No longer in the file';
   if (next.page.image.sha256 !== previous.page.image.sha256) return 'Changed';
   return next.notes === previous.notes ? 'Links changed' : 'Notes changed';

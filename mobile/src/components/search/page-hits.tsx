@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { MediaThumbnail } from '@/components/content/media-thumbnail';
+import { SlideThumbnail } from '@/components/slides/slide-thumbnail';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { RowGroup } from '@/components/ui/row-group';
@@ -76,7 +76,7 @@ function PageHitRow({ hit, query }: { hit: PageHit; query: string }) {
       onPress={() => openHit(hit)}
       style={styles.row}
     >
-      <MediaThumbnail content={content} file={page.thumbnail} width={THUMBNAIL_WIDTH} />
+      <SlideThumbnail slide={{ ...page.slide, content }} width={THUMBNAIL_WIDTH} />
       <View style={styles.text}>
         <AppText variant="labelStrong" numberOfLines={1}>
           {page.title || position}

@@ -1,3 +1,4 @@
+import type { PageManifestSlide } from '@deckroam/domain';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,8 +9,12 @@ import { useMediaUri } from '@/hooks/use-media';
 import { useIsConnected } from '@/hooks/use-workspace';
 
 import type { PlayableSlide } from './playable-slide';
+import { useSlideRuntime } from './slide-runtime';
+import { TextBoxLayer } from './text-box-layer';
 
-export function PageSlide({ slide: { title, page, content } }: { slide: PlayableSlide }) {
+export function PageSlide({ slide }: { slide: PlayableSlide & PageManifestSlide }) {
+  const { title, page, content, textBoxes } = slide;
+  const { personalValues } = useSlideRuntime();
   const imageUri = useMediaUri(content, page.image);
   const thumbnailUri = useMediaUri(content, page.thumbnail);
   const isConnected = useIsConnected();
@@ -37,6 +42,9 @@ export function PageSlide({ slide: { title, page, content } }: { slide: Playable
         <AppText color="textMuted" isCentered>
           {isConnected && failedUris.length === 0 ? 'Loading…' : 'This page isn’t on your phone.'}
         </AppText>
+      )}
+      {uri && textBoxes && (
+        <TextBoxLayer textBoxes={textBoxes} page={page} personalValues={personalValues} />
       )}
     </View>
   );

@@ -28,5 +28,6 @@ export function listPlayableSlides(content: VersionReference, manifest: Manifest
 export type SlideInteraction = 'image' | 'form' | 'web';
 
 export function getSlideInteraction(slide: PlayableSlide): SlideInteraction {
+  if (slide.question) return 'form';
   return slide.page.html ? 'web' : 'image';
 }

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MediaThumbnail } from '@/components/content/media-thumbnail';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { borderWidths, getCornerStyle, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import type { PlayableSlide } from './playable-slide';
+import { useSlideRuntime } from './slide-runtime';
+import { SlideThumbnail } from './slide-thumbnail';
 
 interface SlideChoiceProps {
   slide: PlayableSlide;
@@ -19,6 +20,7 @@ interface SlideChoiceProps {
 /** A thumbnail, in the filmstrip or the grid, that goes to its slide. */
 export function SlideChoice({ slide, index, isSelected, hasCaption, onSelect }: SlideChoiceProps) {
   const { colors } = useTheme();
+  const { personalValues } = useSlideRuntime();
   return (
     <AppPressable
       role="button"
@@ -30,7 +32,7 @@ export function SlideChoice({ slide, index, isSelected, hasCaption, onSelect }: 
       <View
         style={[styles.ring, { borderColor: isSelected ? colors.accent : colors.backgroundClear }]}
       >
-        <MediaThumbnail content={slide.content} file={slide.page.thumbnail} />
+        <SlideThumbnail slide={slide} personalValues={personalValues} />
       </View>
       {hasCaption && (
         <AppText variant="caption" color={isSelected ? 'accent' : 'textMuted'} numberOfLines={1}>

@@ -1,3 +1,5 @@
+import { QuestionThumbnail } from '@/components/questions/question-thumbnail';
+
 import { PageSlide } from './page-slide';
 import type { PlayableSlide } from './playable-slide';
 
@@ -9,5 +11,6 @@ export interface SlideContentProps {
 }
 
 export function SlideContent({ slide }: SlideContentProps) {
+  if (slide.question) return <QuestionThumbnail question={slide.question} />;
   return <PageSlide slide={slide} />;
 }

@@ -57,7 +57,7 @@ export function SlideShow({
   }
 
   function handleTap(position: Point): void {
-    const target = currentSlide && findLink(currentSlide.page, position)?.target;
+    const target = currentSlide?.page && findLink(currentSlide.page, position)?.target;
     if (target && 'url' in target && isLinkAllowed(target.url)) {
       setLinkUrl(target.url);
       return setOverlay('link');

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -24,6 +25,8 @@ interface ThumbnailProps {
   label?: string;
   /** Identifies the image across list recycling. Pass it when `uri` is signed and changes. */
   recyclingKey?: string;
+  /** Drawn over the image, and hidden from screen readers. */
+  children?: ReactNode;
 }
 
 /** A 16:9 frame. An image of another shape is letterboxed, never cropped. */
@@ -34,6 +37,7 @@ export function Thumbnail({
   placeholderIcon = 'image',
   label,
   recyclingKey,
+  children,
 }: ThumbnailProps) {
   const { colors } = useTheme();
   const cornerStyle = radius === 'cardTop' ? styles.cardTop : getCornerStyle(radius);
@@ -57,6 +61,11 @@ export function Thumbnail({
         />
       ) : (
         <Icon name={placeholderIcon} color="textMuted" />
+      )}
+      {children && (
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          {children}
+        </View>
       )}
 
       <View

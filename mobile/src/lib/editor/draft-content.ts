@@ -15,13 +15,19 @@ export const tagSchema = createTextSchema(LIMITS.tagLength).min(1, 'Enter a tag.
 
 /** Reverses publishing: a title or notes that came from the page follow the page again. */
 export function createDraftSlides(slides: ManifestSlide[]): DraftSlide[] {
-  return slides.map(({ id, documentId, page, title, notes }, slideIndex) => ({
-    id,
-    documentId,
-    pageId: page.id,
-    title: title === getDefaultSlideTitle(page.title, slideIndex) ? null : title,
-    notes: notes === page.notes ? null : notes,
-  }));
+  return slides.map((slide, slideIndex) => {
+    if (slide.question) {
+      const title = slide.title === slide.question.prompt ? null : slide.title;
+      return { ...slide, title, notes: slide.notes || null };
+    }
+    const { page, pageIndex, title, notes, ...options } = slide;
+    return {
+      ...options,
+      pageId: page.id,
+      title: title === getDefaultSlideTitle(page.title, slideIndex) ? null : title,
+      notes: notes === page.notes ? null : notes,
+    };
+  });
 }
 
 /** Drops the other fields of a draft or presentation record. */

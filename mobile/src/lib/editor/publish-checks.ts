@@ -11,11 +11,19 @@ import type { DocumentSummary } from '@/lib/content/catalogue-records';
 
 export type SlideProblem = 'document-missing' | 'document-not-ready' | 'page-missing';
 
+export function findSlideDocument(
+  slide: DraftSlide,
+  documentsById: ReadonlyMap<string, DocumentSummary>,
+): DocumentSummary | undefined {
+  return slide.question ? undefined : documentsById.get(slide.documentId);
+}
+
 /** Applies the server's rule for publishing a slide. `document` is undefined once deleted. */
 export function getSlideProblem(
   slide: DraftSlide,
   document: DocumentSummary | undefined,
 ): SlideProblem | null {
+  if (slide.question) return null;
   if (!document) return 'document-missing';
   if (!document.content || !canPublishPages(document)) return 'document-not-ready';
   return document.content.pageIds.includes(slide.pageId) ? null : 'page-missing';
@@ -32,7 +40,7 @@ export function findPublishBlocker(
   if (isExpired(content, time)) return getUserMessage('expiry-passed');
 
   const problems = content.slides.map((slide) =>
-    getSlideProblem(slide, documentsById.get(slide.documentId)),
+    getSlideProblem(slide, findSlideDocument(slide, documentsById)),
   );
   const pendingIndex = problems.indexOf('document-not-ready');
   if (pendingIndex >= 0) return `Slide ${pendingIndex + 1}’s file isn’t ready yet.`;

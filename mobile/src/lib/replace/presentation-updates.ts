@@ -61,9 +61,9 @@ export async function loadUpdatePlan(
   return planUpdate({ slides, documentVersions: presentation.documentVersions }, new Map(entries));
 }
 
-/** False when the page of every slide is gone, which would leave an empty presentation. */
+/** False when the page of every slide is gone, which would leave the presentation no cover. */
 export function canApplyUpdate({ plan }: PresentationUpdate): boolean {
-  return plan.slides.length > 0;
+  return plan.slides.some(({ page }) => page);
 }
 
 /** A retry after a lost reply publishes nothing, because no slide is left to change. */

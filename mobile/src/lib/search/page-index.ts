@@ -1,4 +1,4 @@
-import type { Manifest, MediaFile } from '@deckroam/domain';
+import type { Manifest, ManifestSlide } from '@deckroam/domain';
 import pLimit from 'p-limit';
 
 import type { ContentVersion, VersionReference } from '@/lib/content/content-item';
@@ -13,7 +13,8 @@ export interface IndexedPage {
   index: number;
   title: string;
   text: string;
-  thumbnail: MediaFile;
+  /** What its thumbnail shows. */
+  slide: Pick<ManifestSlide, 'page' | 'textBoxes' | 'question'>;
   normalisedTitle: string;
   normalisedText: string;
 }
@@ -29,14 +30,16 @@ export interface PageHit {
 }
 
 function indexPages(manifest: Manifest): IndexedPage[] {
-  const entries =
+  const entries: Pick<ManifestSlide, 'id' | 'title' | 'page' | 'question'>[] =
     manifest.kind === 'presentation'
       ? manifest.slides
       : manifest.pages.map((page) => ({ id: page.id, title: page.title, page }));
-  return entries.map(({ id, title, page: { text, thumbnail } }, index) => {
+  return entries.map((slide, index) => {
+    const { id, title } = slide;
+    const text = slide.page?.text ?? slide.question?.prompt ?? '';
     const normalisedTitle = normaliseText(title);
     const normalisedText = normalisedTitle + normaliseText(text);
-    return { id, index, title, text, thumbnail, normalisedTitle, normalisedText };
+    return { id, index, title, text, slide, normalisedTitle, normalisedText };
   });
 }
 
