@@ -5,6 +5,9 @@ import { isWebStorageWithinLimits, type WebStorage } from './web-storage';
 
 const SLIDE_TARGET_LENGTH = 256;
 
+/** The limits count code points, and a code point takes up to two UTF-16 code units. */
+const CODE_UNITS_PER_CODE_POINT = 2;
+
 /** Fits a full web storage whose every character needs a six-character JSON escape. */
 const MESSAGE_LENGTH = 7 * LIMITS.webStorageLength;
 
@@ -23,8 +26,11 @@ const slideMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   z.object({
     type: z.literal('capture'),
-    key: z.string().min(1).max(LIMITS.captureKeyLength),
-    value: z.string().max(LIMITS.captureValueLength),
+    key: z
+      .string()
+      .min(1)
+      .max(CODE_UNITS_PER_CODE_POINT * LIMITS.captureKeyLength),
+    value: z.string().max(CODE_UNITS_PER_CODE_POINT * LIMITS.captureValueLength),
   }),
   z.object({ type: z.literal('next') }),
   z.object({ type: z.literal('previous') }),
@@ -33,7 +39,10 @@ const slideMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('swipe'), direction: z.enum(['next', 'previous']) }),
   /** The whole of the package's web storage, after a change. */
   z.object({ type: z.literal('storage'), storage: webStorageSchema }),
-  z.object({ type: z.literal('error'), message: z.string().max(LIMITS.scriptErrorLength) }),
+  z.object({
+    type: z.literal('error'),
+    message: z.string().max(CODE_UNITS_PER_CODE_POINT * LIMITS.scriptErrorLength),
+  }),
 ]);
 
 /** A message from a slide to the app. */
