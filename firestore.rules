@@ -75,6 +75,32 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
 
+    function hasValidClient(record) {
+      return isText(record.clientName, 300)
+        && isText(record.clientCompany, 300)
+        && (record.clientEmail == null
+          || (isText(record.clientEmail, 254)
+            && record.clientEmail == record.clientEmail.trim().lower()));
+    }
+
+    // The write queue reads an item back to learn whether its create was committed.
+    function isOwnAbsentRecord(id) {
+      return isMember() && resource == null && hasCallerPrefix(id);
+    }
+
+    function canReadMeetingRecord() {
+      return isMemberOf(resource.data.orgId)
+        && (hasManagerRole() || resource.data.userId == request.auth.uid);
+    }
+
+    function isOwnNewRecord(id) {
+      return isMemberOf(request.resource.data.orgId)
+        && request.resource.data.userId == request.auth.uid
+        && request.resource.data.id == id
+        && isId(id)
+        && hasCallerPrefix(id);
+    }
+
     match /organisations/{orgId} {
       allow get: if isMemberOf(orgId);
     }
@@ -151,6 +177,53 @@ service cloud.firestore {
         && hasManagerRole();
     }
 
+    match /scriptErrors/{errorId} {
+      function isValidScriptError(record) {
+        return hasFields(record, [
+            'id', 'orgId', 'userId', 'sessionId', 'presentationId', 'presentationVersion',
+            'slideId', 'slideTitle', 'message', 'occurredAt'
+          ])
+          && record.id == errorId
+          && isId(record.id)
+          && isId(record.sessionId)
+          && isId(record.presentationId)
+          && isCount(record.presentationVersion)
+          && record.presentationVersion > 0
+          && isId(record.slideId)
+          && isText(record.slideTitle, 120)
+          && isText(record.message, 500)
+          && isCount(record.occurredAt);
+      }
+
+      allow read: if isMemberOf(resource.data.orgId)
+        && isOwner(getRecord('presentations', resource.data.presentationId));
+      allow create: if isMemberOf(request.resource.data.orgId)
+        && request.resource.data.userId == request.auth.uid
+        && hasCallerPrefix(errorId)
+        && isValidScriptError(request.resource.data);
+    }
+
+    match /personalisations/{personalisationId} {
+      function isValidPersonalisation(record) {
+        return hasFields(record, [
+            'id', 'orgId', 'userId', 'presentationId', 'contactRef', 'clientName', 'clientCompany',
+            'clientEmail', 'values', 'skippedSlideIds', 'createdAt'
+          ])
+          && isId(record.presentationId)
+          && (record.contactRef == null || isText(record.contactRef, 300))
+          && hasValidClient(record)
+          && record['values'] is map
+          && record['values'].size() <= 20
+          && isList(record.skippedSlideIds, 300)
+          && isCount(record.createdAt);
+      }
+
+      allow get: if isOwnAbsentRecord(personalisationId);
+      allow read: if canReadMeetingRecord();
+      allow create: if isOwnNewRecord(personalisationId)
+        && isValidPersonalisation(request.resource.data);
+    }
+
     match /sessions/{sessionId} {
       // A meeting that took place is never refused for the presentation's current assignment or
       // status, or for a clock that changed between startedAt and endedAt.
@@ -158,16 +231,17 @@ service cloud.firestore {
         return hasFields(session, [
             'id', 'orgId', 'userId', 'presentationId', 'presentationVersion', 'presentationTitle',
             'slideCount', 'personalisationId', 'startedAt', 'endedAt', 'outcome', 'notes',
-            'slideViews', 'lastSlideId', 'captures', 'crmLogged', 'syncState'
+            'slideViews', 'lastSlideId', 'captures', 'crmLogged', 'syncState', 'skippedSlideIds',
+            'clientName', 'clientCompany', 'clientEmail'
           ])
-          && session.id == sessionId
-          && isId(session.id)
           && isId(session.presentationId)
           && isCount(session.presentationVersion)
           && session.presentationVersion > 0
           && isText(session.presentationTitle, 120)
           && isCount(session.slideCount)
           && (session.personalisationId == null || isId(session.personalisationId))
+          && isList(session.skippedSlideIds, 300)
+          && hasValidClient(session)
           && isCount(session.startedAt)
           && isCount(session.endedAt)
           && session.outcome in ['positive', 'neutral', 'negative', 'none']
@@ -179,14 +253,9 @@ service cloud.firestore {
           && session.syncState == 'synced';
       }
 
-      // The write queue reads an item back to learn whether its create was committed.
-      allow get: if isMember() && resource == null && hasCallerPrefix(sessionId);
-      allow read: if isMemberOf(resource.data.orgId)
-        && (hasManagerRole() || resource.data.userId == request.auth.uid);
-      allow create: if isMemberOf(request.resource.data.orgId)
-        && request.resource.data.userId == request.auth.uid
-        && hasCallerPrefix(sessionId)
-        && isValidSession(request.resource.data);
+      allow get: if isOwnAbsentRecord(sessionId);
+      allow read: if canReadMeetingRecord();
+      allow create: if isOwnNewRecord(sessionId) && isValidSession(request.resource.data);
     }
   }
 }

@@ -1,5 +1,7 @@
 const APPLICATION_ID = 'com.deckroam.app';
 const FACE_ID_PERMISSION = 'Deckroam uses Face ID to unlock your presentations.';
+const CONTACTS_PERMISSION =
+  'Deckroam reads only the contact that you choose, to fill in the client’s name, company and email.';
 
 /**
  * @param {string} appDirectory The path of this directory, relative to the Expo project's root.
@@ -34,12 +36,14 @@ function createAppConfig(appDirectory) {
       blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.WRITE_CONTACTS',
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
       ],
     },
     plugins: [
       'expo-router',
+      ['expo-contacts', { contactsPermission: CONTACTS_PERMISSION }],
       ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
       // Its backup rules also cover device-to-device transfer, which allowBackup does not.
       ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION }],

@@ -9,12 +9,14 @@ import { nativeIdGenerator } from '@/services/native/id-generator';
 import { nativeKeyValueStore } from '@/services/native/key-value-store';
 import type { Services } from '@/services/services';
 
+import { previewContacts } from './stand-ins/contacts';
 import { PreviewDatePicker } from './stand-ins/date-picker';
 import { previewDeviceLock } from './stand-ins/device-lock';
 import { previewDocumentPicker } from './stand-ins/document-picker';
 import { loadPreviewFileStore } from './stand-ins/file-store';
 import { enforceAirplaneMode, previewNetworkMonitor } from './stand-ins/network';
 import { PreviewPdfView } from './stand-ins/pdf-view';
+import { PREVIEW_POLICY, PreviewWebView } from './stand-ins/web-view';
 
 /** Uses the phone's adapter wherever its library works in a browser, and a stand-in elsewhere. */
 export async function loadPreviewServices(): Promise<Services> {
@@ -29,9 +31,12 @@ export async function loadPreviewServices(): Promise<Services> {
     network: previewNetworkMonitor,
     lifecycle: nativeAppLifecycle,
     deviceLock: previewDeviceLock,
+    contacts: previewContacts,
     documentPicker: previewDocumentPicker,
     DatePicker: PreviewDatePicker,
     PdfView: PreviewPdfView,
+    WebView: PreviewWebView,
+    sandboxPolicy: PREVIEW_POLICY,
     // A desktop browser has no orientation lock, navigation bar or vibrator.
     display: {
       enterPresentMode: () => Promise.resolve(),

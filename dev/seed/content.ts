@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import type { LibraryDocument, Presentation, User } from '@deckroam/domain';
+import type { DraftContent, LibraryDocument, Presentation, User } from '@deckroam/domain';
 import { runInTemporaryDirectory } from '@deckroam/functions/media/media-files';
 import { assignPresentation } from '@deckroam/functions/presentations/assign-presentation';
 import { publishPresentation } from '@deckroam/functions/presentations/publish-presentation';
@@ -16,19 +16,28 @@ export function createRecordId(owner: User): string {
   return `${owner.id}_${randomUUID()}`;
 }
 
-/** Draws `deck` as a PDF and converts it. An existing `documentId` has its file replaced. */
-export function importDeck(
+/** Converts `bytes` as an upload is converted. An existing `id` has its file replaced. */
+export function importFile(
   context: ServerContext,
   owner: User,
-  deck: Deck,
+  { bytes, ...fields }: { id: string; title: string; folder: string; bytes: Buffer },
+): Promise<LibraryDocument> {
+  return runInTemporaryDirectory(async (directory) => {
+    const path = join(directory, 'source');
+    await writeFile(path, bytes);
+    return importDocument(context, owner, { ...fields, path });
+  });
+}
+
+/** Draws `deck` as a PDF and converts it. An existing `documentId` has its file replaced. */
+export async function importDeck(
+  context: ServerContext,
+  owner: User,
+  { title, folder, slides }: Deck,
   documentId = createRecordId(owner),
 ): Promise<LibraryDocument> {
-  const { title, folder, slides } = deck;
-  return runInTemporaryDirectory(async (directory) => {
-    const path = join(directory, 'deck.pdf');
-    await writeFile(path, await renderPdf(title, slides));
-    return importDocument(context, owner, { id: documentId, title, folder, path });
-  });
+  const bytes = await renderPdf(title, slides);
+  return importFile(context, owner, { id: documentId, title, folder, bytes });
 }
 
 interface Publication {
@@ -51,12 +60,32 @@ export async function publishDeck(
     pageId,
     title: deck.slides[index]?.title ?? null,
     notes: deck.slides[index]?.notes ?? null,
+    ...(index === 0 && deck.coverTextBoxes && { textBoxes: deck.coverTextBoxes }),
   }));
-  await publishPresentation(context, owner, {
+  return publishContent(context, owner, {
     presentationId,
-    requestId: randomUUID(),
-    content: { title: deck.title, tags: deck.tags, slides, personalFields: [], expiresAt: null },
+    teamIds,
+    content: {
+      title: deck.title,
+      tags: deck.tags,
+      slides,
+      personalFields: deck.personalFields ?? [],
+      expiresAt: null,
+    },
   });
+}
+
+/** Publishes `content` and assigns the presentation to `teamIds`. */
+export async function publishContent(
+  context: ServerContext,
+  owner: User,
+  {
+    presentationId,
+    content,
+    teamIds,
+  }: { presentationId: string; content: DraftContent; teamIds: string[] },
+): Promise<Presentation> {
+  await publishPresentation(context, owner, { presentationId, requestId: randomUUID(), content });
   const { presentation } = await assignPresentation(context, owner, {
     presentationId,
     assignedTeamIds: teamIds,

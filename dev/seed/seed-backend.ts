@@ -10,6 +10,7 @@ import { RETAIL_CASE_STUDY } from './decks/retail-case-study';
 import { SAVINGS_OUTLOOK } from './decks/savings-outlook';
 import { REVISED_SERVICE_PLANS, SERVICE_PLANS } from './decks/service-plans';
 import { DEMO_ORGANISATION, EMPTY_ORGANISATION, seedOrganisation } from './organisations';
+import { publishSavingsReview } from './savings-review';
 import { seedSession, type SessionSeed } from './sessions';
 
 /** In order of publication, so the last is the newest. The Sessions are the first rep's. */
@@ -20,6 +21,7 @@ const PRESENTATIONS: { deck: Deck; teamNames: string[]; sessions?: SessionSeed[]
     teamNames: ['North'],
     sessions: [
       {
+        client: { clientName: '', clientCompany: 'Example Logistics', clientEmail: null },
         daysAgo: 9,
         startHour: 15,
         outcome: 'negative',
@@ -33,6 +35,11 @@ const PRESENTATIONS: { deck: Deck; teamNames: string[]; sessions?: SessionSeed[]
     teamNames: ['North', 'South'],
     sessions: [
       {
+        client: {
+          clientName: 'Sample Buyer',
+          clientCompany: 'Example Stores',
+          clientEmail: 'buyer@example.com',
+        },
         daysAgo: 5,
         startHour: 9,
         outcome: 'positive',
@@ -47,6 +54,7 @@ const PRESENTATIONS: { deck: Deck; teamNames: string[]; sessions?: SessionSeed[]
     teamNames: ['North', 'South'],
     sessions: [
       {
+        client: { clientName: '', clientCompany: 'Café Example', clientEmail: null },
         daysAgo: 2,
         startHour: 14,
         outcome: 'neutral',
@@ -60,6 +68,11 @@ const PRESENTATIONS: { deck: Deck; teamNames: string[]; sessions?: SessionSeed[]
     teamNames: ['North', 'South'],
     sessions: [
       {
+        client: {
+          clientName: 'Sample Client',
+          clientCompany: 'Example Foods',
+          clientEmail: 'client@example.com',
+        },
         daysAgo: 1,
         startHour: 10,
         outcome: 'positive',
@@ -83,7 +96,8 @@ const HANDOUTS = [PRICE_GUIDE, RETAIL_CASE_STUDY];
 /** Creates the empty organisation, and the demo organisation with its content and Sessions. */
 export async function seedBackend(context: ServerContext): Promise<void> {
   await seedOrganisation(context, EMPTY_ORGANISATION);
-  const { manager, rep, teams } = await seedOrganisation(context, DEMO_ORGANISATION);
+  const { manager, rep, team, teams } = await seedOrganisation(context, DEMO_ORGANISATION);
+  await publishSavingsReview(context, manager, [team.id]);
 
   for (const { deck, teamNames, sessions = [] } of PRESENTATIONS) {
     const teamIds = teams.filter(({ name }) => teamNames.includes(name)).map(({ id }) => id);

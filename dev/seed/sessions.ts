@@ -1,9 +1,11 @@
 import {
   calculateDurationMs,
+  type Client,
   DAY_MS,
   type Outcome,
   type Presentation,
   sessionSchema,
+  UNKNOWN_CLIENT,
   type User,
 } from '@deckroam/domain';
 import type { ServerContext } from '@deckroam/functions/server-context';
@@ -13,6 +15,7 @@ import { createRecordId } from './content';
 import type { Deck } from './decks/deck';
 
 export interface SessionSeed {
+  client?: Client;
   daysAgo: number;
   startHour: number;
   outcome: Outcome;
@@ -24,7 +27,7 @@ export interface SessionSeed {
 export async function seedSession(
   context: ServerContext,
   { user, presentation, deck }: { user: User; presentation: Presentation; deck: Deck },
-  { daysAgo, startHour, outcome, notes, dwellSeconds }: SessionSeed,
+  { client = UNKNOWN_CLIENT, daysAgo, startHour, outcome, notes, dwellSeconds }: SessionSeed,
 ): Promise<void> {
   const slideViews = presentation.slides.slice(0, dwellSeconds.length).map((slide, index) => ({
     slideId: slide.id,
@@ -40,7 +43,9 @@ export async function seedSession(
     presentationVersion: presentation.version,
     presentationTitle: presentation.title,
     slideCount: presentation.slides.length,
+    skippedSlideIds: [],
     personalisationId: null,
+    ...client,
     startedAt,
     endedAt: startedAt + calculateDurationMs({ slideViews }),
     outcome,

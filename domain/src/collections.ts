@@ -2,11 +2,13 @@ import type { z } from 'zod';
 
 import { documentSchema } from './records/document';
 import { organisationSchema, teamSchema, userSchema } from './records/organisation';
+import { personalisationSchema } from './records/personalisation';
 import {
   presentationDraftSchema,
   presentationSchema,
   presentationVersionSchema,
 } from './records/presentation';
+import { scriptErrorSchema } from './records/script-error';
 import { sessionSchema } from './records/session';
 
 const schemas = {
@@ -17,7 +19,9 @@ const schemas = {
   presentationDrafts: presentationDraftSchema,
   presentations: presentationSchema,
   presentationVersions: presentationVersionSchema,
+  personalisations: personalisationSchema,
   sessions: sessionSchema,
+  scriptErrors: scriptErrorSchema,
 };
 
 /** A Firestore collection that clients can read. Every record stores its own `id`. */

@@ -44,11 +44,15 @@ const USER_MESSAGES = {
   'media-refused': 'The file store refused the request. Try again.',
   'media-url-expired': 'The file store didn’t accept the link. Try again.',
   'download-corrupt': 'A file didn’t download completely. Try again.',
+  'contacts-denied':
+    'Deckroam isn’t allowed to read this phone’s contacts. Allow it in Settings, or type the details.',
   'storage-full': 'There isn’t enough space on this phone. Free some space and try again.',
   'stored-data-newer': 'This data was saved by a newer Deckroam. Update the app to open it.',
   'document-not-ready': 'A slide’s file isn’t ready yet.',
   'update-outdated': 'The file has changed again. Check the changes and try again.',
   'expiry-passed': 'The expiry date has passed. Choose a later one, or remove it.',
+  'entry-file-missing':
+    'A slide’s JavaScript entry file is no longer in its package. Choose another in the editor.',
   'page-missing': 'A slide is no longer in its file. Remove it to publish.',
 } as const;
 

@@ -15,6 +15,7 @@ export const LIMITS = {
   changeNoteLength: 500,
   personalFieldCount: 20,
   fieldLabelLength: 60,
+  personalValueLength: 300,
   slideKeyLength: 40,
   /** On one slide. */
   textBoxCount: 6,
@@ -39,7 +40,6 @@ export const LIMITS = {
   scriptErrorLength: 500,
   /** Distinct script errors that one page reports. */
   scriptErrorCount: 10,
-  scriptErrorLength: 300,
   teamsPerUser: 25,
   assigneeCount: 1_000,
   mediaUrlsPerRequest: 1_000,

@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import { AppError } from '@deckroam/domain';
+import { FILE_POLICY } from '@deckroam/player';
 import { createStore } from 'zustand/vanilla';
 
 import type { TokenClaims } from '@/services/backend';
 import type { DatePickerProps } from '@/services/date-picker';
-import type { NetworkState, PickedFile } from '@/services/device';
+import type { NetworkState, PhoneContact, PickedFile } from '@/services/device';
 import type { Services } from '@/services/services';
 
 import { createFakeBackend } from './fake-backend';
 import { FakePdfView } from './fake-pdf-view';
 import type { FakeServer } from './fake-server';
+import { FakeWebView } from './fake-web-view';
 import { FaultInjector } from './fault-injector';
 import { createMemoryFileStore } from './memory-file-store';
 import { createMemoryKeyValueStore } from './memory-key-value-store';
@@ -47,6 +49,8 @@ export class FakeDevice {
   isLockEnrolled = true;
   isUnlockAccepted = true;
   isInPresentMode = false;
+  /** What the contact picker returns. `denied` refuses the permission. */
+  pickedContact: PhoneContact | 'denied' | null = null;
   /** The props of the date picker that rendered last. A test chooses a date with `onChange`. */
   datePickerProps: DatePickerProps | null = null;
   private pickedFiles: PickedFile[] = [];
@@ -111,11 +115,20 @@ export class FakeDevice {
         isEnrolled: async () => this.isLockEnrolled,
         authenticate: async () => this.isUnlockAccepted,
       },
+      contacts: {
+        pickContact: async () => {
+          if (this.pickedContact !== 'denied') return this.pickedContact;
+          throw new AppError('contacts-denied', 'pickedContact is denied');
+        },
+        openSettings: async () => {},
+      },
       documentPicker: {
         pickFiles: async () => this.pickedFiles.splice(0),
         discardFile: async ({ uri }) => void this.files.delete(uri),
       },
       PdfView: FakePdfView,
+      WebView: FakeWebView,
+      sandboxPolicy: FILE_POLICY,
       DatePicker: (props) => {
         this.datePickerProps = props;
         return null;

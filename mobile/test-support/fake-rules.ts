@@ -4,6 +4,8 @@ import type { TokenClaims } from '@/services/backend';
 
 import type { FakeServer } from './fake-server';
 
+const CREATE_ONLY_COLLECTIONS: CollectionName[] = ['sessions', 'personalisations'];
+
 /** Returns null for a deactivated user or a stale role, as `isMember` in firestore.rules denies. */
 function findMember(server: FakeServer, claims: TokenClaims): User | null {
   const user = server.getRecord('users', claims.userId);
@@ -22,7 +24,7 @@ export function canRead(
   if (collection === 'presentationDrafts') return id.startsWith(`${user.id}_`);
   if (canManageContent(user)) return true;
 
-  if (collection === 'sessions') return id.startsWith(`${user.id}_`);
+  if (CREATE_ONLY_COLLECTIONS.includes(collection)) return id.startsWith(`${user.id}_`);
   if (collection === 'documents') {
     const document = server.getRecord(collection, id);
     return !document || isAssignedTo(document, user);
@@ -48,7 +50,9 @@ export function canWrite(
 ): boolean {
   const user = findMember(server, claims);
   if (!user || !id.startsWith(`${user.id}_`)) return false;
-  if (collection === 'sessions') return server.getRecord(collection, id) === null;
+  if (CREATE_ONLY_COLLECTIONS.includes(collection))
+    return server.getRecord(collection, id) === null;
+  if (collection === 'scriptErrors') return server.getRecord(collection, id) === null;
   if (collection === 'documents') {
     return canManageContent(user) && server.getRecord(collection, id) !== null;
   }

@@ -1,6 +1,7 @@
 import type { DeviceLock } from '@/services/device';
 
 import { useDeviceState } from '../device-state';
+import { showPrompt } from './prompt';
 
 const PROMPT_HTML = `
   <form method="dialog">
@@ -15,16 +16,6 @@ export const previewDeviceLock: DeviceLock = {
 
   async authenticate() {
     if (!useDeviceState.getState().hasPasscode) return false;
-
-    const dialog = document.createElement('dialog');
-    dialog.className = 'lock-prompt';
-    dialog.ariaLabel = 'Device lock';
-    dialog.innerHTML = PROMPT_HTML;
-    document.body.append(dialog);
-    dialog.showModal();
-
-    await new Promise((resolve) => dialog.addEventListener('close', resolve));
-    dialog.remove();
-    return dialog.returnValue === 'approve';
+    return (await showPrompt('Device lock', PROMPT_HTML)) === 'approve';
   },
 };

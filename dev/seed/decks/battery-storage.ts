@@ -1,4 +1,5 @@
 import { type Deck, formatPence } from './deck';
+import { COMPANY_FIELD, PREPARED_FOR_BOX } from './personal-text';
 import { drawBattery } from '../slides/artwork';
 import { createAreaChartSlide, createRingSlide } from '../slides/chart-slides';
 import { PALETTES } from '../slides/palettes';
@@ -15,6 +16,8 @@ export const BATTERY_STORAGE: Deck = {
   title: 'Battery storage',
   folder: 'Sales decks',
   tags: ['Storage'],
+  personalFields: [COMPANY_FIELD],
+  coverTextBoxes: [PREPARED_FOR_BOX],
   slides: [
     createCoverSlide(
       { palette: graphite, title: 'Battery\nstorage', subtitle: 'Keep the sun for the evening' },

@@ -1,4 +1,5 @@
 import { type Deck, formatPence } from './deck';
+import { COMPANY_FIELD, PREPARED_FOR_BOX, ROOF_AREA_FIELD } from './personal-text';
 import { drawBuilding, drawSun } from '../slides/artwork';
 import {
   createAreaChartSlide,
@@ -21,6 +22,8 @@ export const COMMERCIAL_SOLAR: Deck = {
   title: 'Commercial solar',
   folder: 'Sales decks',
   tags: ['Solar'],
+  personalFields: [{ ...COMPANY_FIELD, required: false }, ROOF_AREA_FIELD],
+  coverTextBoxes: [PREPARED_FOR_BOX],
   slides: [
     createCoverSlide(
       {

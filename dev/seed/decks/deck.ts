@@ -1,3 +1,5 @@
+import type { PersonalField, TextBox } from '@deckroam/domain';
+
 import type { Slide } from '../slides/canvas';
 
 export interface Deck {
@@ -5,6 +7,9 @@ export interface Deck {
   folder: string;
   tags: string[];
   slides: Slide[];
+  personalFields?: PersonalField[];
+  /** Placed on the first slide. */
+  coverTextBoxes?: TextBox[];
 }
 
 export function formatThousands(value: number): string {

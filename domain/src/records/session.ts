@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { countSchema, idSchema, timestampSchema } from '../fields';
+import { clientSchema } from './personalisation';
 
 export const outcomeSchema = z.enum(['positive', 'neutral', 'negative', 'none']);
 export type Outcome = z.infer<typeof outcomeSchema>;
@@ -19,8 +20,11 @@ export const sessionSchema = z.object({
   presentationId: idSchema,
   presentationVersion: z.number().int().positive(),
   presentationTitle: z.string(),
+  /** Excludes the skipped slides. */
   slideCount: countSchema,
+  skippedSlideIds: z.array(idSchema),
   personalisationId: idSchema.nullable(),
+  ...clientSchema.shape,
   startedAt: timestampSchema,
   endedAt: timestampSchema,
   outcome: outcomeSchema,

@@ -14,6 +14,7 @@ import { MediaFetcher } from '@/lib/downloads/media-fetcher';
 import { PreviewCache } from '@/lib/downloads/preview-cache';
 import { DraftManager } from '@/lib/drafts/draft-manager';
 import { DocumentManager } from '@/lib/library/document-manager';
+import { PersonalisationStore } from '@/lib/personalisation/personalisation-store';
 import { PageIndex } from '@/lib/search/page-index';
 import { addSyncedSession, prefetchSessions } from '@/lib/sessions/session-list';
 import { SessionRecorder } from '@/lib/sessions/session-recorder';
@@ -47,6 +48,7 @@ export class Workspace {
   readonly catalogue: Catalogue;
   readonly queue: WriteQueue;
   readonly scheduler: SyncScheduler;
+  readonly personalisations: PersonalisationStore;
   readonly recorder: SessionRecorder;
   readonly downloads: DownloadManager;
   readonly previews: PreviewCache;
@@ -87,7 +89,8 @@ export class Workspace {
       runPass: () => this.runSyncPass(),
       onFailure: (errorCode) => this.reportSyncFailure(errorCode),
     });
-    this.recorder = new SessionRecorder(context, this.queue, requestSync);
+    this.personalisations = new PersonalisationStore(context, this.queue);
+    this.recorder = new SessionRecorder(context, this.queue, this.personalisations, requestSync);
     this.fetcher = new MediaFetcher(context);
     this.previews = new PreviewCache(context, this.fetcher);
     this.downloads = new DownloadManager(context, this.fetcher, {
@@ -125,7 +128,9 @@ export class Workspace {
       this.expiry.minimumTime.load(),
       // The next pull replaces an unreadable catalogue.
       this.catalogue.state.load().catch(logFailure),
-      this.queue.load().then(() => this.recorder.load()),
+      Promise.all([this.queue.load(), this.personalisations.prepared.load()]).then(() =>
+        this.recorder.load(),
+      ),
       this.downloads.load(),
       this.uploads.jobs.load(),
       this.queryCache.load(),
@@ -238,6 +243,7 @@ export class Workspace {
   private async applySentOperation(operation: WriteOperation): Promise<void> {
     switch (operation.type) {
       case 'create':
+        if (operation.collection !== 'sessions') return;
         await addSyncedSession(this.context, this.queryCache.client, operation.record);
         return this.queryCache.save();
       case 'set':

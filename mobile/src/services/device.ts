@@ -47,6 +47,21 @@ export interface DocumentPicker {
   discardFile(file: PickedFile): Promise<void>;
 }
 
+/** An absent detail is the empty string. */
+export interface PhoneContact {
+  id: string;
+  name: string;
+  company: string;
+  email: string;
+}
+
+export interface Contacts {
+  /** Resolves to null when the user cancels. Rejects with `contacts-denied` without permission. */
+  pickContact(): Promise<PhoneContact | null>;
+  /** Opens the system screen on which the permission is granted. */
+  openSettings(): Promise<void>;
+}
+
 export interface Display {
   /** Keeps the screen awake, allows every orientation and hides the system navigation bar. */
   enterPresentMode(): Promise<void>;

@@ -1,3 +1,4 @@
+import type { SandboxPolicy } from '@deckroam/player';
 import type { ComponentType } from 'react';
 
 import type { Backend } from './backend';
@@ -5,6 +6,7 @@ import type { DatePicker } from './date-picker';
 import type {
   AppLifecycle,
   Clock,
+  Contacts,
   DeviceLock,
   Display,
   DocumentPicker,
@@ -15,6 +17,7 @@ import type {
 } from './device';
 import type { FileStore } from './file-store';
 import type { PdfViewProps } from './pdf-view';
+import type { WebViewProps } from './web-view';
 
 /** Everything that the app needs from the device and the backend. An entry point supplies it. */
 export interface Services {
@@ -24,8 +27,12 @@ export interface Services {
   network: NetworkMonitor;
   lifecycle: AppLifecycle;
   deviceLock: DeviceLock;
+  contacts: Contacts;
   documentPicker: DocumentPicker;
   PdfView: ComponentType<PdfViewProps>;
+  WebView: ComponentType<WebViewProps>;
+  /** Suits the URLs from which `WebView` loads files. */
+  sandboxPolicy: SandboxPolicy;
   DatePicker: DatePicker;
   display: Display;
   haptics: Haptics;

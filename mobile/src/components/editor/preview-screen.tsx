@@ -13,12 +13,15 @@ import { usePublishedVersion } from '@/hooks/use-published-version';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { getDocumentContent } from '@/lib/content/content-item';
 import { findSlidePage } from '@/lib/editor/slide-page';
+import { createSampleValues } from '@/lib/editor/text-boxes';
 
 /** Plays the draft. A slide whose page no longer exists anywhere is left out. */
 export function PreviewScreen() {
   const workspace = useWorkspace();
   const published = usePublishedVersion(useDraftEditor().presentationId);
-  const slides = useDraftEditorState((state) => state.content.slides);
+  const { slides, personalFields } = useDraftEditorState((state) => state.content);
+  const sampleValues = createSampleValues(personalFields);
+  const personalFields = useDraftEditorState((state) => state.content.personalFields);
   const documentIds = new Set(slides.map(({ documentId }) => documentId));
   const contents = useDocuments()
     .filter(({ id }) => documentIds.has(id))
@@ -45,7 +48,7 @@ export function PreviewScreen() {
   });
 
   if (playableSlides.length === slides.length && slides.length > 0) {
-    return <SlideViewer slides={playableSlides} />;
+    return <SlideViewer slides={playableSlides} personalFields={personalFields} />;
   }
   const failedManifest = manifests.find(({ isError }) => isError);
   if (failedManifest) {
@@ -53,7 +56,8 @@ export function PreviewScreen() {
     return <SlidesError manifest={failedManifest} exitAction={exitAction} />;
   }
   if (manifests.some(({ isPending }) => isPending)) return <SlideViewer slides={[]} />;
-  if (playableSlides.length > 0) return <SlideViewer slides={playableSlides} />;
+  if (playableSlides.length > 0)
+    return <SlideViewer slides={playableSlides} personalFields={personalFields} />;
   return (
     <NotFoundScreen
       title="There’s nothing to preview"

@@ -88,7 +88,7 @@ function MeetingReview({ session }: { session: RunningSession }) {
       <Dialog
         isVisible={isDiscardVisible}
         title="Discard this meeting?"
-        message="Its times and notes will be deleted, and it won’t count in reports."
+        message={`Its times and notes will be deleted, and it won’t count in reports.${session.personalisation ? ' The client’s details stay prepared.' : ''}`}
         confirmLabel="Discard"
         isDestructive
         onConfirm={() => discard.run()}

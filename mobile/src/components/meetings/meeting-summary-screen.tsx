@@ -22,6 +22,7 @@ import { useManifest } from '@/hooks/use-media';
 import { useSessions } from '@/hooks/use-sessions';
 import { getItemId, getPresentationContent } from '@/lib/content/content-item';
 import { formatDayAndTime, formatDuration } from '@/lib/format';
+import { formatClient } from '@/lib/personalisation/clients';
 
 import { OUTCOMES } from './outcomes';
 import { SessionSyncBadge } from './session-sync-badge';
@@ -67,7 +68,9 @@ function MeetingSummary({ session }: { session: Session }) {
   return (
     <StackScreen
       title="Meeting summary"
-      subtitle={startedAt}
+      subtitle={[session.clientCompany || formatClient(session), startedAt]
+        .filter(Boolean)
+        .join(' · ')}
       trailing={<SessionSyncBadge session={session} />}
       primaryAction={{ label: 'Done', icon: 'check', onPress: navigateBack }}
     >

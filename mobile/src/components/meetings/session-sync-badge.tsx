@@ -1,33 +1,21 @@
 import type { Session } from '@deckroam/domain';
 import { useState } from 'react';
-import { useStore } from 'zustand';
 
 import { SyncSheet } from '@/components/sync/sync-sheet';
 import { Badge } from '@/components/ui/badge';
-import { useWorkspace } from '@/hooks/use-workspace';
+
+import { SYNC_STATUS_LABELS, useSessionSyncStatus } from './use-session-sync-status';
 
 export function SessionSyncBadge({ session }: { session: Session }) {
-  const { queue } = useWorkspace();
-  const hasFailed = useStore(
-    queue.items.store,
-    (items) => items.get(session.id)?.status === 'failed',
-  );
+  const status = useSessionSyncStatus(session);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
     <>
-      {hasFailed ? (
-        <Badge
-          label="Not synced"
-          tone="danger"
-          icon="alert-circle"
-          onPress={() => setIsSheetVisible(true)}
-        />
-      ) : session.syncState === 'local' ? (
-        <Badge label="Saved on phone" tone="warning" icon="cloud-off" />
-      ) : (
-        <Badge label="Synced" tone="success" icon="check" />
-      )}
+      <Badge
+        {...SYNC_STATUS_LABELS[status]}
+        onPress={status === 'failed' ? () => setIsSheetVisible(true) : undefined}
+      />
       <SyncSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
     </>
   );

@@ -11,6 +11,7 @@ import { Dialog } from '@/components/ui/dialog';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useManifest } from '@/hooks/use-media';
 import { useWorkspace } from '@/hooks/use-workspace';
+import { ScriptErrorReporter } from '@/lib/script-errors/script-error-reporter';
 import { getSessionVersion, type RunningSession } from '@/lib/sessions/running-session';
 
 import { ClosingScreen } from './closing-screen';
@@ -32,6 +33,7 @@ export function PresentScreen() {
 function MeetingStage({ session }: { session: RunningSession }) {
   const content = getSessionVersion(session);
   const manifest = useManifest(content);
+  const { values = {}, skippedSlideIds = [] } = session.personalisation ?? {};
   const [hasEnded, setHasEnded] = useState(false);
 
   if (manifest.error) {
@@ -45,7 +47,10 @@ function MeetingStage({ session }: { session: RunningSession }) {
       ) : (
         manifest.data && (
           <MeetingSlides
-            slides={listPlayableSlides(content, manifest.data)}
+            slides={listPlayableSlides(content, manifest.data).filter(
+              ({ id }) => !skippedSlideIds.includes(id),
+            )}
+            personalValues={values}
             onEnd={() => setHasEnded(true)}
           />
         )
@@ -54,9 +59,19 @@ function MeetingStage({ session }: { session: RunningSession }) {
   );
 }
 
-function MeetingSlides({ slides, onEnd }: { slides: PlayableSlide[]; onEnd: () => void }) {
-  const { recorder } = useWorkspace();
+interface MeetingSlidesProps {
+  slides: PlayableSlide[];
+  personalValues: Record<string, string>;
+  onEnd: () => void;
+}
+
+function MeetingSlides({ slides, personalValues, onEnd }: MeetingSlidesProps) {
+  const { recorder, context, queue } = useWorkspace();
   const [captures] = useState(() => recorder.captures);
+  const [errorReporter] = useState(() => {
+    const session = recorder.session.get();
+    return session ? new ScriptErrorReporter(context, queue, session) : undefined;
+  });
   const slideId = useStore(recorder.session.store, (session) => session?.currentSlideId);
   const [isEndDialogVisible, setIsEndDialogVisible] = useState(false);
   useFocusEffect(useCallback(() => recorder.startTiming(), [recorder]));
@@ -67,8 +82,9 @@ function MeetingSlides({ slides, onEnd }: { slides: PlayableSlide[]; onEnd: () =
       <SlideShow
         slides={slides}
         currentSlideId={slideId}
-        personalValues={{}}
+        personalValues={personalValues}
         captures={captures}
+        errorReporter={errorReporter}
         onShowSlide={(slide) => recorder.showSlide(slide)}
         exitAction={{ label: 'End', onPress: onEnd }}
       />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeDownload } from '@/components/content/describe-download';
 import { DownloadNotice } from '@/components/content/download-notice';
 import { UnfinishedMeetingNotice } from '@/components/meetings/unfinished-meeting-notice';
+import { PersonaliseSection } from '@/components/personalise/personalise-section';
 import { PresentationUpdateNotice } from '@/components/replace/update-notices';
 import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
@@ -79,6 +80,9 @@ export function PresentationHeader({ presentation, content, slides }: Presentati
       <UnfinishedMeetingNotice />
       <PresentationUpdateNotice presentation={presentation} />
       <ManagerNotices presentation={presentation} />
+      {presentation.status === 'published' && (
+        <PersonaliseSection presentationId={presentation.id} fields={content.personalFields} />
+      )}
       <SectionHeader title="Slides" />
     </>
   );

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { navigateBack } from '@/components/navigation/navigate-back';
+import { MeetingChoiceSheet } from '@/components/personalise/meeting-choice-sheet';
 import type { ButtonProps } from '@/components/ui/button';
 import { ErrorState } from '@/components/ui/error-state';
 import { ScreenList } from '@/components/ui/screen-list';
@@ -49,16 +50,16 @@ function PresentationDetail({ presentation }: { presentation: PresentationSummar
   const slides: ManifestSlide[] =
     manifest.data?.kind === 'presentation' ? manifest.data.slides : [];
   const isPublished = presentation.status === 'published';
-  const startMeeting = useStartMeeting(isPublished ? installed : undefined, slides);
+  const meetingStarter = useStartMeeting(isPublished ? installed : undefined, slides);
   const reactivateAction = useReactivateAction(presentation);
 
   const primaryAction: ButtonProps = installed
     ? {
         label: 'Present',
         icon: 'play',
-        isDisabled: !startMeeting,
+        isDisabled: !meetingStarter,
         disabledReason: hasRunningSession ? 'Finish your last meeting first.' : undefined,
-        onPress: () => startMeeting?.(0),
+        onPress: () => meetingStarter?.start(0),
       }
     : {
         label: `Download · ${formatBytes(content.downloadSizeBytes)}`,
@@ -87,7 +88,7 @@ function PresentationDetail({ presentation }: { presentation: PresentationSummar
             content={content}
             slide={item}
             slideNumber={index + 1}
-            onPress={startMeeting && (() => startMeeting(index))}
+            onPress={meetingStarter && (() => meetingStarter.start(index))}
           />
         )}
         empty={
@@ -102,6 +103,7 @@ function PresentationDetail({ presentation }: { presentation: PresentationSummar
           )
         }
       />
+      {meetingStarter && <MeetingChoiceSheet {...meetingStarter.choiceSheetProps} />}
       <PresentationMenu
         presentation={presentation}
         isVisible={isMenuVisible}

@@ -1,9 +1,11 @@
+import type { PersonalField } from '@deckroam/domain';
 import { useState } from 'react';
 
 import { navigateBack } from '@/components/navigation/navigate-back';
 import { useManifest } from '@/hooks/use-media';
 import { useServices } from '@/hooks/use-services';
-import type { VersionReference } from '@/lib/content/content-item';
+import type { ContentVersion } from '@/lib/content/content-item';
+import { getPlaceholderValues } from '@/lib/personalisation/personal-values';
 import { CaptureLog } from '@/lib/sessions/capture-log';
 
 import { listPlayableSlides, type PlayableSlide } from './playable-slide';
@@ -16,9 +18,13 @@ const CLOSE_ACTION = { label: 'Close', onPress: navigateBack };
 /** A screen that shows slides and records nothing. */
 export function SlideViewer({
   slides,
+  personalFields = [],
   initialSlideId,
+  personalValues = {},
 }: {
   slides: PlayableSlide[];
+  personalValues?: Record<string, string>;
+  personalFields?: PersonalField[];
   initialSlideId?: string;
 }) {
   const [slideId, setSlideId] = useState(initialSlideId);
@@ -29,7 +35,7 @@ export function SlideViewer({
       <SlideShow
         slides={slides}
         currentSlideId={slideId}
-        personalValues={{}}
+        personalValues={getPlaceholderValues(personalFields)}
         captures={captures}
         onShowSlide={({ id }) => setSlideId(id)}
         exitAction={CLOSE_ACTION}
@@ -43,11 +49,17 @@ export function VersionViewer({
   content,
   initialSlideId,
 }: {
-  content: VersionReference;
+  content: ContentVersion;
   initialSlideId?: string;
 }) {
   const manifest = useManifest(content);
   if (manifest.error) return <SlidesError manifest={manifest} exitAction={CLOSE_ACTION} />;
   const slides = manifest.data ? listPlayableSlides(content, manifest.data) : [];
-  return <SlideViewer slides={slides} initialSlideId={initialSlideId} />;
+  return (
+    <SlideViewer
+      slides={slides}
+      personalFields={content.personalFields}
+      initialSlideId={initialSlideId}
+    />
+  );
 }

@@ -1,4 +1,10 @@
-import { isAssignedTo, type MediaFile, type MediaSource, type User } from '@deckroam/domain';
+import {
+  isAssignedTo,
+  type MediaFile,
+  type MediaSource,
+  type PersonalField,
+  type User,
+} from '@deckroam/domain';
 
 import type { CatalogueRecords, DocumentSummary } from './catalogue-records';
 
@@ -15,6 +21,8 @@ export interface ContentVersion extends VersionReference {
   title: string;
   cover: MediaFile;
   downloadSizeBytes: number;
+  /** Empty for a document. */
+  personalFields: PersonalField[];
 }
 
 export interface AvailableContent extends ContentVersion {
@@ -28,9 +36,18 @@ export function getItemId({ kind, id }: Pick<MediaSource, 'kind' | 'id'>): strin
 export function getPresentationContent(
   presentation: Omit<ContentVersion, 'itemId' | 'source'> & { id: string },
 ): ContentVersion {
-  const { id, version, title, manifest, cover, downloadSizeBytes } = presentation;
+  const { id, version, title, manifest, cover, downloadSizeBytes, personalFields } = presentation;
   const source: MediaSource = { kind: 'presentation', id, version };
-  return { itemId: getItemId(source), source, version, title, manifest, cover, downloadSizeBytes };
+  return {
+    itemId: getItemId(source),
+    source,
+    version,
+    title,
+    manifest,
+    cover,
+    downloadSizeBytes,
+    personalFields,
+  };
 }
 
 /** Returns null until the document has been converted. */
@@ -38,7 +55,16 @@ export function getDocumentContent({ id, title, content }: DocumentSummary): Con
   if (!content) return null;
   const { version, manifest, cover, downloadSizeBytes } = content;
   const source: MediaSource = { kind: 'document', id };
-  return { itemId: getItemId(source), source, version, title, manifest, cover, downloadSizeBytes };
+  return {
+    itemId: getItemId(source),
+    source,
+    version,
+    title,
+    manifest,
+    cover,
+    downloadSizeBytes,
+    personalFields: [],
+  };
 }
 
 /** Lists the newest version of everything that may be kept on the phone, presentations first. */

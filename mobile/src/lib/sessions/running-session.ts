@@ -4,13 +4,16 @@ import {
   type MediaFile,
   type MediaSource,
   type Outcome,
+  type Personalisation,
   type Session,
   type SlideView,
   truncateText,
+  UNKNOWN_CLIENT,
   type User,
 } from '@deckroam/domain';
 
 import { getItemId, type VersionReference } from '@/lib/content/content-item';
+import { getClient } from '@/lib/personalisation/clients';
 
 /** A Session that has not been finished. It names its manifest, so its version cannot change. */
 export interface RunningSession {
@@ -20,6 +23,7 @@ export interface RunningSession {
   presentationTitle: string;
   manifest: MediaFile;
   slideCount: number;
+  personalisation: Personalisation | null;
   startedAt: number;
   /** The last time that a slide was showing. */
   lastActiveAt: number;
@@ -60,12 +64,14 @@ export function createSessionRecord(
   captures: Capture[],
   user: User,
 ): Session {
-  const { manifest, lastActiveAt, currentSlideId, notes, ...fields } = session;
+  const { manifest, lastActiveAt, currentSlideId, notes, personalisation, ...fields } = session;
   return {
     ...fields,
     orgId: user.orgId,
     userId: user.id,
-    personalisationId: null,
+    personalisationId: personalisation?.id ?? null,
+    ...getClient(personalisation ?? UNKNOWN_CLIENT),
+    skippedSlideIds: personalisation?.skippedSlideIds ?? [],
     // The clock can be set back during a meeting.
     endedAt: Math.max(session.startedAt, lastActiveAt),
     notes: truncateText(notes.trim(), LIMITS.textLength),

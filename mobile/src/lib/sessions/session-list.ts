@@ -55,7 +55,7 @@ export async function addSyncedSession(
 /** Lists synced and queued Sessions once each, newest first. */
 export function mergeSessions(synced: Session[], queueItems: Iterable<QueueItem>): Session[] {
   const queued = [...queueItems].flatMap(({ operation }) =>
-    operation.type === 'create' ? [operation.record] : [],
+    operation.type === 'create' && operation.collection === 'sessions' ? [operation.record] : [],
   );
   const sessions = new Map([...queued, ...synced].map((session) => [session.id, session]));
   return [...sessions.values()].sort((first, second) => second.startedAt - first.startedAt);

@@ -1,7 +1,9 @@
-import { AppError } from '@deckroam/domain';
+import { AppError, type Personalisation } from '@deckroam/domain';
 
 import { logFailure } from '@/lib/async/log-failure';
 import type { InstalledVersion } from '@/lib/downloads/download-state';
+import { planMeeting } from '@/lib/personalisation/meeting-plan';
+import type { PersonalisationStore } from '@/lib/personalisation/personalisation-store';
 import { StoredValue } from '@/lib/storage/stored-value';
 import type { WriteQueue } from '@/lib/sync/write-queue';
 import type { UserContext } from '@/lib/user-context';
@@ -31,6 +33,7 @@ export class SessionRecorder {
   constructor(
     private readonly context: UserContext,
     private readonly queue: WriteQueue,
+    private readonly personalisations: PersonalisationStore,
     /** Called when the Session stops holding the screen or its files. */
     private readonly onReleased: () => void,
   ) {
@@ -49,20 +52,38 @@ export class SessionRecorder {
     return this.openScreenCount > 0;
   }
 
-  /** The write queue must be loaded first. */
+  /** The write queue and the prepared Personalisations must be loaded first. */
   async load(): Promise<void> {
     await this.session.load();
     const session = this.session.get();
     if (!session) return;
-    // A queued Session means that the app was killed between the two writes of `finish`.
-    if (this.queue.items.get(session.id)) await this.clear();
-    else this.captures = await this.captureStorage.loadLog(session.id);
+    // A queued Session means that the app was killed between the writes of `finish`.
+    if (this.queue.items.get(session.id)) {
+      await this.consumePersonalisation(session);
+      await this.clear();
+    } else {
+      this.captures = await this.captureStorage.loadLog(session.id);
+    }
   }
 
-  /** Synchronous, so the version is pinned before a download can replace it. */
-  start(installed: InstalledVersion, slides: ShownSlide[], firstSlide: ShownSlide): void {
+  /**
+   * Synchronous, so the version is pinned before a download can replace it. Throws `invalid-input`
+   * when `prepared` leaves a required field blank.
+   */
+  start(
+    installed: InstalledVersion,
+    slides: ShownSlide[],
+    requestedSlide: Pick<ShownSlide, 'id'> | undefined,
+    prepared: Personalisation | null = null,
+  ): void {
     const runningId = this.session.get()?.id;
     if (runningId) throw new AppError('internal', `Session ${runningId} is still running`);
+    const { slideCount, firstSlide, personalisation } = planMeeting({
+      fields: installed.personalFields,
+      slides,
+      requestedSlideId: requestedSlide?.id,
+      personalisation: prepared,
+    });
     const time = this.context.services.clock.getTime();
     const session: RunningSession = {
       id: this.context.createRecordId(),
@@ -70,7 +91,8 @@ export class SessionRecorder {
       presentationVersion: installed.version,
       presentationTitle: installed.title,
       manifest: installed.manifest,
-      slideCount: slides.length,
+      slideCount,
+      personalisation,
       startedAt: time,
       lastActiveAt: time,
       currentSlideId: firstSlide.id,
@@ -127,14 +149,21 @@ export class SessionRecorder {
       title: `Meeting: ${record.presentationTitle}`,
       operation: { type: 'create', collection: 'sessions', record },
     });
+    await this.consumePersonalisation(session);
     await this.discard().catch(logFailure);
     return record.id;
   }
 
+  /** Leaves the Session's Personalisation prepared, for the real meeting. */
   async discard(): Promise<void> {
     this.pauseTiming();
     await this.clear();
     this.onReleased();
+  }
+
+  /** Never rejects: the Session is already saved, and has its own copy of the client. */
+  private async consumePersonalisation({ personalisation }: RunningSession): Promise<void> {
+    if (personalisation) await this.personalisations.consume(personalisation).catch(logFailure);
   }
 
   private async clear(): Promise<void> {

@@ -3,7 +3,9 @@ import type {
   CallableName,
   ErrorCode,
   LibraryDocument,
+  Personalisation,
   PresentationDraft,
+  ScriptError,
   Session,
 } from '@deckroam/domain';
 
@@ -16,9 +18,12 @@ type DocumentFields = Partial<Pick<LibraryDocument, 'title' | 'folder' | 'update
 /** `create` writes a record once, `call` is idempotent, and the others are last-write-wins. */
 export type WriteOperation =
   | { type: 'create'; collection: 'sessions'; record: Session }
+  | { type: 'create'; collection: 'personalisations'; record: Personalisation }
   | { type: 'set'; collection: 'presentationDrafts'; record: PresentationDraft }
   | { type: 'update'; collection: 'documents'; recordId: string; fields: DocumentFields }
   | { type: 'delete'; collection: 'presentationDrafts'; recordId: string }
+  // A diagnostic create: the user never sees it, and it is dropped when the rules deny it.
+  | { type: 'report'; collection: 'scriptErrors'; record: ScriptError }
   | CallOperation;
 
 export interface QueueEntry {

@@ -7,8 +7,11 @@ import type { WriteOperation } from './queue-item';
 async function sendOnce(backend: UserBackend, operation: WriteOperation): Promise<void> {
   switch (operation.type) {
     case 'create':
-      return backend.setRecord(operation.collection, { ...operation.record, syncState: 'synced' });
+      return operation.collection === 'sessions'
+        ? backend.setRecord(operation.collection, { ...operation.record, syncState: 'synced' })
+        : backend.setRecord(operation.collection, operation.record);
     case 'set':
+    case 'report':
       return backend.setRecord(operation.collection, operation.record);
     case 'update':
       return backend.updateRecord(operation.collection, operation.recordId, operation.fields);
@@ -43,6 +46,7 @@ export async function sendOperation(
   await backend.verifyUser();
   // Even if the token is current: a concurrent request can have exchanged it since the denial.
   if (await trySend(backend, operation)) return;
+  if (operation.type === 'report') return;
   if (operation.type === 'create') {
     if (await backend.getRecord(operation.collection, operation.record.id)) return;
   }

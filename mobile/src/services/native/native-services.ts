@@ -1,3 +1,4 @@
+import { FILE_POLICY } from '@deckroam/player';
 import type { FirebaseOptions } from 'firebase/app';
 
 import { createAuthPersistence } from '../firebase/auth-persistence';
@@ -6,6 +7,7 @@ import { createFirebaseClients, type FirebaseClients } from '../firebase/clients
 import type { Services } from '../services';
 import { nativeAppLifecycle } from './app-lifecycle';
 import { systemClock } from './clock';
+import { nativeContacts } from './contacts';
 import { NativeDatePicker } from './date-picker';
 import { nativeDeviceLock } from './device-lock';
 import { applyDefaultOrientation, nativeDisplay } from './display';
@@ -17,6 +19,7 @@ import { nativeKeyValueStore } from './key-value-store';
 import { createNativeNetworkMonitor } from './network-monitor';
 import { NativePdfView } from './pdf-view';
 import { nativeSecureStore } from './secure-store';
+import { NativeWebView } from './web-view';
 
 export function createNativeFirebaseClients(options: FirebaseOptions): FirebaseClients {
   return createFirebaseClients(options, createAuthPersistence(nativeSecureStore));
@@ -32,8 +35,11 @@ export function createNativeServices(firebaseClients: FirebaseClients): Services
     network: createNativeNetworkMonitor(),
     lifecycle: nativeAppLifecycle,
     deviceLock: nativeDeviceLock,
+    contacts: nativeContacts,
     documentPicker: nativeDocumentPicker,
     PdfView: NativePdfView,
+    WebView: NativeWebView,
+    sandboxPolicy: FILE_POLICY,
     DatePicker: NativeDatePicker,
     display: nativeDisplay,
     haptics: nativeHaptics,

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { idSchema, timestampSchema } from '../fields';
+
+/** Who a meeting is with. An unknown name or company is the empty string. */
+export const clientSchema = z.object({
+  clientName: z.string(),
+  clientCompany: z.string(),
+  /** Trimmed and in lower case, as `emailSchema` returns it. */
+  clientEmail: z.string().nullable(),
+});
+export type Client = z.infer<typeof clientSchema>;
+
+export const UNKNOWN_CLIENT: Client = { clientName: '', clientCompany: '', clientEmail: null };
+
+/** What a rep prepares for one meeting. */
+export const personalisationSchema = z.object({
+  id: idSchema,
+  orgId: idSchema,
+  userId: idSchema,
+  presentationId: idSchema,
+  /** `phone:<id>` when the client was chosen from the phone's contacts. */
+  contactRef: z.string().nullable(),
+  ...clientSchema.shape,
+  /** By personal field key. */
+  values: z.record(z.string(), z.string()),
+  skippedSlideIds: z.array(idSchema),
+  createdAt: timestampSchema,
+});
+export type Personalisation = z.infer<typeof personalisationSchema>;

@@ -1,0 +1,1 @@
+export { PersonaliseScreen as default } from '@/components/personalise/personalise-screen';

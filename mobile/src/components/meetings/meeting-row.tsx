@@ -1,0 +1,60 @@
+import { calculateDurationMs, type Session } from '@deckroam/domain';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { AppPressable } from '@/components/ui/app-pressable';
+import { AppText } from '@/components/ui/app-text';
+import { IconTile } from '@/components/ui/icon-tile';
+import { getRowLabel, ROW_PADDING } from '@/components/ui/row-content';
+import { StatusLabel } from '@/components/ui/status-label';
+import { spacing } from '@/constants/theme';
+import { formatDayAndTime, formatDuration } from '@/lib/format';
+import { formatClient } from '@/lib/personalisation/clients';
+
+import { OUTCOMES } from './outcomes';
+import { SYNC_STATUS_LABELS, useSessionSyncStatus } from './use-session-sync-status';
+
+export function MeetingRow({ session, currentTime }: { session: Session; currentTime: number }) {
+  const outcome = OUTCOMES[session.outcome];
+  const outcomeLabel = session.outcome === 'none' ? undefined : outcome.label;
+  const syncStatus = SYNC_STATUS_LABELS[useSessionSyncStatus(session)];
+  const client = formatClient(session);
+  const startedAt = formatDayAndTime(session.startedAt, currentTime);
+  const times = `${startedAt} · ${formatDuration(calculateDurationMs(session))}`;
+
+  return (
+    <AppPressable
+      role="button"
+      label={getRowLabel(client, session.presentationTitle, times, outcomeLabel, syncStatus.label)}
+      onPress={() => router.push(`/meetings/${session.id}`)}
+      style={styles.row}
+    >
+      <IconTile icon={outcome.icon} tone={outcome.tone} />
+      <View style={styles.text}>
+        <AppText numberOfLines={2}>{client || session.presentationTitle}</AppText>
+        {client !== '' && (
+          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+            {session.presentationTitle}
+          </AppText>
+        )}
+        <View style={styles.details}>
+          <AppText variant="caption" color="textMuted">
+            {times}
+          </AppText>
+          <StatusLabel {...syncStatus} />
+        </View>
+      </View>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: ROW_PADDING },
+  text: { flex: 1 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

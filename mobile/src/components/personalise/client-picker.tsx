@@ -1,0 +1,125 @@
+import { type Client, getUserMessage } from '@deckroam/domain';
+
+import { Avatar } from '@/components/ui/avatar';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Notice } from '@/components/ui/notice';
+import { Row } from '@/components/ui/row';
+import { RowGroup } from '@/components/ui/row-group';
+import { SectionHeader } from '@/components/ui/section-header';
+import { Sheet } from '@/components/ui/sheet';
+import { useAction } from '@/hooks/use-action';
+import { usePreparedPersonalisations } from '@/hooks/use-personalisations';
+import { useServices } from '@/hooks/use-services';
+import { useSessions } from '@/hooks/use-sessions';
+import { formatClient, listClientDetails, listRecentClients } from '@/lib/personalisation/clients';
+import { showErrorToast } from '@/store/show-error-toast';
+
+import { useChoiceSheet } from './use-choice-sheet';
+
+export type ChosenClient = Client & { contactRef: string | null };
+
+interface ClientPickerProps {
+  chosenClient: ChosenClient | null;
+  onChoose: (client: ChosenClient) => void;
+}
+
+/** Other clients' names appear only in the sheet, because a client may be watching the form. */
+export function ClientPicker({ chosenClient, onChoose }: ClientPickerProps) {
+  const { contacts } = useServices();
+  const sheet = useChoiceSheet();
+  const pickContact = useAction(async () => {
+    const contact = await contacts.pickContact();
+    if (!contact) return;
+    onChoose({
+      clientName: contact.name,
+      clientCompany: contact.company,
+      clientEmail: contact.email || null,
+      contactRef: `phone:${contact.id}`,
+    });
+  });
+  const settingsAction = {
+    label: 'Settings',
+    onPress: () => contacts.openSettings().catch(showErrorToast),
+  };
+
+  function chooseRecentClient(client: Client): void {
+    pickContact.clearError();
+    sheet.choose(() => onChoose({ ...client, contactRef: null }));
+  }
+
+  return (
+    <>
+      <RowGroup>
+        {chosenClient ? (
+          <ClientRow
+            client={chosenClient}
+            subtitle={chosenClient.contactRef ? 'From your contacts' : 'Recent client'}
+            value="Change"
+            onPress={sheet.open}
+          />
+        ) : (
+          <Row
+            leading={<IconTile icon="user-plus" />}
+            title="Choose a client"
+            subtitle="From contacts or recent clients"
+            hasChevron
+            onPress={sheet.open}
+          />
+        )}
+      </RowGroup>
+      {pickContact.errorCode && (
+        <Notice
+          tone="warning"
+          message={getUserMessage(pickContact.errorCode)}
+          action={pickContact.errorCode === 'contacts-denied' ? settingsAction : undefined}
+        />
+      )}
+      <Sheet title="Choose a client" {...sheet.sheetProps}>
+        <RowGroup>
+          <Row
+            leading={<IconTile icon="book" />}
+            title="Phone contacts"
+            subtitle="Only the contact you choose is read"
+            hasChevron
+            onPress={() => sheet.choose(pickContact.run)}
+          />
+        </RowGroup>
+        <RecentClients onChoose={chooseRecentClient} />
+      </Sheet>
+    </>
+  );
+}
+
+function RecentClients({ onChoose }: { onChoose: (client: Client) => void }) {
+  const prepared = usePreparedPersonalisations();
+  const { sessions } = useSessions();
+  const clients = listRecentClients([...[...prepared].reverse(), ...sessions]);
+  if (clients.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title="Recent clients" />
+      <RowGroup>
+        {clients.map((client) => (
+          <ClientRow
+            key={`${formatClient(client)} ${client.clientEmail}`}
+            client={client}
+            subtitle={listClientDetails(client).slice(1).join(' · ')}
+            onPress={() => onChoose(client)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+interface ClientRowProps {
+  client: Client;
+  subtitle: string;
+  value?: string;
+  onPress: () => void;
+}
+
+function ClientRow({ client, ...rowProps }: ClientRowProps) {
+  const [title = 'No name'] = listClientDetails(client);
+  return <Row leading={<Avatar name={title} />} title={title} {...rowProps} />;
+}
