@@ -35,6 +35,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'acceptance' },
+    { name: 'benchmarks', testDir: 'benchmarks', use: { trace: 'off' } },
     { name: 'screenshots', testDir: 'screenshots', use: { deviceScaleFactor: 2 } },
   ],
 });

@@ -65,7 +65,8 @@ export function completeConversion(
       title: `Page ${number}`,
       text: `Text of page ${number}`,
       notes: '',
-      links: [],
+      // The left edge of each page links to the last page.
+      links: [{ x: 0, y: 0, width: 0.1, height: 1, target: { pageIndex: pageCount - 1 } }],
     };
   });
   const source = server.media.storeFile(`source of ${documentId}`, 'application/pdf');
@@ -97,6 +98,16 @@ function resolveSlide(server: FakeServer, slide: DraftSlide): ManifestSlide {
   };
 }
 
+/** Returns the packages of the documents that the HTML5 slides come from. */
+function collectPackages(server: FakeServer, slides: ManifestSlide[]): Manifest['packages'] {
+  const entries = slides.flatMap((slide) => {
+    if (!slide.page?.html) return [];
+    const { content } = server.requireRecord('documents', slide.documentId);
+    return Object.entries((content && server.media.readManifest(content.manifest).packages) ?? {});
+  });
+  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+}
+
 export function publishVersion(
   server: FakeServer,
   owner: User,
@@ -112,7 +123,12 @@ export function publishVersion(
   const slides = content.slides.map((slide) => resolveSlide(server, slide));
   const fields = {
     ...content,
-    ...storeManifest(server, { schemaVersion: 1, kind: 'presentation', slides }),
+    ...storeManifest(server, {
+      schemaVersion: 1,
+      kind: 'presentation',
+      slides,
+      packages: collectPackages(server, slides),
+    }),
     orgId: owner.orgId,
     version: (previous?.version ?? 0) + 1,
     publishedAt: Date.now(),

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { ToolButton } from '@/components/slides/slide-tools';
 import { ToolsOverlay } from '@/components/slides/tools-overlay';
 import { AppText } from '@/components/ui/app-text';
-import { BrandMark } from '@/components/ui/brand-mark';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { presentColors, spacing } from '@/constants/theme';
 
@@ -13,8 +12,7 @@ export function ClosingScreen({ title, onBack }: { title: string; onBack: () => 
   useHardwareBack(onBack);
   return (
     <View style={[StyleSheet.absoluteFill, styles.screen]}>
-      <BrandMark />
-      <AppText role="heading" variant="display" isCentered style={styles.heading}>
+      <AppText role="heading" variant="display" isCentered>
         Thank you
       </AppText>
       <AppText color="textMuted" isCentered numberOfLines={3}>
@@ -45,7 +43,6 @@ const styles = StyleSheet.create({
     padding: spacing.xxl,
     backgroundColor: presentColors.background,
   },
-  heading: { marginTop: spacing.lg },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

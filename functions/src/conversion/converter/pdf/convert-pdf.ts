@@ -65,9 +65,10 @@ export async function convertPdf(
     while (renderers.length < calculateWorkerCount(pageCount, sizeBytes)) {
       renderers.push(new Renderer(inputPath, stopSignal));
     }
+    // Each renderer has two loops, so that it draws one page while another is encoded.
     // The first failure stops every loop. Waiting for all of them leaves no write in progress.
     await Promise.all(
-      renderers.map((renderer) =>
+      [...renderers, ...renderers].map((renderer) =>
         convertRemainingPages(renderer, sourceIndexes).catch((error) => failure.abort(error)),
       ),
     );

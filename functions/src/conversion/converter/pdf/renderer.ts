@@ -4,6 +4,7 @@ import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
 
 import { AppError } from '@deckroam/domain';
+import pLimit from 'p-limit';
 
 import type { OpenResult, RenderedPage, WorkerData, WorkerRequest } from './messages';
 
@@ -21,10 +22,11 @@ function getPdfiumModule(): WebAssembly.Module {
   ));
 }
 
-/** A worker thread with one PDF open in its own PDFium instance. It takes one call at a time. */
+/** A worker thread with one PDF open in its own PDFium instance. Calls run in order. */
 export class Renderer {
   private readonly worker: Worker;
   private readonly signal: AbortSignal;
+  private readonly runExclusively = pLimit(1);
 
   constructor(inputPath: string, signal: AbortSignal) {
     const failure = new AbortController();
@@ -46,7 +48,9 @@ export class Renderer {
   }
 
   async renderPage(pageIndex: number): Promise<RenderedPage> {
-    const page = await this.sendRequest<RenderedPage | null>({ type: 'render', pageIndex });
+    const page = await this.runExclusively(() =>
+      this.sendRequest<RenderedPage | null>({ type: 'render', pageIndex }),
+    );
     if (!page) throw new AppError('file-damaged', `PDFium could not load pageIndex ${pageIndex}`);
     return page;
   }

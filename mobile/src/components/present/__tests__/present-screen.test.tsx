@@ -1,10 +1,14 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { BackHandler, Dimensions, Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { showToast } from '@/store/toast-store';
 
 import { assignPresentation } from '../../../../test-support/builders';
 import { pressButton, renderSignedIn, swipeToNextSlide } from '../../../../test-support/render-app';
 import { createRepScenario } from '../../../../test-support/rep-scenario';
+
+afterEach(() => jest.restoreAllMocks());
 
 async function startMeeting() {
   const scenario = createRepScenario();
@@ -121,6 +125,25 @@ test('reaches any slide from the grid', async () => {
   await pressButton('Go to slide 3: Page 3');
 
   expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 3 });
+});
+
+test('follows a link to another page of the same PDF', async () => {
+  await startMeeting();
+  const y = Dimensions.get('window').height / 2;
+
+  await act(async () => fireGestureHandler(getByGestureTestId('slide-tap'), [{ x: 5, y }]));
+
+  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 3 });
+});
+
+test('asks before Android’s back button ends the meeting', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await startMeeting();
+
+  act(() => void addListener.mock.calls.at(-1)[1]());
+
+  expect(await screen.findByText('End this meeting?')).toBeOnTheScreen();
 });
 
 test('shows no toast over a slide', async () => {
