@@ -62,13 +62,19 @@ export async function publishDeck(
     notes: deck.slides[index]?.notes ?? null,
     ...(index === 0 && deck.coverTextBoxes && { textBoxes: deck.coverTextBoxes }),
   }));
+  const questionSlides = (deck.questions ?? []).map((question, index) => ({
+    id: `question-${index + 1}`,
+    title: null,
+    notes: null,
+    question,
+  }));
   return publishContent(context, owner, {
     presentationId,
     teamIds,
     content: {
       title: deck.title,
       tags: deck.tags,
-      slides,
+      slides: [...slides, ...questionSlides],
       personalFields: deck.personalFields ?? [],
       expiresAt: null,
     },

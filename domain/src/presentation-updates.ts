@@ -44,7 +44,7 @@ function applyPage(slide: PageManifestSlide, page: Page, previousIndex: number, 
 /** Omits page indexes, which shift whenever a page is inserted. */
 function serialiseVisibleContent({ page, notes }: PageManifestSlide): string {
   const urls = page.links.map(({ target }) => ('url' in target ? target.url : null));
-  return JSON.stringify([page.image.sha256, notes, urls]);
+  return JSON.stringify([page.image.sha256, page.html, notes, urls]);
 }
 
 /** Slides of a document that is not in `documents`, by id, keep their page. */

@@ -48,6 +48,7 @@ export type Question = z.infer<typeof questionSchema>;
 
 /** Returns the key of the question's capture. It holds the unit, so the value is a plain number. */
 export function getAnswerKey(question: Question): string {
+  if (question.kind === 'rating') return `${question.answerName} (out of ${MAXIMUM_RATING})`;
   const unit = question.kind === 'number' ? question.unit : '';
   return unit ? `${question.answerName} (${unit})` : question.answerName;
 }

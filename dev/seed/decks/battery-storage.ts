@@ -18,6 +18,24 @@ export const BATTERY_STORAGE: Deck = {
   tags: ['Storage'],
   personalFields: [COMPANY_FIELD],
   coverTextBoxes: [PREPARED_FOR_BOX],
+  questions: [
+    {
+      kind: 'choice',
+      prompt: 'What matters most to your business?',
+      answerName: 'Main goal',
+      options: ['Lower peak charges', 'Backup in a power cut', 'Using more of our solar'],
+    },
+    {
+      kind: 'number',
+      prompt: 'How much electricity do you use in a year?',
+      answerName: 'Annual usage',
+      unit: 'kWh',
+      minimum: 0,
+      maximum: 10_000_000,
+    },
+    { kind: 'rating', prompt: 'How well does storage fit your plans?', answerName: 'Fit' },
+    { kind: 'text', prompt: 'What should our proposal cover?', answerName: 'Proposal' },
+  ],
   slides: [
     createCoverSlide(
       { palette: graphite, title: 'Battery\nstorage', subtitle: 'Keep the sun for the evening' },

@@ -1,4 +1,4 @@
-import type { PersonalField, TextBox } from '@deckroam/domain';
+import type { PersonalField, Question, TextBox } from '@deckroam/domain';
 
 import type { Slide } from '../slides/canvas';
 
@@ -7,6 +7,8 @@ export interface Deck {
   folder: string;
   tags: string[];
   slides: Slide[];
+  /** Added to the presentation after the pages. */
+  questions?: Question[];
   personalFields?: PersonalField[];
   /** Placed on the first slide. */
   coverTextBoxes?: TextBox[];

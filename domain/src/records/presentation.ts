@@ -10,6 +10,7 @@ import {
 } from '../fields';
 import { LIMITS } from '../limits';
 import { mediaFileSchema } from '../media';
+import { findSlidesProblem } from '../slide-checks';
 import { pageSlideShape, questionSlideShape } from '../slide-options';
 import { assignmentSchema } from './assignment';
 import type { LibraryDocument } from './document';
@@ -83,16 +84,24 @@ export const draftContentSchema = z.object({
 });
 export type DraftContent = z.infer<typeof draftContentSchema>;
 
-export const publishableContentSchema = draftContentSchema.extend({
-  title: titleSchema,
-  slides: draftContentSchema.shape.slides
-    .min(1, 'Add at least one slide.')
-    .refine(
-      (slides) => slides.some((slide) => !slide.question),
-      'Add a slide from a document, for the cover.',
-    )
-    .refine((slides) => new Set(slides.map((slide) => slide.id)).size === slides.length),
-});
+export const publishableContentSchema = draftContentSchema
+  .extend({
+    title: titleSchema,
+    slides: draftContentSchema.shape.slides
+      .min(1, 'Add at least one slide.')
+      .refine(
+        (slides) => slides.some((slide) => !slide.question),
+        'Add a slide from a document, for the cover.',
+      )
+      .refine((slides) => new Set(slides.map((slide) => slide.id)).size === slides.length),
+  })
+  .superRefine(
+    ({ slides, personalFields }, context) => {
+      const message = findSlidesProblem(slides, personalFields);
+      if (message) context.addIssue({ code: 'custom', path: ['slides'], message });
+    },
+    { when: ({ issues }) => issues.length === 0 },
+  );
 
 /** Unpublished edits. `id` is the id of the presentation that they create or change. */
 export const presentationDraftSchema = draftContentSchema.extend({

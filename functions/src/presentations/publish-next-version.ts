@@ -1,4 +1,5 @@
 import {
+  AppError,
   createSlideRecord,
   type DraftContent,
   getVersionId,
@@ -60,6 +61,15 @@ function selectUsedPackages(slides: ManifestSlide[], packages: HtmlPackages) {
   return entries.length > 0 ? Object.fromEntries(entries) : undefined;
 }
 
+function assertEntryFilesExist(slides: ManifestSlide[], packages: HtmlPackages): void {
+  for (const { id, page, entryFile } of slides) {
+    const scriptPaths = page?.html && packages[page.html.packageId]?.scriptPaths;
+    if (entryFile && !scriptPaths?.includes(entryFile)) {
+      throw new AppError('entry-file-missing', `slide ${id} has no script ${entryFile}`);
+    }
+  }
+}
+
 /** Stores the manifest of `slides`. Its key is its hash, so a retry stores the same object. */
 export async function storeVersionContent(
   context: ServerContext,
@@ -72,6 +82,7 @@ export async function storeVersionContent(
   },
 ): Promise<VersionContent> {
   const { slides, documentVersions } = resolved;
+  assertEntryFilesExist(slides, resolved.packages);
   const summary = await storeManifest(context, orgId, {
     schemaVersion: 1,
     kind: 'presentation',

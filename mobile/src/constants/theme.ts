@@ -148,3 +148,14 @@ export const pointerAppearance = {
 
 /** The gradient behind a question slide, from its top left corner. */
 export const questionBackdrop = ['#232858', '#0E1022'] as const;
+
+/** The colours that a manager can give text on a slide, by the name that they see. */
+export const textBoxColors = {
+  Black: '#111216',
+  White: '#FFFFFF',
+  Grey: '#5D626C',
+  Blue: '#1F4FBF',
+  Green: '#17703F',
+  Yellow: '#FFC857',
+  Red: '#BE2A30',
+} as const;

@@ -13,14 +13,12 @@ import { usePublishedVersion } from '@/hooks/use-published-version';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { getDocumentContent } from '@/lib/content/content-item';
 import { findSlidePage } from '@/lib/editor/slide-page';
-import { createSampleValues } from '@/lib/editor/text-boxes';
 
 /** Plays the draft. A slide whose page no longer exists anywhere is left out. */
 export function PreviewScreen() {
   const workspace = useWorkspace();
   const published = usePublishedVersion(useDraftEditor().presentationId);
-  const { slides, personalFields } = useDraftEditorState((state) => state.content);
-  const sampleValues = createSampleValues(personalFields);
+  const slides = useDraftEditorState((state) => state.content.slides);
   const personalFields = useDraftEditorState((state) => state.content.personalFields);
   const documentIds = new Set(slides.map(({ documentId }) => documentId));
   const contents = useDocuments()

@@ -20,6 +20,7 @@ function createPanGesture() {
 interface ReorderableRowsProps<Item> {
   items: Item[];
   header: ReactNode;
+  footer: ReactNode;
   empty: ReactNode;
   /** The row contains a DragHandle. */
   renderRow: (item: Item, index: number) => ReactNode;
@@ -30,6 +31,7 @@ interface ReorderableRowsProps<Item> {
 export function ReorderableRows<Item extends { id: string }>({
   items,
   header,
+  footer,
   empty,
   renderRow,
   onMove,
@@ -52,6 +54,7 @@ export function ReorderableRows<Item extends { id: string }>({
       showsVerticalScrollIndicator={false}
       contentContainerStyle={[padding, styles.grow]}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
       ListEmptyComponent={<View style={styles.grow}>{empty}</View>}
       renderItem={({ item, index }) => (
         <DraggableRow isFirst={index === 0} isLast={index === items.length - 1}>
@@ -90,6 +93,7 @@ function DraggableRow({
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   header: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { paddingTop: spacing.md },
   dragged: { ...getCornerStyle('card'), boxShadow: shadows.floating },
   separatorSpace: { paddingTop: borderWidths.hairline },
 });

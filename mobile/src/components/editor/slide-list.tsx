@@ -15,6 +15,7 @@ import { findSlideDocument } from '@/lib/editor/publish-checks';
 import { formatCount } from '@/lib/format';
 
 import { ReorderableRows } from './reorderable-rows';
+import { SlideContentActions } from './slide-content-actions';
 import { SlideRow } from './slide-row';
 import { SlideTextSheet } from './slide-text-sheet';
 import { SlideToolbar } from './slide-toolbar';
@@ -80,6 +81,18 @@ export function SlideList({ header, documentsById }: SlideListProps) {
             )}
           </>
         }
+        footer={
+          slides.length > 0 && (
+            <Button
+              variant="secondary"
+              icon="help-circle"
+              label="Add a question"
+              onPress={() =>
+                router.navigate(`/presentations/${editor.presentationId}/edit/question`)
+              }
+            />
+          )
+        }
         empty={
           <EmptyState
             icon="layers"
@@ -96,6 +109,7 @@ export function SlideList({ header, documentsById }: SlideListProps) {
             isExpanded={slide.id === selectedSlideId}
             onPress={() => setSelectedSlideId(slide.id === selectedSlideId ? null : slide.id)}
           >
+            <SlideContentActions slide={slide} document={findSlideDocument(slide, documentsById)} />
             <SlideToolbar
               index={index}
               slideCount={slides.length}

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QUESTION_KINDS } from '@/components/questions/question-kinds';
-import { SlideThumbnail } from '@/components/slides/slide-thumbnail';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
@@ -16,6 +15,7 @@ import type { DocumentSummary } from '@/lib/content/catalogue-records';
 import { getSlideProblem, type SlideProblem } from '@/lib/editor/publish-checks';
 import { getDefaultTitle } from '@/lib/editor/slide-page';
 
+import { DraftThumbnail } from './draft-thumbnail';
 import { DragHandle } from './drag-handle';
 
 export const THUMBNAIL_WIDTH = 88;
@@ -46,7 +46,7 @@ interface SlideRowProps {
 
 export function SlideRow({ slide, index, document, isExpanded, onPress, children }: SlideRowProps) {
   const { colors } = useTheme();
-  const { page, content } = useSlidePage(slide, document);
+  const { page } = useSlidePage(slide, document);
   const problem = getSlideProblem(slide, document);
   const title = slide.title ?? getDefaultTitle(slide, page, index);
   const subtitle = problem ? PROBLEM_LABELS[problem] : describeSource(slide, document);
@@ -66,7 +66,7 @@ export function SlideRow({ slide, index, document, isExpanded, onPress, children
           <AppText variant="badge" color="textMuted" isTabular isCentered style={styles.number}>
             {index + 1}
           </AppText>
-          <SlideThumbnail slide={{ ...slide, page, content }} width={THUMBNAIL_WIDTH} />
+          <DraftThumbnail slide={slide} document={document} width={THUMBNAIL_WIDTH} />
           <View style={styles.text}>
             <AppText numberOfLines={2}>{title}</AppText>
             {problem ? (

@@ -1,22 +1,18 @@
-import {
-  draftContentSchema,
-  type DraftSlide,
-  getDefaultSlideTitle,
-  LIMITS,
-  truncateText,
-} from '@deckroam/domain';
+import { type DraftSlide, isSlideKeyUsed, LIMITS, truncateText } from '@deckroam/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MediaThumbnail } from '@/components/content/media-thumbnail';
 import { Button } from '@/components/ui/button';
 import type { ModalProps } from '@/components/ui/modal-frame';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
-import { useDraftEditor } from '@/hooks/use-draft-editor';
+import { useDraftEditor, useDraftEditorState } from '@/hooks/use-draft-editor';
 import { useSlidePage } from '@/hooks/use-slide-page';
 import type { DocumentSummary } from '@/lib/content/catalogue-records';
-import { updateSlide } from '@/lib/editor/draft-content';
+import { setSlideKey, updateSlide } from '@/lib/editor/draft-content';
+import { getDefaultTitle } from '@/lib/editor/slide-page';
+
+import { DraftThumbnail } from './draft-thumbnail';
 
 const THUMBNAIL_WIDTH = 224;
 
@@ -26,11 +22,13 @@ interface SlideTextSheetProps extends ModalProps {
   document: DocumentSummary | undefined;
 }
 
-/** Edits a slide's title and speaker notes. Each keystroke goes into the draft. */
+/** Edits a slide's title, speaker notes and key. Each keystroke goes into the draft. */
 export function SlideTextSheet({ slide, index, document, ...modalProps }: SlideTextSheetProps) {
   const editor = useDraftEditor();
-  const { page, content } = useSlidePage(slide, document);
+  const { page } = useSlidePage(slide, document);
   const [notesError, setNotesError] = useState<string>();
+  const [keyError, setKeyError] = useState<string>();
+  const isKeyUsed = useDraftEditorState((state) => isSlideKeyUsed(slide, state.content.slides));
 
   function changeTitle(text: string): void {
     const title = truncateText(text, LIMITS.titleLength) || null;
@@ -38,10 +36,11 @@ export function SlideTextSheet({ slide, index, document, ...modalProps }: SlideT
   }
 
   function changeNotes(notes: string | null): void {
-    const draft = updateSlide(editor.store.getState().content, { ...slide, notes });
-    const { error } = draftContentSchema.safeParse(draft);
-    setNotesError(error?.issues[0]?.message);
-    if (!error) editor.edit(() => draft);
+    setNotesError(editor.editIfValid((draft) => updateSlide(draft, { ...slide, notes })));
+  }
+
+  function changeKey(text: string): void {
+    setKeyError(editor.editIfValid((draft) => updateSlide(draft, setSlideKey(slide, text))));
   }
 
   return (
@@ -51,17 +50,12 @@ export function SlideTextSheet({ slide, index, document, ...modalProps }: SlideT
       {...modalProps}
     >
       <View style={styles.thumbnail}>
-        <MediaThumbnail
-          content={content}
-          file={page?.thumbnail}
-          width={THUMBNAIL_WIDTH}
-          radius="tile"
-        />
+        <DraftThumbnail slide={slide} document={document} width={THUMBNAIL_WIDTH} radius="tile" />
       </View>
       <TextField
         label="Slide title"
-        placeholder={getDefaultSlideTitle(page?.title ?? '', index)}
-        hint="Leave it empty to use the page’s own title."
+        placeholder={getDefaultTitle(slide, page, index)}
+        hint={`Leave it empty to use ${slide.question ? 'the question' : 'the page’s own title'}.`}
         maxLength={LIMITS.titleLength}
         enterKeyHint="done"
         value={slide.title ?? ''}
@@ -83,6 +77,18 @@ export function SlideTextSheet({ slide, index, document, ...modalProps }: SlideT
           onPress={() => changeNotes(null)}
         />
       )}
+      <TextField
+        label="Key"
+        placeholder="Optional, like pricing"
+        hint="HTML5 slides can jump to this slide by its key."
+        error={isKeyUsed ? 'Another slide has this key.' : keyError}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+        maxLength={LIMITS.slideKeyLength}
+        value={slide.key ?? ''}
+        onChangeText={changeKey}
+      />
     </Sheet>
   );
 }

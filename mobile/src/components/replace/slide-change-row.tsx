@@ -21,6 +21,7 @@ interface SlideChangeRowProps {
 function describeChange(previous: PageManifestSlide, next: PageManifestSlide | undefined): string {
   if (!next) return 'No longer in the file';
   if (next.page.image.sha256 !== previous.page.image.sha256) return 'Changed';
+  if (next.page.html?.packageId !== previous.page.html?.packageId) return 'Changed';
   return next.notes === previous.notes ? 'Links changed' : 'Notes changed';
 }
 

@@ -1,5 +1,6 @@
-import { QuestionThumbnail } from '@/components/questions/question-thumbnail';
+import { QuestionSlide } from '@/components/questions/question-slide';
 
+import { HtmlSlide } from './html-slide';
 import { PageSlide } from './page-slide';
 import type { PlayableSlide } from './playable-slide';
 
@@ -10,7 +11,10 @@ export interface SlideContentProps {
   offset: number;
 }
 
-export function SlideContent({ slide }: SlideContentProps) {
-  if (slide.question) return <QuestionThumbnail question={slide.question} />;
+export function SlideContent({ slide, index, offset }: SlideContentProps) {
+  if (slide.question)
+    return <QuestionSlide question={slide.question} index={index} isActive={offset === 0} />;
+  const { html } = slide.page;
+  if (html) return <HtmlSlide slide={slide} html={html} index={index} offset={offset} />;
   return <PageSlide slide={slide} />;
 }

@@ -12,7 +12,7 @@ export interface ToggleRowProps extends RowContentProps {
   isDisabled?: boolean;
 }
 
-/** The behaviour that SwitchRow and CheckboxRow share: the whole row is the control. */
+/** The behaviour that switch, checkbox and radio rows share: the whole row is the control. */
 export function ToggleRow({
   role,
   indicator,
@@ -20,7 +20,7 @@ export function ToggleRow({
   onChange,
   isDisabled,
   ...contentProps
-}: ToggleRowProps & { role: 'switch' | 'checkbox'; indicator: ReactNode }) {
+}: ToggleRowProps & { role: 'switch' | 'checkbox' | 'radio'; indicator: ReactNode }) {
   const { haptics } = useServices();
   return (
     <AppPressable

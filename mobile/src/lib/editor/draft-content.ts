@@ -7,6 +7,7 @@ import {
   getDefaultSlideTitle,
   LIMITS,
   type ManifestSlide,
+  type PageDraftSlide,
   truncateText,
 } from '@deckroam/domain';
 import { endOfDay } from 'date-fns';
@@ -112,6 +113,19 @@ export function insertSlide(content: DraftContent, slide: DraftSlide, index: num
 export function updateSlide(content: DraftContent, slide: DraftSlide): DraftContent {
   const slides = content.slides.map((other) => (other.id === slide.id ? slide : other));
   return { ...content, slides };
+}
+
+/** Replaces spaces in `text` with hyphens. Blank text removes the key. */
+export function setSlideKey({ key, ...slide }: DraftSlide, text: string): DraftSlide {
+  const nextKey = truncateText(text.trimStart().replace(/\s/g, '-'), LIMITS.slideKeyLength);
+  return nextKey ? { ...slide, key: nextKey } : slide;
+}
+
+export function setEntryFile(
+  { entryFile, ...slide }: PageDraftSlide,
+  path: string | null,
+): PageDraftSlide {
+  return path ? { ...slide, entryFile: path } : slide;
 }
 
 export function removeSlide(content: DraftContent, slideId: string): DraftContent {

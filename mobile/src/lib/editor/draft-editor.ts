@@ -1,4 +1,10 @@
-import { AppError, type DraftContent, type ErrorCode, getErrorCode } from '@deckroam/domain';
+import {
+  AppError,
+  type DraftContent,
+  draftContentSchema,
+  type ErrorCode,
+  getErrorCode,
+} from '@deckroam/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DraftManager } from '@/lib/drafts/draft-manager';
@@ -42,6 +48,14 @@ export class DraftEditor {
     this.store.setState({ content, saveStatus: 'saving' });
     clearTimeout(this.autosaveTimer);
     this.autosaveTimer = setTimeout(() => void this.flush(), AUTOSAVE_DELAY_MS);
+  }
+
+  /** Refuses a change that passes a limit of the draft, and returns the user's text for why. */
+  editIfValid(change: (content: DraftContent) => DraftContent): string | undefined {
+    const content = change(this.store.getState().content);
+    const { error } = draftContentSchema.safeParse(content);
+    if (!error) this.edit(() => content);
+    return error?.issues[0]?.message;
   }
 
   /** Saves unsaved changes now. A failure is reported in `store`, not by rejecting. */

@@ -1,0 +1,84 @@
+import { publishDeck } from '@deckroam/dev/seed/content';
+import { BATTERY_STORAGE } from '@deckroam/dev/seed/decks/battery-storage';
+import { COMMERCIAL_SOLAR } from '@deckroam/dev/seed/decks/commercial-solar';
+
+import { captureScreen, getButton, restartApp, signIn, swipeSlide } from '../support/app-driver';
+import { expect, test } from '../support/fixtures';
+
+test('placing text and adding a question', async ({ page, server, organisation }) => {
+  test.slow();
+  const { id } = await publishDeck(server, organisation.manager, {
+    deck: COMMERCIAL_SOLAR,
+    teamIds: [organisation.team.id],
+  });
+  await signIn(page, organisation.manager.email);
+  await expect(getButton(page, /Ready offline$/)).toBeVisible();
+  await restartApp(page, `/presentations/${id}/edit`);
+
+  await getButton(page, /^1\. /).click();
+  await getButton(page, 'Place text').click();
+  const position = page.getByText(/% across/);
+  const initialPosition = await position.innerText();
+  await page.getByTestId('text-box').hover();
+  await page.mouse.down();
+  await page.mouse.move(200, 220, { steps: 10 });
+  await page.mouse.up();
+  await expect(position).not.toHaveText(initialPosition);
+  await captureScreen(page, 'editor-text');
+  await getButton(page, 'Add text').click();
+  await page.getByLabel('Text', { exact: true }).fill('{Site} of ');
+  await getButton(page, 'Insert Company').click();
+  await expect(page.getByLabel('Text', { exact: true })).toHaveValue('{Site} of {Company}');
+  await captureScreen(page, 'editor-text-unknown-field');
+  await getButton(page, 'Done').click();
+
+  await getButton(page, 'Add a question after this slide').click();
+  await getButton(page, 'Add question').click();
+  await captureScreen(page, 'editor-question-errors');
+  await page.getByRole('radio', { name: 'Number' }).click();
+  await page.getByLabel('Question', { exact: true }).fill('How large is your roof?');
+  await page.getByLabel('Unit').fill('m²');
+  await page.getByLabel('Answer name').fill('Roof area');
+  await captureScreen(page, 'editor-question-number');
+  await getButton(page, 'Add question').click();
+  await expect(getButton(page, /^2\. How large/)).toBeVisible();
+  await captureScreen(page, 'editor-publish-blocked');
+
+  await getButton(page, /^3\. /).click();
+  await getButton(page, 'Place text').click();
+  await captureScreen(page, 'editor-text-empty');
+});
+
+test('answering questions', async ({ page, server, organisation }) => {
+  test.slow();
+  await publishDeck(server, organisation.manager, {
+    deck: BATTERY_STORAGE,
+    teamIds: [organisation.team.id],
+  });
+  await signIn(page, organisation.rep.email);
+  await getButton(page, /Ready offline$/).click();
+  await getButton(page, /^Start at slide \d+: What matters most/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'question-thumbnails');
+  await getButton(page, /^Start at slide \d+: What matters most/).click();
+  await getButton(page, 'Hide tools').click();
+
+  await page.getByRole('radio', { name: 'Backup in a power cut' }).click();
+  await captureScreen(page, 'question-choice');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await captureScreen(page, 'question-choice-landscape');
+  await page.setViewportSize({ width: 390, height: 844 });
+
+  await swipeSlide(page);
+  const numberField = page.getByRole('textbox', { name: /^How much electricity/ });
+  await numberField.fill('50k');
+  await expect(page.getByText(/^Enter a number, like/)).toBeVisible();
+  await captureScreen(page, 'question-number-error');
+  await numberField.fill('50,000');
+  await captureScreen(page, 'question-number');
+
+  await getButton(page, 'Next').click();
+  await page.getByRole('radio', { name: '4 out of 5' }).click();
+  await captureScreen(page, 'question-rating');
+  await getButton(page, 'Next').click();
+  await captureScreen(page, 'question-text');
+});

@@ -1,0 +1,1 @@
+export { TextBoxesScreen as default } from '@/components/editor/text-boxes-screen';

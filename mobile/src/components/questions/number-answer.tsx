@@ -1,0 +1,61 @@
+import {
+  describeRange,
+  formatNumber,
+  type NumberQuestion,
+  readNumberAnswer,
+} from '@deckroam/domain';
+import { useEffect, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import { typography } from '@/constants/theme';
+import { getDecimalSeparator } from '@/lib/decimal-separator';
+
+import { AnswerField } from './answer-field';
+import { type Answer, useTypedText } from './use-answer';
+
+/** A number is often invalid halfway through, so its error waits for a pause in typing. */
+const ERROR_DELAY_MS = 600;
+
+/** The decimal pad of iOS has no minus sign. */
+export const SIGNED_NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+export function NumberAnswer({ question, answer }: { question: NumberQuestion; answer: Answer }) {
+  const separator = getDecimalSeparator();
+  // An HTML slide can capture any text under the same key.
+  const formatValue = (value: string) =>
+    /^-?\d+(\.\d+)?$/.test(value) ? formatNumber(Number(value), separator) : value;
+  const { text, changeText } = useTypedText(answer, formatValue);
+  const { error } = readNumberAnswer(question, text, separator);
+  const range = describeRange(question, separator);
+  const hint =
+    answer.value === ''
+      ? range && `Any number ${range}`
+      : `Saved as ${formatValue(answer.value)} ${question.unit}`.trim();
+
+  const [settledText, setSettledText] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledText(text), ERROR_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  return (
+    <AnswerField
+      label={question.prompt}
+      unit={question.unit}
+      hint={hint}
+      error={text === settledText ? error : undefined}
+      keyboardType={(question.minimum ?? -1) < 0 ? SIGNED_NUMBER_KEYBOARD : 'decimal-pad'}
+      autoCorrect={false}
+      readOnly={!answer.isActive}
+      value={text}
+      onChangeText={(nextText) =>
+        changeText(nextText, readNumberAnswer(question, nextText, separator).value)
+      }
+      style={styles.input}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { fontSize: typography.display.fontSize, fontWeight: typography.display.fontWeight },
+});
