@@ -78,6 +78,17 @@ export function createSessionsQuery(user: User): RecordQuery<'sessions'> {
   };
 }
 
+export function createScriptErrorsQuery(
+  user: User,
+  presentationId: string,
+): RecordQuery<'scriptErrors'> {
+  return {
+    collection: 'scriptErrors',
+    allOf: [matchOrganisation(user), ['presentationId', '==', presentationId]],
+    orderBy: { field: 'occurredAt', direction: 'desc' },
+  };
+}
+
 export function createTeamsQuery(user: User): RecordQuery<'teams'> {
   return { collection: 'teams', allOf: [matchOrganisation(user)] };
 }

@@ -68,14 +68,19 @@ export async function startPresenting(page: Page, title: string): Promise<void> 
 
 /** Drags a finger across the middle of the screen, towards the next or previous slide. */
 export async function swipeSlide(page: Page, direction: 'next' | 'previous' = 'next') {
-  const { width, height } = page.viewportSize() ?? { width: 0, height: 0 };
   const fractions = [0.8, 0.7, 0.55, 0.4, 0.2];
   if (direction === 'previous') fractions.reverse();
+  await dragFinger(page, fractions, (page.viewportSize()?.height ?? 0) / 2);
+}
+
+/** Drags a finger through `fractions` of the screen's width, at `y` pixels from the top. */
+export async function dragFinger(page: Page, fractions: number[], y: number): Promise<void> {
+  const width = page.viewportSize()?.width ?? 0;
   const client = await page.context().newCDPSession(page);
   for (const [index, fraction] of fractions.entries()) {
     await client.send('Input.dispatchTouchEvent', {
       type: index === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x: width * fraction, y: height / 2 }],
+      touchPoints: [{ x: width * fraction, y }],
     });
   }
   await client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });

@@ -124,6 +124,8 @@ export class FakeDevice {
       },
       documentPicker: {
         pickFiles: async () => this.pickedFiles.splice(0),
+        readRange: async ({ uri }, { offset, sizeBytes }) =>
+          this.files.get(uri)?.subarray(offset, offset + sizeBytes) ?? new Uint8Array(),
         discardFile: async ({ uri }) => void this.files.delete(uri),
       },
       PdfView: FakePdfView,

@@ -57,6 +57,8 @@ export function createMemoryFileStore(device: FakeDevice): FileStore {
       faults.run(`files.writeText ${path}`, () => writeFile(path, Buffer.from(text))),
     calculateSha256: (path) =>
       faults.run(`files.calculateSha256 ${path}`, () => calculateSha256(readFile(path))),
+    copy: (sourcePath, targetPath) =>
+      faults.run(`files.copy ${targetPath}`, () => writeFile(targetPath, readFile(sourcePath))),
     move: (sourcePath, targetPath) =>
       faults.run(`files.move ${targetPath}`, () => moveFile(sourcePath, targetPath)),
     delete: (path) =>

@@ -82,6 +82,9 @@ export async function loadPreviewFileStore(): Promise<FileStore> {
         return bytesToHex(new Uint8Array(hash));
       }),
 
+    copy: (sourcePath, targetPath) =>
+      runStorageOperation(() => writeBlob(targetPath, getBlob(sourcePath))),
+
     move: (sourcePath, targetPath) =>
       runStorageOperation(async () => {
         await saveBlob(targetPath, getBlob(sourcePath));

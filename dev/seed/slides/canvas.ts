@@ -10,7 +10,7 @@ export const HEIGHT = 540;
 export const MARGIN = 64;
 export const CONTENT_WIDTH = WIDTH - 2 * MARGIN;
 
-const FONT_FILES = {
+export const FONT_FILES = {
   medium: '@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf',
   bold: '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf',
 };

@@ -17,11 +17,13 @@ export interface UnsentItem extends Pick<
 
 export function useUnsentItems(): UnsentItem[] {
   const { queue, uploads } = useWorkspace();
-  const writes = sortQueueItems(useStore(queue.items.store).values()).map((item) => ({
-    ...item,
-    retry: () => queue.retry(item.id),
-    discard: () => queue.discard(item.id),
-  }));
+  const writes = sortQueueItems(useStore(queue.items.store).values())
+    .filter(({ operation }) => operation.type !== 'report')
+    .map((item) => ({
+      ...item,
+      retry: () => queue.retry(item.id),
+      discard: () => queue.discard(item.id),
+    }));
   const jobs = [...useStore(uploads.jobs.store).values()].map(
     ({ documentId, title, createdAt, errorCode }): UnsentItem => ({
       id: documentId,

@@ -27,6 +27,8 @@ export interface FileStore {
   writeText(path: string, text: string): Promise<void>;
   /** Returns the lower-case hexadecimal SHA-256 of the file's bytes. */
   calculateSha256(path: string): Promise<string>;
+  /** Not atomic: an interrupted copy can leave a partial file. */
+  copy(sourcePath: string, targetPath: string): Promise<void>;
   move(sourcePath: string, targetPath: string): Promise<void>;
   /** Deletes a file, or a directory and its contents. Succeeds when it does not exist. */
   delete(path: string): Promise<void>;

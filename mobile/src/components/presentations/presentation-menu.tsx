@@ -54,6 +54,7 @@ function useManagerActions(presentation: PresentationSummary): SheetAction[] {
   return [
     { label: 'Edit', icon: 'edit-2', onPress: () => router.push(`${path}/edit`) },
     ...sharedActions,
+    { label: 'Slide errors', icon: 'alert-triangle', onPress: () => router.push(`${path}/errors`) },
     { label: 'Duplicate', icon: 'copy', onPress: openCopy },
   ];
 }

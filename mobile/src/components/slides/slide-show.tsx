@@ -1,3 +1,4 @@
+import type { WebStorage } from '@deckroam/domain';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -36,8 +37,10 @@ export function SlideShow({
   exitAction,
   personalValues,
   captures,
+  errorReporter,
 }: SlideShowProps) {
   const [overlay, setOverlay] = useState<Overlay>('tools');
+  const [webStorages] = useState(() => new Map<string, WebStorage>());
   const [linkUrl, setLinkUrl] = useState('');
   const index = Math.max(
     0,
@@ -75,7 +78,9 @@ export function SlideShow({
   }
 
   return (
-    <SlideRuntimeContext value={{ slides, personalValues, captures, showSlide }}>
+    <SlideRuntimeContext
+      value={{ slides, personalValues, captures, errorReporter, webStorages, showSlide }}
+    >
       <SlidePager
         slideCount={slides.length}
         index={index}

@@ -5,6 +5,7 @@ import { coalesceRuns } from '@/lib/async/coalesce-runs';
 import { logFailure } from '@/lib/async/log-failure';
 import { isOutage } from '@/lib/backend/user-backend';
 import type { AvailableContent } from '@/lib/content/content-item';
+import { PackageStore } from '@/lib/packages/package-store';
 import { StoredMap } from '@/lib/storage/stored-map';
 import type { UserContext } from '@/lib/user-context';
 
@@ -31,6 +32,7 @@ export class DownloadManager {
   /** By item id. An item that needs no download has no entry. */
   readonly activities = createStore<Record<string, DownloadActivity>>(() => ({}));
   readonly directory: MediaDirectory;
+  readonly packages: PackageStore;
   /** The user's explicit choice to keep an item offline or not, by item id. */
   private readonly choices: StoredMap<boolean>;
   /** Items that the user asked for now. They go first, and may use mobile data. */
@@ -48,11 +50,16 @@ export class DownloadManager {
     this.installed = new StoredMap(keyValueStore, context.getPath('installed/'));
     this.choices = new StoredMap(keyValueStore, context.getPath('download-choices/'));
     this.directory = new MediaDirectory(files, context.getPath('media'));
+    this.packages = new PackageStore(context, { media: this.directory, fetcher });
     context.signal.addEventListener('abort', () => this.activeDownload?.controller.abort());
   }
 
   async load(): Promise<void> {
-    await Promise.all([this.installed.load(), this.choices.load()]);
+    await Promise.all([
+      this.installed.load(),
+      this.choices.load(),
+      this.packages.deleteUnusedHostPages().catch(logFailure),
+    ]);
   }
 
   /** Removes withdrawn content and downloads what is missing or outdated. Never rejects. */
@@ -98,12 +105,18 @@ export class DownloadManager {
       );
     }
     if (incomplete.length > 0) void this.reconcile();
+    for (const version of this.installed.listValues().filter(({ isDamaged }) => !isDamaged)) {
+      // After a failure, opening a slide lays its package out.
+      await this.packages.installPackages(version).catch(logFailure);
+    }
     return this.installed.listValues().filter(({ isDamaged }) => isDamaged).length;
   }
 
   /** As `repairMissingFiles`, after verifying the hash of every file. */
   async verifyFiles(): Promise<number> {
     await this.directory.deleteCorruptFiles();
+    // Packages are copied again from the verified files.
+    await this.packages.deleteUnreferencedPackages([]);
     return this.repairMissingFiles();
   }
 
@@ -111,7 +124,7 @@ export class DownloadManager {
   async deleteAll(): Promise<void> {
     await this.runReconciliation();
     for (const { itemId } of this.installed.listValues()) await this.installed.delete(itemId);
-    await this.directory.deleteUnreferencedFiles(this.policy.listPinnedManifests());
+    await this.deleteUnreferencedFiles(this.policy.listPinnedManifests());
   }
 
   /** Frees space before each download, so that a removal never waits for the whole queue. */
@@ -186,6 +199,7 @@ export class DownloadManager {
           this.setActivity(itemId, { state: 'downloading', progress });
         },
       });
+      await this.packages.installPackages(content);
       // This single write is the version switch.
       const localPath = this.directory.getPath(content.manifest);
       await this.installed.set(itemId, {
@@ -247,7 +261,12 @@ export class DownloadManager {
     ];
     const key = [...new Set(manifests.map(({ sha256 }) => sha256))].sort().join();
     if (key === this.retainedManifestsKey) return;
-    await this.directory.deleteUnreferencedFiles(manifests);
+    await this.deleteUnreferencedFiles(manifests);
     this.retainedManifestsKey = key;
+  }
+
+  private async deleteUnreferencedFiles(manifests: MediaFile[]): Promise<void> {
+    await this.packages.deleteUnreferencedPackages(manifests);
+    await this.directory.deleteUnreferencedFiles(manifests);
   }
 }

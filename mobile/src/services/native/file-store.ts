@@ -43,6 +43,11 @@ export const nativeFileStore: FileStore = {
   calculateSha256: (path) =>
     runStorageOperation(() => calculateFileSha256(requireFile(getFile(path)))),
 
+  copy: (sourcePath, targetPath) =>
+    runStorageOperation(() =>
+      requireFile(getFile(sourcePath)).copy(prepareTarget(targetPath), { overwrite: true }),
+    ),
+
   move: (sourcePath, targetPath) =>
     runStorageOperation(() => moveFile(getFile(sourcePath), targetPath)),
 

@@ -57,7 +57,8 @@ export class File extends Entry {
     fs.writeFileSync(this.uri, content);
   }
 
-  async copy(target) {
+  async copy(target, options) {
+    if (target.exists && !options?.overwrite) throw new Error('Destination already exists');
     fs.copyFileSync(this.uri, target.uri);
   }
 

@@ -59,6 +59,15 @@ describe('files', () => {
     expect(await files.listNames('absent')).toEqual([]);
   });
 
+  test('keeps the source of a copy, and replaces its target', async () => {
+    await files.writeText('a', 'new');
+    await files.writeText('package/b', 'old');
+
+    await files.copy('a', 'package/b');
+
+    expect([await files.readText('a'), await files.readText('package/b')]).toEqual(['new', 'new']);
+  });
+
   test('replaces the target of a move', async () => {
     await files.writeText('a', 'new');
     await files.writeText('b', 'old');

@@ -1,0 +1,1 @@
+export { ScriptErrorsScreen as default } from '@/components/script-errors/script-errors-screen';
