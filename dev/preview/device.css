@@ -91,3 +91,9 @@ body > div[style*='safe-area-inset'] {
   background: #4350b8;
   color: #ffffff;
 }
+
+/* A swipe on an HTML5 slide would otherwise be the browser's gesture for Back. */
+html,
+body {
+  overscroll-behavior: none;
+}
