@@ -14,7 +14,7 @@ export default defineConfig({
             '{domain,player,functions,dev,scripts}/**/*.test.ts',
             'mobile/src/lib/**/*.test.ts',
           ],
-          exclude: ['**/node_modules/**', '**/*.{emulator,s3}.test.ts'],
+          exclude: ['**/node_modules/**', '**/*.{emulator,s3,webkit}.test.ts'],
           testTimeout: 60_000,
         },
       },
@@ -30,6 +30,10 @@ export default defineConfig({
       {
         extends: true,
         test: { name: 's3', include: ['functions/**/*.s3.test.ts'], testTimeout: 60_000 },
+      },
+      {
+        extends: true,
+        test: { name: 'webkit', include: ['player/**/*.webkit.test.ts'], testTimeout: 60_000 },
       },
     ],
   },

@@ -1,8 +1,8 @@
 import type { AppMessage } from '@deckroam/domain';
 
+import { appendCsp, encodePath, listExactSources } from './exact-sources';
 import { PACKAGE_DIRECTORY } from '../src/layout';
 import { type HostOptions, SEND_FUNCTION_NAME } from '../src/protocol';
-import { appendCsp, encodePath, listExactSources } from './exact-sources';
 
 declare const ReactNativeWebView: { postMessage(data: string): void };
 

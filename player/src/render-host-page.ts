@@ -1,10 +1,10 @@
 import type { AppMessage } from '@deckroam/domain';
 
-import { HOST_SCRIPT } from '../dist/browser-scripts';
 import { isPagePath } from './layout';
 import { renderScript, renderSecurityTags, serialiseValue } from './markup';
 import type { SandboxPolicy } from './policy';
 import { type HostOptions, SEND_FUNCTION_NAME, type SlideState } from './protocol';
+import { HOST_SCRIPT } from '../dist/browser-scripts';
 
 const VIEWPORT = 'width=device-width, initial-scale=1, maximum-scale=1';
 

@@ -1,7 +1,7 @@
-import { SLIDE_SCRIPT } from '../dist/browser-scripts';
 import { renderScript, renderSecurityTags } from './markup';
 import { createSlideCsp, type SandboxPolicy } from './policy';
 import { PAGE_END_EVENT, type SlideOptions } from './protocol';
+import { SLIDE_SCRIPT } from '../dist/browser-scripts';
 
 /**
  * A doctype after any comments and XML declaration. Only the doctype is copied ahead of the CSP,

@@ -1,7 +1,7 @@
 import type { AppMessage, SharedSlideState, SlideMessage } from '@deckroam/domain';
 
-import type { SlideState } from '../../src/protocol';
 import { overrideProperty } from './overrides';
+import type { SlideState } from '../../src/protocol';
 
 interface FrameState extends SlideState {
   /** Captures made before the first `enter`. */
@@ -23,7 +23,7 @@ export class AppChannel {
   constructor() {
     overrideProperty(window, 'name', '');
     window.addEventListener('message', (event: MessageEvent<AppMessage>) => {
-      if (event.source !== this.host) return;
+      if (event.source !== this.host || !['enter', 'leave'].includes(event.data.type)) return;
       event.stopImmediatePropagation();
       this.handleMessage(event.data);
     });

@@ -13,8 +13,10 @@ export function reportErrors(channel: AppChannel): void {
   }
 
   window.addEventListener('error', ({ message, filename, lineno }) => {
-    const fileName = filename.split('/').pop();
-    reportError(fileName ? `${message} (${fileName}:${lineno})` : message);
+    // An engine hides the message and location of most errors on a file URL.
+    const scriptUrl = filename || document.currentScript?.getAttribute('src') || location.pathname;
+    const fileName = scriptUrl.split('/').pop();
+    reportError(`${message} (${fileName}${lineno ? `:${lineno}` : ''})`);
   });
   window.addEventListener('unhandledrejection', ({ reason }) => {
     reportError(`Unhandled rejection: ${String(reason)}`);

@@ -1,8 +1,8 @@
 import { isWebStorageWithinLimits, type WebStorage } from '@deckroam/domain';
 
 import type { AppChannel } from './app-channel';
-import { createStorage, defineCookies, type StorageArea } from './storage-apis';
 import { overrideProperty } from './overrides';
+import { createStorage, defineCookies, type StorageArea } from './storage-apis';
 
 type AreaName = keyof WebStorage;
 

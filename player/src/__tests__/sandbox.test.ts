@@ -1,0 +1,4 @@
+import { describeSandbox } from './cases';
+import { launchChromium } from '../../test-support/chromium';
+
+describeSandbox(launchChromium);

@@ -1,0 +1,4 @@
+import { describeSandbox } from './cases';
+import { launchWebKit } from '../../test-support/webkit';
+
+describeSandbox(launchWebKit);
