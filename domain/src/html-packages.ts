@@ -21,8 +21,8 @@ export type HtmlPackages = z.infer<typeof htmlPackagesSchema>;
 export const packageReportSchema = z.object({
   remoteUrls: z.array(z.string()),
   missingFiles: z.array(z.string()),
-  /** Each is a script's path and the reason why it could not be converted. */
-  scriptProblems: z.array(z.string()),
+  /** Anything else, as sentences for the manager. */
+  problems: z.array(z.string()),
   /** The number of further items that the lists leave out. */
   omittedCount: countSchema,
 });

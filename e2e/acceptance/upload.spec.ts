@@ -4,7 +4,13 @@ import type { Page } from '@playwright/test';
 import { getButton, setDeviceState, signIn } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
 import { createPdfFile } from '../support/sample-deck';
-import { chooseFile, DAMAGED_FILE, isMediaStoreUrl, uploadFile } from '../support/upload-driver';
+import {
+  chooseFile,
+  createZipFile,
+  DAMAGED_FILE,
+  isMediaStoreUrl,
+  uploadFile,
+} from '../support/upload-driver';
 
 /** Returns a list that gains each upload status as it appears on the screen, however briefly. */
 async function recordStatuses(page: Page): Promise<string[]> {
@@ -57,6 +63,33 @@ test('acceptance 2: a 10-page PDF goes uploading, converting, ready, with 10 pag
   }
   const [document] = await organisation.listRecords('documents');
   expect(new Set(document?.pageImageUrls).size).toBe(10);
+});
+
+test('acceptance 3: a ZIP without index.html is rejected with a message that names the file', async ({
+  page,
+  organisation,
+}) => {
+  await getButton(page, 'Upload a file').click();
+
+  await chooseFile(
+    page,
+    await createZipFile('Calculator.zip', { 'main.html': '<h1>Savings</h1>' }),
+  );
+
+  await expect(page.getByRole('alert')).toContainText(/Calculator\.zip.*has no index\.html/);
+  expect(await organisation.listRecords('documents')).toEqual([]);
+});
+
+test('an HTML5 package is ready with a report of its remote URLs and missing files', async ({
+  page,
+}) => {
+  const html = '<script src="https://cdn.example.com/chart.js"></script><img src="logo.png">';
+
+  await uploadFile(page, await createZipFile('Calculator.zip', { 'site/Index.HTML': html }));
+
+  await expectReady(page);
+  await expect(page.getByText('https://cdn.example.com/chart.js')).toBeVisible();
+  await expect(page.getByText('logo.png')).toBeVisible();
 });
 
 test('a password-protected file fails with its cause, the converter’s message and Retry', async ({

@@ -1,3 +1,4 @@
+import { createZip } from '@deckroam/functions/conversion/converter/test-support/powerpoint-fixtures';
 import type { FileChooser, Page } from '@playwright/test';
 
 import { getButton } from './app-driver';
@@ -16,6 +17,10 @@ export const EMPTY_FILE = {
   mimeType: 'application/pdf',
   buffer: Buffer.alloc(0),
 };
+
+export async function createZipFile(name: string, entries: Record<string, string>) {
+  return { name, mimeType: 'application/zip', buffer: await createZip(entries) };
+}
 
 export function isMediaStoreUrl(url: URL): boolean {
   return url.port === String(ports.media);

@@ -20,6 +20,7 @@ const EXTERNAL_PACKAGES = [
   '@embedpdf/fonts-sc',
   '@embedpdf/fonts-tc',
   '@embedpdf/pdfium',
+  '@expo-google-fonts/inter',
   '@google-cloud/functions-framework',
   'esbuild',
   'firebase-admin',

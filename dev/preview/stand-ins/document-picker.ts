@@ -21,5 +21,10 @@ export const previewDocumentPicker: DocumentPicker = {
     }));
   },
 
+  async readRange({ uri }, { offset, sizeBytes }) {
+    const blob = await (await fetch(uri)).blob();
+    return new Uint8Array(await blob.slice(offset, offset + sizeBytes).arrayBuffer());
+  },
+
   discardFile: async ({ uri }) => URL.revokeObjectURL(uri),
 };

@@ -1,3 +1,5 @@
+import type { ByteRange } from './file-store';
+
 /** Small values. A write is atomic, and durable once it resolves. */
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
@@ -43,6 +45,8 @@ export interface PickedFile {
 export interface DocumentPicker {
   /** Resolves to an empty list when the user cancels. */
   pickFiles(): Promise<PickedFile[]>;
+  /** Holds no more than `range` in memory. Returns fewer bytes at the end of the file. */
+  readRange(file: PickedFile, range: ByteRange): Promise<Uint8Array>;
   /** Deletes the picker's temporary copy. Succeeds when it has been imported or deleted. */
   discardFile(file: PickedFile): Promise<void>;
 }

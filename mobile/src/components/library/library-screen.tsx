@@ -31,7 +31,7 @@ function EmptyLibrary({ canUpload }: { canUpload: boolean }) {
     <EmptyState
       icon="folder-plus"
       title="No documents yet"
-      message="Upload PDF and PowerPoint files to keep them here and turn their pages into slides."
+      message="Upload PDF, PowerPoint and HTML5 files to keep them here and turn their pages into slides."
       action={{ ...UPLOAD_ACTION, icon: 'upload' }}
     />
   ) : (

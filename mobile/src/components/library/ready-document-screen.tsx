@@ -32,6 +32,7 @@ import { DOCUMENT_KIND_LABELS } from './document-kind-labels';
 import { DocumentMenu } from './document-menu';
 import { DocumentUsageList } from './document-usage-list';
 import { openReader } from './open-reader';
+import { PackageReport } from './package-report';
 import { PageTile } from './page-tile';
 import { QueuedEditNotice } from './queued-edit-notice';
 import { useMakePresentation } from './use-make-presentation';
@@ -74,6 +75,7 @@ export function ReadyDocumentScreen({ document, replacement }: ReadyState) {
       {replacement && <ReplacementPanel document={document} state={replacement} />}
       {canManage && !replacement && <DocumentUpdateNotice document={document} />}
       <QueuedEditNotice documentId={document.id} />
+      {canManage && document.content?.report && <PackageReport report={document.content.report} />}
       <DocumentDetails document={document} />
       {newestContent && <DownloadNotice content={newestContent} />}
       {canManage && <DocumentUsageList documentId={document.id} />}

@@ -145,7 +145,7 @@ function NoPresentations({ columnCount }: { columnCount: number }) {
       <EmptyState
         icon="upload"
         title="No presentations yet"
-        message="Upload a PDF or PowerPoint file to make your first one."
+        message="Upload a PDF, PowerPoint or HTML5 file to make your first one."
         action={{ label: 'Upload a file', icon: 'upload', onPress: () => router.push('/upload') }}
       />
     );

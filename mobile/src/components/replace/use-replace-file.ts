@@ -20,7 +20,7 @@ export function useReplaceFile({
   return useAction(async () => {
     const file = await pickFile(documentPicker);
     if (!file) return;
-    const errorCode = getFileErrorCode(file);
+    const errorCode = await getFileErrorCode(documentPicker, file);
     if (errorCode) {
       discardFiles(documentPicker, [file]);
       return showToast({ message: `${file.name}: ${getUserMessage(errorCode)}`, tone: 'danger' });

@@ -8,8 +8,8 @@ import { borderWidths, getCornerStyle, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { formatBytes } from '@/lib/format';
 
-const LABEL = 'Add PDF or PowerPoint files';
-const HINT = `PDF, PPT, PPTX or PPSX\nEach up to ${formatBytes(LIMITS.fileSizeBytes)} and ${LIMITS.pageCount} pages`;
+const LABEL = 'Add PDF, PowerPoint or HTML5 files';
+const HINT = `PDF, PPT, PPTX, PPSX, or a ZIP with index.html\nEach up to ${formatBytes(LIMITS.fileSizeBytes)} and ${LIMITS.pageCount} pages`;
 
 export function FileChooser({ onChoose }: { onChoose: () => void }) {
   const { colors } = useTheme();

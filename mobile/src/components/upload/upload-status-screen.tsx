@@ -28,6 +28,10 @@ const FILE_ERROR_CODES: ErrorCode[] = [
   'file-damaged',
   'file-too-many-pages',
   'file-missing',
+  'file-index-missing',
+  'file-zip-too-large',
+  'file-zip-unsafe',
+  'file-zip-names',
 ];
 
 /** A document that is not ready: its progress or failure, and what its owner can do about it. */

@@ -9,9 +9,9 @@ import { useWorkspace } from '@/hooks/use-workspace';
 import { resolveFolderName } from '@/lib/library/folders';
 import { getDefaultTitle, getFileErrorCode } from '@/lib/library/picked-file';
 import { uploadFormSchema, type UploadFormValues } from '@/lib/library/upload-form-values';
-import type { PickedFile } from '@/services/device';
 
 import { discardFiles, pickFiles } from './pick-file';
+import type { RefusedFile } from './refused-file-list';
 
 /** The chosen files and their details. Deletes the picker's copy of each file that is not uploaded. */
 export function useUploadForm(initialFolder: string) {
@@ -23,7 +23,7 @@ export function useUploadForm(initialFolder: string) {
     defaultValues: { folder: initialFolder, entries: [] },
   });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'entries' });
-  const [refusedFiles, setRefusedFiles] = useState<PickedFile[]>([]);
+  const [refusedFiles, setRefusedFiles] = useState<RefusedFile[]>([]);
   const [startedIds, setStartedIds] = useState<string[] | null>(null);
 
   const { getValues } = form;
@@ -38,12 +38,18 @@ export function useUploadForm(initialFolder: string) {
   const addFiles = useAction(async () => {
     const files = await pickFiles(documentPicker);
     if (files.length === 0) return;
-    const invalidFiles = files.filter((file) => getFileErrorCode(file) !== null);
+    const errorCodes = await Promise.all(
+      files.map((file) => getFileErrorCode(documentPicker, file)),
+    );
+    const invalidFiles = files.flatMap((file, index) => {
+      const errorCode = errorCodes[index];
+      return errorCode ? { ...file, errorCode } : [];
+    });
     discardFiles(documentPicker, invalidFiles);
     setRefusedFiles(invalidFiles);
     append(
       files
-        .filter((file) => !invalidFiles.includes(file))
+        .filter((_, index) => errorCodes[index] === null)
         .map((file) => ({ file, title: getDefaultTitle(file.name), folder: null })),
       { shouldFocus: false },
     );

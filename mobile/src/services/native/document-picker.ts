@@ -4,6 +4,7 @@ import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import type { DocumentPicker } from '../device';
+import { readRange } from './file-bytes';
 import { runStorageOperation } from './storage-errors';
 
 /** On Android the picker's own copy runs on the main thread, and a large file freezes the app. */
@@ -32,6 +33,8 @@ export const nativeDocumentPicker: DocumentPicker = {
         }),
       );
     }),
+
+  readRange: ({ uri }, range) => runStorageOperation(() => readRange(new File(uri), range)),
 
   discardFile: ({ uri }) =>
     runStorageOperation(() => {

@@ -85,7 +85,7 @@ test.each([
   ['an empty file', 'file-empty', () => ''],
   ['a PDF without pages', 'file-empty', () => createPdf()],
   ['a text file', 'file-unsupported', () => 'Meeting notes'],
-  ['a ZIP that contains a PDF', 'file-unsupported', () => createZip({ 'deck.pdf': '%PDF-1.7' })],
+  ['a ZIP that contains a PDF', 'file-index-missing', () => createZip({ 'deck.pdf': '%PDF-1.7' })],
   ['a user password', 'file-password-protected', () => createEncryptedPdf('secret')],
   ['a signature without a body', 'file-damaged', () => '%PDF-1.7\nnot a PDF'],
   ['half of a PDF', 'file-damaged', async () => (await createTextPdf('One')).subarray(0, 500)],

@@ -22,6 +22,20 @@ test('follows reordered images', () => {
   expect(matchIds(['a', 'b', 'c'], ['c', 'a', 'b'])).toEqual(['1-2', '1-0', '1-1']);
 });
 
+test('matches HTML pages by path, not by the cover that they share', () => {
+  const createHtmlPages = (paths) =>
+    paths.map((path) => ({ image: { sha256: 'cover' }, text: path, html: { path } }));
+  const previousPages = assignPageIds([], createHtmlPages(['index.html', 'Prices.html']), 1);
+
+  const pages = assignPageIds(
+    previousPages,
+    createHtmlPages(['index.html', 'about.html', 'prices.html']),
+    2,
+  );
+
+  expect(pages.map(({ id }) => id)).toEqual(['1-0', '2-1', '1-1']);
+});
+
 test('gives an inserted page a new id', () => {
   expect(matchIds(['a', 'b'], ['a', 'x', 'b'])).toEqual(['1-0', '2-1', '1-1']);
 });

@@ -33,7 +33,7 @@ describe('the Library tab', () => {
 
     await pressButton('Upload a file');
 
-    expect(await screen.findByText('Add PDF or PowerPoint files')).toBeOnTheScreen();
+    expect(await screen.findByText('Add PDF, PowerPoint or HTML5 files')).toBeOnTheScreen();
   });
 
   test('offers a rep no upload', async () => {

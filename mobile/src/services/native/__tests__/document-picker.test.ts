@@ -27,6 +27,18 @@ test('resolves to no files when cancelled', async () => {
   expect(await nativeDocumentPicker.pickFiles()).toEqual([]);
 });
 
+test('reads a range of a picked file', async () => {
+  const file = new File(Paths.cache, 'copy.zip');
+  file.write('12345');
+
+  const bytes = await nativeDocumentPicker.readRange(
+    { uri: file.uri },
+    { offset: 1, sizeBytes: 2 },
+  );
+
+  expect(Buffer.from(bytes).toString()).toBe('23');
+});
+
 test('deletes the copy of a discarded file, and accepts a second call', async () => {
   const file = new File(Paths.cache, 'copy.pdf');
   file.write('12345');
