@@ -1,4 +1,4 @@
-import { AppError, type Assignment, type ErrorCode, type Manifest } from '@deckroam/domain';
+import { AppError, type ErrorCode, type Manifest } from '@deckroam/domain';
 
 import type { SignOutReason } from '@/lib/account/account';
 import { DEFAULT_PREFERENCES, type Preferences } from '@/lib/account/preferences';
@@ -176,13 +176,6 @@ export class Workspace {
       ? this.downloads.directory
       : await this.previews.loadFile({ source: content.source, file: content.manifest });
     return directory.readManifest(content.manifest);
-  }
-
-  async assignPresentation(presentationId: string, assignment: Assignment): Promise<void> {
-    const input = { presentationId, ...assignment };
-    const { presentation } = await this.context.backend.call('assignPresentation', input);
-    await this.catalogue.savePresentation(presentation);
-    void this.scheduler.requestSync();
   }
 
   /** Deletes the organisation's content, and keeps the write queue and the running Session. */

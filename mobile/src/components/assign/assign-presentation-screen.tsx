@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
 import { usePresentation } from '@/hooks/use-catalogue';
 import { useUser, useWorkspace } from '@/hooks/use-workspace';
+import { assignPresentation } from '@/lib/editor/presentation-actions';
 
 import { AssignmentPicker } from './assignment-picker';
 
@@ -36,7 +37,7 @@ export function AssignPresentationScreen() {
       key={id}
       itemTitle={title}
       savedAssignment={{ assignedTeamIds, assignedUserIds }}
-      onSave={(assignment) => workspace.assignPresentation(id, assignment)}
+      onSave={(assignment) => assignPresentation(workspace, { presentationId: id, ...assignment })}
     />
   );
 }

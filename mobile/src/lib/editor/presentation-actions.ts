@@ -12,6 +12,13 @@ async function applyReply(workspace: Workspace, reply: { presentation: Presentat
   void workspace.scheduler.requestSync();
 }
 
+export async function assignPresentation(
+  workspace: Workspace,
+  input: CallableInput<'assignPresentation'>,
+): Promise<void> {
+  await applyReply(workspace, await workspace.context.backend.call('assignPresentation', input));
+}
+
 export async function setPresentationStatus(
   workspace: Workspace,
   input: CallableInput<'setPresentationStatus'>,
