@@ -3,10 +3,10 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { DraftContent, LibraryDocument, Presentation, User } from '@deckroam/domain';
-import { runInTemporaryDirectory } from '@deckroam/functions/media/media-files';
 import { assignPresentation } from '@deckroam/functions/presentations/assign-presentation';
 import { publishPresentation } from '@deckroam/functions/presentations/publish-presentation';
 import type { ServerContext } from '@deckroam/functions/server-context';
+import { runInTemporaryDirectory } from '@deckroam/functions/temporary-directory';
 
 import type { Deck } from './decks/deck';
 import { importDocument } from './import-document';

@@ -1,8 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { runInTemporaryDirectory } from '@deckroam/functions/media/media-files';
 import { createServerContext } from '@deckroam/functions/server-context';
+import { runInTemporaryDirectory } from '@deckroam/functions/temporary-directory';
 import { PDFDocument } from 'pdf-lib';
 import { expect, test } from 'vitest';
 

@@ -10,13 +10,9 @@ import * as logger from 'firebase-functions/logger';
 import pLimit from 'p-limit';
 
 import { loadManifest, storeManifest } from '../media/manifests';
-import {
-  hashFile,
-  type LocalFile,
-  runInTemporaryDirectory,
-  storeMediaFiles,
-} from '../media/media-files';
+import { hashFile, type LocalFile, storeMediaFiles } from '../media/media-files';
 import type { ServerContext } from '../server-context';
+import { runInTemporaryDirectory } from '../temporary-directory';
 import type { ConvertedDocument, ConvertedPackage } from './converter/types';
 import { assignPageIds } from './page-matching/match-pages';
 

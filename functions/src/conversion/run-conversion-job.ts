@@ -16,9 +16,9 @@ import { convertAndStoreFile, type ConvertedFields } from './convert-and-store-f
 import { createProgressReporter } from './progress-reporter';
 import { getConvertedUploadReference, writeDocument } from '../documents/document-records';
 import { assembleParts, deleteParts } from '../documents/staging';
-import { runInTemporaryDirectory } from '../media/media-files';
 import type { ServerContext } from '../server-context';
 import { getRecord } from '../store/records';
+import { runInTemporaryDirectory } from '../temporary-directory';
 
 /** Leaves time to record the failure before the function is terminated. */
 export const CONVERSION_TIMEOUT_MS = (CONVERSION_FUNCTION_TIMEOUT_SECONDS - 60) * 1000;

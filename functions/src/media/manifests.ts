@@ -14,7 +14,8 @@ import { LRUCache } from 'lru-cache';
 
 import type { ServerContext } from '../server-context';
 import { retainMedia } from './collection/deletion-marks';
-import { getMediaKey, hashFile, runInTemporaryDirectory, storeMediaFiles } from './media-files';
+import { getMediaKey, hashFile, storeMediaFiles } from './media-files';
+import { runInTemporaryDirectory } from '../temporary-directory';
 
 const CACHE_SIZE_BYTES = 32 * 2 ** 20;
 

@@ -1,8 +1,5 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 
 import type { MediaFile } from '@deckroam/domain';
 import pLimit from 'p-limit';
@@ -47,17 +44,5 @@ export async function storeMediaFiles(
     });
   } finally {
     limit.clearQueue();
-  }
-}
-
-/** Deletes the directory when `run` settles. */
-export async function runInTemporaryDirectory<Result>(
-  run: (directory: string) => Promise<Result>,
-): Promise<Result> {
-  const directory = await mkdtemp(join(tmpdir(), 'deckroam-'));
-  try {
-    return await run(directory);
-  } finally {
-    await rm(directory, { recursive: true, force: true });
   }
 }

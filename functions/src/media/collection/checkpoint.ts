@@ -5,7 +5,7 @@ import { json } from 'node:stream/consumers';
 import { getErrorCode, idSchema, timestampSchema } from '@deckroam/domain';
 import { z } from 'zod';
 
-import { runInTemporaryDirectory } from '../media-files';
+import { runInTemporaryDirectory } from '../../temporary-directory';
 import type { MediaStore } from '../media-store';
 
 const passSchema = z.object({

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { ToolButton } from '@/components/slides/slide-tools';
 import { ToolsOverlay } from '@/components/slides/tools-overlay';
 import { AppText } from '@/components/ui/app-text';
-import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { presentColors, spacing } from '@/constants/theme';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
 
 /** What the client sees after the last slide. It holds nothing about the meeting's outcome. */
 export function ClosingScreen({ title, onBack }: { title: string; onBack: () => void }) {

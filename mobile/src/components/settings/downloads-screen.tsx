@@ -2,6 +2,7 @@ import { getUserMessage } from '@deckroam/domain';
 import { useState } from 'react';
 
 import { MediaThumbnail } from '@/components/content/media-thumbnail';
+import { RemoveDownloadDialog } from '@/components/content/remove-download-dialog';
 import { navigateBack } from '@/components/navigation/navigate-back';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
@@ -15,8 +16,6 @@ import { useInstalledVersions } from '@/hooks/use-download';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { type InstalledVersion, sumDownloadSizes } from '@/lib/downloads/download-state';
 import { formatBytes, formatCount } from '@/lib/format';
-
-import { RemoveDownloadDialog } from '@/components/content/remove-download-dialog';
 
 const THUMBNAIL_WIDTH = 64;
 

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 
 import { AppError } from '@deckroam/domain';
 
-import { runInTemporaryDirectory } from '../../../media/media-files';
+import { runInTemporaryDirectory } from '../../../temporary-directory';
 import { convertPdf } from '../pdf/convert-pdf';
 import type { ConversionRequest, ConvertedContent } from '../types';
 import { readZipArchive } from '../zip-archive';

@@ -31,7 +31,17 @@ function createIdToken() {
 
 function acceptAuthRequest() {
   const users = [{ localId: 'user-1' }];
-  return Response.json({ idToken: createIdToken(), refreshToken: 'refresh', users });
+  const refreshFields = {
+    access_token: createIdToken(),
+    refresh_token: 'refresh',
+    expires_in: '3600',
+  };
+  return Response.json({
+    idToken: createIdToken(),
+    refreshToken: 'refresh',
+    users,
+    ...refreshFields,
+  });
 }
 
 function failConnection() {
@@ -201,6 +211,15 @@ describe('records', () => {
     answerDataRequest = answerWithError(status, { message: 'Refused' });
 
     await expect(backend.setRecord('teams', TEAM)).rejects.toMatchObject({ code });
+  });
+
+  test('repeats a write with a new token after status 401', async () => {
+    const backend = await startSignedInBackend();
+    answerDataRequest.mockImplementationOnce(answerWithError(401, { message: 'Expired' }));
+
+    await backend.setRecord('teams', TEAM);
+
+    expect(answerDataRequest).toHaveBeenCalledTimes(2);
   });
 
   test('rejects a query while offline instead of resolving empty', async () => {
