@@ -1,5 +1,5 @@
 import { captureScreen, endPresenting, getButton } from '../support/app-driver';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { openPersonalPresentation, pickContact } from '../support/personalise-driver';
 
 test('personalise', async ({ page, organisation }) => {
@@ -31,6 +31,7 @@ test('personalise', async ({ page, organisation }) => {
     .getByRole('button', { name: /^Sample Client/ })
     .click();
 
+  await expect(getButton(page, 'End')).toBeVisible();
   await endPresenting(page);
   await getButton(page, 'Save meeting').click();
   await captureScreen(page, 'personalise-summary');

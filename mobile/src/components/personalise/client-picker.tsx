@@ -1,6 +1,8 @@
 import { type Client, getUserMessage } from '@deckroam/domain';
+import type { ReactNode } from 'react';
 
 import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
@@ -54,8 +56,14 @@ export function ClientPicker({ chosenClient, onChoose }: ClientPickerProps) {
           <ClientRow
             client={chosenClient}
             subtitle={chosenClient.contactRef ? 'From your contacts' : 'Recent client'}
-            value="Change"
-            onPress={sheet.open}
+            trailing={
+              <Button
+                variant="plain"
+                label="Change"
+                accessibilityLabel="Change client"
+                onPress={sheet.open}
+              />
+            }
           />
         ) : (
           <Row
@@ -79,7 +87,7 @@ export function ClientPicker({ chosenClient, onChoose }: ClientPickerProps) {
           <Row
             leading={<IconTile icon="book" />}
             title="Phone contacts"
-            subtitle="Only the contact you choose is read"
+            subtitle="Only your choice is read"
             hasChevron
             onPress={() => sheet.choose(pickContact.run)}
           />
@@ -115,8 +123,8 @@ function RecentClients({ onChoose }: { onChoose: (client: Client) => void }) {
 interface ClientRowProps {
   client: Client;
   subtitle: string;
-  value?: string;
-  onPress: () => void;
+  trailing?: ReactNode;
+  onPress?: () => void;
 }
 
 function ClientRow({ client, ...rowProps }: ClientRowProps) {

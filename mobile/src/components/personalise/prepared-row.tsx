@@ -6,7 +6,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Row } from '@/components/ui/row';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatCount, formatDayAndTime } from '@/lib/format';
-import { formatClient } from '@/lib/personalisation/clients';
+import { listClientDetails } from '@/lib/personalisation/clients';
 import { listMissingFields } from '@/lib/personalisation/personal-values';
 
 interface PreparedRowProps {
@@ -18,21 +18,22 @@ interface PreparedRowProps {
 }
 
 export function getPreparedTitle(personalisation: Personalisation): string {
-  return formatClient(personalisation) || 'Unnamed client';
+  return listClientDetails(personalisation)[0] ?? 'Unnamed client';
 }
 
 export function PreparedRow({ personalisation, fields, trailing, onPress }: PreparedRowProps) {
-  const client = formatClient(personalisation);
+  const [name, secondDetail] = listClientDetails(personalisation);
+  const createdAt = formatDayAndTime(personalisation.createdAt, useCurrentTime());
   const missingLabels = listMissingFields(fields, personalisation).map(({ label }) => label);
   const skippedCount = personalisation.skippedSlideIds.length;
   const details = [
-    formatDayAndTime(personalisation.createdAt, useCurrentTime()),
+    secondDetail ?? createdAt,
     skippedCount > 0 && `${formatCount(skippedCount, 'slide')} skipped`,
   ];
   const isIncomplete = missingLabels.length > 0;
   return (
     <Row
-      leading={client ? <Avatar name={client} /> : <IconTile icon="user" />}
+      leading={name ? <Avatar name={name} /> : <IconTile icon="user" />}
       title={getPreparedTitle(personalisation)}
       subtitle={
         isIncomplete ? `Needs ${missingLabels.join(', ')}` : details.filter(Boolean).join(' · ')

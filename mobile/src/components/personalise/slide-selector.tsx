@@ -84,7 +84,7 @@ export function SlideSelector({
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0 },
+  list: { flexGrow: 0, marginBottom: spacing.sm },
   items: { gap: spacing.md },
   item: { width: ITEM_WIDTH, gap: spacing.sm },
   skipped: { opacity: 0.3 },

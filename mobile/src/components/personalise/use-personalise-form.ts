@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 
-import { formatClient, getClient } from '@/lib/personalisation/clients';
+import { formatClient, getClient, listClientDetails } from '@/lib/personalisation/clients';
 import { limitSkippedSlideIds } from '@/lib/personalisation/meeting-plan';
 import {
   canSaveForLater,
@@ -37,7 +37,9 @@ export function usePersonaliseForm(
 
   const details = readFormValues(fields, values);
   // Typing another name makes it another client.
-  const chosenClient = lastChoice?.clientName.trim() === details.clientName ? lastChoice : null;
+  const isChoiceCurrent =
+    lastChoice && listClientDetails(lastChoice)[0]?.trim() === listClientDetails(details)[0];
+  const chosenClient = isChoiceCurrent ? lastChoice : null;
   const personalisation: Personalisation = {
     ...initial,
     ...details,
