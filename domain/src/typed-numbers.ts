@@ -12,7 +12,10 @@ function findDecimalIndex(digits: string, localeSeparator: DecimalSeparator): nu
   const separator = digits.charAt(index);
   const integer = digits.slice(0, index);
   const fractionLength = digits.length - index - 1;
-  if (index === -1 || (fractionLength > 0 && integer.includes(separator))) return -1;
+  if (index === -1) return -1;
+  // A repeated separator groups digits. In "1,000," the next group is yet to be typed.
+  const isGroupPending = fractionLength === 0 && separator !== localeSeparator;
+  if (integer.includes(separator) && !isGroupPending) return -1;
 
   const isDecimal =
     separator === localeSeparator ||

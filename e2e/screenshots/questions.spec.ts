@@ -1,9 +1,15 @@
-import { publishDeck } from '@deckroam/dev/seed/content';
+import {
+  createRecordId,
+  importFile,
+  publishContent,
+  publishDeck,
+} from '@deckroam/dev/seed/content';
 import { BATTERY_STORAGE } from '@deckroam/dev/seed/decks/battery-storage';
 import { COMMERCIAL_SOLAR } from '@deckroam/dev/seed/decks/commercial-solar';
 
 import { captureScreen, getButton, restartApp, signIn, swipeSlide } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
+import { createZipFile } from '../support/upload-driver';
 
 test('placing text and adding a question', async ({ page, server, organisation }) => {
   test.slow();
@@ -21,7 +27,7 @@ test('placing text and adding a question', async ({ page, server, organisation }
   const initialPosition = await position.innerText();
   await page.getByTestId('text-box').hover();
   await page.mouse.down();
-  await page.mouse.move(200, 220, { steps: 10 });
+  await page.mouse.move(150, 170, { steps: 10 });
   await page.mouse.up();
   await expect(position).not.toHaveText(initialPosition);
   await captureScreen(page, 'editor-text');
@@ -52,12 +58,12 @@ test('placing text and adding a question', async ({ page, server, organisation }
 test('answering questions', async ({ page, server, organisation }) => {
   test.slow();
   await publishDeck(server, organisation.manager, {
-    deck: BATTERY_STORAGE,
+    deck: { ...BATTERY_STORAGE, personalFields: [], coverTextBoxes: undefined },
     teamIds: [organisation.team.id],
   });
   await signIn(page, organisation.rep.email);
   await getButton(page, /Ready offline$/).click();
-  await getButton(page, /^Start at slide \d+: What matters most/).scrollIntoViewIfNeeded();
+  await getButton(page, /^Start at slide \d+: What should/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'question-thumbnails');
   await getButton(page, /^Start at slide \d+: What matters most/).click();
   await getButton(page, 'Hide tools').click();
@@ -70,6 +76,7 @@ test('answering questions', async ({ page, server, organisation }) => {
 
   await swipeSlide(page);
   const numberField = page.getByRole('textbox', { name: /^How much electricity/ });
+  await expect(numberField).toBeInViewport({ ratio: 1 });
   await numberField.fill('50k');
   await expect(page.getByText(/^Enter a number, like/)).toBeVisible();
   await captureScreen(page, 'question-number-error');
@@ -77,8 +84,57 @@ test('answering questions', async ({ page, server, organisation }) => {
   await captureScreen(page, 'question-number');
 
   await getButton(page, 'Next').click();
+  await expect(page.getByRole('radiogroup')).toBeInViewport({ ratio: 1 });
   await page.getByRole('radio', { name: '4 out of 5' }).click();
   await captureScreen(page, 'question-rating');
   await getButton(page, 'Next').click();
   await captureScreen(page, 'question-text');
+});
+
+test('setting the page, entry file and key of an HTML5 slide', async ({
+  page,
+  server,
+  organisation,
+}) => {
+  const { manager, team } = organisation;
+  const { buffer } = await createZipFile('Calculator.zip', {
+    'index.html': '<title>Savings</title>',
+    'tariffs.html': '<title>Tariffs</title>',
+    'calculator.js': 'capture("Opened", "Yes");',
+  });
+  const document = await importFile(server, manager, {
+    id: createRecordId(manager),
+    title: 'Calculator',
+    folder: '',
+    bytes: buffer,
+  });
+  const slides = [
+    { id: 'slide', documentId: document.id, pageId: '1-0', title: null, notes: null },
+  ];
+  const { id } = await publishContent(server, manager, {
+    presentationId: createRecordId(manager),
+    teamIds: [team.id],
+    content: { title: 'Calculator', tags: [], slides, personalFields: [], expiresAt: null },
+  });
+  await signIn(page, organisation.manager.email);
+  await expect(getButton(page, /Ready offline$/)).toBeVisible();
+  await restartApp(page, `/presentations/${id}/edit`);
+
+  await getButton(page, /^1\. /).click();
+  await getButton(page, 'Page and script').click();
+  await page.getByRole('radio', { name: /^Tariffs/ }).click();
+  await page.getByRole('radio', { name: 'calculator.js' }).click();
+  await captureScreen(page, 'editor-page-and-script');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Edit title and notes').click();
+  await page.getByLabel('Key', { exact: true }).fill('savings');
+  await captureScreen(page, 'editor-slide-key');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Publish').click();
+  await getButton(page, 'Publish now').click();
+
+  await expect(page).toHaveURL(`/presentations/${id}`);
+  expect(await organisation.listRecords('presentations')).toMatchObject([
+    { slides: [{ pageIndex: 1, entryFile: 'calculator.js' }] },
+  ]);
 });

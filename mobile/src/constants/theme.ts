@@ -149,6 +149,9 @@ export const pointerAppearance = {
 /** The gradient behind a question slide, from its top left corner. */
 export const questionBackdrop = ['#232858', '#0E1022'] as const;
 
+/** The font size of a question's thumbnail, as a fraction of its width. */
+export const THUMBNAIL_PROMPT_SIZE = 0.068;
+
 /** The colours that a manager can give text on a slide, by the name that they see. */
 export const textBoxColors = {
   Black: '#111216',

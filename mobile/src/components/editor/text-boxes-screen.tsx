@@ -64,7 +64,7 @@ function TextBoxesEditor({ slide, index }: { slide: PageDraftSlide; index: numbe
   }
 
   function addBox(): void {
-    saveBoxes([...boxes, createTextBox(boxes.length, fields)], boxes.length);
+    saveBoxes([...boxes, createTextBox(boxes, fields)], boxes.length);
   }
 
   function removeWithUndo(): void {

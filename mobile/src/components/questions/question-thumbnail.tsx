@@ -4,7 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { getBoxFrame, TextBoxText } from '@/components/slides/text-box-layer';
 import { Icon } from '@/components/ui/icon';
-import { presentColors, questionBackdrop, SLIDE_ASPECT_RATIO } from '@/constants/theme';
+import {
+  presentColors,
+  questionBackdrop,
+  SLIDE_ASPECT_RATIO,
+  THUMBNAIL_PROMPT_SIZE,
+} from '@/constants/theme';
 import { ColorSchemeContext } from '@/hooks/use-theme';
 
 import { QUESTION_KINDS } from './question-kinds';
@@ -15,7 +20,7 @@ const PROMPT_BOX: TextBox = {
   y: 0.34,
   width: 0.84,
   height: 0.54,
-  fontSize: 0.08,
+  fontSize: THUMBNAIL_PROMPT_SIZE,
   color: presentColors.text,
   alignment: 'left',
   isBold: true,

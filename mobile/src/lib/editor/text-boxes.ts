@@ -37,17 +37,17 @@ export function parseTemplate(text: string, fields: PersonalField[]): string {
   });
 }
 
-/** `boxIndex` staggers the boxes down the page. The first one names a field, if there is any. */
-export function createTextBox(boxIndex: number, fields: PersonalField[]): TextBox {
+/** A slide's first box names a field, if there is any. Later ones keep the last one's colour. */
+export function createTextBox(boxes: TextBox[], fields: PersonalField[]): TextBox {
   const [field] = fields;
   return {
-    template: field && boxIndex === 0 ? `Prepared for {${field.key}}` : '',
+    template: field && boxes.length === 0 ? `Prepared for {${field.key}}` : '',
     x: 0.06,
-    y: 0.06 + boxIndex * 0.15,
+    y: 0.06 + boxes.length * 0.15,
     width: 0.56,
     height: 0.14,
     fontSize: 0.04,
-    color: textBoxColors.Black,
+    color: boxes.at(-1)?.color ?? textBoxColors.Black,
     alignment: 'left',
     isBold: true,
   };

@@ -11,7 +11,7 @@ test('reopening a published version restores its keys, entry files, text and que
     ...slide,
     key: 'cover',
     entryFile: 'app.js',
-    textBoxes: [createTextBox(0, [])],
+    textBoxes: [createTextBox([], [])],
   };
   const question = { kind: 'text', prompt: 'Why?', answerName: 'Reason' };
   const questionSlide = { id: 'b', title: null, notes: null, key: 'why', question };

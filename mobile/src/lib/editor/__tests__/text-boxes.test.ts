@@ -25,9 +25,9 @@ test('a label with braces can be inserted', () => {
 });
 
 test('a moved box stays on the page', () => {
-  expect(moveTextBox(createTextBox(0, []), 5, -5)).toMatchObject({ x: 0.44, y: 0 });
+  expect(moveTextBox(createTextBox([], []), 5, -5)).toMatchObject({ x: 0.44, y: 0 });
 });
 
 test('a resized box stays on the page and above the minimum size', () => {
-  expect(resizeTextBox(createTextBox(0, []), 5, -5)).toMatchObject({ width: 0.94, height: 0.04 });
+  expect(resizeTextBox(createTextBox([], []), 5, -5)).toMatchObject({ width: 0.94, height: 0.04 });
 });
