@@ -43,7 +43,7 @@ function ScriptErrorList({ presentation }: { presentation: PresentationSummary }
         icon="check-circle"
         tone="success"
         title="No errors reported"
-        message="If an HTML5 slide has a problem in a meeting, it shows here once the phone syncs."
+        message="Problems that HTML5 slides have in meetings will show here."
       />
     );
   }

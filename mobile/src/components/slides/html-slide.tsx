@@ -23,6 +23,8 @@ const PRELOAD_COUNT = 1;
 /** A page that keeps ending its process is given up after this many reloads. */
 export const MAXIMUM_RELOAD_COUNT = 3;
 
+const FILMSTRIP_CLEARANCE = 140;
+
 interface HtmlSlideProps {
   slide: PlayableSlide & PageManifestSlide;
   html: { packageId: string; path: string };
@@ -90,7 +92,12 @@ function FailurePanel({ message, onRetry }: { message: string; onRetry: () => vo
 }
 
 const styles = StyleSheet.create({
-  layer: { alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  layer: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: FILMSTRIP_CLEARANCE,
+  },
   panel: {
     ...getCornerStyle('card'),
     flexDirection: 'row',

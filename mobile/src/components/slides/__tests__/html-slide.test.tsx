@@ -161,6 +161,19 @@ test('reports an unknown goto target, and stays on the slide', async () => {
   expect(screen.getByText('1 / 5')).toBeOnTheScreen();
 });
 
+test('keeps a queued script error out of the rep’s unsent items', async () => {
+  const { device, postMessage } = await startMeeting();
+  act(() => device.setConnected(false));
+  await postMessage(1, { type: 'error', message: 'total is not defined' });
+  await saveMeeting();
+
+  await pressButton('Done');
+  await pressButton(/Offline/);
+
+  expect(await screen.findByText('Meeting: Demo Presentation')).toBeOnTheScreen();
+  expect(screen.queryByText('Slide error')).toBeNull();
+});
+
 test('queues no script error in a rehearsal', async () => {
   const { device, postMessage } = await openPresentation();
   act(() => device.setConnected(false));
