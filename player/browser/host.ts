@@ -1,6 +1,7 @@
 import type { AppMessage } from '@deckroam/domain';
 
 import { appendCsp, encodePath, listExactSources } from './exact-sources';
+import { fitReportedViewport } from './viewport';
 import { PACKAGE_DIRECTORY } from '../src/layout';
 import { type HostOptions, SEND_FUNCTION_NAME } from '../src/protocol';
 
@@ -23,6 +24,7 @@ export function start({ pagePaths, sandbox, state }: HostOptions): void {
       ReactNativeWebView.postMessage(data);
     }
   });
+  fitReportedViewport(frame);
   Object.assign(window, {
     [SEND_FUNCTION_NAME]: (message: AppMessage) => frame.contentWindow?.postMessage(message, '*'),
   });

@@ -1,4 +1,5 @@
-import { isPagePath } from '../src/layout';
+import { isPagePath } from '@deckroam/domain';
+
 import { createSlideCsp } from '../src/policy';
 import { PAGE_END_EVENT, type SlideOptions } from '../src/protocol';
 import { AppChannel } from './bridge/app-channel';
@@ -10,6 +11,7 @@ import { removeUnsafeApis } from './bridge/overrides';
 import { detectSwipes } from './bridge/swipe';
 import { replaceWebStorage } from './bridge/web-storage';
 import { appendCsp, encodePath, listExactSources } from './exact-sources';
+import { reportViewport } from './viewport';
 
 export function start({ path, filePaths }: SlideOptions): void {
   const packageUrl = new URL('./' + '../'.repeat(path.split('/').length - 1), location.href);
@@ -17,6 +19,7 @@ export function start({ path, filePaths }: SlideOptions): void {
   removeUnsafeApis();
 
   const channel = new AppChannel();
+  reportViewport();
   reportErrors(channel);
   replaceWebStorage(channel);
   suspendMediaWhileInactive(channel);
@@ -41,9 +44,10 @@ function createBridge(channel: AppChannel): DeckroamBridge {
         personalFields.find(({ label }) => label.toLowerCase() === name.toLowerCase());
       return match?.value ?? '';
     },
-    next: () => channel.sendIfActive({ type: 'next' }),
-    goToPreviousSlide: () => channel.sendIfActive({ type: 'previous' }),
-    goto: (slideIdOrKey) => channel.sendIfActive({ type: 'goto', target: String(slideIdOrKey) }),
+    next: () => channel.requestNavigation({ type: 'next' }),
+    goToPreviousSlide: () => channel.requestNavigation({ type: 'previous' }),
+    goto: (slideIdOrKey) =>
+      channel.requestNavigation({ type: 'goto', target: String(slideIdOrKey) }),
     getSlides: () => slides.map((slide) => ({ ...slide, isCurrent: slide.id === slideId })),
     setSwipeEnabled: detectSwipes(channel),
   };

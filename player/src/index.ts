@@ -12,7 +12,7 @@
  * `renderMessageScript` returns the JavaScript that sends it one.
  */
 export type { SlideState } from './protocol';
-export { getPackageFilePath, isPagePath } from './layout';
+export { getPackageFilePath } from './layout';
 export { createHttpPolicy, FILE_POLICY, type SandboxPolicy } from './policy';
 export { renderHostPage, renderMessageScript } from './render-host-page';
 export { renderSlidePage } from './render-slide-page';

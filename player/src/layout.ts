@@ -4,7 +4,3 @@ export const PACKAGE_DIRECTORY = 'package';
 export function getPackageFilePath(path: string): string {
   return `${PACKAGE_DIRECTORY}/${path}`;
 }
-
-export function isPagePath(path: string): boolean {
-  return /\.html?$/i.test(path);
-}

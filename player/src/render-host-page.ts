@@ -1,6 +1,5 @@
-import type { AppMessage } from '@deckroam/domain';
+import { type AppMessage, isPagePath } from '@deckroam/domain';
 
-import { isPagePath } from './layout';
 import { renderScript, renderSecurityTags, serialiseValue } from './markup';
 import type { SandboxPolicy } from './policy';
 import { type HostOptions, SEND_FUNCTION_NAME, type SlideState } from './protocol';
@@ -10,7 +9,7 @@ const VIEWPORT = 'width=device-width, initial-scale=1, maximum-scale=1';
 
 const STYLE =
   'html,body,iframe{display:block;width:100%;height:100%;margin:0;border:0;overflow:hidden}' +
-  'iframe{background:white}';
+  'html{background:black}iframe{background:white}';
 
 interface HostPageOptions {
   /** Every path in the package. */

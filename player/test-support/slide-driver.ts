@@ -1,12 +1,16 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
-import { type AppMessage, EMPTY_WEB_STORAGE, type SharedSlideState } from '@deckroam/domain';
+import {
+  type AppMessage,
+  EMPTY_WEB_STORAGE,
+  type SharedSlideState,
+  isPagePath,
+} from '@deckroam/domain';
 import { vi } from 'vitest';
 
 import {
   getPackageFilePath,
-  isPagePath,
   renderHostPage,
   renderMessageScript,
   renderSlidePage,

@@ -8,6 +8,11 @@ interface FrameState extends SlideState {
   pendingCaptures?: SlideState['captures'];
 }
 
+/** A text field fires `change` only when it loses focus. */
+function commitFocusedField(): void {
+  if (document.activeElement instanceof HTMLElement) document.activeElement.blur();
+}
+
 /** A page's connection to the app. It is active from `enter` until `leave`. */
 export class AppChannel {
   readonly state = JSON.parse(window.name) as FrameState;
@@ -43,8 +48,11 @@ export class AppChannel {
     this.host.postMessage(JSON.stringify(message), '*');
   }
 
-  sendIfActive(message: SlideMessage): void {
-    if (this.isActive) this.send(message);
+  /** Sends `message` after the answers and storage writes that the page has already made. */
+  requestNavigation(message: SlideMessage): void {
+    if (!this.isActive) return;
+    commitFocusedField();
+    queueMicrotask(() => this.send(message));
   }
 
   /** Keeps `state` for the next page that opens in this frame. */
@@ -57,6 +65,7 @@ export class AppChannel {
     if (document.readyState !== 'complete') return;
     if (this.isActive === (message.type === 'enter')) return;
 
+    if (message.type === 'leave') commitFocusedField();
     this.isActive = message.type === 'enter';
     if (message.type === 'enter') {
       for (const listener of this.enterListeners) listener(message);

@@ -28,9 +28,9 @@ export function createCaptureFunctions(
   }
 
   channel.onEnter(({ captures }) => {
-    // A default that the page chose from an outdated answer must not overwrite the new answer.
+    // A default that the page chose without knowing the current answer must not overwrite it.
     const isStale = (key: string) =>
-      preloadedValues.has(key) && preloadedValues.get(key) !== findValue(captures, key);
+      (preloadedValues.get(key) ?? null) !== findValue(captures, key);
     const validCaptures = (state.pendingCaptures ?? []).filter(({ key }) => !isStale(key));
 
     isPreloaded = false;

@@ -41,7 +41,7 @@ export function detectSwipes(channel: AppChannel): DeckroamBridge['setSwipeEnabl
     if (Math.abs(distanceX) < minimumDistanceX) return;
     setTimeout(() => {
       if ([...events, event].some(({ defaultPrevented }) => defaultPrevented)) return;
-      channel.sendIfActive({ type: 'swipe', direction: distanceX < 0 ? 'next' : 'previous' });
+      channel.requestNavigation({ type: 'swipe', direction: distanceX < 0 ? 'next' : 'previous' });
     });
   }
 

@@ -15,8 +15,23 @@ const MANAGER_INPUTS = {
     content: { title: 'Pitch', tags: [], personalFields: [], expiresAt: null, slides: [slide] },
   },
   assignPresentation: { presentationId: 'a', assignedTeamIds: [], assignedUserIds: [] },
+  assignDocument: { documentId: 'a', assignedTeamIds: [], assignedUserIds: [] },
+  deleteDocument: { documentId: 'a' },
+  updatePresentation: {
+    presentationId: 'a',
+    requestId: 'a',
+    documentIds: ['a'],
+    removedSlideIds: [],
+  },
+  restoreVersion: { presentationId: 'a', requestId: 'a', version: 1 },
+  setPresentationStatus: { presentationId: 'a', status: 'archived' },
 };
-const INPUTS = { ...MANAGER_INPUTS, exchangeToken: {}, getMediaUrls: { requests: [] } };
+const INPUTS = {
+  ...MANAGER_INPUTS,
+  exchangeToken: {},
+  getServerTime: {},
+  getMediaUrls: { requests: [] },
+};
 const SIGNED_IN_NAMES = Object.keys(callables).filter((name) => !name.endsWith('SignInCode'));
 
 let server;

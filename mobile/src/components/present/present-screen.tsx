@@ -1,5 +1,6 @@
-import { router, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
@@ -36,24 +37,31 @@ function MeetingStage({ session }: { session: RunningSession }) {
   const { values = {}, skippedSlideIds = [] } = session.personalisation ?? {};
   const [hasEnded, setHasEnded] = useState(false);
 
-  if (manifest.error) {
-    const exitAction = { label: 'End', onPress: () => router.navigate('/end-meeting') };
-    return <SlidesError manifest={manifest} exitAction={exitAction} />;
+  function endMeeting(): void {
+    Keyboard.dismiss();
+    setHasEnded(true);
+  }
+
+  if (manifest.error && !hasEnded) {
+    return <SlidesError manifest={manifest} exitAction={{ label: 'End', onPress: endMeeting }} />;
   }
   return (
     <SlideStage>
-      {hasEnded ? (
-        <ClosingScreen title={session.presentationTitle} onBack={() => setHasEnded(false)} />
-      ) : (
-        manifest.data && (
+      {/* The slides stay mounted, so that they keep their state and send their last answers. */}
+      <View aria-hidden={hasEnded} style={StyleSheet.absoluteFill}>
+        {manifest.data && (
           <MeetingSlides
             slides={listPlayableSlides(content, manifest.data).filter(
               ({ id }) => !skippedSlideIds.includes(id),
             )}
             personalValues={values}
-            onEnd={() => setHasEnded(true)}
+            hasEnded={hasEnded}
+            onEnd={endMeeting}
           />
-        )
+        )}
+      </View>
+      {hasEnded && (
+        <ClosingScreen title={session.presentationTitle} onBack={() => setHasEnded(false)} />
       )}
     </SlideStage>
   );
@@ -62,10 +70,11 @@ function MeetingStage({ session }: { session: RunningSession }) {
 interface MeetingSlidesProps {
   slides: PlayableSlide[];
   personalValues: Record<string, string>;
+  hasEnded: boolean;
   onEnd: () => void;
 }
 
-function MeetingSlides({ slides, personalValues, onEnd }: MeetingSlidesProps) {
+function MeetingSlides({ slides, personalValues, hasEnded, onEnd }: MeetingSlidesProps) {
   const { recorder, context, queue } = useWorkspace();
   const [captures] = useState(() => recorder.captures);
   const [errorReporter] = useState(() => {
@@ -74,7 +83,9 @@ function MeetingSlides({ slides, personalValues, onEnd }: MeetingSlidesProps) {
   });
   const slideId = useStore(recorder.session.store, (session) => session?.currentSlideId);
   const [isEndDialogVisible, setIsEndDialogVisible] = useState(false);
-  useFocusEffect(useCallback(() => recorder.startTiming(), [recorder]));
+  useFocusEffect(
+    useCallback(() => (hasEnded ? undefined : recorder.startTiming()), [recorder, hasEnded]),
+  );
   useHardwareBack(() => setIsEndDialogVisible(true));
 
   return (
@@ -85,6 +96,7 @@ function MeetingSlides({ slides, personalValues, onEnd }: MeetingSlidesProps) {
         personalValues={personalValues}
         captures={captures}
         errorReporter={errorReporter}
+        isCovered={hasEnded}
         onShowSlide={(slide) => recorder.showSlide(slide)}
         exitAction={{ label: 'End', onPress: onEnd }}
       />
@@ -94,7 +106,10 @@ function MeetingSlides({ slides, personalValues, onEnd }: MeetingSlidesProps) {
         message="Everything so far is saved."
         confirmLabel="End meeting"
         cancelLabel="Keep presenting"
-        onConfirm={onEnd}
+        onConfirm={() => {
+          setIsEndDialogVisible(false);
+          onEnd();
+        }}
         onClose={() => setIsEndDialogVisible(false)}
       />
     </>

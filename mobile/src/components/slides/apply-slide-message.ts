@@ -9,16 +9,22 @@ interface MessageSender {
   index: number;
   packageId: string;
   isActive: boolean;
+  /** The slide has been on screen since it loaded. */
+  hasEntered: boolean;
 }
 
-/** An inactive slide can only report an error, which most pages raise while they preload. */
+/**
+ * A preloaded slide can only report an error. A slide that has left can no longer navigate, but
+ * the answers that it sent as it left still count.
+ */
 export function applySlideMessage(
   message: Exclude<SlideMessage, { type: 'ready' }>,
   sender: MessageSender,
 ): void {
-  const { runtime, index, packageId, isActive } = sender;
+  const { runtime, index, packageId, isActive, hasEntered } = sender;
   if (message.type === 'error') return logScriptError(message.message, sender);
-  if (!isActive) return;
+  const isWrite = message.type === 'capture' || message.type === 'storage';
+  if (!isActive && !(isWrite && hasEntered)) return;
 
   switch (message.type) {
     case 'capture':

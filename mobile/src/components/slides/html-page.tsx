@@ -52,7 +52,8 @@ export function HtmlPage({
   // A link to another page of the package makes the slide ready again.
   const [readyCount, setReadyCount] = useState(0);
   const [isForeground, setIsForeground] = useState(true);
-  const isActive = isCurrent && isForeground;
+  const isActive = isCurrent && isForeground && !runtime.isCovered;
+  const hasEntered = useRef(false);
 
   function getSharedState(): SharedSlideState {
     return {
@@ -81,6 +82,7 @@ export function HtmlPage({
     const message: AppMessage = isActive
       ? { type: 'enter', ...getSharedState() }
       : { type: 'leave' };
+    if (isActive) hasEntered.current = true;
     viewRef.current?.runScript(renderMessageScript(message));
   });
 
@@ -94,7 +96,14 @@ export function HtmlPage({
     const message = parseSlideMessage(data);
     if (message?.type === 'ready') setReadyCount((count) => count + 1);
     else if (message) {
-      applySlideMessage(message, { runtime, slide, index, isActive, packageId: htmlPackage.id });
+      applySlideMessage(message, {
+        runtime,
+        slide,
+        index,
+        isActive,
+        hasEntered: hasEntered.current,
+        packageId: htmlPackage.id,
+      });
     }
   }
 

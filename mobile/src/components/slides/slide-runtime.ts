@@ -13,6 +13,8 @@ export interface SlideData {
   captures: CaptureLog;
   /** Only a meeting has one. */
   errorReporter?: ScriptErrorReporter;
+  /** Another screen covers the slides, so none of them is active. */
+  isCovered?: boolean;
 }
 
 /** What a slide can read and do. Only the active slide may change anything. */

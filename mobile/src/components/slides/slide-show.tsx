@@ -38,6 +38,7 @@ export function SlideShow({
   personalValues,
   captures,
   errorReporter,
+  isCovered,
 }: SlideShowProps) {
   const [overlay, setOverlay] = useState<Overlay>('tools');
   const [webStorages] = useState(() => new Map<string, WebStorage>());
@@ -79,7 +80,7 @@ export function SlideShow({
 
   return (
     <SlideRuntimeContext
-      value={{ slides, personalValues, captures, errorReporter, webStorages, showSlide }}
+      value={{ slides, personalValues, captures, errorReporter, isCovered, webStorages, showSlide }}
     >
       <SlidePager
         slideCount={slides.length}

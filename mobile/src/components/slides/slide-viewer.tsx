@@ -20,10 +20,8 @@ export function SlideViewer({
   slides,
   personalFields = [],
   initialSlideId,
-  personalValues = {},
 }: {
   slides: PlayableSlide[];
-  personalValues?: Record<string, string>;
   personalFields?: PersonalField[];
   initialSlideId?: string;
 }) {

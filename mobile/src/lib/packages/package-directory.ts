@@ -1,5 +1,5 @@
-import { type HtmlPackage, type MediaSource, sumFileSizes } from '@deckroam/domain';
-import { getPackageFilePath, isPagePath, renderSlidePage } from '@deckroam/player';
+import { type HtmlPackage, type MediaSource, sumFileSizes, isPagePath } from '@deckroam/domain';
+import { getPackageFilePath, renderSlidePage } from '@deckroam/player';
 import pLimit from 'p-limit';
 
 import { assertFreeSpace } from '@/lib/downloads/free-space';

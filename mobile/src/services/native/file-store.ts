@@ -7,8 +7,13 @@ import { calculateFileSha256, readRange } from './file-bytes';
 import { runStorageOperation } from './storage-errors';
 import { assertSuccessStatus, convertTransferErrors } from './transfer-errors';
 
+/** The library leaves brackets and bars unencoded, and Android's URI parser rejects them. */
+function getUri(path: string): string {
+  return Paths.join(Paths.document, path).replace(/[[\]|]/g, encodeURIComponent);
+}
+
 function getFile(path: string): File {
-  return new File(Paths.document, path);
+  return new File(getUri(path));
 }
 
 function requireFile(file: File): File {
@@ -17,9 +22,9 @@ function requireFile(file: File): File {
 }
 
 function prepareTarget(path: string): File {
-  const file = getFile(path);
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-  return file;
+  const parentPath = path.split('/').slice(0, -1).join('/');
+  new Directory(getUri(parentPath)).create({ intermediates: true, idempotent: true });
+  return getFile(path);
 }
 
 function moveFile(source: File, targetPath: string): Promise<void> {
@@ -28,11 +33,11 @@ function moveFile(source: File, targetPath: string): Promise<void> {
 
 /** Keeps files in the document directory, which the system never evicts. */
 export const nativeFileStore: FileStore = {
-  getUri: (path) => getFile(path).uri,
+  getUri,
 
   listNames: (path) =>
     runStorageOperation(() => {
-      const directory = new Directory(Paths.document, path);
+      const directory = new Directory(getUri(path));
       return directory.exists ? directory.list().map((entry) => entry.name) : [];
     }),
 
@@ -54,7 +59,7 @@ export const nativeFileStore: FileStore = {
   delete: (path) =>
     runStorageOperation(() => {
       // `exists` is false for an entry of the other kind.
-      const directory = new Directory(Paths.document, path);
+      const directory = new Directory(getUri(path));
       const entry = directory.exists ? directory : getFile(path);
       if (entry.exists) entry.delete();
     }),

@@ -1,4 +1,4 @@
-import { isPagePath } from '@deckroam/player';
+import { isPagePath } from '@deckroam/domain';
 import { useImperativeHandle, useRef } from 'react';
 import { WebView } from 'react-native-webview';
 
@@ -45,6 +45,8 @@ export function NativeWebView({ ref, path, onMessage, onTerminate }: WebViewProp
       allowsLinkPreview={false}
       allowsInlineMediaPlayback
       mediaPlaybackRequiresUserAction={false}
+      // Android would otherwise apply the system's font size to the authored layout.
+      textZoom={100}
       bounces={false}
       onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
       onError={() => onTerminate()}

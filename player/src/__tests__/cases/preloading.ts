@@ -47,6 +47,45 @@ export function definePreloadingCases(getSandbox) {
     expect(await slide.listMessages('capture')).toEqual([]);
   });
 
+  it('does not overwrite an answer with a default captured at load', async () => {
+    const slide = await preloadScript(`capture('budget', 100)`);
+    await slide.enter({ captures: [{ key: 'budget', value: '5000' }] });
+    expect(await slide.listMessages('capture')).toEqual([]);
+  });
+
+  it('sends a storage write before the navigation that follows it', async () => {
+    const slide = await preloadScript('');
+    await slide.enter();
+    await slide.evaluate('localStorage.a = 1; next()');
+    await slide.evaluate('true');
+    expect(await slide.listMessages()).toMatchObject([
+      { type: 'ready' },
+      { type: 'storage' },
+      { type: 'next' },
+    ]);
+  });
+
+  it('records the text of a field that still has focus at leave', async () => {
+    const slide = await getSandbox().preloadSlide({
+      'index.html': `<input id="field" onchange="capture('name', this.value)">`,
+    });
+    await slide.enter();
+    await slide.evaluate(`field.focus(); document.execCommand('insertText', false, 'Demo')`);
+    await slide.leave();
+    expect(await slide.listMessages('capture')).toEqual([
+      { type: 'capture', key: 'name', value: 'Demo' },
+    ]);
+  });
+
+  it('lays a fixed-size page out at its own size', async () => {
+    const slide = await getSandbox().preloadSlide({
+      'index.html': '<meta name="viewport" content="width=2048, height=1536">',
+    });
+    await expect
+      .poll(() => slide.evaluate('[innerWidth, innerHeight]'), POLL_OPTIONS)
+      .toEqual([2048, 1536]);
+  });
+
   it('never sends a capture made after leave', async () => {
     const slide = await preloadScript('');
     await slide.enter();

@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 
-import { AppError, LIMITS, PACKAGE_INDEX_PATH } from '@deckroam/domain';
+import { AppError, LIMITS, PACKAGE_INDEX_PATH, isPagePath } from '@deckroam/domain';
 
 import { writePageImages } from '../page-images';
 import type { ConversionRequest, ConvertedContent, ConvertedPage } from '../types';
@@ -8,7 +8,7 @@ import { getContentType } from './content-type';
 import { COVER_SIZE } from './draw-cover';
 import { convertEntryScripts } from './entry-scripts';
 import { extractPackage } from './extract-package';
-import { isHtmlPath, isScriptPath, isStylesheetPath, PackageDirectory } from './package-directory';
+import { isScriptPath, isStylesheetPath, PackageDirectory } from './package-directory';
 import { createReport, formatWarnings, listReachablePaths } from './package-report';
 import { createPageCover } from './page-cover';
 import { FileReferences } from './references';
@@ -28,7 +28,7 @@ async function rewriteFiles(
   const referencesByPath = new Map<string, FileReferences>();
   for (const path of directory.listPaths()) {
     signal?.throwIfAborted();
-    if (isHtmlPath(path)) {
+    if (isPagePath(path)) {
       const page = await rewritePage(directory, path, runtimePath);
       htmlFiles.set(path, page);
       referencesByPath.set(path, page.references);
@@ -43,9 +43,9 @@ async function rewriteFiles(
 
 /** Returns index.html, then the other top-level and linked HTML files in natural order. */
 function listPagePaths(paths: string[], referencesByPath: Map<string, FileReferences>): string[] {
-  const topLevelPaths = paths.filter((path) => isHtmlPath(path) && !path.includes('/'));
+  const topLevelPaths = paths.filter((path) => isPagePath(path) && !path.includes('/'));
   const otherPaths = [...listReachablePaths(topLevelPaths, referencesByPath, 'links')].filter(
-    (path) => isHtmlPath(path) && path !== PACKAGE_INDEX_PATH,
+    (path) => isPagePath(path) && path !== PACKAGE_INDEX_PATH,
   );
   if (otherPaths.length >= LIMITS.pageCount) {
     throw new AppError(

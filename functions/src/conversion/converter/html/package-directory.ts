@@ -16,7 +16,6 @@ export type UrlTarget =
   | { kind: 'remote'; url: string }
   | { kind: 'inert' };
 
-export const isHtmlPath = (path: string) => /\.html?$/i.test(path);
 export const isScriptPath = (path: string) => /\.[cm]?js$/i.test(path);
 export const isStylesheetPath = (path: string) => /\.css$/i.test(path);
 

@@ -1,5 +1,7 @@
+import { isPagePath } from '@deckroam/domain';
+
 import { getContentType } from './content-type';
-import { isHtmlPath, isScriptPath, type PackageDirectory } from './package-directory';
+import { isScriptPath, type PackageDirectory } from './package-directory';
 import { renderRuntimeScript } from './runtime-script';
 
 const RUNTIME_PATH = 'deckroam-runtime.js';
@@ -18,7 +20,7 @@ function isRequestable(path: string): boolean {
 
 async function hasRequestingScript(directory: PackageDirectory): Promise<boolean> {
   for (const path of directory.listPaths()) {
-    if (!isScriptPath(path) && !isHtmlPath(path)) continue;
+    if (!isScriptPath(path) && !isPagePath(path)) continue;
     if (REQUEST_PATTERN.test(await directory.readText(path))) return true;
   }
   return false;

@@ -88,7 +88,9 @@ export const sendUpload = jest.fn();
 
 export const FileMode = { ReadOnly: 'r' };
 
-export const Paths = {};
+export const Paths = {
+  join: (...segments) => new Entry(...segments).uri,
+};
 
 export function createDirectories() {
   Paths.document = new Directory(fs.mkdtempSync(path.join(os.tmpdir(), 'deckroam-document-')));
