@@ -11,7 +11,7 @@ import { expect, test } from '../support/fixtures';
 test('editing details and restoring a version', async ({ page, server, organisation }) => {
   test.slow();
   const { id } = await publishDeck(server, organisation.manager, {
-    deck: COMMERCIAL_SOLAR,
+    deck: { ...COMMERCIAL_SOLAR, personalFields: [], coverTextBoxes: undefined },
     teamIds: [organisation.team.id],
   });
   await signIn(page, organisation.manager.email);
