@@ -5,6 +5,7 @@ import { AppRoot } from '@/app-root';
 
 import { shareDeviceState } from './device-state';
 import { loadPreviewServices } from './preview-services';
+import { disableBrowserHistory } from './stand-ins/history';
 import { Workbench } from './workbench/workbench';
 import './device.css';
 
@@ -16,6 +17,7 @@ shareDeviceState();
 if (window === window.top && window.innerWidth >= DESKTOP_MINIMUM_WIDTH) {
   registerRootComponent(Workbench);
 } else {
+  disableBrowserHistory();
   void loadPreviewServices().then((services) => {
     registerRootComponent(() => <AppRoot services={services} />);
   });
