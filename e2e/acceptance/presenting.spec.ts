@@ -30,7 +30,7 @@ test('acceptance 4: a downloaded presentation plays in airplane mode and saves a
   }
   await endPresenting(page);
   await page.getByRole('radio', { name: 'Positive' }).click();
-  await page.getByLabel('Notes').fill('Wants a quote by Friday.');
+  await page.getByLabel('Notes', { exact: true }).fill('Wants a quote by Friday.');
   await getButton(page, 'Save meeting').click();
 
   await expect(page.getByText('7/7')).toBeVisible();

@@ -59,7 +59,9 @@ test('a meeting with no signal', async ({ page }) => {
   await expect(getButton(page, 'End')).toBeVisible();
   await endPresenting(page);
   await page.getByRole('radio', { name: 'Positive' }).click();
-  await page.getByLabel('Notes').fill('Keen on the ten-year plan. Send a quote for both roofs.');
+  await page
+    .getByLabel('Notes', { exact: true })
+    .fill('Keen on the ten-year plan. Send a quote for both roofs.');
   await captureScreen(page, 'end-meeting');
   await getButton(page, 'Save meeting').click();
   await captureScreen(page, 'meeting-summary');
