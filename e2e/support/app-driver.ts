@@ -16,6 +16,7 @@ type PreviewWindow = Window &
 
 /** Longer than every transition in the app. */
 const TRANSITION_MS = 400;
+const TOUCH_INTERVAL_SECONDS = 0.016;
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
@@ -77,13 +78,21 @@ export async function swipeSlide(page: Page, direction: 'next' | 'previous' = 'n
 export async function dragFinger(page: Page, fractions: number[], y: number): Promise<void> {
   const width = page.viewportSize()?.width ?? 0;
   const client = await page.context().newCDPSession(page);
+  // Even timestamps give the swipe the same velocity however busy the machine is.
+  const startSeconds = Date.now() / 1000;
+  const getTimestamp = (index: number) => startSeconds + index * TOUCH_INTERVAL_SECONDS;
   for (const [index, fraction] of fractions.entries()) {
     await client.send('Input.dispatchTouchEvent', {
       type: index === 0 ? 'touchStart' : 'touchMove',
       touchPoints: [{ x: width * fraction, y }],
+      timestamp: getTimestamp(index),
     });
   }
-  await client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await client.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+    timestamp: getTimestamp(fractions.length),
+  });
   await client.detach();
 }
 
