@@ -107,7 +107,8 @@ export async function expectSlideShown(page: Page, title: string): Promise<void>
 export async function showTools(page: Page): Promise<void> {
   if (await getButton(page, 'Hide tools').isVisible()) return;
   const imageSlide = page.getByRole('slider', { name: 'Slides' });
-  await imageSlide.or(getButton(page, 'Show tools')).tap();
+  // A click, because Chromium takes a tap that soon follows a swipe for the end of a fling.
+  await imageSlide.or(getButton(page, 'Show tools')).click();
 }
 
 /** Chooses End, and passes the closing screen. */
