@@ -12,6 +12,10 @@ export async function launchChromium(): Promise<TestBrowser> {
   return {
     open: async (url) => void (await page.goto(url, { waitUntil: 'commit' })),
     evaluate: (expression) => page.evaluate(expression),
+    async typeText({ x, y }, text) {
+      await page.mouse.click(x, y);
+      await page.keyboard.type(text);
+    },
     close: () => browser.close(),
   };
 }

@@ -93,6 +93,11 @@ export class SlideDriver {
     return this.send({ type: 'enter', captures: [], storage: EMPTY_WEB_STORAGE, ...shared });
   }
 
+  /** Types into the field in the slide's top left corner. */
+  typeText(text: string): Promise<void> {
+    return this.browser.typeText({ x: 20, y: 18 }, text);
+  }
+
   leave(): Promise<void> {
     return this.send({ type: 'leave' });
   }

@@ -55,6 +55,22 @@ export async function launchWebKit(): Promise<TestBrowser> {
         script: `return ${expression}`,
         args: [],
       }),
+    async typeText(position, text) {
+      const click = [
+        { type: 'pointerMove', ...position },
+        { type: 'pointerDown', button: 0 },
+        { type: 'pointerUp', button: 0 },
+      ];
+      const keys = [...text].flatMap((value) => [
+        { type: 'keyDown', value },
+        { type: 'keyUp', value },
+      ]);
+      for (const [type, actions] of Object.entries({ pointer: click, key: keys })) {
+        await sendCommand('POST', `${sessionPath}/actions`, {
+          actions: [{ id: type, type, actions }],
+        });
+      }
+    },
     async close() {
       await sendCommand('DELETE', sessionPath).finally(() => driver.kill());
     },

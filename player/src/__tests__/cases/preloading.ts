@@ -70,10 +70,15 @@ export function definePreloadingCases(getSandbox) {
       'index.html': `<input id="field" onchange="capture('name', this.value)">`,
     });
     await slide.enter();
-    await slide.evaluate(`field.focus(); document.execCommand('insertText', false, 'Demo')`);
+    // A new frame receives no input until it has been drawn.
+    await slide.evaluate(
+      'new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)))',
+    );
+    await slide.typeText('demo');
+    await expect.poll(() => slide.evaluate('field.value'), POLL_OPTIONS).toBe('demo');
     await slide.leave();
     expect(await slide.listMessages('capture')).toEqual([
-      { type: 'capture', key: 'name', value: 'Demo' },
+      { type: 'capture', key: 'name', value: 'demo' },
     ]);
   });
 
