@@ -257,5 +257,52 @@ service cloud.firestore {
       allow read: if canReadMeetingRecord();
       allow create: if isOwnNewRecord(sessionId) && isValidSession(request.resource.data);
     }
+
+    match /emailSends/{sendId} {
+      function isQueued(send) {
+        return send.status == 'queued'
+          && send.opens == 0
+          && [
+            send.errorCode, send.errorDetail, send.sentAt, send.firstOpenedAt, send.linkExpiresAt,
+            send.linkRevokedAt
+          ].hasOnly([null]);
+      }
+
+      // The server checks the items and the address when it sends.
+      function isValidEmailSend(send) {
+        return hasFields(send, [
+            'id', 'orgId', 'userId', 'to', 'toName', 'subject', 'body', 'itemIds', 'items',
+            'sessionId', 'trackingToken', 'linkLifetimeDays', 'notifiesOnView', 'createdAt',
+            'status', 'errorCode', 'errorDetail', 'sentAt', 'opens', 'firstOpenedAt',
+            'linkExpiresAt', 'linkRevokedAt'
+          ])
+          && isText(send.to, 254)
+          && send.to == send.to.trim().lower()
+          && isText(send.toName, 300)
+          && isText(send.subject, 200)
+          && isText(send.body, 10000)
+          && isList(send.items, 10)
+          && send.items.size() > 0
+          && send.itemIds is list
+          && send.itemIds.size() == send.items.size()
+          && (send.sessionId == null || isId(send.sessionId))
+          && send.trackingToken.matches('[0-9a-f-]{36}')
+          && send.linkLifetimeDays is int
+          && send.linkLifetimeDays >= 1
+          && send.linkLifetimeDays <= 365
+          && send.notifiesOnView is bool
+          && isCount(send.createdAt)
+          && isQueued(send);
+      }
+
+      allow get: if isOwnAbsentRecord(sendId);
+      allow read: if canReadMeetingRecord();
+      allow create: if isOwnNewRecord(sendId) && isValidEmailSend(request.resource.data);
+    }
+
+    match /emailActivities/{sendId} {
+      allow get: if isOwnAbsentRecord(sendId);
+      allow read: if canReadMeetingRecord();
+    }
   }
 }

@@ -2,7 +2,7 @@ import { createSmtpMailer } from '@deckroam/functions/email/smtp-mailer';
 import type { ServerServices } from '@deckroam/functions/server-services';
 
 import { createDiskMediaStore } from '../media/disk-media-store';
-import { HOST, type Ports } from '../ports';
+import { HOST, type Ports, PROJECT_ID } from '../ports';
 
 export const MEDIA_URL_SECRET = 'development-media-url-secret';
 
@@ -17,6 +17,7 @@ export function createLocalServices(ports: Ports, mediaDirectory: string): Serve
       url: `smtp://${HOST}:${ports.smtp}`,
       from: 'Deckroam <no-reply@example.com>',
     }),
-    signInCodeSecret: 'development-sign-in-code-secret',
+    signingSecret: 'development-signing-secret',
+    publicUrl: `http://${HOST}:${ports.functions}/${PROJECT_ID}/us-central1/deckroam-web`,
   };
 }

@@ -6,12 +6,12 @@ import { getOrigin } from '../http-server';
 import { type Ports, PROJECT_ID } from '../ports';
 import { CommandError } from '../process/command';
 
-async function callFunction(ports: Ports, name: CallableName, data: object): Promise<void> {
-  const url = `${getOrigin(ports.functions)}/${PROJECT_ID}/us-central1/deckroam-${name}`;
+async function callFunction(ports: Ports, name: CallableName, input: object): Promise<void> {
+  const url = `${getOrigin(ports.functions)}/${PROJECT_ID}/us-central1/deckroam-call`;
   const response = await fetch(url, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify({ data }),
+    body: JSON.stringify({ data: { name, input } }),
   });
   if (response.status === 404 || response.status >= 500) {
     throw new CommandError(`The function ${name} answered ${response.status}.`);
@@ -26,7 +26,6 @@ export async function warmUpFunctions(ports: Ports): Promise<void> {
   await Promise.all([
     // An unknown address runs the sendSignInCode trigger without sending mail.
     callFunction(ports, 'requestSignInCode', { email: `${randomUUID()}@example.com` }),
-    callFunction(ports, 'verifySignInCode', {}),
     callFunction(ports, 'getMediaUrls', {}),
   ]);
 }

@@ -1,6 +1,8 @@
 import type { z } from 'zod';
 
 import { documentSchema } from './records/document';
+import { emailActivitySchema } from './records/email-activity';
+import { emailSendSchema } from './records/email-send';
 import { organisationSchema, teamSchema, userSchema } from './records/organisation';
 import { personalisationSchema } from './records/personalisation';
 import {
@@ -22,6 +24,8 @@ const schemas = {
   personalisations: personalisationSchema,
   sessions: sessionSchema,
   scriptErrors: scriptErrorSchema,
+  emailSends: emailSendSchema,
+  emailActivities: emailActivitySchema,
 };
 
 /** A Firestore collection that clients can read. Every record stores its own `id`. */

@@ -54,6 +54,14 @@ const USER_MESSAGES = {
   'entry-file-missing':
     'A slide’s JavaScript entry file is no longer in its package. Choose another in the editor.',
   'page-missing': 'A slide is no longer in its file. Remove it to publish.',
+  'email-item-unavailable': 'Something in this email is no longer available to you. Remove it.',
+  'email-field-missing': 'A required personal field is blank. Fill it in and send again.',
+  'email-daily-limit': `You can send up to ${LIMITS.emailsPerDay} emails a day. Send this tomorrow.`,
+  'email-unsubscribed': 'This person has unsubscribed from your organisation’s emails.',
+  'email-delayed': 'The mail server is busy. Deckroam will keep trying.',
+  'email-refused': 'The mail server refused this email.',
+  'email-bounced': 'This address didn’t accept the email. Check it and send again.',
+  'email-outcome-unknown': 'May have been sent. Check with your client before you send it again.',
 } as const;
 
 export type ErrorCode = keyof typeof USER_MESSAGES;

@@ -40,6 +40,13 @@ export const LIMITS = {
   scriptErrorLength: 500,
   /** Distinct script errors that one page reports. */
   scriptErrorCount: 10,
+  emailSubjectLength: 200,
+  emailItemCount: 10,
+  /** For one user, in one UTC day. */
+  emailsPerDay: 500,
+  linkLifetimeDays: 365,
+  activityEventCount: 100,
+  viewerEventsPerBatch: 100,
   teamsPerUser: 25,
   assigneeCount: 1_000,
   mediaUrlsPerRequest: 1_000,
@@ -49,5 +56,6 @@ export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const SIGN_IN_RESEND_INTERVAL_MS = 30_000;
 export const MAXIMUM_OFFLINE_MS = 30 * DAY_MS;
+export const DEFAULT_LINK_LIFETIME_DAYS = 90;
 export const MEDIA_URL_LIFETIME_MS = 15 * MINUTE_MS;
 export const UPLOAD_PART_SIZE_BYTES = 8 * MEGABYTE;

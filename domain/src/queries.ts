@@ -78,6 +78,14 @@ export function createSessionsQuery(user: User): RecordQuery<'sessions'> {
   };
 }
 
+export function createEmailSendsQuery(user: User): RecordQuery<'emailSends'> {
+  return {
+    collection: 'emailSends',
+    allOf: [matchOrganisation(user), ['userId', '==', user.id]],
+    orderBy: { field: 'createdAt', direction: 'desc' },
+  };
+}
+
 export function createScriptErrorsQuery(
   user: User,
   presentationId: string,

@@ -11,6 +11,7 @@ import {
   setDeviceState,
   signIn,
 } from '../support/app-driver';
+import { failNextCall } from '../support/callable-routes';
 import { expect, test } from '../support/fixtures';
 
 /** Waits for the first thumbnails, and allows time for the rest. */
@@ -56,7 +57,7 @@ test('making and assigning a presentation', async ({ page, server, organisation 
   await captureScreen(page, 'editor-discard');
   await getButton(page, 'Keep editing').click();
 
-  await page.route(/publishPresentation$/, (route) => route.abort(), { times: 1 });
+  await failNextCall(page, 'publishPresentation');
   await getButton(page, 'Publish').click();
   await captureScreen(page, 'editor-publish');
   await getButton(page, 'Publish now').click();
@@ -69,7 +70,7 @@ test('making and assigning a presentation', async ({ page, server, organisation 
   await page.getByRole('checkbox', { name: 'Sales, 2 people' }).click();
   await expect(page.getByText(/^Published “/)).toBeHidden();
   await captureScreen(page, 'assign');
-  await page.route(/assignPresentation$/, (route) => route.abort(), { times: 1 });
+  await failNextCall(page, 'assignPresentation');
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'assign-failed');

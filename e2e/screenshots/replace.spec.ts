@@ -1,6 +1,7 @@
 import type { Page, Route } from '@playwright/test';
 
 import { captureScreen, getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
+import { failNextCall } from '../support/callable-routes';
 import { expect, test } from '../support/fixtures';
 import {
   createRevisedFile,
@@ -65,7 +66,7 @@ test('replacing a file and updating presentations', async ({ page, server, organ
 
   await getButton(page, 'Update 2 presentations').click();
   await captureAfterText(page, 'Remove 1 slide?', 'confirm');
-  await page.route(/updatePresentation/, (route) => route.abort(), { times: 1 });
+  await failNextCall(page, 'updatePresentation');
   await getButton(page, 'Remove and update').click();
   await page.getByText('wasn’t updated').scrollIntoViewIfNeeded();
   await captureAfterText(page, 'wasn’t updated', 'update-failed');

@@ -2,19 +2,22 @@ import { z } from 'zod';
 
 const requiredSchema = z.string().min(1, 'is not set');
 
+const httpsUrlSchema = requiredSchema.pipe(
+  z.url({ protocol: /^https$/, error: 'must be an https:// URL' }),
+);
+
 const configurationSchema = z.object({
   MAIL_FROM: requiredSchema,
+  PUBLIC_URL: httpsUrlSchema,
   SMTP_URL: requiredSchema.pipe(
     z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   ),
-  S3_ENDPOINT: requiredSchema.pipe(
-    z.url({ protocol: /^https$/, error: 'must be an https:// URL' }),
-  ),
+  S3_ENDPOINT: httpsUrlSchema,
   S3_REGION: requiredSchema,
   S3_BUCKET: requiredSchema,
   S3_ACCESS_KEY_ID: requiredSchema,
   S3_SECRET_ACCESS_KEY: requiredSchema,
-  SIGN_IN_CODE_SECRET: requiredSchema.pipe(z.string().min(32, 'must have at least 32 characters')),
+  SIGNING_SECRET: requiredSchema.pipe(z.string().min(32, 'must have at least 32 characters')),
 });
 export type Configuration = z.infer<typeof configurationSchema>;
 

@@ -1,4 +1,3 @@
-import type { CallableName } from '@deckroam/domain';
 import { initializeApp } from 'firebase-admin/app';
 import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
 import { onCall } from 'firebase-functions/https';
@@ -37,29 +36,10 @@ export function createFunctions({
 
   const options = { secrets, memory: '512MiB' } as const;
   const triggerOptions = { ...options, retry: true };
-  const createCallable = (name: CallableName) =>
-    onCall(options, (request) => handleCallable(getContext(), name, request));
-
-  const callableFunctions = {
-    requestSignInCode: createCallable('requestSignInCode'),
-    verifySignInCode: createCallable('verifySignInCode'),
-    exchangeToken: createCallable('exchangeToken'),
-    beginUpload: createCallable('beginUpload'),
-    completeUpload: createCallable('completeUpload'),
-    cancelUpload: createCallable('cancelUpload'),
-    assignDocument: createCallable('assignDocument'),
-    deleteDocument: createCallable('deleteDocument'),
-    getMediaUrls: createCallable('getMediaUrls'),
-    publishPresentation: createCallable('publishPresentation'),
-    updatePresentation: createCallable('updatePresentation'),
-    restoreVersion: createCallable('restoreVersion'),
-    setPresentationStatus: createCallable('setPresentationStatus'),
-    getServerTime: createCallable('getServerTime'),
-    assignPresentation: createCallable('assignPresentation'),
-  } satisfies Record<CallableName, unknown>;
 
   return {
-    ...callableFunctions,
+    // One function serves every callable, so that they share warm instances.
+    call: onCall(options, (request) => handleCallable(getContext(), request)),
 
     sendSignInCode: onDocumentCreated(
       { ...triggerOptions, document: 'signInRequests/{requestId}' },

@@ -7,6 +7,7 @@ import { createS3MediaStore } from './media/s3-media-store';
 import type { ServerServices } from './server-services';
 
 const mailFrom = defineString('MAIL_FROM');
+const publicUrl = defineString('PUBLIC_URL');
 const s3Endpoint = defineString('S3_ENDPOINT');
 const s3Region = defineString('S3_REGION');
 const s3Bucket = defineString('S3_BUCKET');
@@ -15,18 +16,19 @@ const isConversionInContainer = defineBoolean('CONVERSION_IN_CONTAINER', { defau
 const smtpUrl = defineSecret('SMTP_URL');
 const s3AccessKeyId = defineSecret('S3_ACCESS_KEY_ID');
 const s3SecretAccessKey = defineSecret('S3_SECRET_ACCESS_KEY');
-const signInCodeSecret = defineSecret('SIGN_IN_CODE_SECRET');
+const signingSecret = defineSecret('SIGNING_SECRET');
 
 function getServices(): ServerServices {
   const configuration = parseConfiguration({
     MAIL_FROM: mailFrom.value(),
+    PUBLIC_URL: publicUrl.value(),
     SMTP_URL: smtpUrl.value(),
     S3_ENDPOINT: s3Endpoint.value(),
     S3_REGION: s3Region.value(),
     S3_BUCKET: s3Bucket.value(),
     S3_ACCESS_KEY_ID: s3AccessKeyId.value(),
     S3_SECRET_ACCESS_KEY: s3SecretAccessKey.value(),
-    SIGN_IN_CODE_SECRET: signInCodeSecret.value(),
+    SIGNING_SECRET: signingSecret.value(),
   });
   return {
     mailer: createSmtpMailer({ url: configuration.SMTP_URL, from: configuration.MAIL_FROM }),
@@ -37,12 +39,13 @@ function getServices(): ServerServices {
       accessKeyId: configuration.S3_ACCESS_KEY_ID,
       secretAccessKey: configuration.S3_SECRET_ACCESS_KEY,
     }),
-    signInCodeSecret: configuration.SIGN_IN_CODE_SECRET,
+    publicUrl: configuration.PUBLIC_URL.replace(/\/+$/, ''),
+    signingSecret: configuration.SIGNING_SECRET,
   };
 }
 
 export const deckroam = createFunctions({
   getServices,
-  secrets: [smtpUrl, s3AccessKeyId, s3SecretAccessKey, signInCodeSecret],
+  secrets: [smtpUrl, s3AccessKeyId, s3SecretAccessKey, signingSecret],
   isConversionInContainer,
 });

@@ -5,6 +5,8 @@ import type { MediaStore } from './media/media-store';
 export interface ServerServices {
   mediaStore: MediaStore;
   mailer: Mailer;
-  /** The HMAC key for sign-in codes and for the ids of rate-limit records. */
-  signInCodeSecret: string;
+  /** The HMAC key for sign-in codes, signed URLs and the ids of records that name an address. */
+  signingSecret: string;
+  /** The URL of the function `web` as clients reach it, without a trailing slash. */
+  publicUrl: string;
 }

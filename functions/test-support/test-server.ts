@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import type { CallableInput, CallableName, CollectionName, User } from '@deckroam/domain';
+import type {
+  CallableInput,
+  CallableName,
+  CallableOutput,
+  CollectionName,
+  User,
+} from '@deckroam/domain';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import type { CallableRequest } from 'firebase-functions/https';
@@ -40,7 +46,12 @@ export async function createTestServer() {
   const mailer = createMemoryMailer();
   const clock = { now: Date.now() };
   const context: ServerContext = {
-    ...createServerContext({ mediaStore, mailer, signInCodeSecret: randomUUID() }),
+    ...createServerContext({
+      mediaStore,
+      mailer,
+      signingSecret: randomUUID(),
+      publicUrl: 'https://share.example.com',
+    }),
     firestore,
     getTime: () => clock.now,
     convertDocument: convertFakeDocument,
@@ -78,15 +89,16 @@ export async function createTestServer() {
     call<Name extends CallableName>(
       caller: User | null,
       name: Name,
-      data: CallableInput<Name>,
+      input: CallableInput<Name>,
       forwardedFor = '192.0.2.1',
     ) {
       const request = {
-        data,
+        data: { name, input },
         auth: caller && { token: { uid: caller.id, orgId: caller.orgId, role: caller.role } },
         rawRequest: { headers: { 'x-forwarded-for': forwardedFor } },
       };
-      return handleCallable(context, name, request as unknown as CallableRequest);
+      const output = handleCallable(context, request as unknown as CallableRequest);
+      return output as Promise<CallableOutput<Name>>;
     },
 
     getRecord: <Name extends CollectionName>(name: Name, id: string) =>

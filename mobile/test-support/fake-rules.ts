@@ -4,7 +4,7 @@ import type { TokenClaims } from '@/services/backend';
 
 import type { FakeServer } from './fake-server';
 
-const CREATE_ONLY_COLLECTIONS: CollectionName[] = ['sessions', 'personalisations'];
+const CREATE_ONLY_COLLECTIONS: CollectionName[] = ['sessions', 'personalisations', 'emailSends'];
 
 /** Returns null for a deactivated user or a stale role, as `isMember` in firestore.rules denies. */
 function findMember(server: FakeServer, claims: TokenClaims): User | null {

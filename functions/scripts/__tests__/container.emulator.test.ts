@@ -54,7 +54,7 @@ async function startContainerCommand() {
       S3_BUCKET: 'media',
       S3_ACCESS_KEY_ID: randomUUID(),
       S3_SECRET_ACCESS_KEY: randomUUID(),
-      SIGN_IN_CODE_SECRET: randomUUID(),
+      SIGNING_SECRET: randomUUID(),
     },
   });
   onTestFinished(() => void child.kill());

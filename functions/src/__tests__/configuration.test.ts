@@ -4,13 +4,14 @@ import { parseConfiguration } from '../configuration';
 
 const VALUES = {
   MAIL_FROM: 'Deckroam <no-reply@example.com>',
+  PUBLIC_URL: 'https://share.example.com',
   SMTP_URL: 'smtps://user:password@smtp.example.com:465',
   S3_ENDPOINT: 'https://s3.example.com',
   S3_REGION: 'us-east-1',
   S3_BUCKET: 'media',
   S3_ACCESS_KEY_ID: 'id',
   S3_SECRET_ACCESS_KEY: 'key',
-  SIGN_IN_CODE_SECRET: 'x'.repeat(32),
+  SIGNING_SECRET: 'x'.repeat(32),
 };
 
 test('accepts a complete configuration', () => {
@@ -26,7 +27,7 @@ test('names every missing parameter', () => {
 test.each([
   ['SMTP_URL', 'smtp.example.com', 'must be an smtp:// or smtps:// URL'],
   ['S3_ENDPOINT', 'http://s3.example.com', 'must be an https:// URL'],
-  ['SIGN_IN_CODE_SECRET', 'short', 'must have at least 32 characters'],
+  ['SIGNING_SECRET', 'short', 'must have at least 32 characters'],
 ])('refuses %s=%s', (name, value, problem) => {
   expect(() => parseConfiguration({ ...VALUES, [name]: value })).toThrow(`${name} ${problem}`);
 });

@@ -32,9 +32,7 @@ const signInRequestSchema = expiringSchema.extend({ email: z.string() });
 const clientUsageSchema = expiringSchema.extend({ requestCount: countSchema });
 
 function computeHmac(context: ServerContext, ...values: (string | number)[]): string {
-  return createHmac('sha256', context.signInCodeSecret)
-    .update(JSON.stringify(values))
-    .digest('hex');
+  return createHmac('sha256', context.signingSecret).update(JSON.stringify(values)).digest('hex');
 }
 
 export function hashSignInCode(context: ServerContext, requestId: string, code: string): string {

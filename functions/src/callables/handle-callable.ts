@@ -13,6 +13,7 @@ import {
   HttpsError,
 } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
+import { z } from 'zod';
 
 import { parseInput } from './parse-input';
 import { authenticateUser, identifyUser } from '../auth/authenticate';
@@ -88,19 +89,31 @@ const STATUSES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   'sign-in-locked': 'resource-exhausted',
 };
 
-/** Validates, authenticates and runs a call. A failure sends the client only its error code. */
-export async function handleCallable<Name extends CallableName>(
+const callSchema = z.object({
+  name: z.enum(Object.keys(callables) as CallableName[]),
+  input: z.unknown(),
+});
+
+function runHandler<Name extends CallableName>(
   context: ServerContext,
-  name: Name,
   request: CallableRequest,
+  { name, input }: { name: Name; input: unknown },
 ): Promise<CallableOutput<Name>> {
+  const parsedInput = parseInput(callables[name].input, input) as ParsedInput<Name>;
+  return HANDLERS[name](context, request, parsedInput);
+}
+
+/** Validates, authenticates and runs a call. A failure sends the client only its error code. */
+export async function handleCallable(
+  context: ServerContext,
+  request: CallableRequest,
+): Promise<unknown> {
   try {
-    const input = parseInput(callables[name].input, request.data) as ParsedInput<Name>;
-    return await HANDLERS[name](context, request, input);
+    return await runHandler(context, request, parseInput(callSchema, request.data));
   } catch (error) {
     const code = getErrorCode(error);
     const log = code === 'internal' ? logger.error : logger.info;
-    log(`${name} failed with code ${code}`, error);
+    log(`${request.data?.name} failed with code ${code}`, error);
     throw new HttpsError(STATUSES[code] ?? 'failed-precondition', code, { code });
   }
 }

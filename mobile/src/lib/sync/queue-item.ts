@@ -1,6 +1,7 @@
 import type {
   CallableInput,
   CallableName,
+  EmailSend,
   ErrorCode,
   LibraryDocument,
   Personalisation,
@@ -19,6 +20,7 @@ type DocumentFields = Partial<Pick<LibraryDocument, 'title' | 'folder' | 'update
 export type WriteOperation =
   | { type: 'create'; collection: 'sessions'; record: Session }
   | { type: 'create'; collection: 'personalisations'; record: Personalisation }
+  | { type: 'create'; collection: 'emailSends'; record: EmailSend }
   | { type: 'set'; collection: 'presentationDrafts'; record: PresentationDraft }
   | { type: 'update'; collection: 'documents'; recordId: string; fields: DocumentFields }
   | { type: 'delete'; collection: 'presentationDrafts'; recordId: string }

@@ -72,7 +72,7 @@ export function createFirebaseBackend(clients: FirebaseClients): Backend {
     call(name, input) {
       const run = SIGN_IN_CALLABLES.includes(name) ? runRequest : runAuthenticatedRequest;
       return run(async () => {
-        const { data } = await httpsCallable(functions, `deckroam-${name}`)(input);
+        const { data } = await httpsCallable(functions, 'deckroam-call')({ name, input });
         return callables[name].output.parse(data) as CallableOutput<typeof name>;
       });
     },

@@ -181,7 +181,9 @@ describe('call', () => {
 
     await backend.call('requestSignInCode', { email: 'rep@example.com' });
 
-    expect(answerDataRequest.mock.calls[0][0]).toMatch(/\/deckroam-requestSignInCode$/);
+    const [url, { body }] = answerDataRequest.mock.calls[0];
+    expect(url).toMatch(/\/deckroam-call$/);
+    expect(JSON.parse(body).data.name).toBe('requestSignInCode');
   });
 
   test.each([
