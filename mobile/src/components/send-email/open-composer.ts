@@ -1,0 +1,7 @@
+import { router } from 'expo-router';
+
+import type { ComposerSource } from '@/lib/email/composer-source';
+
+export function openComposer(source: ComposerSource): void {
+  router.push({ pathname: '/send-email', params: source });
+}
