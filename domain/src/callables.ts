@@ -14,6 +14,7 @@ import { LIMITS } from './limits';
 import { mediaSourceSchema, sha256Schema } from './media';
 import { assignmentSchema } from './records/assignment';
 import { documentSchema } from './records/document';
+import { emailSendSchema } from './records/email-send';
 import { organisationSchema, userSchema } from './records/organisation';
 import { presentationSchema, publishableContentSchema } from './records/presentation';
 
@@ -134,6 +135,18 @@ export const callables = {
   setPresentationStatus: {
     input: z.object({ presentationId: idSchema, status: presentationSchema.shape.status }),
     output: z.object({ presentation: presentationSchema }),
+  },
+
+  /** Stops serving the link for good. For the sender or an administrator. */
+  revokeEmailLink: {
+    input: z.object({ sendId: idSchema }),
+    output: z.object({ emailSend: emailSendSchema }),
+  },
+
+  /** Returns the sender a short-lived URL of the client's page that counts and stores nothing. */
+  getEmailPreviewUrl: {
+    input: z.object({ sendId: idSchema }),
+    output: z.object({ url: z.string() }),
   },
 
   getServerTime: { input: emptySchema, output: z.object({ time: timestampSchema }) },

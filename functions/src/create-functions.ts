@@ -1,6 +1,7 @@
+import type { Express } from 'express';
 import { initializeApp } from 'firebase-admin/app';
 import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
-import { onCall } from 'firebase-functions/https';
+import { onCall, onRequest } from 'firebase-functions/https';
 import type { Expression, SecretParam } from 'firebase-functions/params';
 import { onSchedule } from 'firebase-functions/scheduler';
 
@@ -14,6 +15,7 @@ import { collectMedia } from './media/collection/collect-media';
 import { COLLECTION_FUNCTION_TIMEOUT_SECONDS } from './media/collection/deletion-marks';
 import { createServerContext, type ServerContext } from './server-context';
 import type { ServerServices } from './server-services';
+import { createWebApp } from './web/create-web-app';
 
 export interface FunctionsOptions {
   /** Called once, on the first invocation: secrets have no value during deployment. */
@@ -33,6 +35,7 @@ export function createFunctions({
   initializeApp();
   let context: ServerContext | undefined;
   const getContext = () => (context ??= createServerContext(getServices()));
+  let webApp: Express | undefined;
 
   const options = { secrets, memory: '512MiB' } as const;
   const triggerOptions = { ...options, retry: true };
@@ -40,6 +43,11 @@ export function createFunctions({
   return {
     // One function serves every callable, so that they share warm instances.
     call: onCall(options, (request) => handleCallable(getContext(), request)),
+
+    web: onRequest(options, (request, response) => {
+      webApp ??= createWebApp(getContext());
+      webApp(request, response);
+    }),
 
     sendSignInCode: onDocumentCreated(
       { ...triggerOptions, document: 'signInRequests/{requestId}' },

@@ -16,6 +16,7 @@ import {
 import type { TokenClaims } from '@/services/backend';
 
 import { createEmptyDocument, publishVersion } from './fake-content';
+import { getEmailPreviewUrl, revokeEmailLink } from './fake-email-links';
 import { publishUpdate } from './fake-replacement';
 import { restoreVersion } from './fake-restore';
 import { canRead } from './fake-rules';
@@ -170,6 +171,14 @@ const handlers: { [Name in CallableName]: Handler<Name> } = {
     if (createdBy !== user.id) throw new AppError('not-owner', `createdBy is ${createdBy}`);
     return { presentation: server.updateRecord('presentations', presentationId, { status }) };
   },
+
+  revokeEmailLink: (server, { sendId }, claims) => ({
+    emailSend: revokeEmailLink(server, authenticateUser(server, claims), sendId),
+  }),
+
+  getEmailPreviewUrl: (server, { sendId }, claims) => ({
+    url: getEmailPreviewUrl(server, authenticateUser(server, claims), sendId),
+  }),
 
   getServerTime: () => ({ time: Date.now() }),
 

@@ -32,6 +32,7 @@ import { restoreVersion } from '../presentations/restore-version';
 import { setPresentationStatus } from '../presentations/set-presentation-status';
 import { updatePresentation } from '../presentations/update-presentation';
 import type { ServerContext } from '../server-context';
+import { getEmailPreviewUrl, revokeEmailLink } from '../share/link-callables';
 
 type Handler<Name extends CallableName, Caller> = (
   context: ServerContext,
@@ -68,6 +69,8 @@ const HANDLERS: { [Name in CallableName]: Handler<Name, CallableRequest> } = {
   updatePresentation: requireUser<'updatePresentation'>(updatePresentation),
   restoreVersion: requireUser<'restoreVersion'>(restoreVersion),
   setPresentationStatus: requireUser<'setPresentationStatus'>(setPresentationStatus),
+  revokeEmailLink: requireUser<'revokeEmailLink'>(revokeEmailLink),
+  getEmailPreviewUrl: requireUser<'getEmailPreviewUrl'>(getEmailPreviewUrl),
   getServerTime: requireUser<'getServerTime'>(async (context) => ({ time: context.getTime() })),
   assignPresentation: requireUser<'assignPresentation'>(assignPresentation),
 };

@@ -30,6 +30,8 @@ const INPUTS = {
   ...MANAGER_INPUTS,
   exchangeToken: {},
   getServerTime: {},
+  revokeEmailLink: { sendId: 'a' },
+  getEmailPreviewUrl: { sendId: 'a' },
   getMediaUrls: { requests: [] },
 };
 const SIGNED_IN_NAMES = Object.keys(callables).filter((name) => !name.endsWith('SignInCode'));
