@@ -1,7 +1,26 @@
-import type { NumberQuestion } from './questions';
+import type { NumberQuestion, Question } from './questions';
 import { type DecimalSeparator, formatNumber, normaliseNumber } from './typed-numbers';
 
+export const MAXIMUM_RATING = 5;
+
 export const NUMBER_FORMAT_MESSAGE = 'Enter a number, like 5000 or 12.5.';
+
+/** A number is often invalid halfway through, so its error waits for a pause in typing. */
+export const NUMBER_ERROR_DELAY_MS = 600;
+
+export const QUESTION_INSTRUCTIONS: Record<Question['kind'], string> = {
+  choice: 'Choose one',
+  rating: 'Give a rating',
+  number: 'Enter a number',
+  text: 'In your own words',
+};
+
+/** Returns the key of the question's capture. It holds the unit, so the value is a plain number. */
+export function getAnswerKey(question: Question): string {
+  if (question.kind === 'rating') return `${question.answerName} (out of ${MAXIMUM_RATING})`;
+  const unit = question.kind === 'number' ? question.unit : '';
+  return unit ? `${question.answerName} (${unit})` : question.answerName;
+}
 
 /** Returns a phrase such as "from 1 to 10", or the empty string when any number is allowed. */
 export function describeRange(
@@ -36,4 +55,22 @@ export function readNumberAnswer(
     return { value: '', error: `Enter a number ${describeRange(question, localeSeparator)}.` };
   }
   return { value };
+}
+
+/** Returns a captured `value` for a number field. An HTML slide can capture any text under its key. */
+export function formatNumberAnswer(value: string, localeSeparator: DecimalSeparator): string {
+  return /^-?\d+(\.\d+)?$/.test(value) ? formatNumber(Number(value), localeSeparator) : value;
+}
+
+/** Returns the line under a number field: the allowed range, or how `value` was understood. */
+export function describeNumberAnswer(
+  question: NumberQuestion,
+  value: string,
+  localeSeparator: DecimalSeparator,
+): string {
+  if (value !== '') {
+    return `Saved as ${formatNumberAnswer(value, localeSeparator)} ${question.unit}`.trim();
+  }
+  const range = describeRange(question, localeSeparator);
+  return range && `Any number ${range}`;
 }

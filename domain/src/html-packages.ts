@@ -29,8 +29,3 @@ export const packageReportSchema = z.object({
 export type PackageReport = z.infer<typeof packageReportSchema>;
 
 export const htmlPageSchema = z.object({ packageId: sha256Schema, path: z.string() });
-
-/** The converter and the player must agree on this, so that every page gets its CSP. */
-export function isPagePath(path: string): boolean {
-  return /\.html?$/i.test(path);
-}

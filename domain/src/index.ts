@@ -10,6 +10,7 @@ export * from './limits';
 export * from './manifests';
 export * from './media';
 export * from './package-archive';
+export * from './page-paths';
 export * from './presentation-updates';
 export * from './queries';
 export * from './questions';

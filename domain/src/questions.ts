@@ -4,8 +4,6 @@ import { createTextSchema } from './fields';
 import { LIMITS } from './limits';
 import { foldText } from './text';
 
-export const MAXIMUM_RATING = 5;
-
 const questionBaseSchema = z.object({
   prompt: createTextSchema(LIMITS.titleLength).min(1, 'Enter a question.'),
   /** Unique in the presentation. */
@@ -45,10 +43,3 @@ export const questionSchema = z.discriminatedUnion('kind', [
   questionBaseSchema.extend({ kind: z.literal('text') }),
 ]);
 export type Question = z.infer<typeof questionSchema>;
-
-/** Returns the key of the question's capture. It holds the unit, so the value is a plain number. */
-export function getAnswerKey(question: Question): string {
-  if (question.kind === 'rating') return `${question.answerName} (out of ${MAXIMUM_RATING})`;
-  const unit = question.kind === 'number' ? question.unit : '';
-  return unit ? `${question.answerName} (${unit})` : question.answerName;
-}

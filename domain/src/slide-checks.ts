@@ -1,5 +1,6 @@
+import { getAnswerKey } from './answers';
 import { LIMITS } from './limits';
-import { getAnswerKey, type Question } from './questions';
+import type { Question } from './questions';
 import type { DraftSlide, PersonalField } from './records/presentation';
 import { foldText } from './text';
 import { listPlaceholders, replacePlaceholders } from './text-boxes';

@@ -5,6 +5,7 @@ import { PAGE_END_EVENT, type SlideOptions } from '../src/protocol';
 import { AppChannel } from './bridge/app-channel';
 import { createCaptureFunctions } from './bridge/captures';
 import { reportErrors } from './bridge/errors';
+import { reportInput } from './bridge/input';
 import { restrictLinks } from './bridge/links';
 import { suspendMediaWhileInactive } from './bridge/media';
 import { removeUnsafeApis } from './bridge/overrides';
@@ -20,6 +21,7 @@ export function start({ path, filePaths }: SlideOptions): void {
 
   const channel = new AppChannel();
   reportViewport();
+  reportInput();
   reportErrors(channel);
   replaceWebStorage(channel);
   suspendMediaWhileInactive(channel);

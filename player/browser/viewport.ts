@@ -18,21 +18,33 @@ export function reportViewport(): void {
   });
 }
 
-/** Runs in the host page. */
-export function fitReportedViewport(frame: HTMLIFrameElement): void {
+/** Runs in the page that holds `frame`. `signal` removes the listeners. */
+export function fitReportedViewport(
+  frame: HTMLIFrameElement,
+  container: HTMLElement,
+  signal?: AbortSignal,
+): void {
   let viewport: Viewport = { width: 0, height: 0 };
-  const applyLayout = () => (frame.style.cssText = createFrameStyle(viewport));
-  window.addEventListener('resize', applyLayout);
-  window.addEventListener('message', ({ source, data }: MessageEvent<{ viewport?: Viewport }>) => {
+  const applyLayout = () => (frame.style.cssText = createFrameStyle(viewport, container));
+
+  function handleMessage({ source, data }: MessageEvent<{ viewport?: Viewport }>): void {
     if (source !== frame.contentWindow || !data?.viewport) return;
     viewport = { width: Number(data.viewport.width), height: Number(data.viewport.height) };
     applyLayout();
-  });
+  }
+
+  const observer = new ResizeObserver(applyLayout);
+  observer.observe(container);
+  signal?.addEventListener('abort', () => observer.disconnect());
+  window.addEventListener('message', handleMessage, { signal });
 }
 
-function createFrameStyle({ width, height }: Viewport): string {
+function createFrameStyle(
+  { width, height }: Viewport,
+  { clientWidth, clientHeight }: HTMLElement,
+): string {
   if (!width) return '';
-  const scale = Math.min(innerWidth / width, height ? innerHeight / height : Infinity);
-  const size = `width:${width}px;height:${height || innerHeight / scale}px`;
-  return `position:fixed;top:50%;left:50%;${size};transform:translate(-50%,-50%) scale(${scale})`;
+  const scale = Math.min(clientWidth / width, height ? clientHeight / height : Infinity);
+  const size = `width:${width}px;height:${height || clientHeight / scale}px`;
+  return `position:absolute;top:50%;left:50%;${size};transform:translate(-50%,-50%) scale(${scale})`;
 }

@@ -13,6 +13,7 @@
  */
 export type { SlideState } from './protocol';
 export { getPackageFilePath } from './layout';
-export { createHttpPolicy, FILE_POLICY, type SandboxPolicy } from './policy';
+export { type LiveSlide, PACKAGE_ROUTE_PATH } from './live-slides';
+export { createHttpPolicy, createSlideCsp, FILE_POLICY, type SandboxPolicy } from './policy';
 export { renderHostPage, renderMessageScript } from './render-host-page';
 export { renderSlidePage } from './render-slide-page';

@@ -6,7 +6,7 @@ export interface SandboxPolicy {
 }
 
 /** A form raises `submit` only with `allow-forms`. `form-action` blocks the request. */
-const BASE_SANDBOX = 'allow-scripts allow-forms';
+export const BASE_SANDBOX = 'allow-scripts allow-forms';
 
 /**
  * No file loads without `allow-same-origin`. Each file is its own origin, provided that the web

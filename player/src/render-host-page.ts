@@ -9,7 +9,7 @@ const VIEWPORT = 'width=device-width, initial-scale=1, maximum-scale=1';
 
 const STYLE =
   'html,body,iframe{display:block;width:100%;height:100%;margin:0;border:0;overflow:hidden}' +
-  'html{background:black}iframe{background:white}';
+  'html{background:black}body{position:relative}iframe{background:white}';
 
 interface HostPageOptions {
   /** Every path in the package. */

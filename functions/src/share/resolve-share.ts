@@ -3,6 +3,7 @@ import {
   idSchema,
   isExpired,
   type Organisation,
+  type PersonalField,
   type User,
 } from '@deckroam/domain';
 
@@ -22,6 +23,8 @@ export interface SharedContent extends ShareOrigin {
   link: ShareLink;
   /** Indexes of the send's `items` that are not archived, expired or deleted. Never empty. */
   availableItemIndexes: number[];
+  /** The current personal fields of each of the send's `items`. */
+  personalFieldsByItem: PersonalField[][];
 }
 
 export interface Share extends SharedContent {
@@ -71,31 +74,33 @@ export async function findApprovedLink({ firestore }: ServerContext, send: Email
   return link && sender && organisation && { link, sender, organisation };
 }
 
-async function listAvailableItemIndexes(
+async function readItems(
   { firestore, getTime }: ServerContext,
   { items, orgId }: EmailSend,
-): Promise<number[]> {
-  if (items.length === 0) return [];
+): Promise<Pick<SharedContent, 'availableItemIndexes' | 'personalFieldsByItem'>> {
+  if (items.length === 0) return { availableItemIndexes: [], personalFieldsByItem: [] };
   const snapshots = await firestore.getAll(
     ...items.map(({ kind, id }) => firestore.collection(`${kind}s`).doc(id)),
-    { fieldMask: ['orgId', 'status', 'expiresAt'] },
+    { fieldMask: ['orgId', 'status', 'expiresAt', 'personalFields'] },
   );
-  return snapshots.flatMap((snapshot, itemIndex) => {
+  const availableItemIndexes = snapshots.flatMap((snapshot, itemIndex) => {
     const isAvailable =
       snapshot.get('orgId') === orgId &&
       snapshot.get('status') !== 'archived' &&
       !isExpired({ expiresAt: snapshot.get('expiresAt') ?? null }, getTime());
     return isAvailable ? [itemIndex] : [];
   });
+  const personalFieldsByItem = snapshots.map((snapshot) => snapshot.get('personalFields') ?? []);
+  return { availableItemIndexes, personalFieldsByItem };
 }
 
 async function resolveContent(
   context: ServerContext,
   send: EmailSend,
 ): Promise<SharedContent | ShareRefusal> {
-  const [approvedLink, availableItemIndexes] = await Promise.all([
+  const [approvedLink, items] = await Promise.all([
     findApprovedLink(context, send),
-    listAvailableItemIndexes(context, send),
+    readItems(context, send),
   ]);
   if (!approvedLink) return { refusal: 'unknown' };
 
@@ -104,8 +109,8 @@ async function resolveContent(
   if (isExpired({ expiresAt: send.linkExpiresAt }, context.getTime())) {
     return { refusal: 'expired', ...origin };
   }
-  if (availableItemIndexes.length === 0) return { refusal: 'withdrawn', ...origin };
-  return { send, link, availableItemIndexes, ...origin };
+  if (items.availableItemIndexes.length === 0) return { refusal: 'withdrawn', ...origin };
+  return { send, link, ...items, ...origin };
 }
 
 /** `token` is the send's tracking token or a preview token. */

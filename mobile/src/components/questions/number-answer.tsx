@@ -1,6 +1,7 @@
 import {
-  describeRange,
-  formatNumber,
+  describeNumberAnswer,
+  formatNumberAnswer,
+  NUMBER_ERROR_DELAY_MS,
   type NumberQuestion,
   readNumberAnswer,
 } from '@deckroam/domain';
@@ -13,28 +14,19 @@ import { getDecimalSeparator } from '@/lib/decimal-separator';
 import { AnswerField } from './answer-field';
 import { type Answer, useTypedText } from './use-answer';
 
-/** A number is often invalid halfway through, so its error waits for a pause in typing. */
-const ERROR_DELAY_MS = 600;
-
 /** The decimal pad of iOS has no minus sign. */
 export const SIGNED_NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 export function NumberAnswer({ question, answer }: { question: NumberQuestion; answer: Answer }) {
   const separator = getDecimalSeparator();
-  // An HTML slide can capture any text under the same key.
-  const formatValue = (value: string) =>
-    /^-?\d+(\.\d+)?$/.test(value) ? formatNumber(Number(value), separator) : value;
-  const { text, changeText } = useTypedText(answer, formatValue);
+  const { text, changeText } = useTypedText(answer, (value) =>
+    formatNumberAnswer(value, separator),
+  );
   const { error } = readNumberAnswer(question, text, separator);
-  const range = describeRange(question, separator);
-  const hint =
-    answer.value === ''
-      ? range && `Any number ${range}`
-      : `Saved as ${formatValue(answer.value)} ${question.unit}`.trim();
 
   const [settledText, setSettledText] = useState(text);
   useEffect(() => {
-    const timer = setTimeout(() => setSettledText(text), ERROR_DELAY_MS);
+    const timer = setTimeout(() => setSettledText(text), NUMBER_ERROR_DELAY_MS);
     return () => clearTimeout(timer);
   }, [text]);
 
@@ -42,7 +34,7 @@ export function NumberAnswer({ question, answer }: { question: NumberQuestion; a
     <AnswerField
       label={question.prompt}
       unit={question.unit}
-      hint={hint}
+      hint={describeNumberAnswer(question, answer.value, separator)}
       error={text === settledText ? error : undefined}
       keyboardType={(question.minimum ?? -1) < 0 ? SIGNED_NUMBER_KEYBOARD : 'decimal-pad'}
       autoCorrect={false}

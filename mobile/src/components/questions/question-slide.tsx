@@ -1,4 +1,4 @@
-import type { Question } from '@deckroam/domain';
+import { type Question, QUESTION_INSTRUCTIONS } from '@deckroam/domain';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -46,7 +46,7 @@ export function QuestionSlide({ question, index, isActive }: QuestionSlideProps)
   const { sideInset, topInset, bottomInset } = useLayoutMetrics(
     isSideBySide ? sizes.maxGridWidth : sizes.maxFloatingWidth,
   );
-  const { icon, instruction } = QUESTION_KINDS[question.kind];
+  const { icon } = QUESTION_KINDS[question.kind];
   // The content clears the presenter's button in the top corner.
   const padding = {
     paddingHorizontal: sideInset + spacing.sm,
@@ -73,7 +73,7 @@ export function QuestionSlide({ question, index, isActive }: QuestionSlideProps)
             <View style={styles.instruction}>
               <Icon name={icon} size={16} color="accent" />
               <AppText variant="overline" color="accent">
-                {instruction}
+                {QUESTION_INSTRUCTIONS[question.kind]}
               </AppText>
             </View>
             <AppText role="heading" variant="display">

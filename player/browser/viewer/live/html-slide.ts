@@ -1,0 +1,106 @@
+import {
+  EMPTY_WEB_STORAGE,
+  type SharedSlideState,
+  type SlideMessage,
+  type WebStorage,
+} from '@deckroam/domain';
+
+import { createElement } from './dom';
+import { readSlideMessage } from './read-slide-message';
+import type { LiveSlideRuntime, MountedSlide } from './runtime';
+import { SlideCaptures } from './slide-captures';
+import type { HtmlLiveSlide } from '../../../src/live-slides';
+import { BASE_SANDBOX } from '../../../src/policy';
+import { appendSlideFrame } from '../../slide-frame';
+
+/** On `leave` a page commits its focused field, so the hidden frame outlives `unmount` by this. */
+const REMOVAL_DELAY_MS = 500;
+
+/** Both last until the viewer's page is closed. */
+const storageByPackageUrl = new Map<string, WebStorage>();
+const defaultsByItemIndex: Map<string, string>[] = [];
+
+function navigate(message: SlideMessage, runtime: LiveSlideRuntime): void {
+  const action = message.type === 'swipe' ? message.direction : message.type;
+  if (action === 'next') runtime.showNextSlide();
+  if (action === 'previous') runtime.showPreviousSlide();
+  if (message.type === 'goto') {
+    const slide = runtime.slides.find(({ id, key }) => [id, key].includes(message.target));
+    if (slide) runtime.showSlide(slide.id);
+  }
+}
+
+export function mountHtmlSlide(
+  container: HTMLElement,
+  { itemIndex, packageUrl, pagePath, entryFile, fieldLabels }: HtmlLiveSlide,
+  runtime: LiveSlideRuntime,
+): MountedSlide {
+  const captures = new SlideCaptures(runtime, (defaultsByItemIndex[itemIndex] ??= new Map()));
+  const listeners = new AbortController();
+  const root = createElement('div', { class: 'live-html', 'aria-busy': 'true' });
+  container.append(root);
+
+  const getSharedState = (): SharedSlideState => ({
+    captures: captures.listCaptures(),
+    storage: storageByPackageUrl.get(packageUrl) ?? EMPTY_WEB_STORAGE,
+  });
+
+  const sendMessage = appendSlideFrame(root, {
+    packageUrl,
+    sandbox: BASE_SANDBOX,
+    state: {
+      ...getSharedState(),
+      slideId: runtime.slideId,
+      pagePath,
+      entryFile,
+      // Copied field by field, because the viewer's own slides hold URLs with the share token.
+      slides: runtime.slides.map(({ id, key, title }) => ({ id, key, title })),
+      personalFields: Object.entries(runtime.personalValues).map(([key, value]) => ({
+        key,
+        label: fieldLabels[key] ?? key,
+        value,
+      })),
+    },
+    onMessage: handleMessage,
+    onInput() {
+      captures.handleInput();
+      runtime.reportInteraction();
+    },
+    signal: listeners.signal,
+  });
+
+  function sendActivation(): void {
+    const isOnScreen = !root.hidden && !document.hidden;
+    sendMessage(isOnScreen ? { type: 'enter', ...getSharedState() } : { type: 'leave' });
+  }
+
+  function handleMessage(data: string): void {
+    const message = readSlideMessage(data);
+    if (message?.type === 'ready') {
+      captures.handlePageLoad();
+      sendActivation();
+    } else if (message?.type === 'capture') {
+      captures.recordCapture(message.key, message.value);
+    } else if (message?.type === 'storage') {
+      storageByPackageUrl.set(packageUrl, message.storage);
+    } else if (message && !root.hidden) {
+      navigate(message, runtime);
+    }
+  }
+
+  const { signal } = listeners;
+  // `load` does not bubble. It also fires for the server's error page, which sends no `ready`.
+  root.addEventListener('load', () => root.removeAttribute('aria-busy'), { capture: true });
+  document.addEventListener('visibilitychange', sendActivation, { signal });
+
+  return {
+    unmount() {
+      root.hidden = true;
+      sendActivation();
+      setTimeout(() => {
+        listeners.abort();
+        root.remove();
+      }, REMOVAL_DELAY_MS);
+    },
+  };
+}
