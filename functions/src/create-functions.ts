@@ -11,6 +11,15 @@ import { CONVERSION_FUNCTION_TIMEOUT_SECONDS } from './conversion/conversion-job
 import { runConversionJob } from './conversion/run-conversion-job';
 import { sweepConversionJobs } from './conversion/sweep-conversion-jobs';
 import { propagateDocumentEdit } from './documents/propagate-document-edit';
+import {
+  POLL_FUNCTION_TIMEOUT_SECONDS,
+  pollBounceMailbox,
+} from './email/bounces/poll-bounce-mailbox';
+import { deliverEmail } from './email/delivery/deliver-email';
+import {
+  SWEEP_FUNCTION_TIMEOUT_SECONDS,
+  sweepEmailDeliveries,
+} from './email/delivery/sweep-email-deliveries';
 import { collectMedia } from './media/collection/collect-media';
 import { COLLECTION_FUNCTION_TIMEOUT_SECONDS } from './media/collection/deletion-marks';
 import { createServerContext, type ServerContext } from './server-context';
@@ -52,6 +61,21 @@ export function createFunctions({
     sendSignInCode: onDocumentCreated(
       { ...triggerOptions, document: 'signInRequests/{requestId}' },
       (event) => sendSignInCode(getContext(), event.params.requestId),
+    ),
+
+    deliverEmail: onDocumentCreated(
+      { ...triggerOptions, document: 'emailSends/{sendId}', concurrency: 8, timeoutSeconds: 120 },
+      (event) => deliverEmail(getContext(), event.params.sendId),
+    ),
+
+    sweepEmailDeliveries: onSchedule(
+      { ...options, schedule: 'every 1 minutes', timeoutSeconds: SWEEP_FUNCTION_TIMEOUT_SECONDS },
+      () => sweepEmailDeliveries(getContext()),
+    ),
+
+    pollBounceMailbox: onSchedule(
+      { ...options, schedule: 'every 2 minutes', timeoutSeconds: POLL_FUNCTION_TIMEOUT_SECONDS },
+      () => pollBounceMailbox(getContext()),
     ),
 
     runConversionJob: onDocumentCreated(

@@ -2,11 +2,13 @@ import { defineBoolean, defineSecret, defineString } from 'firebase-functions/pa
 
 import { parseConfiguration } from './configuration';
 import { createFunctions } from './create-functions';
+import { createImapMailbox } from './email/bounces/imap-mailbox';
 import { createSmtpMailer } from './email/smtp-mailer';
 import { createS3MediaStore } from './media/s3-media-store';
 import type { ServerServices } from './server-services';
 
 const mailFrom = defineString('MAIL_FROM');
+const bounceAddress = defineString('BOUNCE_ADDRESS', { default: '' });
 const publicUrl = defineString('PUBLIC_URL');
 const s3Endpoint = defineString('S3_ENDPOINT');
 const s3Region = defineString('S3_REGION');
@@ -14,6 +16,7 @@ const s3Bucket = defineString('S3_BUCKET');
 const isConversionInContainer = defineBoolean('CONVERSION_IN_CONTAINER', { default: false });
 
 const smtpUrl = defineSecret('SMTP_URL');
+const imapUrl = defineSecret('IMAP_URL');
 const s3AccessKeyId = defineSecret('S3_ACCESS_KEY_ID');
 const s3SecretAccessKey = defineSecret('S3_SECRET_ACCESS_KEY');
 const signingSecret = defineSecret('SIGNING_SECRET');
@@ -23,6 +26,8 @@ function getServices(): ServerServices {
     MAIL_FROM: mailFrom.value(),
     PUBLIC_URL: publicUrl.value(),
     SMTP_URL: smtpUrl.value(),
+    BOUNCE_ADDRESS: bounceAddress.value(),
+    IMAP_URL: imapUrl.value(),
     S3_ENDPOINT: s3Endpoint.value(),
     S3_REGION: s3Region.value(),
     S3_BUCKET: s3Bucket.value(),
@@ -31,7 +36,14 @@ function getServices(): ServerServices {
     SIGNING_SECRET: signingSecret.value(),
   });
   return {
-    mailer: createSmtpMailer({ url: configuration.SMTP_URL, from: configuration.MAIL_FROM }),
+    mailer: createSmtpMailer({
+      url: configuration.SMTP_URL,
+      from: configuration.MAIL_FROM,
+      bounceAddress: configuration.BOUNCE_ADDRESS,
+    }),
+    bounceMailbox: configuration.BOUNCE_ADDRESS
+      ? createImapMailbox(configuration.IMAP_URL)
+      : undefined,
     mediaStore: createS3MediaStore({
       endpoint: configuration.S3_ENDPOINT,
       region: configuration.S3_REGION,
@@ -46,6 +58,6 @@ function getServices(): ServerServices {
 
 export const deckroam = createFunctions({
   getServices,
-  secrets: [smtpUrl, s3AccessKeyId, s3SecretAccessKey, signingSecret],
+  secrets: [smtpUrl, imapUrl, s3AccessKeyId, s3SecretAccessKey, signingSecret],
   isConversionInContainer,
 });

@@ -1,3 +1,4 @@
+import type { BounceMailbox } from './email/bounces/bounce-mailbox';
 import type { Mailer } from './email/mailer';
 import type { MediaStore } from './media/media-store';
 
@@ -5,6 +6,8 @@ import type { MediaStore } from './media/media-store';
 export interface ServerServices {
   mediaStore: MediaStore;
   mailer: Mailer;
+  /** Without it, only SMTP replies report bounces, and no email becomes `delivered`. */
+  bounceMailbox?: BounceMailbox;
   /** The HMAC key for sign-in codes, signed URLs and the ids of records that name an address. */
   signingSecret: string;
   /** The URL of the function `web` as clients reach it, without a trailing slash. */

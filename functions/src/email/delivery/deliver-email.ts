@@ -1,0 +1,48 @@
+import { AppError } from '@deckroam/domain';
+import { logger } from 'firebase-functions';
+
+import { retainMedia } from '../../media/collection/deletion-marks';
+import type { ServerContext } from '../../server-context';
+import { MailError } from '../mailer';
+import { beginAttempt } from './begin-attempt';
+import { canAttempt, getDeliveries } from './delivery-records';
+import { parseSend } from './parse-send';
+import { prepareEmail } from './prepare-email';
+import { recordAcceptance, recordFailure, recordRejection } from './record-outcome';
+
+async function attemptDelivery(context: ServerContext, sendData: unknown): Promise<void> {
+  const send = parseSend(sendData);
+  const { items, email } = await prepareEmail(context, send);
+  const manifestHashes = items.map(({ manifest }) => manifest.sha256);
+  await retainMedia(context, send.orgId, manifestHashes);
+  const attempt = await beginAttempt(context, send, items);
+  if (!attempt) return;
+
+  try {
+    await context.mailer.send({ ...email, deliveryId: attempt.deliveryId });
+  } catch (error) {
+    if (!(error instanceof MailError)) throw error;
+    logger.warn(`Sending email ${send.id} failed (${error.failure}): ${error.message}`);
+    return recordFailure(context, send.id, attempt.attemptCount, error);
+  }
+  await recordAcceptance(context, send.id);
+}
+
+/** Makes the next attempt at an EmailSend, if one is due. The caller retries when this rejects. */
+export async function deliverEmail(context: ServerContext, sendId: string): Promise<void> {
+  const { firestore, getTime } = context;
+  const [send, delivery] = await Promise.all([
+    firestore.collection('emailSends').doc(sendId).get(),
+    getDeliveries(firestore).doc(sendId).get(),
+  ]);
+  const isPending = delivery.exists || send.get('status') === 'queued';
+  if (!isPending || !canAttempt(delivery.data(), getTime())) return;
+
+  try {
+    await attemptDelivery(context, send.data());
+  } catch (error) {
+    if (!(error instanceof AppError) || error.code === 'unavailable') throw error;
+    logger.info(`Email ${sendId} was rejected with code ${error.code}: ${error.message}`);
+    await recordRejection(context, sendId, error.code);
+  }
+}
