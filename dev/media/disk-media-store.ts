@@ -34,10 +34,10 @@ export function createDiskMediaStore({ directory, port, secret }: DiskMediaSetti
     },
     getUrl: async (id) => createSignedUrl('GET', id, 0),
     getUploadUrl: async (id, sizeBytes) => createSignedUrl('PUT', id, sizeBytes),
-    async read(id) {
+    async read(id, range) {
       const file = await ignoreMissingFile(open(objects.getPath(id)));
       if (!file) throw new AppError('not-found', `media object ${id} does not exist`);
-      return file.createReadStream();
+      return file.createReadStream(range);
     },
     delete: objects.delete,
     list: objects.list,

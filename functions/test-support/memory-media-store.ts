@@ -22,10 +22,10 @@ export function createMemoryMediaStore(): MemoryMediaStore {
     },
     getUrl: async (id) => `get:${id}`,
     getUploadUrl: async (id) => `put:${id}`,
-    async read(id) {
+    async read(id, range) {
       const bytes = objects.get(id);
       if (!bytes) throw new AppError('not-found', `object ${id} does not exist`);
-      return Readable.from([bytes]);
+      return Readable.from([range ? bytes.subarray(range.start, range.end + 1) : bytes]);
     },
     async *list(prefix) {
       for (const [id, bytes] of objects) {

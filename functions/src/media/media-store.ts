@@ -13,6 +13,12 @@ export interface StoredMedia {
   modifiedAt: number;
 }
 
+/** Byte offsets within an object. Both are inclusive. */
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
 /** Object storage. An id is a key of `/`-separated segments. */
 export interface MediaStore {
   /** Stores the file whole or not at all, replacing any object with the same id. */
@@ -24,7 +30,7 @@ export interface MediaStore {
   /** Returns a PUT URL that answers 403 to any other length, and after `MEDIA_URL_LIFETIME_MS`. */
   getUploadUrl(id: string, sizeBytes: number): Promise<string>;
   /** Rejects with the code `not-found` when the object does not exist. */
-  read(id: string): Promise<Readable>;
+  read(id: string, range?: ByteRange): Promise<Readable>;
   /** Lists every object under `prefix`, which ends with `/`. */
   list(prefix: string): AsyncIterable<StoredMedia>;
 }

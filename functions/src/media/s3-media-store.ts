@@ -66,9 +66,12 @@ export function createS3MediaStore(settings: S3Settings): MediaStore {
       });
     },
 
-    async read(id) {
+    async read(id, range) {
+      const Range = range && `bytes=${range.start}-${range.end}`;
       try {
-        const { Body } = await client.send(new GetObjectCommand({ Bucket: bucket, Key: id }));
+        const { Body } = await client.send(
+          new GetObjectCommand({ Bucket: bucket, Key: id, Range }),
+        );
         return Body as Readable;
       } catch (error) {
         if (!(error instanceof NoSuchKey)) throw error;

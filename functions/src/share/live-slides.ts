@@ -22,8 +22,8 @@ export function signPackageAddress(
 /** A slide's script can read this URL, so nothing in it depends on the share token. */
 export function getPackageUrl(context: ServerContext, address: PackageAddress): string {
   const { sendId, itemIndex, packageId } = address;
-  const path = `${sendId}/${itemIndex}/${packageId}/${signPackageAddress(context, address)}/`;
-  return context.publicUrl + PACKAGE_ROUTE_PATH + path;
+  const segments = [sendId, itemIndex, packageId, signPackageAddress(context, address)];
+  return `${context.publicUrl}${PACKAGE_ROUTE_PATH}${segments.map(encodeURIComponent).join('/')}/`;
 }
 
 /** `slide` is a manifest's slide, or `{ page }` for a document. A plain page gives undefined. */

@@ -4,6 +4,7 @@ import * as logger from 'firebase-functions/logger';
 
 import type { ServerContext } from '../server-context';
 import { sendNotice } from './send-notice';
+import { createPackageRouter } from '../share/package-routes';
 
 /** A route that may be cached replaces `Cache-Control`. */
 const DEFAULT_HEADERS = {
@@ -31,6 +32,7 @@ export function createWebApp(context: ServerContext): Express {
     next();
   });
 
+  app.use(createPackageRouter(context));
   app.use((_request, response) => sendNotice(response, { kind: 'unknown' }));
   app.use(handleError);
   return app;

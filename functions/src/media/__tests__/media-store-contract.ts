@@ -54,6 +54,12 @@ export function testMediaStoreContract(getStore: () => MediaStore) {
     expect((await buffer(await store.read(id))).equals(content)).toBe(true);
   });
 
+  test('reads a range of bytes, both ends included', async () => {
+    await putContent(id, '0123456789');
+
+    expect(await text(await store.read(id, { start: 2, end: 5 }))).toBe('2345');
+  });
+
   test('reports progress up to the file size', async () => {
     const onProgress = vi.fn();
 
