@@ -24,6 +24,7 @@ import { collectMedia } from './media/collection/collect-media';
 import { COLLECTION_FUNCTION_TIMEOUT_SECONDS } from './media/collection/deletion-marks';
 import { createServerContext, type ServerContext } from './server-context';
 import type { ServerServices } from './server-services';
+import { sendViewNotification } from './share/tracking/view-notification';
 import { createWebApp } from './web/create-web-app';
 
 export interface FunctionsOptions {
@@ -76,6 +77,11 @@ export function createFunctions({
     pollBounceMailbox: onSchedule(
       { ...options, schedule: 'every 2 minutes', timeoutSeconds: POLL_FUNCTION_TIMEOUT_SECONDS },
       () => pollBounceMailbox(getContext()),
+    ),
+
+    sendViewNotification: onDocumentCreated(
+      { ...triggerOptions, document: 'viewNotifications/{sendId}' },
+      (event) => sendViewNotification(getContext(), event.params.sendId),
     ),
 
     runConversionJob: onDocumentCreated(

@@ -4,6 +4,8 @@ import * as logger from 'firebase-functions/logger';
 
 import type { ServerContext } from '../server-context';
 import { sendNotice } from './send-notice';
+import { createTrackingRouter } from '../share/tracking/tracking-routes';
+import { createUnsubscribeRouter } from '../share/unsubscribe-routes';
 import { createPackageRouter } from '../share/package-routes';
 
 /** A route that may be cached replaces `Cache-Control`. */
@@ -33,6 +35,9 @@ export function createWebApp(context: ServerContext): Express {
   });
 
   app.use(createPackageRouter(context));
+  app.use(createTrackingRouter(context));
+  app.use(createUnsubscribeRouter(context));
+
   app.use((_request, response) => sendNotice(response, { kind: 'unknown' }));
   app.use(handleError);
   return app;

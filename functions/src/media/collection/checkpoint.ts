@@ -11,8 +11,8 @@ import type { MediaStore } from '../media-store';
 const passSchema = z.object({
   orgId: idSchema,
   startedAt: timestampSchema,
-  phase: z.enum(['documents', 'versions', 'sweep', 'unmark', 'staging', 'finished']),
-  /** The id of the last record that the phase has scanned. */
+  phase: z.enum(['documents', 'versions', 'links', 'sweep', 'unmark', 'staging', 'finished']),
+  /** Identifies the last record that the phase has scanned. */
   cursor: z.string().nullable(),
   /** The hashes of the stored files that no scanned record refers to. */
   candidates: z.array(z.string()).transform((hashes) => new Set(hashes)),

@@ -24,7 +24,7 @@ async function runPass(context: ServerContext, orgId: string, deadline: number):
 }
 
 /**
- * Deletes the media that no document or version has referred to for seven days, and abandoned
+ * Deletes the media that no document, version or live link has referred to for seven days, and abandoned
  * upload parts. Each organisation gets one pass a day, which can span several invocations.
  */
 export async function collectMedia(context: ServerContext): Promise<void> {

@@ -1,4 +1,4 @@
-import { listManifestFiles, type MediaFile } from '@deckroam/domain';
+import { deduplicateFiles, listManifestFiles, type MediaFile } from '@deckroam/domain';
 import { FieldPath } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
 
@@ -13,6 +13,7 @@ import {
   markUnreferencedMedia,
   RETENTION_MS,
 } from './deletion-marks';
+import { type ManifestPage, readLiveLinkManifests } from './live-links';
 
 export const COLLECTION_PAGE_SIZE = 100;
 const DELETE_CONCURRENCY = 16;
@@ -28,13 +29,11 @@ export async function startPass(context: ServerContext, orgId: string): Promise<
   return { orgId, startedAt, phase: 'documents', cursor: null, candidates };
 }
 
-/** Removes the files of one page of records from the candidates. Returns true after the last. */
-async function scanRecords(
+async function readRecordManifests(
   context: ServerContext,
   pass: CollectionPass,
   collection: 'documents' | 'presentationVersions',
-): Promise<boolean> {
-  if (pass.candidates.size === 0) return true;
+): Promise<ManifestPage> {
   const query = getCollection(context.firestore, collection)
     .where('orgId', '==', pass.orgId)
     .orderBy(FieldPath.documentId())
@@ -45,11 +44,24 @@ async function scanRecords(
     const record = snapshot.data();
     return 'manifest' in record ? record.manifest : (record.content?.manifest ?? []);
   });
-  await pLimit(MANIFEST_READ_CONCURRENCY).map(manifestFiles, async (file) => {
+  return { manifestFiles, nextCursor: docs[COLLECTION_PAGE_SIZE - 1]?.id ?? null };
+}
+
+/** Removes the files of one page of records from the candidates. Returns true after the last. */
+async function scanRecords(
+  context: ServerContext,
+  pass: CollectionPass,
+  source: 'documents' | 'presentationVersions' | 'links',
+): Promise<boolean> {
+  if (pass.candidates.size === 0) return true;
+  const { manifestFiles, nextCursor } = await (source === 'links'
+    ? readLiveLinkManifests(context.firestore, pass, COLLECTION_PAGE_SIZE)
+    : readRecordManifests(context, pass, source));
+  await pLimit(MANIFEST_READ_CONCURRENCY).map(deduplicateFiles(manifestFiles), async (file) => {
     const manifest = await loadManifest(context, pass.orgId, file);
     for (const { sha256 } of [file, ...listManifestFiles(manifest)]) pass.candidates.delete(sha256);
   });
-  pass.cursor = docs[COLLECTION_PAGE_SIZE - 1]?.id ?? null;
+  pass.cursor = nextCursor;
   return pass.cursor === null;
 }
 
@@ -96,7 +108,10 @@ export async function advancePass(context: ServerContext, pass: CollectionPass):
       if (await scanRecords(context, pass, 'documents')) pass.phase = 'versions';
       return;
     case 'versions':
-      if (await scanRecords(context, pass, 'presentationVersions')) pass.phase = 'sweep';
+      if (await scanRecords(context, pass, 'presentationVersions')) pass.phase = 'links';
+      return;
+    case 'links':
+      if (await scanRecords(context, pass, 'links')) pass.phase = 'sweep';
       return;
     case 'sweep':
       if (await sweepCandidates(context, pass)) pass.phase = 'unmark';

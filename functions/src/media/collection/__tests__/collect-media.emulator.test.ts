@@ -10,6 +10,7 @@ import {
   listStagingKeys,
   publishFirstPage,
 } from '../../../../test-support/content';
+import { createSentEmail } from '../../../../test-support/shares';
 import { createTestServer } from '../../../../test-support/test-server';
 import { getDocumentReference } from '../../../documents/document-records';
 import { getMediaKey } from '../../media-files';
@@ -80,6 +81,39 @@ test('deletes files seven days after it first finds them unreferenced', async ()
   await collectAfter(1);
   expect(server.mediaStore.objects.size).toBe(0);
 });
+
+async function replaceFile() {
+  const upload = await completeTestUpload(server, randomBytes(100), document.id);
+  await upload.convert();
+}
+
+test('keeps the replaced pages of a live link, after a full page of other links', async () => {
+  const otherItems = [{ record: await createReadyDocument(server) }];
+  await Promise.all(
+    Array.from({ length: COLLECTION_PAGE_SIZE }, () => createSentEmail(server, otherItems)),
+  );
+  await createSentEmail(server, [{ record: document }], { id: 'z-last' });
+  await replaceFile();
+
+  await collectAfter(0);
+  await collectAfter(7);
+
+  expect(isStored(document.content.manifest.sha256)).toBe(true);
+  expect(isStored(document.pageImageUrls[1])).toBe(true);
+});
+
+test.each([{ linkExpiresAt: 1 }, { linkRevokedAt: 1 }])(
+  'deletes the replaced pages of a link with %j',
+  async (fields) => {
+    await createSentEmail(server, [{ record: document }], fields);
+    await replaceFile();
+
+    await collectAfter(0);
+    await collectAfter(7);
+
+    expect(isStored(document.pageImageUrls[1])).toBe(false);
+  },
+);
 
 test('keeps only the published pages of a deleted document', async () => {
   const { manifest } = await publishFirstPage(server, document);
