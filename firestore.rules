@@ -232,7 +232,7 @@ service cloud.firestore {
             'id', 'orgId', 'userId', 'presentationId', 'presentationVersion', 'presentationTitle',
             'slideCount', 'personalisationId', 'startedAt', 'endedAt', 'outcome', 'notes',
             'slideViews', 'lastSlideId', 'captures', 'crmLogged', 'syncState', 'skippedSlideIds',
-            'clientName', 'clientCompany', 'clientEmail'
+            'clientName', 'clientCompany', 'clientEmail', 'personalValues'
           ])
           && isId(session.presentationId)
           && isCount(session.presentationVersion)
@@ -242,6 +242,8 @@ service cloud.firestore {
           && (session.personalisationId == null || isId(session.personalisationId))
           && isList(session.skippedSlideIds, 300)
           && hasValidClient(session)
+          && session.personalValues is map
+          && session.personalValues.size() <= 20
           && isCount(session.startedAt)
           && isCount(session.endedAt)
           && session.outcome in ['positive', 'neutral', 'negative', 'none']

@@ -45,6 +45,7 @@ export async function seedSession(
     slideCount: presentation.slides.length,
     skippedSlideIds: [],
     personalisationId: null,
+    personalValues: {},
     ...client,
     startedAt,
     endedAt: startedAt + calculateDurationMs({ slideViews }),

@@ -14,6 +14,7 @@ export * from './page-paths';
 export * from './presentation-updates';
 export * from './queries';
 export * from './questions';
+export * from './recipient';
 export * from './records/assignment';
 export * from './records/document';
 export * from './records/email-activity';

@@ -1,4 +1,10 @@
-import { endPresenting, getButton, restartApp, setDeviceState } from '../support/app-driver';
+import {
+  closeSummary,
+  endPresenting,
+  getButton,
+  restartApp,
+  setDeviceState,
+} from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
 import {
   openPersonalPresentation,
@@ -30,7 +36,7 @@ test('acceptance 6: a blank required field blocks Present and is highlighted', a
 
   await endPresenting(page);
   await getButton(page, 'Save meeting').click();
-  await getButton(page, 'Done').click();
+  await closeSummary(page);
   await getButton(page, /^Solar pitch,/).click();
   await getButton(page, 'Present').click();
   await expect(company).toHaveValue('');
@@ -61,7 +67,7 @@ test('a meeting that is prepared offline survives a restart, syncs, and is found
   await endPresenting(page);
   await getButton(page, 'Save meeting').click();
   await expect(page.getByText(/^Example Foods · /)).toBeVisible();
-  await getButton(page, 'Done').click();
+  await closeSummary(page);
   await page.getByRole('radio', { name: 'Meetings' }).click();
   await page.getByLabel('Search by client').fill('FOODS');
   await expect(getButton(page, /^Sample Client.*Saved on phone$/)).toBeVisible();

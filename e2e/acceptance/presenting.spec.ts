@@ -1,4 +1,5 @@
 import {
+  closeSummary,
   endPresenting,
   expectSlideShown,
   getButton,
@@ -67,7 +68,7 @@ test('acceptance 12: a version published mid-meeting applies to the next meeting
   }
   await endPresenting(page);
   await getButton(page, 'Save meeting').click();
-  await getButton(page, 'Done').click();
+  await closeSummary(page);
 
   await startPresenting(page, 'Solar pitch 2027');
   await expect(page.getByText('1 / 2')).toBeVisible();

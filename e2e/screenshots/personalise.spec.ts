@@ -1,4 +1,4 @@
-import { captureScreen, endPresenting, getButton } from '../support/app-driver';
+import { captureScreen, closeSummary, endPresenting, getButton } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
 import { openPersonalPresentation, pickContact } from '../support/personalise-driver';
 
@@ -35,7 +35,7 @@ test('personalise', async ({ page, organisation }) => {
   await endPresenting(page);
   await getButton(page, 'Save meeting').click();
   await captureScreen(page, 'personalise-summary');
-  await getButton(page, 'Done').click();
+  await closeSummary(page);
   await page.getByRole('radio', { name: 'Meetings' }).click();
   await page.getByLabel('Search by client').fill('foods');
   await captureScreen(page, 'meetings-search');

@@ -1,5 +1,6 @@
 import {
   captureScreen,
+  closeSummary,
   endPresenting,
   getButton,
   openTab,
@@ -65,7 +66,7 @@ test('a meeting with no signal', async ({ page }) => {
   await captureScreen(page, 'end-meeting');
   await getButton(page, 'Save meeting').click();
   await captureScreen(page, 'meeting-summary');
-  await getButton(page, 'Done').click();
+  await closeSummary(page);
   await getButton(page, /^Commercial solar,/).click();
   await captureScreen(page, 'presentation');
   await getButton(page, 'Back').click();

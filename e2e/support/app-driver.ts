@@ -118,6 +118,12 @@ export async function endPresenting(page: Page): Promise<void> {
   await getButton(page, 'Continue').click();
 }
 
+export async function closeSummary(page: Page): Promise<void> {
+  // The screen before the summary has a Back button too.
+  await expect(getButton(page, 'Send follow-up')).toBeVisible();
+  await getButton(page, 'Back').click();
+}
+
 /** Writes `screenshots/<name>-light.png` and `screenshots/<name>-dark.png`. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const colorScheme of ['dark', 'light'] as const) {

@@ -24,6 +24,8 @@ export const sessionSchema = z.object({
   slideCount: countSchema,
   skippedSlideIds: z.array(idSchema),
   personalisationId: idSchema.nullable(),
+  /** By personal field key, as the slides showed them. */
+  personalValues: z.record(z.string(), z.string()),
   ...clientSchema.shape,
   startedAt: timestampSchema,
   endedAt: timestampSchema,

@@ -10,9 +10,10 @@ import { DownloadNotice } from '@/components/content/download-notice';
 import { navigateBack } from '@/components/navigation/navigate-back';
 import { ReplacementPanel } from '@/components/replace/replacement-panel';
 import { DocumentUpdateNotice } from '@/components/replace/update-notices';
+import { openComposer } from '@/components/send-email/open-composer';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { Badge } from '@/components/ui/badge';
-import type { ButtonProps } from '@/components/ui/button';
+import { Button, type ButtonProps } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { ScreenList } from '@/components/ui/screen-list';
 import { SectionHeader } from '@/components/ui/section-header';
@@ -71,6 +72,12 @@ export function ReadyDocumentScreen({ document, replacement }: ReadyState) {
           document.folder,
         ]}
         trailing={canManage && <Badge label="Ready" tone="success" icon="check" />}
+      />
+      <Button
+        variant="secondary"
+        label="Send by email"
+        icon="mail"
+        onPress={() => openComposer({ documentId: document.id })}
       />
       {replacement && <ReplacementPanel document={document} state={replacement} />}
       {canManage && !replacement && <DocumentUpdateNotice document={document} />}

@@ -2,8 +2,10 @@ import { calculateDurationMs, type Session } from '@deckroam/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
+import { MeetingFollowUps } from '@/components/emails/meeting-follow-ups';
 import { navigateBack } from '@/components/navigation/navigate-back';
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
+import { openComposer } from '@/components/send-email/open-composer';
 import { SlideThumbnail } from '@/components/slides/slide-thumbnail';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
@@ -72,7 +74,12 @@ function MeetingSummary({ session }: { session: Session }) {
         .filter(Boolean)
         .join(' · ')}
       trailing={<SessionSyncBadge session={session} />}
-      primaryAction={{ label: 'Done', icon: 'check', onPress: navigateBack }}
+      onBack={navigateBack}
+      primaryAction={{
+        label: 'Send follow-up',
+        icon: 'send',
+        onPress: () => openComposer({ sessionId: session.id }),
+      }}
     >
       <ScreenList
         data={views}
@@ -92,6 +99,7 @@ function MeetingSummary({ session }: { session: Session }) {
                 Version {session.presentationVersion}
               </AppText>
             </Card>
+            <MeetingFollowUps sessionId={session.id} />
             {session.captures.length > 0 && (
               <>
                 <SectionHeader title="Answers" />

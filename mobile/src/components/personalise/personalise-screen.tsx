@@ -12,7 +12,6 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { SectionHeader } from '@/components/ui/section-header';
 import { StackScreen } from '@/components/ui/stack-screen';
-import type { TextFieldProps } from '@/components/ui/text-field';
 import { useAction } from '@/hooks/use-action';
 import { usePresentation } from '@/hooks/use-catalogue';
 import { useInstalledVersion } from '@/hooks/use-download';
@@ -27,15 +26,10 @@ import { showErrorToast } from '@/store/show-error-toast';
 import { showToast } from '@/store/toast-store';
 
 import { ClientPicker } from './client-picker';
+import { KEYBOARD_PROPS } from './keyboard-props';
 import type { PersonaliseParams } from './personalise-route';
 import { SlideSelector } from './slide-selector';
 import { usePersonaliseForm } from './use-personalise-form';
-
-const KEYBOARD_PROPS: Record<string, Partial<TextFieldProps>> = {
-  clientName: { autoCapitalize: 'words', autoCorrect: false },
-  clientCompany: { autoCapitalize: 'words', autoCorrect: false },
-  clientEmail: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
-};
 
 export function PersonaliseScreen() {
   const { id, personalisationId, slideId, reason } = useLocalSearchParams<PersonaliseParams>();

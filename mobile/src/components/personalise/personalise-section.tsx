@@ -1,11 +1,14 @@
 import type { PersonalField, Personalisation } from '@deckroam/domain';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { SendPresentationButton } from '@/components/send-email/send-presentation-button';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { RowGroup } from '@/components/ui/row-group';
 import { SectionHeader } from '@/components/ui/section-header';
+import { spacing } from '@/constants/theme';
 import { usePreparedPersonalisations } from '@/hooks/use-personalisations';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { showErrorToast } from '@/store/show-error-toast';
@@ -18,7 +21,7 @@ interface PersonaliseSectionProps {
   fields: PersonalField[];
 }
 
-/** The Personalise button of the detail screen, and the meetings that are prepared. */
+/** The Personalise and Send by email buttons of the detail screen, and the meetings that are prepared. */
 export function PersonaliseSection({ presentationId: id, fields }: PersonaliseSectionProps) {
   const { personalisations } = useWorkspace();
   const prepared = usePreparedPersonalisations().filter((item) => item.presentationId === id);
@@ -33,12 +36,21 @@ export function PersonaliseSection({ presentationId: id, fields }: PersonaliseSe
 
   return (
     <>
-      <Button
-        variant="secondary"
-        label="Personalise"
-        icon="user"
-        onPress={() => openPersonalise({ id })}
-      />
+      <View style={styles.buttons}>
+        <Button
+          variant="secondary"
+          label="Personalise"
+          icon="user"
+          style={styles.button}
+          onPress={() => openPersonalise({ id })}
+        />
+        <SendPresentationButton
+          presentationId={id}
+          prepared={prepared}
+          fields={fields}
+          style={styles.button}
+        />
+      </View>
       {prepared.length > 0 && (
         <>
           <SectionHeader title="Prepared meetings" />
@@ -78,3 +90,8 @@ export function PersonaliseSection({ presentationId: id, fields }: PersonaliseSe
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  button: { flexGrow: 1, minWidth: '45%' },
+});

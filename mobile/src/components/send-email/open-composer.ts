@@ -3,5 +3,5 @@ import { router } from 'expo-router';
 import type { ComposerSource } from '@/lib/email/composer-source';
 
 export function openComposer(source: ComposerSource): void {
-  router.push({ pathname: '/send-email', params: source });
+  router.navigate({ pathname: '/send-email', params: source });
 }

@@ -69,6 +69,15 @@ export function SettingsScreen() {
             onPress={() => router.push('/downloads')}
           />
         </RowGroup>
+        <SectionHeader title="New emails" />
+        <RowGroup>
+          <SwitchRow
+            leading={<IconTile icon="bell" />}
+            title="Email me when they first read it"
+            isChecked={preferences.notifiesOnEmailView}
+            onChange={(notifiesOnEmailView) => changePreferences({ notifiesOnEmailView })}
+          />
+        </RowGroup>
         <SectionHeader title="Organisation" />
         <RowGroup>
           <Row leading={<IconTile icon="briefcase" />} title={organisation.name} />

@@ -52,9 +52,9 @@ export function listFormInputs(fields: PersonalField[]): FormInput[] {
 }
 
 /** Keeps the capital of an abbreviation such as "VAT number". */
-function formatRequiredMessage(label: string): string {
+export function formatRequiredMessage(label: string, purpose: string): string {
   const noun = label.replace(/^[A-Z](?=[a-z])/, (initial) => initial.toLowerCase());
-  return `Enter the ${noun} to start presenting.`;
+  return `Enter the ${noun} to ${purpose}.`;
 }
 
 function createInputSchema({ name, label, isRequired }: FormInput) {
@@ -66,7 +66,7 @@ function createInputSchema({ name, label, isRequired }: FormInput) {
       z
         .string()
         .trim()
-        .min(isRequired ? 1 : 0, formatRequiredMessage(label)),
+        .min(isRequired ? 1 : 0, formatRequiredMessage(label, 'start presenting')),
     );
   if (name !== 'clientEmail') return textSchema.pipe(createTextSchema(LIMITS.personalValueLength));
   return textSchema.superRefine((text, context) => {

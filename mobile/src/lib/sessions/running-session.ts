@@ -70,6 +70,7 @@ export function createSessionRecord(
     orgId: user.orgId,
     userId: user.id,
     personalisationId: personalisation?.id ?? null,
+    personalValues: personalisation?.values ?? {},
     ...getClient(personalisation ?? UNKNOWN_CLIENT),
     skippedSlideIds: personalisation?.skippedSlideIds ?? [],
     // The clock can be set back during a meeting.

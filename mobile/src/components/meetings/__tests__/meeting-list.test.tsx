@@ -26,6 +26,7 @@ async function searchForOldestMeeting() {
       slideCount: 1,
       skippedSlideIds: [],
       personalisationId: null,
+      personalValues: {},
       ...UNKNOWN_CLIENT,
       clientCompany: index === 0 ? 'Café Example' : 'Example Foods',
       startedAt: index,

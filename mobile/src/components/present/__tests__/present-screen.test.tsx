@@ -49,7 +49,8 @@ test('acceptance 12: records version 1, then plays version 2', async () => {
 
   await endMeeting();
   await pressButton('Save meeting');
-  await pressButton('Done');
+  await screen.findByText('Meeting summary');
+  await pressButton('Back');
   await pressButton(/^Second edition/);
   await pressButton('Present');
   await endMeeting();

@@ -55,7 +55,7 @@ async function startMeeting() {
 
 async function saveMeeting() {
   for (const label of ['End', 'Continue', 'Save meeting']) await pressButton(label);
-  await screen.findByRole('button', { name: 'Done' });
+  await screen.findByRole('button', { name: 'Send follow-up' });
 }
 
 test('acceptance 5: the summary lists what a slide captured offline', async () => {
@@ -146,7 +146,7 @@ test('shares web storage within a meeting, and not with the next', async () => {
   expect(await getLastScript(1)).toContain('lease');
 
   await saveMeeting();
-  for (const label of ['Done', /^Demo Presentation/, 'Present']) await pressButton(label);
+  for (const label of ['Back', /^Demo Presentation/, 'Present']) await pressButton(label);
   await postMessage(1, { type: 'ready' });
 
   expect(await getLastScript(1)).not.toContain('lease');
@@ -167,7 +167,7 @@ test('keeps a queued script error out of the rep’s unsent items', async () => 
   await postMessage(1, { type: 'error', message: 'total is not defined' });
   await saveMeeting();
 
-  await pressButton('Done');
+  await pressButton('Back');
   await pressButton(/Offline/);
 
   expect(await screen.findByText('Meeting: Demo Presentation')).toBeOnTheScreen();

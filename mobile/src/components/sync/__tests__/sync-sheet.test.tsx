@@ -7,16 +7,10 @@ async function openSheetWithRefusedMeeting() {
   const { server, device, rep, publishToRep } = createRepScenario();
   await renderSignedIn(device, rep, `/presentations/${publishToRep().id}`);
   const removeFault = device.faults.reject('backend.setRecord sessions', 'permission-denied');
-  for (const label of [
-    'Present',
-    'End',
-    'Continue',
-    'Save meeting',
-    'Done',
-    /^Sync status: 1 failed/,
-  ]) {
-    await pressButton(label);
-  }
+  for (const label of ['Present', 'End', 'Continue', 'Save meeting']) await pressButton(label);
+  await screen.findByText('Meeting summary');
+  await pressButton('Back');
+  await pressButton(/^Sync status: 1 failed/);
   return { server, removeFault };
 }
 

@@ -1,0 +1,1 @@
+export { SendEmailScreen as default } from '@/components/send-email/send-email-screen';
