@@ -18,6 +18,7 @@ export function getPorts(basePort: number) {
     media: basePort + 4,
     smtp: basePort + 5,
     inbox: basePort + 6,
+    imap: basePort + 12,
     // The Firebase CLI's own listeners.
     hub: basePort + 7,
     logging: basePort + 8,

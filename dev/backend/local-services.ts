@@ -1,6 +1,8 @@
+import { createImapMailbox } from '@deckroam/functions/email/bounces/imap-mailbox';
 import { createSmtpMailer } from '@deckroam/functions/email/smtp-mailer';
 import type { ServerServices } from '@deckroam/functions/server-services';
 
+import { BOUNCE_ACCOUNT, getBounceMailboxUrl } from '../mail/bounce-account';
 import { createDiskMediaStore } from '../media/disk-media-store';
 import { HOST, type Ports, PROJECT_ID } from '../ports';
 
@@ -16,7 +18,9 @@ export function createLocalServices(ports: Ports, mediaDirectory: string): Serve
     mailer: createSmtpMailer({
       url: `smtp://${HOST}:${ports.smtp}`,
       from: 'Deckroam <no-reply@example.com>',
+      bounceAddress: BOUNCE_ACCOUNT.address,
     }),
+    bounceMailbox: createImapMailbox(getBounceMailboxUrl(ports.imap)),
     signingSecret: 'development-signing-secret',
     publicUrl: `http://${HOST}:${ports.functions}/${PROJECT_ID}/us-central1/deckroam-web`,
   };

@@ -2,6 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { sweepConversionJobs } from '@deckroam/functions/conversion/sweep-conversion-jobs';
+import { pollBounceMailbox } from '@deckroam/functions/email/bounces/poll-bounce-mailbox';
+import { sweepEmailDeliveries } from '@deckroam/functions/email/delivery/sweep-email-deliveries';
 import { collectMedia } from '@deckroam/functions/media/collection/collect-media';
 import type { ServerContext } from '@deckroam/functions/server-context';
 
@@ -18,8 +20,12 @@ import { MEDIA_URL_SECRET } from './local-services';
 import { warmUpFunctions } from './warm-up';
 
 /** The Functions emulator does not run scheduled functions, so a timer calls their handlers. */
-const SCHEDULED_HANDLERS = [sweepConversionJobs, collectMedia];
-const SCHEDULE_INTERVAL_MS = 60_000;
+const SCHEDULED_HANDLERS = [
+  { handler: sweepConversionJobs, intervalMs: 60_000 },
+  { handler: collectMedia, intervalMs: 60_000 },
+  { handler: sweepEmailDeliveries, intervalMs: 15_000 },
+  { handler: pollBounceMailbox, intervalMs: 3_000 },
+];
 
 interface BackendOptions {
   basePort: number;
@@ -36,10 +42,10 @@ export async function assertBackendCanStart(basePort: number): Promise<void> {
 }
 
 function startScheduler(context: ServerContext): void {
-  const timer = setInterval(() => {
-    for (const handler of SCHEDULED_HANDLERS) handler(context).catch(console.error);
-  }, SCHEDULE_INTERVAL_MS);
-  registerCleanup(() => clearInterval(timer));
+  for (const { handler, intervalMs } of SCHEDULED_HANDLERS) {
+    const timer = setInterval(() => handler(context).catch(console.error), intervalMs);
+    registerCleanup(() => clearInterval(timer));
+  }
 }
 
 async function waitUntilEmulatorsReady(logPath: string): Promise<void> {

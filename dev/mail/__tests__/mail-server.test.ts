@@ -9,7 +9,7 @@ import { startMailServer } from '../mail-server';
 let server;
 
 beforeEach(async () => {
-  server = await startMailServer({ smtp: 0, inbox: 0 });
+  server = await startMailServer({ smtp: 0, inbox: 0, imap: 0 });
 });
 
 afterEach(() => server.stop());
