@@ -40,5 +40,7 @@ await writeFile(
 // A module of its own, because the phone's bundle includes all of browser-scripts.ts.
 await writeFile(
   new URL('viewer-assets.ts', OUTPUT_DIRECTORY),
-  `export const NOTICE_STYLE = ${await compileInlineAsset('viewer/styles/notice.css')};\n`,
+  `export const NOTICE_STYLE = ${await compileInlineAsset('viewer/styles/notice.css')};\n` +
+    `export const VIEWER_STYLE = ${await compileInlineAsset('viewer/styles/viewer.css')};\n` +
+    `export const VIEWER_SCRIPT = ${await compileInlineAsset('viewer/main.ts')};\n`,
 );

@@ -1,8 +1,61 @@
-import { renderNoticePage } from '@deckroam/player/viewer';
+import type { EmailActivity } from '@deckroam/domain';
+import { renderNoticePage, renderViewerPage, type ViewerItem } from '@deckroam/player/viewer';
 
 import type { ServerContext } from '../server-context';
+import { describeSlide } from './describe-slides';
 import type { Share } from './resolve-share';
+import { loadShownSlides, type ShownSlide } from './shown-slides';
+import { getRecord } from '../store/records';
 
-export async function renderViewer(_context: ServerContext, _share: Share): Promise<string> {
-  return renderNoticePage({ kind: 'error' });
+function describeItem(
+  context: ServerContext,
+  share: Share,
+  { itemIndex, slides }: { itemIndex: number; slides: ShownSlide[] },
+  activity: EmailActivity | undefined,
+): ViewerItem | undefined {
+  const [item, linkItem] = [share.send.items[itemIndex], share.link.items[itemIndex]];
+  const [slide] = slides;
+  if (!item || !linkItem || !slide) return undefined;
+
+  const changedAnswers = activity?.answers.filter((answer) => answer.itemIndex === itemIndex) ?? [];
+  const answers = new Map(
+    [...item.captures, ...changedAnswers].map(({ key, value }) => [key, { key, value }]),
+  );
+  return {
+    itemIndex,
+    title: linkItem.title,
+    noun: item.kind === 'document' ? 'Page' : 'Slide',
+    slideCount: slides.length,
+    liveSlideIndexes: slides.flatMap(({ page }, index) => (!page || page.html ? index : [])),
+    firstSlide: describeSlide(context, share, { itemIndex, slides, slide }),
+    values: item.values,
+    answers: [...answers.values()],
+  };
+}
+
+/** Returns the viewer's page, which holds only the first slide of each available item. */
+export async function renderViewer(context: ServerContext, share: Share): Promise<string> {
+  const { send, sender, organisation, viewerUrl, isPreview } = share;
+  const [activity, ...contents] = await Promise.all([
+    getRecord(context.firestore, 'emailActivities', send.id),
+    ...share.availableItemIndexes.map(async (itemIndex) => ({
+      itemIndex,
+      slides: await loadShownSlides(context, share, itemIndex),
+    })),
+  ]);
+  const [firstItem, ...otherItems] = contents.flatMap(
+    (content) => describeItem(context, share, content, activity) ?? [],
+  );
+  if (!firstItem) return renderNoticePage({ kind: 'withdrawn' });
+
+  return renderViewerPage({
+    viewerUrl,
+    isPreview,
+    items: [firstItem, ...otherItems],
+    publicUrl: context.publicUrl,
+    senderName: sender.displayName,
+    organisationName: organisation.name,
+    subject: send.subject,
+    replyAddress: sender.active ? sender.email : undefined,
+  });
 }

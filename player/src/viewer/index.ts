@@ -1,2 +1,11 @@
 /** The pages that a client opens from an email. Only the server imports this module. */
 export { type NoticeKind, type NoticeOptions, renderNoticePage } from './render-notice-page';
+export {
+  IMAGE_VARIANTS,
+  type SlideSummary,
+  type ViewerItem,
+  type ViewerLink,
+  type ViewerSlide,
+  type ViewerTextBox,
+} from './protocol';
+export { renderViewerPage } from './render-viewer-page';

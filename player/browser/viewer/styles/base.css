@@ -42,10 +42,6 @@
   box-sizing: border-box;
 }
 
-[hidden] {
-  display: none !important;
-}
-
 :focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: 2px;
