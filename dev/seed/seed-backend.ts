@@ -9,6 +9,8 @@ import { PRICE_GUIDE } from './decks/price-guide';
 import { RETAIL_CASE_STUDY } from './decks/retail-case-study';
 import { SAVINGS_OUTLOOK } from './decks/savings-outlook';
 import { REVISED_SERVICE_PLANS, SERVICE_PLANS } from './decks/service-plans';
+import { DEMO_EMAILS } from './demo-emails';
+import { seedEmail } from './emails';
 import { DEMO_ORGANISATION, EMPTY_ORGANISATION, seedOrganisation } from './organisations';
 import { publishSavingsReview } from './savings-review';
 import { seedSession, type SessionSeed } from './sessions';
@@ -93,7 +95,7 @@ const PRESENTATIONS: { deck: Deck; teamNames: string[]; sessions?: SessionSeed[]
 /** The decks whose documents are assigned too, so that they appear in the reps' Library. */
 const HANDOUTS = [PRICE_GUIDE, RETAIL_CASE_STUDY];
 
-/** Creates the empty organisation, and the demo organisation with its content and Sessions. */
+/** Creates the empty organisation, and the demo organisation with its content, Sessions and emails. */
 export async function seedBackend(context: ServerContext): Promise<void> {
   await seedOrganisation(context, EMPTY_ORGANISATION);
   const { manager, rep, team, teams } = await seedOrganisation(context, DEMO_ORGANISATION);
@@ -116,6 +118,9 @@ export async function seedBackend(context: ServerContext): Promise<void> {
     }
     for (const session of sessions) {
       await seedSession(context, { user: rep, presentation, deck }, session);
+    }
+    for (const email of DEMO_EMAILS.get(deck) ?? []) {
+      await seedEmail(context, { user: rep, presentation, deck }, email);
     }
   }
 }

@@ -1,4 +1,4 @@
-import { AppError } from '@deckroam/domain';
+import { AppError, type CollectionName, type QueryPage, type RecordQuery } from '@deckroam/domain';
 
 import type { Backend, TokenClaims } from '@/services/backend';
 
@@ -31,6 +31,58 @@ export function createFakeBackend(device: FakeDevice): Backend {
     });
   }
 
+  function readRecord<Name extends CollectionName>(
+    claims: TokenClaims,
+    collection: Name,
+    id: string,
+  ) {
+    assertAllowed(canRead(server, claims, collection, id));
+    return server.getRecord(collection, id);
+  }
+
+  function readPage<Name extends CollectionName>(
+    claims: TokenClaims,
+    query: RecordQuery<Name>,
+    page: QueryPage<Name>,
+  ) {
+    assertAllowed(canQuery(server, claims));
+    const records = evaluateQuery(server.listRecords(query.collection), query, page);
+    assertAllowed(records.every(({ id }) => canRead(server, claims, query.collection, id)));
+    return records;
+  }
+
+  /** Reports `read` now, on reconnecting, and after each change under `pathPrefix`. */
+  function watch<Value>(
+    pathPrefix: string,
+    read: (claims: TokenClaims) => Value,
+    onChange: (value: Value) => void,
+    onError: (error: Error) => void,
+  ) {
+    const report = async () => {
+      await Promise.resolve();
+      if (!device.listeners.has(report) || !device.network.getState().isConnected) return;
+      try {
+        const value = await sendAuthenticated(`watch ${pathPrefix}`, read);
+        if (device.listeners.has(report)) onChange(value);
+      } catch (error) {
+        if (!device.listeners.has(report)) return;
+        unsubscribe();
+        onError(error as Error);
+      }
+    };
+    const subscriptions = [
+      server.subscribe((path) => path.startsWith(pathPrefix) && void report()),
+      device.network.subscribe(report),
+    ];
+    const unsubscribe = () => {
+      device.listeners.delete(report);
+      for (const endSubscription of subscriptions) endSubscription();
+    };
+    device.listeners.add(report);
+    void report();
+    return unsubscribe;
+  }
+
   return {
     signIn: (customToken) => send('signIn', () => void (device.claims = JSON.parse(customToken))),
     signOut: async () => void (device.claims = null),
@@ -40,16 +92,14 @@ export function createFakeBackend(device: FakeDevice): Backend {
 
     getRecord: (collection, id) =>
       sendAuthenticated(`getRecord ${collection}`, (claims) => {
-        assertAllowed(canRead(server, claims, collection, id));
+        const record = readRecord(claims, collection, id);
         server.readCount += 1;
-        return server.getRecord(collection, id);
+        return record;
       }),
 
     queryRecords: (query, page) =>
       sendAuthenticated(`queryRecords ${query.collection}`, (claims) => {
-        assertAllowed(canQuery(server, claims));
-        const records = evaluateQuery(server.listRecords(query.collection), query, page);
-        assertAllowed(records.every(({ id }) => canRead(server, claims, query.collection, id)));
+        const records = readPage(claims, query, page);
         server.readCount += Math.max(1, records.length);
         return records;
       }),
@@ -72,27 +122,20 @@ export function createFakeBackend(device: FakeDevice): Backend {
         server.deleteRecord(collection, id);
       }),
 
-    watchRecord(collection, id, onChange, onError) {
-      let isActive = true;
-      const report = async () => {
-        await Promise.resolve();
-        if (!isActive || !device.network.getState().isConnected) return;
-        if (device.claims && canRead(server, device.claims, collection, id)) {
-          return onChange(server.getRecord(collection, id));
-        }
-        unsubscribe();
-        onError(new AppError('permission-denied', `the rules deny ${collection}/${id}`));
-      };
-      const subscriptions = [
-        server.subscribe((path) => path === `${collection}/${id}` && void report()),
-        device.network.subscribe(report),
-      ];
-      const unsubscribe = () => {
-        isActive = false;
-        for (const endSubscription of subscriptions) endSubscription();
-      };
-      void report();
-      return unsubscribe;
-    },
+    watchRecord: (collection, id, onChange, onError) =>
+      watch(
+        `${collection}/${id}`,
+        (claims) => readRecord(claims, collection, id),
+        onChange,
+        onError,
+      ),
+
+    watchQuery: (query, limit, onChange, onError) =>
+      watch(
+        `${query.collection}/`,
+        (claims) => readPage(claims, query, { limit }),
+        onChange,
+        onError,
+      ),
   };
 }

@@ -23,7 +23,7 @@ function bindToProcess<Service extends object>(service: Service, signal: AbortSi
   const methods = Object.entries(service).map(([name, method]) => [
     name,
     (...parameters: unknown[]) => {
-      if (signal.aborted) return name === 'watchRecord' ? () => {} : pendingForever;
+      if (signal.aborted) return name.startsWith('watch') ? () => {} : pendingForever;
       const result = method(...parameters);
       if (!(result instanceof Promise)) return result;
       return result.finally(() => signal.aborted && pendingForever);
@@ -40,6 +40,8 @@ export class FakeDevice {
   readonly network = createStore<NetworkState>(() => ({ isConnected: true, isMetered: false }));
   readonly lifecycle = createStore(() => ({ isForeground: true }));
   readonly playedHaptics: string[] = [];
+  /** The open Firestore listeners. */
+  readonly listeners = new Set<() => void>();
   /** The stored sign-in token. */
   claims: TokenClaims | null = null;
   /** A larger file cannot be written. Writing does not change the value. */

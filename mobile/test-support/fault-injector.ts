@@ -26,6 +26,7 @@ interface Fault extends Required<FaultOptions> {
  *
  * - `backend.signIn`, `backend.getClaims`, `backend.call <callable>`, and
  *   `backend.<getRecord|queryRecords|setRecord|updateRecord|deleteRecord> <collection>`
+ * - `backend.watch <collection>/<id, for a record>`, for each snapshot
  * - `keyValueStore.<method> <key>`
  * - `files.<method> <path>`
  */

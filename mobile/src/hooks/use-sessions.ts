@@ -4,14 +4,14 @@ import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { RunningSession } from '@/lib/sessions/running-session';
-import { createSessionListOptions, mergeSessions } from '@/lib/sessions/session-list';
+import { mergeSessions } from '@/lib/sessions/session-list';
 
 import { useWorkspace } from './use-workspace';
 
 /** The user's Sessions, queued ones included, and the query that pages the synced ones. */
 export function useSessions() {
-  const { context, queue } = useWorkspace();
-  const query = useInfiniteQuery(createSessionListOptions(context));
+  const { sessions, queue } = useWorkspace();
+  const query = useInfiniteQuery(sessions.createOptions());
   const queueItems = useStore(queue.items.store);
   return { sessions: mergeSessions(query.data?.pages.flat() ?? [], queueItems.values()), query };
 }

@@ -16,6 +16,7 @@ export interface UserContext {
   backend: UserBackend;
   profile: StoreApi<Profile>;
   network: StoreApi<NetworkState>;
+  lifecycle: StoreApi<{ isForeground: boolean }>;
   /** Aborted when the workspace closes. */
   signal: AbortSignal;
   /** Returns the storage key or file path of `name` in the user's namespace. */
@@ -34,6 +35,7 @@ export function createUserContext(
     backend: new UserBackend(services.backend, user.id, signal),
     profile: createStore(() => ({ user, organisation })),
     network: createStore<NetworkState>(() => ({ isConnected: true, isMetered: true })),
+    lifecycle: createStore<{ isForeground: boolean }>(() => ({ isForeground: true })),
     signal,
     getPath: (name) => `users/${user.id}/${name}`,
     createRecordId: () => `${user.id}_${services.ids.createId()}`,

@@ -1,9 +1,10 @@
-import { AppError, type ErrorCode, type Manifest } from '@deckroam/domain';
+import { AppError, createSessionsQuery, type ErrorCode, type Manifest } from '@deckroam/domain';
 
 import type { SignOutReason } from '@/lib/account/account';
 import { DEFAULT_PREFERENCES, type Preferences } from '@/lib/account/preferences';
 import { logFailure } from '@/lib/async/log-failure';
 import { QueryCache } from '@/lib/backend/query-cache';
+import { RecordList } from '@/lib/backend/record-list';
 import { isOutage } from '@/lib/backend/user-backend';
 import { Catalogue } from '@/lib/content/catalogue';
 import { selectVisiblePresentations } from '@/lib/content/catalogue-records';
@@ -13,10 +14,10 @@ import { DownloadManager } from '@/lib/downloads/download-manager';
 import { MediaFetcher } from '@/lib/downloads/media-fetcher';
 import { PreviewCache } from '@/lib/downloads/preview-cache';
 import { DraftManager } from '@/lib/drafts/draft-manager';
+import { EmailList } from '@/lib/email/email-list';
 import { DocumentManager } from '@/lib/library/document-manager';
 import { PersonalisationStore } from '@/lib/personalisation/personalisation-store';
 import { PageIndex } from '@/lib/search/page-index';
-import { addSyncedSession, prefetchSessions } from '@/lib/sessions/session-list';
 import { SessionRecorder } from '@/lib/sessions/session-recorder';
 import { StoredValue } from '@/lib/storage/stored-value';
 import type { WriteOperation } from '@/lib/sync/queue-item';
@@ -45,6 +46,8 @@ export class Workspace {
   readonly preferences: StoredValue<Preferences>;
   readonly lastSyncedAt: StoredValue<number | null>;
   readonly queryCache: QueryCache;
+  readonly sessions: RecordList<'sessions'>;
+  readonly emails: EmailList;
   readonly catalogue: Catalogue;
   readonly queue: WriteQueue;
   readonly scheduler: SyncScheduler;
@@ -80,6 +83,8 @@ export class Workspace {
       null,
     );
     this.queryCache = new QueryCache(context);
+    this.sessions = new RecordList(context, this.queryCache, ['sessions'], createSessionsQuery);
+    this.emails = new EmailList(context, this.queryCache);
     this.catalogue = new Catalogue(context);
     this.queue = new WriteQueue(context, {
       onPending: requestSync,
@@ -134,6 +139,7 @@ export class Workspace {
       this.downloads.load(),
       this.uploads.jobs.load(),
       this.queryCache.load(),
+      this.emails.unseenFailureIds.load(),
       this.fetcher.deletePartialFiles(),
     ]);
   }
@@ -143,6 +149,7 @@ export class Workspace {
     this.context.network.subscribe(reconcileDownloads);
     this.preferences.store.subscribe(reconcileDownloads);
     watchConversions(this.context, this.catalogue, reconcileDownloads);
+    this.emails.start();
     this.expiry.start();
     this.scheduler.start();
     const timer = setTimeout(
@@ -201,7 +208,8 @@ export class Workspace {
     }
     await this.lastSyncedAt.set(services.clock.getTime());
 
-    void prefetchSessions(this.context, this.queryCache.client);
+    void this.sessions.prefetch();
+    void this.emails.prefetch();
     this.previews.retainItems(this.listItemIds()).catch(logFailure);
     void this.queryCache.refetchOutdatedQueries();
     return !this.queue.hasPendingItems();
@@ -236,9 +244,12 @@ export class Workspace {
   private async applySentOperation(operation: WriteOperation): Promise<void> {
     switch (operation.type) {
       case 'create':
-        if (operation.collection !== 'sessions') return;
-        await addSyncedSession(this.context, this.queryCache.client, operation.record);
-        return this.queryCache.save();
+        if (operation.collection === 'sessions') {
+          await this.sessions.addCreatedRecord({ ...operation.record, syncState: 'synced' });
+        } else if (operation.collection === 'emailSends') {
+          await this.emails.addCreatedRecord(operation.record);
+        }
+        return;
       case 'set':
         return this.catalogue.saveDraft(operation.record);
       case 'update':

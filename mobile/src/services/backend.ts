@@ -59,4 +59,11 @@ export interface Backend {
     onChange: (record: RecordOf<Name> | null) => void,
     onError: (error: Error) => void,
   ): () => void;
+  /** Like `watchRecord`, for the first `limit` records of `query`. */
+  watchQuery<Name extends CollectionName>(
+    query: RecordQuery<Name>,
+    limit: number,
+    onChange: (records: RecordOf<Name>[]) => void,
+    onError: (error: Error) => void,
+  ): () => void;
 }

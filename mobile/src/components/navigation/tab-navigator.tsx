@@ -1,6 +1,8 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 
+import { useFailureToasts } from '@/components/emails/unseen-failures';
 import { TabBar, type TabItem } from '@/components/ui/tab-bar';
+import { useUnseenFailureIds } from '@/hooks/use-email-sends';
 
 /** Each key is the name of a route in `app/(workspace)/(tabs)`. */
 const TAB_ITEMS: TabItem[] = [
@@ -11,10 +13,11 @@ const TAB_ITEMS: TabItem[] = [
   { key: 'settings', label: 'Settings', icon: 'settings' },
 ];
 
-function renderTabBar({ state, navigation }: BottomTabBarProps) {
+function WorkspaceTabBar({ state, navigation }: BottomTabBarProps) {
+  const badgeCount = useUnseenFailureIds().length;
   return (
     <TabBar
-      items={TAB_ITEMS}
+      items={TAB_ITEMS.map((item) => (item.key === 'messages' ? { ...item, badgeCount } : item))}
       selectedKey={state.routes[state.index]?.name ?? 'index'}
       onSelect={(routeName) => navigation.navigate(routeName)}
     />
@@ -22,5 +25,11 @@ function renderTabBar({ state, navigation }: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={renderTabBar} />;
+  useFailureToasts();
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <WorkspaceTabBar {...props} />}
+    />
+  );
 }

@@ -14,6 +14,8 @@ const MAX_TITLE_SCALE = 1.4;
 
 export interface ScreenProps {
   title?: string;
+  /** `title` is smaller, for a title that a user wrote as a sentence. */
+  titleVariant?: 'display' | 'title';
   subtitle?: string;
   /** Sits beside the subtitle if there is one, otherwise beside the title. */
   trailing?: ReactNode;
@@ -31,6 +33,7 @@ interface ScreenFrameProps extends ScreenProps {
 /** The layout that TabScreen and StackScreen share. */
 export function ScreenFrame({
   title,
+  titleVariant = 'display',
   subtitle,
   trailing,
   isWide,
@@ -55,7 +58,7 @@ export function ScreenFrame({
           <View style={[styles.line, styles.titleLine]}>
             <AppText
               role="heading"
-              variant="display"
+              variant={titleVariant}
               numberOfLines={2}
               maxFontSizeMultiplier={MAX_TITLE_SCALE}
             >

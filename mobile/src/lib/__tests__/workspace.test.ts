@@ -1,6 +1,5 @@
 import { expect, test, vi } from 'vitest';
 
-import { createSessionListOptions } from '@/lib/sessions/session-list';
 import { TRANSFER_RETRY_DELAY_MS } from '@/lib/workspace';
 
 import { recordSession, runBackgroundWork, runSync, signInRep } from './fixtures';
@@ -21,7 +20,7 @@ test('repeats a download soon after an outage interrupted it', async () => {
 test('reads the meeting list before it is first opened', async () => {
   const { workspace } = await signInRep();
 
-  const { queryKey } = createSessionListOptions(workspace.context);
+  const { queryKey } = workspace.sessions.createOptions();
 
   expect(workspace.queryCache.client.getQueryData(queryKey).pages).toEqual([[]]);
 });

@@ -90,6 +90,12 @@ export class UserBackend {
     return this.send(`deleteRecord ${collection}`, () => this.backend.deleteRecord(collection, id));
   }
 
+  readonly watchRecord: Backend['watchRecord'] = (collection, id, onChange, onError) =>
+    this.watch(() => this.backend.watchRecord(collection, id, onChange, onError), onError);
+
+  readonly watchQuery: Backend['watchQuery'] = (query, limit, onChange, onError) =>
+    this.watch(() => this.backend.watchQuery(query, limit, onChange, onError), onError);
+
   /** Reads the user's own record, and exchanges the token if its role is stale. */
   async verifyUser(): Promise<User> {
     const user = await this.getRecord('users', this.userId).catch((error: unknown) => {
@@ -120,6 +126,23 @@ export class UserBackend {
       throw new AppError('unauthenticated', `the token is not for userId ${this.userId}`);
     }
     return claims;
+  }
+
+  /** The caller unsubscribes when `signal` is aborted, as `keepSubscribed` does. */
+  private watch(subscribe: () => () => void, onError: (error: Error) => void): () => void {
+    let isActive = true;
+    let unsubscribe: (() => void) | undefined;
+    this.getClaims()
+      .then(() => {
+        if (isActive) unsubscribe = subscribe();
+      })
+      .catch((error: Error) => {
+        if (isActive) onError(error);
+      });
+    return () => {
+      isActive = false;
+      unsubscribe?.();
+    };
   }
 
   private async send<Result>(

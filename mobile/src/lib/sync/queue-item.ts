@@ -44,6 +44,8 @@ export interface QueueItem extends QueueEntry {
   queuedAt: number;
   /** `failed` items are kept, and wait for the user to retry or discard them. */
   status: 'pending' | 'failed';
+  /** Set on an email before its first request, after which the server may hold it. */
+  isAttempted?: boolean;
   /** The cause of the last unsuccessful attempt. */
   errorCode: ErrorCode | null;
 }

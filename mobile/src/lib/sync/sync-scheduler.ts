@@ -29,7 +29,6 @@ export class SyncScheduler {
   readonly requestSync = coalesceRuns(() => this.runPass());
   private timer: ReturnType<typeof setTimeout> | undefined;
   private retryDelayMs = FIRST_RETRY_DELAY_MS;
-  private isForeground = true;
 
   constructor(
     private readonly context: UserContext,
@@ -37,7 +36,7 @@ export class SyncScheduler {
   ) {}
 
   start(): void {
-    const { services, network, signal } = this.context;
+    const { services, network, lifecycle, signal } = this.context;
     const unsubscribeNetwork = services.network.subscribe((state) => {
       const previous = network.getState();
       if (state.isConnected === previous.isConnected && state.isMetered === previous.isMetered) {
@@ -48,7 +47,7 @@ export class SyncScheduler {
       if (state.isConnected) void this.requestSync();
     });
     const unsubscribeLifecycle = services.lifecycle.subscribe((isForeground) => {
-      this.isForeground = isForeground;
+      lifecycle.setState({ isForeground });
       if (isForeground) void this.requestSync();
       else clearTimeout(this.timer);
     });
@@ -63,7 +62,7 @@ export class SyncScheduler {
   /** Replaces the time of the next pass. In the background, the return to the foreground starts it. */
   scheduleSync(delayMs: number): void {
     clearTimeout(this.timer);
-    if (!this.isForeground || this.context.signal.aborted) return;
+    if (!this.context.lifecycle.getState().isForeground || this.context.signal.aborted) return;
     this.timer = setTimeout(this.requestSync, delayMs);
   }
 

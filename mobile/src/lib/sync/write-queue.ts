@@ -27,6 +27,11 @@ export function sortQueueItems(items: Iterable<QueueItem>): QueueItem[] {
   return [...items].sort((first, second) => first.sequence - second.sequence);
 }
 
+/** True when the server cannot hold the email: it was never sent there, or was refused. */
+export function canCancelEmail(item: QueueItem): boolean {
+  return item.status === 'failed' || !item.isAttempted;
+}
+
 /** The durable list of writes that the server has not confirmed. */
 export class WriteQueue {
   readonly items: StoredMap<QueueItem>;
@@ -65,6 +70,16 @@ export class WriteQueue {
     return this.items.delete(id);
   }
 
+  /** Resolves to false, and changes nothing, when the server may already hold the email. */
+  async cancelEmail(id: string): Promise<boolean> {
+    let isCancelled = false;
+    await this.items.update(id, (item) => {
+      isCancelled = item !== undefined && canCancelEmail(item);
+      return isCancelled ? undefined : item;
+    });
+    return isCancelled;
+  }
+
   hasPendingItems(): boolean {
     return this.items.listValues().some((item) => this.isSendable(item));
   }
@@ -73,8 +88,19 @@ export class WriteQueue {
   async flush(): Promise<void> {
     for (const { id } of sortQueueItems(this.items.listValues())) {
       const item = this.items.get(id);
-      if (item && this.isSendable(item)) await this.sendItem(item);
+      if (!item || !this.isSendable(item)) continue;
+      const attemptedItem = await this.recordAttempt(item).catch(logFailure);
+      if (attemptedItem) await this.sendItem(attemptedItem);
     }
+  }
+
+  /** Resolves to the item to send, or to undefined when it was cancelled first. */
+  private async recordAttempt(item: QueueItem): Promise<QueueItem | undefined> {
+    const { operation } = item;
+    const isEmail = operation.type === 'create' && operation.collection === 'emailSends';
+    if (!isEmail || item.isAttempted) return item;
+    await this.replaceUnchangedItem(item, { ...item, isAttempted: true });
+    return this.items.get(item.id);
   }
 
   private isSendable(item: QueueItem): boolean {

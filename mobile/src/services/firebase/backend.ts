@@ -7,15 +7,15 @@ import {
   type CallableOutput,
 } from '@deckroam/domain';
 import { signInWithCustomToken, signOut } from 'firebase/auth';
-import { doc as getRealtimeReference, onSnapshot } from 'firebase/firestore';
-import { deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore/lite';
+import * as realtime from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 import { z } from 'zod';
 
 import type { Backend } from '../backend';
 import type { FirebaseClients } from './clients';
 import { convertBackendError } from './errors';
-import { createFirestoreQuery } from './queries';
+import { createQueryConstraints } from './queries';
 
 const SIGN_IN_CALLABLES: CallableName[] = ['requestSignInCode', 'verifySignInCode'];
 
@@ -27,6 +27,38 @@ async function runRequest<Result>(request: () => Promise<Result>): Promise<Resul
   } catch (error) {
     throw convertBackendError(error);
   }
+}
+
+interface Observer<Value> {
+  next(value: Value): void;
+  error(error: Error): void;
+}
+
+/** Without metadata changes, the server's confirmation of a cached state is not reported. */
+const LISTEN_OPTIONS = { includeMetadataChanges: true };
+
+/** Reports the snapshots that the server has confirmed. One that fails `parse` ends the listener. */
+function watchServerState<Snapshot extends { metadata: realtime.SnapshotMetadata }, Value>(
+  listen: (observer: Observer<Snapshot>) => () => void,
+  parse: (snapshot: Snapshot) => Value,
+  observer: Observer<Value>,
+): () => void {
+  const unsubscribe = listen({
+    next(snapshot) {
+      if (snapshot.metadata.fromCache) return;
+      let value;
+      try {
+        value = parse(snapshot);
+      } catch (error) {
+        unsubscribe();
+        observer.error(convertBackendError(error));
+        return;
+      }
+      observer.next(value);
+    },
+    error: (error) => observer.error(convertBackendError(error)),
+  });
+  return unsubscribe;
 }
 
 export function createFirebaseBackend(clients: FirebaseClients): Backend {
@@ -79,45 +111,55 @@ export function createFirebaseBackend(clients: FirebaseClients): Backend {
 
     getRecord: (collection, id) =>
       runAuthenticatedRequest(async () => {
-        const snapshot = await getDoc(doc(firestore, collection, id));
+        const snapshot = await lite.getDoc(lite.doc(firestore, collection, id));
         return snapshot.exists() ? parseRecord(collection, snapshot.data()) : null;
       }),
 
     queryRecords: (query, page) =>
       runAuthenticatedRequest(async () => {
-        const { docs } = await getDocs(createFirestoreQuery(firestore, query, page));
+        const { docs } = await lite.getDocs(
+          lite.query(
+            lite.collection(firestore, query.collection),
+            ...createQueryConstraints(lite, query, page),
+          ),
+        );
         return docs.map((snapshot) => parseRecord(query.collection, snapshot.data()));
       }),
 
     setRecord: (collection, record) =>
-      runAuthenticatedRequest(() => setDoc(doc(firestore, collection, record.id), record)),
+      runAuthenticatedRequest(() =>
+        lite.setDoc(lite.doc(firestore, collection, record.id), record),
+      ),
 
     updateRecord: (collection, id, fields: object) =>
-      runAuthenticatedRequest(() => updateDoc(doc(firestore, collection, id), fields)),
+      runAuthenticatedRequest(() => lite.updateDoc(lite.doc(firestore, collection, id), fields)),
 
     deleteRecord: (collection, id) =>
-      runAuthenticatedRequest(() => deleteDoc(doc(firestore, collection, id))),
+      runAuthenticatedRequest(() => lite.deleteDoc(lite.doc(firestore, collection, id))),
 
-    watchRecord(collection, id, onChange, onError) {
-      const unsubscribe = onSnapshot(
-        getRealtimeReference(realtimeFirestore, collection, id),
-        // Without metadata changes, the server's confirmation of a cached state is not reported.
-        { includeMetadataChanges: true },
-        (snapshot) => {
-          if (snapshot.metadata.fromCache) return;
-          let record;
-          try {
-            record = snapshot.exists() ? parseRecord(collection, snapshot.data()) : null;
-          } catch (error) {
-            unsubscribe();
-            onError(convertBackendError(error));
-            return;
-          }
-          onChange(record);
-        },
-        (error) => onError(convertBackendError(error)),
+    watchRecord: (collection, id, onChange, onError) =>
+      watchServerState(
+        (observer: Observer<realtime.DocumentSnapshot>) =>
+          realtime.onSnapshot(
+            realtime.doc(realtimeFirestore, collection, id),
+            LISTEN_OPTIONS,
+            observer,
+          ),
+        (snapshot) => (snapshot.exists() ? parseRecord(collection, snapshot.data()) : null),
+        { next: onChange, error: onError },
+      ),
+
+    watchQuery(query, limit, onChange, onError) {
+      const firstPage = realtime.query(
+        realtime.collection(realtimeFirestore, query.collection),
+        ...createQueryConstraints(realtime, query, { limit }),
       );
-      return unsubscribe;
+      return watchServerState(
+        (observer: Observer<realtime.QuerySnapshot>) =>
+          realtime.onSnapshot(firstPage, LISTEN_OPTIONS, observer),
+        ({ docs }) => docs.map((snapshot) => parseRecord(query.collection, snapshot.data())),
+        { next: onChange, error: onError },
+      );
     },
   };
 }

@@ -1,48 +1,38 @@
 import type { CollectionName, QueryFilter, QueryPage, RecordQuery } from '@deckroam/domain';
-import {
-  and,
-  collection,
-  documentId,
-  limit,
-  or,
-  orderBy,
-  query,
-  startAfter,
-  where,
-  type Firestore,
-  type Query,
-  type QueryNonFilterConstraint,
-} from 'firebase/firestore/lite';
+import type * as lite from 'firebase/firestore/lite';
 
-function createFilter([field, operator, value]: QueryFilter) {
-  return where(field, operator, value);
-}
+/** The Lite or the full SDK. A query accepts only the constraints that its own SDK created. */
+type ConstraintFactory = Pick<
+  typeof lite,
+  'and' | 'documentId' | 'limit' | 'or' | 'orderBy' | 'startAfter' | 'where'
+>;
 
 function createPageConstraints<Name extends CollectionName>(
+  sdk: ConstraintFactory,
   order: RecordQuery['orderBy'],
   page: QueryPage<Name>,
-): QueryNonFilterConstraint[] {
-  const constraints: QueryNonFilterConstraint[] = [
-    ...(order ? [orderBy(order.field, order.direction)] : []),
-    orderBy(documentId(), order?.direction ?? 'asc'),
-    limit(page.limit),
+): lite.QueryNonFilterConstraint[] {
+  const constraints: lite.QueryNonFilterConstraint[] = [
+    ...(order ? [sdk.orderBy(order.field, order.direction)] : []),
+    sdk.orderBy(sdk.documentId(), order?.direction ?? 'asc'),
+    sdk.limit(page.limit),
   ];
   if (!page.after) return constraints;
 
   const lastRecord: Record<string, unknown> = page.after;
   const cursor = order ? [lastRecord[order.field], lastRecord.id] : [lastRecord.id];
-  return [...constraints, startAfter(...cursor)];
+  return [...constraints, sdk.startAfter(...cursor)];
 }
 
-export function createFirestoreQuery<Name extends CollectionName>(
-  firestore: Firestore,
-  recordQuery: RecordQuery<Name>,
+export function createQueryConstraints<Name extends CollectionName>(
+  sdk: ConstraintFactory,
+  query: RecordQuery<Name>,
   page: QueryPage<Name>,
-): Query {
-  const alternatives = recordQuery.anyOf ? [or(...recordQuery.anyOf.map(createFilter))] : [];
-  return query(
-    collection(firestore, recordQuery.collection),
-    and(...recordQuery.allOf.map(createFilter), ...alternatives),
-    ...createPageConstraints(recordQuery.orderBy, page),
-  );
+): [lite.QueryCompositeFilterConstraint, ...lite.QueryNonFilterConstraint[]] {
+  const createFilter = ([field, operator, value]: QueryFilter) => sdk.where(field, operator, value);
+  const alternatives = query.anyOf ? [sdk.or(...query.anyOf.map(createFilter))] : [];
+  return [
+    sdk.and(...query.allOf.map(createFilter), ...alternatives),
+    ...createPageConstraints(sdk, query.orderBy, page),
+  ];
 }

@@ -3,11 +3,10 @@ import { expect, test, vi } from 'vitest';
 
 import { recordSession, runBackgroundWork, signInRep } from '@/lib/__tests__/fixtures';
 
-import { createSessionListOptions, mergeSessions } from '../session-list';
+import { mergeSessions } from '../session-list';
 
-function listSessions({ context, queryCache, queue }) {
-  const list = queryCache.client.getQueryData(createSessionListOptions(context).queryKey);
-  return mergeSessions(list?.pages.flat() ?? [], queue.items.listValues());
+function listSessions({ sessions, queue }) {
+  return mergeSessions(sessions.listRecords(), queue.items.listValues());
 }
 
 test('lists queued and synced Sessions, newest first', async () => {
@@ -25,7 +24,7 @@ test('lists queued and synced Sessions, newest first', async () => {
 test('keeps a Session listed when an older fetch is answered after it synced', async () => {
   const { workspace, faults } = await signInRep();
   const deliverReply = faults.delayReply('backend.queryRecords sessions');
-  const options = createSessionListOptions(workspace.context);
+  const options = workspace.sessions.createOptions();
   void workspace.queryCache.client.prefetchInfiniteQuery(options);
   await runBackgroundWork();
 

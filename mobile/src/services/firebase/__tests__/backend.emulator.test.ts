@@ -124,3 +124,19 @@ test('reports a watch that the rules refuse', async () => {
 
   expect(error).toMatchObject({ code: 'permission-denied' });
 });
+
+test('reports the first records of a watched query after each change', async () => {
+  await signInAs('manager');
+  await backend.setRecord('presentationDrafts', createDraft('b'));
+  const pages = [];
+
+  await new Promise((resolve, reject) => {
+    function createOnce(drafts) {
+      if (pages.push(drafts.map(({ id }) => id)) === 2) resolve();
+      else backend.setRecord('presentationDrafts', createDraft('a')).catch(reject);
+    }
+    backend.watchQuery(createDraftsQuery(user), 1, createOnce, reject);
+  });
+
+  expect(pages).toEqual([[`${user.id}_b`], [`${user.id}_a`]]);
+});

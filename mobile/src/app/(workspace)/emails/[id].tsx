@@ -1,0 +1,1 @@
+export { SentEmailScreen as default } from '@/components/emails/sent-email-screen';

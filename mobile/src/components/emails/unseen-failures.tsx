@@ -1,0 +1,37 @@
+import type { EmailSend } from '@deckroam/domain';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { Notice } from '@/components/ui/notice';
+import { useUnseenFailureIds } from '@/hooks/use-email-sends';
+import { useWorkspace } from '@/hooks/use-workspace';
+import { showToast } from '@/store/toast-store';
+
+function describeFailure({ id, to, status }: EmailSend) {
+  return {
+    tone: 'danger',
+    message: `Your email to ${to} ${status === 'bounced' ? 'bounced' : 'needs attention'}.`,
+    action: { label: 'View', onPress: () => router.push(`/emails/${id}`) },
+  } as const;
+}
+
+/** Points to the newest failed or bounced send that the user has not opened. */
+export function UnseenFailureNotice({ sends }: { sends: EmailSend[] }) {
+  const unseenIds = useUnseenFailureIds();
+  const send = sends.find(({ id }) => unseenIds.includes(id));
+  return send ? <Notice {...describeFailure(send)} /> : null;
+}
+
+/** Shows a toast when a send fails or bounces. */
+export function useFailureToasts(): void {
+  const { emails } = useWorkspace();
+  useEffect(
+    () =>
+      emails.unseenFailureIds.store.subscribe((unseenIds, previousIds) => {
+        const newId = unseenIds.find((id) => !previousIds.includes(id));
+        const send = emails.listRecords().find(({ id }) => id === newId);
+        if (send) showToast(describeFailure(send));
+      }),
+    [emails],
+  );
+}
