@@ -52,12 +52,13 @@ async function canSendEarlierVersion(
     getVersionId(id, version + 1),
   );
   if (successor && getTime() - successor.publishedAt <= MAXIMUM_OFFLINE_MS) return true;
-  const session =
-    sessionId === null ? undefined : await getRecord(firestore, 'sessions', sessionId);
+  if (sessionId === null) return false;
+  // Not parsed: the rules do not check a Session's list items, and they are not needed here.
+  const session = await firestore.collection('sessions').doc(sessionId).get();
   return (
-    session?.userId === userId &&
-    session.presentationId === id &&
-    session.presentationVersion === version
+    session.get('userId') === userId &&
+    session.get('presentationId') === id &&
+    session.get('presentationVersion') === version
   );
 }
 
