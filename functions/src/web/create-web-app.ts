@@ -4,9 +4,10 @@ import * as logger from 'firebase-functions/logger';
 
 import type { ServerContext } from '../server-context';
 import { sendNotice } from './send-notice';
+import { createPackageRouter } from '../share/package-routes';
 import { createTrackingRouter } from '../share/tracking/tracking-routes';
 import { createUnsubscribeRouter } from '../share/unsubscribe-routes';
-import { createPackageRouter } from '../share/package-routes';
+import { createViewerRouter } from '../share/viewer-routes';
 
 /** A route that may be cached replaces `Cache-Control`. */
 const DEFAULT_HEADERS = {
@@ -35,6 +36,7 @@ export function createWebApp(context: ServerContext): Express {
   });
 
   app.use(createPackageRouter(context));
+  app.use(createViewerRouter(context));
   app.use(createTrackingRouter(context));
   app.use(createUnsubscribeRouter(context));
 

@@ -19,8 +19,8 @@ const EVENT_VALUE_LENGTH = 200;
 /** What Firestore stores for a map beyond the size of its JSON, at most. */
 const ENTRY_OVERHEAD_BYTES = 40;
 
-export type ItemSlideView = EmailActivity['slideViews'][number];
-export type ItemAnswer = EmailActivity['answers'][number];
+type ItemSlideView = EmailActivity['slideViews'][number];
+type ItemAnswer = EmailActivity['answers'][number];
 
 function measureSizeBytes(entries: object[]): number {
   return Buffer.byteLength(JSON.stringify(entries)) + entries.length * ENTRY_OVERHEAD_BYTES;

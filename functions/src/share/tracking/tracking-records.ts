@@ -12,8 +12,8 @@ import {
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import type { ServerContext } from '../../server-context';
 import { getViewNotificationReference } from './view-notification';
+import type { ServerContext } from '../../server-context';
 
 const MAXIMUM_ATTEMPT_COUNT = 40;
 const RETRY_DELAY_STEP_MS = 20;

@@ -7,9 +7,9 @@ import {
 } from '@deckroam/domain';
 
 import { parseInput } from '../../callables/parse-input';
-import { loadManifest } from '../../media/manifests';
 import type { ServerContext } from '../../server-context';
 import type { Share } from '../resolve-share';
+import { loadShownSlides, type ShownSlide } from '../shown-slides';
 
 export type ValidatedEvent =
   | Extract<ViewerEvent, { type: 'answer' }>
@@ -28,28 +28,7 @@ function parseJson(body: string): unknown {
   }
 }
 
-async function listSharedSlides(context: ServerContext, { send, link }: Share, itemIndex: number) {
-  const file = link.items[itemIndex]?.manifest;
-  if (!file) throw new AppError('invalid-input', `itemIndex ${itemIndex} is out of range`);
-  const manifest = await loadManifest(context, send.orgId, file);
-  const slides =
-    manifest.kind === 'presentation'
-      ? manifest.slides
-      : manifest.pages.map((page, index) => ({
-          id: page.id,
-          title: page.title || `Page ${index + 1}`,
-          page,
-          question: undefined,
-        }));
-  return slides.filter(({ id }) => !send.items[itemIndex]?.skippedSlideIds.includes(id));
-}
-
-async function validateEvent(
-  context: ServerContext,
-  share: Share,
-  event: ViewerEvent,
-): Promise<ValidatedEvent> {
-  const slides = await listSharedSlides(context, share, event.itemIndex);
+function validateEvent(event: ViewerEvent, slides: ShownSlide[]): ValidatedEvent {
   if (event.type === 'answer') {
     if (slides.some(({ page, question }) => question ?? page?.html)) return event;
     throw new AppError('invalid-input', `item ${event.itemIndex} has no slide that takes answers`);
@@ -70,10 +49,13 @@ export async function validateBatch(
 ): Promise<ValidatedBatch> {
   const batch = parseInput(viewerEventBatchSchema, parseJson(body));
   const events: ValidatedEvent[] = [];
-  // Sequential, so that each manifest is read once and then cached.
-  for (const event of batch.events) events.push(await validateEvent(context, share, event));
-  return {
-    batchId: batch.batchId,
-    events: events.filter(({ itemIndex }) => share.availableItemIndexes.includes(itemIndex)),
-  };
+  for (const event of batch.events) {
+    const { itemIndex } = event;
+    if (itemIndex >= share.send.items.length) {
+      throw new AppError('invalid-input', `itemIndex ${itemIndex} is out of range`);
+    }
+    if (!share.availableItemIndexes.includes(itemIndex)) continue;
+    events.push(validateEvent(event, await loadShownSlides(context, share, itemIndex)));
+  }
+  return { batchId: batch.batchId, events };
 }
