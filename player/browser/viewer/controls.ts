@@ -1,8 +1,8 @@
 import { getElement, markCurrent } from './dom';
 import type { ItemSource } from './item-source';
 
-/** The same query selects the landscape phone layout in viewer.css. */
-const SHORT_SCREEN = matchMedia('(max-height: 500px) and (orientation: landscape)');
+/** Where the thumbnails would crowd the slide, they start closed. */
+const SHORT_SCREEN = matchMedia('(max-height: 500px), (max-height: 640px) and (max-width: 899px)');
 
 interface ControlsOptions {
   items: ItemSource[];

@@ -1,4 +1,14 @@
-import { createElement } from './live/dom';
+/** A string in `children` becomes a text node, so markup in it stays text. */
+export function createElement<Tag extends keyof HTMLElementTagNameMap>(
+  tag: Tag,
+  attributes: Record<string, string>,
+  ...children: (Node | string)[]
+): HTMLElementTagNameMap[Tag] {
+  const element = document.createElement(tag);
+  for (const [name, value] of Object.entries(attributes)) element.setAttribute(name, value);
+  element.append(...children);
+  return element;
+}
 
 export function getElement<Element extends HTMLElement = HTMLElement>(id: string): Element {
   const element = document.getElementById(id);

@@ -1,5 +1,5 @@
+import { createElement } from './dom';
 import type { ItemSource } from './item-source';
-import { createElement } from './live/dom';
 import { formatHash } from './position';
 import type { SlideSummary, ViewerLink, ViewerTextBox } from '../../src/viewer/protocol';
 

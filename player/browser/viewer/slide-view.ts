@@ -1,6 +1,5 @@
-import { createFailure } from './dom';
+import { createElement, createFailure } from './dom';
 import type { ItemSource } from './item-source';
-import { createElement } from './live/dom';
 import { createLink, createTextBox, setAspectRatio } from './page-layers';
 import { getImageUrl, type SlideSummary, type ViewerSlide } from '../../src/viewer/protocol';
 

@@ -1,6 +1,5 @@
-import { getElement } from './dom';
+import { createElement, getElement } from './dom';
 import type { ItemSource } from './item-source';
-import { createElement } from './live/dom';
 import { createSlideView, type LoadedSlide, type SlideView } from './slide-view';
 
 /** Slides further than this from the current one release their images. */

@@ -1,6 +1,5 @@
-import { createFailure, getElement, markCurrent } from './dom';
+import { createElement, createFailure, getElement, markCurrent } from './dom';
 import type { ItemSource } from './item-source';
-import { createElement } from './live/dom';
 import { createTextBox, setAspectRatio } from './page-layers';
 import { getImageUrl, type SlideSummary } from '../../src/viewer/protocol';
 

@@ -29,7 +29,7 @@ function createStatusDisplay(senderName: string): (status: AnswerStatus) => void
   const messages: Record<AnswerStatus, string> = {
     sending: 'Sharing your answer…',
     delivered: `Answer shared with ${senderName}`,
-    retrying: 'Answer not sent yet. Keep this page open and we’ll try again.',
+    retrying: 'Answer not sent yet. Keep this page open.',
     rejected: `We couldn’t share that answer. Reply to ${senderName} instead.`,
     preview: 'Answers aren’t saved in a preview',
   };

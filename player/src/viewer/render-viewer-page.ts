@@ -62,7 +62,7 @@ function renderFooter({ senderName, replyAddress, subject }: ViewerPageOptions):
   return `<footer>${replyLink ?? ''}<p id="disclosure">${renderIcon('eye')}<span>Your viewing is shared with ${name}.</span></p></footer>`;
 }
 
-const PREVIEW_BANNER = `<aside id="banner" aria-label="Preview"><strong>Preview.</strong> This is what your client sees. Nothing here is counted or saved.</aside>`;
+const PREVIEW_BANNER = `<aside id="banner" aria-label="Preview"><strong>Preview.</strong> Nothing here is counted or saved.</aside>`;
 
 /** Its size depends on the number of items, and not on their length. */
 export function renderViewerPage(options: ViewerPageOptions): string {

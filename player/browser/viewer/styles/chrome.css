@@ -201,17 +201,17 @@ header p {
 
 #answer-status {
   position: absolute;
-  inset: auto 16px 12px;
+  inset: 8px 16px auto;
   width: fit-content;
   margin: auto;
-  font-size: 0.875rem;
+  font-size: 0.8125rem;
   font-weight: 600;
   overflow-wrap: anywhere;
   pointer-events: none;
 }
 
 #answer-status:not(:empty) {
-  padding: 10px 16px;
+  padding: 8px 14px;
   border: 1px solid var(--hairline);
   border-radius: 16px;
   background: var(--elevated);

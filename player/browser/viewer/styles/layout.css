@@ -5,9 +5,9 @@ body {
   grid-template:
     'banner' auto
     'header' auto
-    'items' auto
-    'stage' minmax(220px, 1fr)
-    'thumbnails' auto
+    'items' max-content
+    'stage' minmax(200px, 1fr)
+    'thumbnails' max-content
     'controls' auto
     'reply' auto
     'disclosure' auto / minmax(0, 1fr);
@@ -52,6 +52,13 @@ main {
   grid-area: disclosure;
 }
 
+/* The narrowest phones have room for one row of controls only without Zoom. A pinch still zooms. */
+@media (max-width: 359px) {
+  #toggle-zoom {
+    display: none;
+  }
+}
+
 /* A tablet or a desktop. */
 @media (min-width: 900px) and (min-height: 501px) {
   body {
@@ -59,7 +66,7 @@ main {
     grid-template:
       'banner banner banner banner' auto
       'header header header reply' auto
-      'items items items items' auto
+      'items items items items' max-content
       'thumbnails stage stage stage' minmax(0, 1fr)
       'thumbnails disclosure controls .' auto / auto minmax(0, 1fr) auto minmax(0, 1fr);
   }
@@ -104,7 +111,7 @@ main {
   }
 
   #thumbnails .page {
-    width: min(160px, 160px * var(--aspect-ratio));
+    width: min(160px, 226px * var(--aspect-ratio));
   }
 
   #thumbnails small {
@@ -190,7 +197,6 @@ main {
   --stage-padding: 0px;
   grid-template:
     'stage' minmax(0, 1fr)
-    'thumbnails' auto
     'controls' auto / minmax(0, 1fr);
   background: #000000;
 }

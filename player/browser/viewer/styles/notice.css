@@ -5,6 +5,7 @@ body {
   grid-template: 1fr auto / minmax(0, 1fr);
   min-height: 100dvh;
   text-align: center;
+  text-wrap: balance;
   overflow-wrap: anywhere;
 }
 

@@ -64,6 +64,7 @@ main {
 
 .page img {
   position: absolute;
+  inset: 0;
   width: 100%;
   height: 100%;
 }
@@ -119,6 +120,7 @@ main {
   margin: auto;
   color: var(--text-muted);
   text-align: center;
+  text-wrap: balance;
 }
 
 .no-script {
