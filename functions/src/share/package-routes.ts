@@ -14,6 +14,7 @@ import { getMediaKey } from '../media/media-files';
 import type { ServerContext } from '../server-context';
 import { getPackageUrl, type PackageAddress, signPackageAddress } from './live-slides';
 import { resolveShareById, type ShareRefusal } from './resolve-share';
+import { loadShownSlides } from './shown-slides';
 import { isSameSecret } from './signatures';
 import { sendMediaFile } from '../web/send-media-file';
 import { sendNotice } from '../web/send-notice';
@@ -27,17 +28,13 @@ async function resolvePackage(
 ): Promise<{ orgId: string; files: HtmlPackage['files'] } | ShareRefusal> {
   const share = await resolveShareById(context, sendId);
   if ('refusal' in share) return share;
-  const { orgId, items } = share.send;
-  const linkItem = share.link.items[itemIndex];
+  const { orgId, items } = share.link;
+  const linkItem = items[itemIndex];
   if (!linkItem || !share.availableItemIndexes.includes(itemIndex)) return { refusal: 'withdrawn' };
 
+  const slides = await loadShownSlides(context, share, itemIndex);
+  const isShown = slides.some(({ page }) => page?.html?.packageId === packageId);
   const manifest = await loadManifest(context, orgId, linkItem.manifest);
-  const skippedIds = new Set(items[itemIndex]?.skippedSlideIds);
-  const shownPages =
-    manifest.kind === 'presentation'
-      ? manifest.slides.flatMap(({ id, page }) => (page && !skippedIds.has(id) ? [page] : []))
-      : manifest.pages;
-  const isShown = shownPages.some(({ html }) => html?.packageId === packageId);
   const files = manifest.packages?.[packageId]?.files;
   return isShown && files ? { orgId, files } : { refusal: 'unknown' };
 }

@@ -9,7 +9,8 @@ import {
   readNumberAnswer,
 } from '@deckroam/domain';
 
-import { createElement, createIcon } from './dom';
+import { createElement } from '../dom';
+import { createIcon } from './icons';
 
 /** The id of the heading that labels each control. */
 export const PROMPT_ID = 'live-prompt';

@@ -5,7 +5,7 @@ import {
   type WebStorage,
 } from '@deckroam/domain';
 
-import { createElement } from './dom';
+import { createElement } from '../dom';
 import { readSlideMessage } from './read-slide-message';
 import type { LiveSlideRuntime, MountedSlide } from './runtime';
 import { SlideCaptures } from './slide-captures';

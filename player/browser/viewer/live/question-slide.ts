@@ -1,7 +1,8 @@
 import { getAnswerKey, type Question, QUESTION_INSTRUCTIONS } from '@deckroam/domain';
 
 import { createAnswerControl, PROMPT_ID } from './answer-controls';
-import { createElement, createIcon } from './dom';
+import { createElement } from '../dom';
+import { createIcon } from './icons';
 import type { LiveSlideRuntime, MountedSlide } from './runtime';
 
 function createNextButton(runtime: LiveSlideRuntime): HTMLElement {

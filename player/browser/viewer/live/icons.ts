@@ -1,15 +1,3 @@
-/** A string child becomes a text node, so markup in it stays text. */
-export function createElement<Tag extends keyof HTMLElementTagNameMap>(
-  tag: Tag,
-  attributes: Record<string, string>,
-  ...children: (Node | string)[]
-): HTMLElementTagNameMap[Tag] {
-  const element = document.createElement(tag);
-  for (const [name, value] of Object.entries(attributes)) element.setAttribute(name, value);
-  element.append(...children);
-  return element;
-}
-
 /** Paths of Feather icons (MIT licence), the app's icon set, on a 24 by 24 grid. */
 const ICON_PATHS = {
   choice: 'M8 6h13M8 12h13M8 18h13M3 6h.01M3 12h.01M3 18h.01',
