@@ -58,6 +58,15 @@ test('bounced mail does not reach the inbox', async () => {
   expect(await listInboxMessages(server.inboxPort, 'bounce@example.com')).toEqual([]);
 });
 
+test('every message of a listing has its own source', async () => {
+  const deliveryIds = [await sendEmail(), await sendEmail()];
+
+  const messages = await mailbox.listMessages(undefined, 10);
+
+  const notices = await Promise.all(messages.map(({ source }) => classifyNotice(source)));
+  expect(notices.map(({ deliveryId }) => deliveryId)).toEqual(deliveryIds);
+});
+
 test('an empty mailbox lists nothing', async () => {
   expect(await listUids(undefined)).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import { logger } from 'firebase-functions';
 
-import type { BounceMailbox } from './bounce-mailbox';
+import type { BounceMailbox, MailboxMessage } from './bounce-mailbox';
 
 const TIMEOUT_MS = 30_000;
 
@@ -36,14 +36,20 @@ export function createImapMailbox(url: string): BounceMailbox {
         const matchingUids = await client.search({ uid: `${lastUid + 1}:*` }, { uid: true });
         if (!matchingUids) throw new Error(`UID SEARCH after uid ${lastUid} failed`);
         // The range `n:*` includes the newest message even when its uid is below n.
-        const uids = matchingUids.filter((uid) => uid > lastUid).slice(0, limit);
-        if (uids.length === 0) return [];
+        const uids = matchingUids
+          .filter((uid) => uid > lastUid)
+          .sort((left, right) => left - right);
 
-        const query = { source: { maxLength: MAXIMUM_SOURCE_BYTES } };
-        const messages = await client.fetchAll(uids, query, { uid: true });
-        return messages
-          .sort((first, second) => first.uid - second.uid)
-          .map(({ uid, source = Buffer.alloc(0) }) => ({ cursor: { uidValidity, uid }, source }));
+        const messages: MailboxMessage[] = [];
+        for (const uid of uids.slice(0, limit)) {
+          const query = { source: { maxLength: MAXIMUM_SOURCE_BYTES } };
+          const message = await client.fetchOne(String(uid), query, { uid: true });
+          // A message can be deleted between the search and the fetch.
+          if (!message) continue;
+          if (!message.source) throw new Error(`FETCH returned no source for uid ${uid}`);
+          messages.push({ cursor: { uidValidity, uid }, source: message.source });
+        }
+        return messages;
       } finally {
         client.close();
       }

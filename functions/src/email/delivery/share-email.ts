@@ -13,7 +13,7 @@ import type { Email } from '../mailer';
 import type { ApprovedItem } from './approve-item';
 
 const LARGE_COVER_WIDTH = 512;
-const SMALL_COVER_WIDTH = 104;
+const SMALL_COVER_WIDTH = 88;
 const PREVIEW_TEXT_LENGTH = 140;
 
 export interface ItemCard extends Pick<ApprovedItem, 'kind' | 'title' | 'slideCount'> {
@@ -66,7 +66,7 @@ export function createShareEmail({
   urls,
 }: ShareEmailContent): Email {
   const body = send.body.trim();
-  const action = cards.length > 1 ? `View all ${cards.length} items` : `View the ${cards[0]?.kind}`;
+  const action = cards.length > 1 ? `View the ${cards.length} items` : `View the ${cards[0]?.kind}`;
   const disclosure = `${sender.displayName} can see when you open this email, what you view and any answers you change.`;
 
   const html = renderEmailLayout({
@@ -79,7 +79,7 @@ export function createShareEmail({
       markup`<div style="height:4px;line-height:4px">&nbsp;</div>`,
       renderButton(action, urls.viewer),
       markup`<p style="margin:0;font-size:16px;line-height:22px;font-weight:600">${sender.displayName}</p>
-<p class="muted" style="margin:0 0 24px;padding:0 0 24px;border-bottom:1px solid rgba(128,128,128,0.25);font-size:14px;line-height:20px;color:#5D626C">${organisationName} · Reply to this email to get in touch</p>`,
+<p class="muted" style="margin:0 0 24px;padding:0 0 24px;border-bottom:1px solid rgba(128,128,128,0.25);font-size:14px;line-height:20px;color:#5D626C">${organisationName}</p>`,
       renderFootnote(disclosure),
       renderFootnote(
         markup`<a class="muted" href="${urls.unsubscribe}" style="color:#5D626C">Unsubscribe</a> from emails that ${organisationName} sends with Deckroam.`,
