@@ -105,6 +105,7 @@ export function createControls(options: ControlsOptions) {
       const isLive = item.liveSlideIndexes.includes(slideIndex);
       currentIndex = slideIndex;
       markCurrent(itemButtons, items.indexOf(item));
+      itemButtons[items.indexOf(item)]?.scrollIntoView({ block: 'nearest', inline: 'nearest' });
       getElement('title').textContent = title;
       numberInput.value = String(slideIndex + 1);
       numberInput.setAttribute('aria-label', `${noun} number`);

@@ -101,7 +101,6 @@ export function createStage({ onSwipe, onSlideShown, onSlideFailed }: StageOptio
     setZoomed(isZoomed: boolean): void {
       track.classList.toggle('is-zoomed', isZoomed);
       const cell = current && cells[current.slideIndex];
-      cell?.scrollTo((cell.scrollWidth - cell.clientWidth) / 2, 0);
       // With focus, the arrow keys scroll the enlarged page.
       for (const other of cells) other.tabIndex = isZoomed ? 0 : -1;
       if (isZoomed) cell?.focus();

@@ -69,6 +69,7 @@ header p {
   gap: 8px;
   padding: 4px 16px 12px;
   overflow: auto;
+  scroll-padding-inline: 16px;
   scrollbar-width: none;
 }
 

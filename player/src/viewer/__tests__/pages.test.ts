@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { VIEWER_SCRIPT } from '../../../dist/viewer-assets';
 import { renderNoticePage, renderViewerPage } from '..';
+import { VIEWER_SCRIPT } from '../../../dist/viewer-assets';
 
 const MARKUP = '"></script><!--<marquee>\u2028';
 
