@@ -44,7 +44,7 @@ function parseRecipient(input: string, context: z.RefinementCtx): Recipient {
   const hasAddressInName = quotedName === undefined && !isNameAddress && name.includes('@');
 
   if (hasAddressInName || /@.*[,; ].*@/.test(address)) {
-    context.addIssue('Enter one address. Each person gets their own email and link.');
+    context.addIssue('Enter one address. Each person gets their own link.');
     return z.NEVER;
   }
   const result = emailSchema.safeParse(address);

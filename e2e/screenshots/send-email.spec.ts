@@ -42,6 +42,8 @@ test('send by email', async ({ page, organisation }) => {
   await getButton(page, 'Send').click();
   await expect(page.getByText('Add a presentation or document.')).toBeVisible();
   await captureScreen(page, 'send-email-blank');
+  await fillEmail(page, { itemTitles: ['Solar pitch'] });
+  await expect(page.getByRole('alert').filter({ hasText: /subject|document/ })).toHaveCount(0);
 });
 
 test('send follow-up', async ({ page, organisation }) => {

@@ -76,7 +76,7 @@ export function Composer({ draft }: { draft: ComposerDraft }) {
     >
       <ScreenScrollView>
         {!isConnected && (
-          <Notice icon="wifi-off" message="You’re offline. This will go when you reconnect." />
+          <Notice icon="wifi-off" message="Offline. It will go when you reconnect." />
         )}
         <ClientPicker
           chosenClient={form.hasClient ? form.client : null}
@@ -97,7 +97,7 @@ export function Composer({ draft }: { draft: ComposerDraft }) {
             control={control}
             item={item}
             index={index}
-            onRemove={() => form.removeItem(getItemId(item.content))}
+            onRemove={() => form.removeItem(index)}
           />
         ))}
         <Button

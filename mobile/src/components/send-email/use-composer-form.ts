@@ -1,6 +1,6 @@
 import { type Client, DEFAULT_LINK_LIFETIME_DAYS, UNKNOWN_CLIENT } from '@deckroam/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { type Control, useFieldArray, useForm, useFormState, useWatch } from 'react-hook-form';
 
 import type { ChosenClient } from '@/components/personalise/client-picker';
@@ -26,51 +26,51 @@ export function useComposerForm(draft: ComposerDraft) {
     createDefaultMessage({ items, clientName, senderName, isFollowUp: draft.sessionId !== null });
 
   const [client, setClient] = useState<ChosenClient>({ ...draft.client, contactRef: null });
-  const [defaultMessage, setDefaultMessage] = useState(() => createMessage(draft.items, client));
+  const initialMessage = createMessage(draft.items, draft.client);
+  const lastDefaultMessageRef = useRef(initialMessage);
   const { control, handleSubmit, getValues, setValue } = useForm({
     resolver: zodResolver(composerSchema),
     defaultValues: {
       to: draft.client.clientEmail ?? '',
       items: draft.items,
-      ...defaultMessage,
+      ...initialMessage,
       linkLifetimeDays: DEFAULT_LINK_LIFETIME_DAYS,
       notifiesOnView: preferences.get().notifiesOnEmailView,
       ...draft.values,
     },
   });
-  const { fields: items, replace: replaceItems } = useFieldArray({ control, name: 'items' });
+  const { fields: items, append, remove, replace } = useFieldArray({ control, name: 'items' });
   const { isDirty, isSubmitted, errors } = useFormState({ control });
   const recipientText = useWatch({ control, name: 'to' });
   const hasClient = formatClient(client) !== '' && isClientRecipient(client, recipientText);
   const currentClient = hasClient ? client : UNKNOWN_CLIENT;
-  const setOptions = { shouldDirty: true, shouldValidate: isSubmitted };
+  const { subject, body } = createMessage(items, currentClient);
 
-  /** Also rewrites the subject and the message, unless the user has edited them. */
-  function setItems(nextItems: ComposerItem[], nextClient: Client): void {
-    const nextMessage = createMessage(nextItems, nextClient);
-    replaceItems(nextItems);
+  // The subject and the message follow the client and the items, until the user edits them.
+  useEffect(() => {
+    const message = { subject, body };
     for (const name of ['subject', 'body'] as const) {
-      if (getValues(name) === defaultMessage[name]) setValue(name, nextMessage[name], setOptions);
+      const isUnedited = getValues(name) === lastDefaultMessageRef.current[name];
+      if (isUnedited && getValues(name) !== message[name]) {
+        setValue(name, message[name], { shouldValidate: isSubmitted });
+      }
     }
-    setDefaultMessage(nextMessage);
-  }
+    lastDefaultMessageRef.current = message;
+  }, [subject, body, isSubmitted, getValues, setValue]);
 
   function chooseClient(nextClient: ChosenClient): void {
-    const nextItems = getValues('items').map((item) => applyClient(item, nextClient));
     setClient(nextClient);
-    setValue('to', nextClient.clientEmail ?? '', setOptions);
-    setItems(nextItems, nextClient);
-  }
-
-  function removeItem(itemId: string): void {
-    const nextItems = getValues('items').filter(({ content }) => getItemId(content) !== itemId);
-    setItems(nextItems, currentClient);
+    setValue('to', nextClient.clientEmail ?? '', {
+      shouldDirty: true,
+      shouldValidate: isSubmitted,
+    });
+    replace(getValues('items').map((item) => applyClient(item, nextClient)));
   }
 
   function toggleContent(content: ContentVersion): void {
-    const isIncluded = items.some((item) => getItemId(item.content) === content.itemId);
-    if (isIncluded) return removeItem(content.itemId);
-    setItems([...getValues('items'), createComposerItem(content, currentClient)], currentClient);
+    const index = items.findIndex((item) => getItemId(item.content) === content.itemId);
+    if (index >= 0) remove(index);
+    else append(createComposerItem(content, currentClient), { shouldFocus: false });
   }
 
   return {
@@ -82,7 +82,7 @@ export function useComposerForm(draft: ComposerDraft) {
     hasClient,
     hasChanges: isDirty,
     chooseClient,
-    removeItem,
+    removeItem: remove,
     toggleContent,
   };
 }

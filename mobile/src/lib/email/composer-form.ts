@@ -61,5 +61,6 @@ export type ComposedEmail = z.output<typeof composerSchema>;
 
 /** False once `recipientText` is not the client's address. A client without one matches any. */
 export function isClientRecipient({ clientEmail }: Client, recipientText: string): boolean {
-  return !clientEmail || recipientSchema.safeParse(recipientText).data?.address === clientEmail;
+  const readAddress = (text: string) => recipientSchema.safeParse(text).data?.address ?? text;
+  return !clientEmail || readAddress(recipientText) === readAddress(clientEmail);
 }
