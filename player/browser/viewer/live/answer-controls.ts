@@ -78,6 +78,7 @@ function createNumberControl(question: NumberQuestion, answer: Answer): HTMLElem
   });
   const message = createElement('p', { id: MESSAGE_ID, class: 'live-caption', role: 'status' });
   let errorTimer: number | undefined;
+  let valueAtFocus = '';
 
   function showMessage(error?: string): void {
     input.setAttribute('aria-invalid', String(error !== undefined));
@@ -87,10 +88,11 @@ function createNumberControl(question: NumberQuestion, answer: Answer): HTMLElem
 
   input.value = formatNumberAnswer(answer.getValue(), separator);
   showMessage(readNumberAnswer(question, input.value, separator).error);
+  input.addEventListener('focus', () => (valueAtFocus = answer.getValue()));
   input.addEventListener('input', () => {
     const { value, error } = readNumberAnswer(question, input.value, separator);
-    // A typing mistake must not reach the rep as a cleared answer.
-    if (!error) answer.save(value);
+    // A typing mistake must not reach the rep as a cleared answer, or as its valid first digits.
+    answer.save(error ? valueAtFocus : value);
     showMessage();
     clearTimeout(errorTimer);
     errorTimer = window.setTimeout(() => showMessage(error), NUMBER_ERROR_DELAY_MS);

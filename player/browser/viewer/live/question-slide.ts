@@ -41,6 +41,10 @@ export function mountQuestionSlide(
 
   const layout = createElement('div', { class: 'live-layout' }, prompt, controls);
   const root = createElement('div', { class: 'live-question' }, layout);
+  // Dictation and autofill raise no key or pointer event.
+  root.addEventListener('input', ({ isTrusted }) => isTrusted && runtime.reportInteraction(), {
+    capture: true,
+  });
   container.append(root);
   return { unmount: () => root.remove() };
 }
