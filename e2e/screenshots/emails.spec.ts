@@ -30,6 +30,7 @@ test('the Sent list and sent emails', async ({ page, server, organisation }) => 
     sources.push({ user: rep, presentation, deck });
   }
   await signIn(page, rep.email);
+  await expect(getButton(page, /, Ready offline$/)).toHaveCount(sources.length);
   await openTab(page, 'Messages');
   await captureAfterText(page, 'No emails sent yet', 'empty');
 

@@ -2,8 +2,8 @@ import { type EmailSend, type EmailStatus, getUserMessage } from '@deckroam/doma
 
 import type { IconName } from '@/components/ui/icon';
 import type { StatusLabelProps } from '@/components/ui/status-label';
-import { isUndelivered } from '@/lib/email/email-list';
 import type { TimelineEvent } from '@/lib/email/email-activity';
+import { isUndelivered } from '@/lib/email/email-list';
 import { formatDate } from '@/lib/format';
 
 export const EMAIL_STATUSES: Record<EmailStatus, Required<StatusLabelProps>> = {

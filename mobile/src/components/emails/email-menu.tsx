@@ -41,6 +41,7 @@ export function EmailMenu({ send, isVisible, onClose }: EmailMenuProps) {
   const closeDialog = () => setDialog(null);
 
   async function openPreview() {
+    showToast({ message: 'Opening the preview…' });
     const { url } = await context.backend.call('getEmailPreviewUrl', { sendId: send.id });
     await openURL(url);
   }

@@ -1,5 +1,5 @@
 import type { EmailSend } from '@deckroam/domain';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
 import { Notice } from '@/components/ui/notice';
@@ -22,16 +22,18 @@ export function UnseenFailureNotice({ sends }: { sends: EmailSend[] }) {
   return send ? <Notice {...describeFailure(send)} /> : null;
 }
 
-/** Shows a toast when a send fails or bounces. */
+/** Shows a toast when a send fails or bounces, unless the current screen says so itself. */
 export function useFailureToasts(): void {
   const { emails } = useWorkspace();
+  const pathname = usePathname();
   useEffect(
     () =>
       emails.unseenFailureIds.store.subscribe((unseenIds, previousIds) => {
         const newId = unseenIds.find((id) => !previousIds.includes(id));
         const send = emails.listRecords().find(({ id }) => id === newId);
-        if (send) showToast(describeFailure(send));
+        const isShown = pathname === '/messages' || pathname === `/emails/${newId}`;
+        if (send && !isShown) showToast(describeFailure(send));
       }),
-    [emails],
+    [emails, pathname],
   );
 }

@@ -15,6 +15,7 @@ const TAB_ITEMS: TabItem[] = [
 
 function WorkspaceTabBar({ state, navigation }: BottomTabBarProps) {
   const badgeCount = useUnseenFailureIds().length;
+  useFailureToasts();
   return (
     <TabBar
       items={TAB_ITEMS.map((item) => (item.key === 'messages' ? { ...item, badgeCount } : item))}
@@ -25,7 +26,6 @@ function WorkspaceTabBar({ state, navigation }: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
-  useFailureToasts();
   return (
     <Tabs
       screenOptions={{ headerShown: false }}

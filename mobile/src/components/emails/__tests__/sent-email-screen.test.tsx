@@ -43,6 +43,18 @@ test('a bounce marks the tab and leads to the mail server’s reason', async () 
   expect(screen.getByRole('button', { name: 'Edit and resend' })).toBeOnTheScreen();
 });
 
+test('a failure shows a toast on another tab', async () => {
+  const { server, rep, ...scenario } = createRepScenario();
+  device = scenario.device;
+  const send = server.setRecord('emailSends', createEmailSend(rep));
+  await renderSignedIn(device, rep, '/settings');
+  await screen.findByRole('tab', { name: 'Messages' });
+
+  await act(async () => server.updateRecord('emailSends', send.id, { status: 'failed' }));
+
+  expect(await screen.findByText(/client@example.com needs attention/)).toBeOnTheScreen();
+});
+
 test('blocks revocation offline, with the reason', async () => {
   await openSentList();
   await pressButton(/Your proposal/);
