@@ -1,6 +1,6 @@
+import type { Notice } from './classify-notice';
 import type { ServerContext } from '../../server-context';
 import { createErrorFields, getDeliveries, readAttemptedSend } from '../delivery/delivery-records';
-import type { Notice } from './classify-notice';
 
 /** Idempotent. A bounce can follow a relay's delivery notice, and neither undoes `opened`. */
 export async function applyNotice(

@@ -2,11 +2,11 @@ import { countSchema } from '@deckroam/domain';
 import { logger } from 'firebase-functions';
 import { z } from 'zod';
 
-import type { ServerContext } from '../../server-context';
-import { createConverter } from '../../store/records';
 import { applyNotice } from './apply-notice';
 import type { MailboxMessage } from './bounce-mailbox';
 import { classifyNotice } from './classify-notice';
+import type { ServerContext } from '../../server-context';
+import { createConverter } from '../../store/records';
 
 const MESSAGES_PER_BATCH = 100;
 

@@ -1,9 +1,6 @@
 import { AppError, DAY_MS, type EmailSend, LIMITS } from '@deckroam/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import type { ServerContext } from '../../server-context';
-import { getShareLinks } from '../../share/share-links';
-import { getCollection } from '../../store/records';
 import type { ApprovedItem } from './approve-item';
 import {
   canAttempt,
@@ -13,6 +10,9 @@ import {
   getDeliveries,
   getQuotas,
 } from './delivery-records';
+import type { ServerContext } from '../../server-context';
+import { getShareLinks } from '../../share/share-links';
+import { getCollection } from '../../store/records';
 
 export const ATTEMPT_LEASE_MS = 5 * 60_000;
 

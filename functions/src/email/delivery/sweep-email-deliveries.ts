@@ -1,10 +1,10 @@
 import { logger } from 'firebase-functions';
 import pLimit from 'p-limit';
 
-import type { ServerContext } from '../../server-context';
 import { deliverEmail } from './deliver-email';
 import { getDeliveries } from './delivery-records';
 import { recordFailure } from './record-outcome';
+import type { ServerContext } from '../../server-context';
 
 const DELIVERIES_PER_SWEEP = 200;
 const SWEEP_CONCURRENCY = 8;
