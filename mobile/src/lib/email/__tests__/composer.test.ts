@@ -9,8 +9,8 @@ import {
 } from '@/lib/__tests__/fixtures';
 import { getPresentationContent } from '@/lib/content/content-item';
 
-import { restartApp, signInAs } from '../../../../test-support/test-app';
 import { publishPresentation } from '../../../../test-support/builders';
+import { restartApp, signInAs } from '../../../../test-support/test-app';
 import { createContentDraft, createFollowUpDraft, createResendDraft } from '../composer-draft';
 import { composerSchema } from '../composer-form';
 import { applyClient, findUnavailableReason } from '../composer-item';
