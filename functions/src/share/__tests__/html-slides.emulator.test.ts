@@ -126,6 +126,17 @@ describe('the bridge', () => {
     await expectSlideNumber(page, '3');
   });
 
+  test('offers Retry when a slide’s page does not load', async () => {
+    const { page, frame } = await openSlide();
+    await page.route('**/index.html', (route) => route.abort(), { times: 1 });
+
+    await frame.evaluate('next()');
+    await page.getByRole('button', { name: 'Retry' }).click();
+
+    await waitForEnter(page);
+    await expectSlideNumber(page, '2');
+  });
+
   test('moves one slide for a swipe in the frame', async () => {
     const viewport = { width: 390, height: 844 };
     const { page } = await openSlide({ viewport, hasTouch: true, isMobile: true });

@@ -5,7 +5,7 @@ import {
   type WebStorage,
 } from '@deckroam/domain';
 
-import { createElement } from '../dom';
+import { createElement, createFailure } from '../dom';
 import { readSlideMessage } from './read-slide-message';
 import type { LiveSlideRuntime, MountedSlide } from './runtime';
 import { SlideCaptures } from './slide-captures';
@@ -15,6 +15,11 @@ import { appendSlideFrame } from '../../slide-frame';
 
 /** On `leave` a page commits its focused field, so the hidden frame outlives `unmount` by this. */
 const REMOVAL_DELAY_MS = 500;
+
+/** A frame fires `load` for an error page too, but only a slide's page then sends `ready`. */
+const READY_TIMEOUT_MS = 2_000;
+
+const FAILURE_MESSAGE = 'We couldn’t load this slide. Check your connection.';
 
 /** Both last until the viewer's page is closed. */
 const storageByPackageUrl = new Map<string, WebStorage>();
@@ -38,6 +43,8 @@ export function mountHtmlSlide(
   const captures = new SlideCaptures(runtime, (defaultsByItemIndex[itemIndex] ??= new Map()));
   const listeners = new AbortController();
   const root = createElement('div', { class: 'live-html', 'aria-busy': 'true' });
+  // Reloading the viewer keeps its position, and shows the notice of a link that has ended.
+  const failure = createFailure(FAILURE_MESSAGE, () => location.reload());
   container.append(root);
 
   const getSharedState = (): SharedSlideState => ({
@@ -77,6 +84,8 @@ export function mountHtmlSlide(
   function handleMessage(data: string): void {
     const message = readSlideMessage(data);
     if (message?.type === 'ready') {
+      root.removeAttribute('aria-busy');
+      failure.remove();
       captures.handlePageLoad();
       sendActivation();
     } else if (message?.type === 'capture') {
@@ -88,9 +97,14 @@ export function mountHtmlSlide(
     }
   }
 
+  function showFailureUnlessReady(): void {
+    if (root.hasAttribute('aria-busy')) root.append(failure);
+  }
+
   const { signal } = listeners;
-  // `load` does not bubble. It also fires for the server's error page, which sends no `ready`.
-  root.addEventListener('load', () => root.removeAttribute('aria-busy'), { capture: true });
+  root.addEventListener('load', () => setTimeout(showFailureUnlessReady, READY_TIMEOUT_MS), {
+    capture: true,
+  });
   document.addEventListener('visibilitychange', sendActivation, { signal });
 
   return {

@@ -33,6 +33,13 @@
   opacity: 0;
 }
 
+.live-html .failure {
+  position: absolute;
+  inset: 0;
+  padding: 1.5rem;
+  background: var(--surface-strong);
+}
+
 /* A question is dark in both colour schemes, as in the app's Present mode. */
 .live-question {
   --live-text: #ecedf0;
