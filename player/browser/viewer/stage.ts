@@ -20,6 +20,8 @@ export function createStage({ onSwipe, onSlideShown, onSlideFailed }: StageOptio
   let current: { item: ItemSource; slideIndex: number } | undefined;
   let leaveSlide: (() => void) | undefined;
   let trackWidth = 0;
+  /** The slides that scrolling may reach, so that momentum neither skips one nor undoes a jump. */
+  let scrollRange = { first: 0, last: 0 };
 
   const measureWidth = () => track.getBoundingClientRect().width;
   const getScrolledIndex = () => Math.round(track.scrollLeft / measureWidth());
@@ -61,6 +63,7 @@ export function createStage({ onSwipe, onSlideShown, onSlideFailed }: StageOptio
 
   async function showSlide(item: ItemSource, slideIndex: number): Promise<void> {
     leaveCurrentSlide();
+    const isSwipe = item === current?.item && slideIndex === getScrolledIndex();
     if (item !== current?.item) createCells(item);
     const position = { item, slideIndex };
     current = position;
@@ -69,7 +72,10 @@ export function createStage({ onSwipe, onSlideShown, onSlideFailed }: StageOptio
     if (!cell || !view) throw new Error(`slideIndex ${slideIndex} is out of range`);
     cell.removeAttribute('inert');
     // A swipe that selected the slide is still in progress, and ends on it.
-    if (getScrolledIndex() !== slideIndex) track.scrollLeft = slideIndex * measureWidth();
+    if (!isSwipe) {
+      scrollRange = { first: slideIndex, last: slideIndex };
+      track.scrollLeft = slideIndex * measureWidth();
+    }
 
     const loadedSlide = await view.load().catch(() => undefined);
     if (current !== position) return;
@@ -84,10 +90,23 @@ export function createStage({ onSwipe, onSlideShown, onSlideFailed }: StageOptio
     void Promise.allSettled([1, -1].map((offset) => getView(item, slideIndex + offset)?.load()));
   }
 
-  track.addEventListener('scroll', () => {
+  function handleGesture(): void {
+    const slideIndex = current?.slideIndex ?? 0;
+    scrollRange = { first: slideIndex - 1, last: slideIndex + 1 };
+  }
+
+  function handleScroll(): void {
     const isResizing = measureWidth() !== trackWidth;
-    if (!isResizing && getScrolledIndex() !== current?.slideIndex) onSwipe(getScrolledIndex());
-  });
+    if (isResizing) return;
+    const scrolledIndex = getScrolledIndex();
+    const slideIndex = Math.min(Math.max(scrolledIndex, scrollRange.first), scrollRange.last);
+    if (slideIndex !== scrolledIndex) track.scrollLeft = slideIndex * trackWidth;
+    if (slideIndex !== current?.slideIndex) onSwipe(slideIndex);
+  }
+
+  track.addEventListener('pointerdown', handleGesture);
+  track.addEventListener('wheel', handleGesture, { passive: true });
+  track.addEventListener('scroll', handleScroll);
   new ResizeObserver(() => {
     trackWidth = measureWidth();
     track.scrollLeft = (current?.slideIndex ?? 0) * trackWidth;
