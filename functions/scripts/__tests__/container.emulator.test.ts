@@ -48,6 +48,7 @@ async function startContainerCommand() {
       PORT: String(port),
       GCLOUD_PROJECT: PROJECT_ID,
       MAIL_FROM: 'no-reply@example.com',
+      PUBLIC_URL: 'https://share.example.com',
       SMTP_URL: `smtps://127.0.0.1:${servicePort}`,
       S3_ENDPOINT: `https://127.0.0.1:${servicePort}`,
       S3_REGION: 'us-east-1',
