@@ -1,5 +1,7 @@
 import type { z } from 'zod';
 
+import { conversationSchema, messageSchema, readMarkerSchema } from './records/conversation';
+import { crmLogRequestSchema } from './records/crm';
 import { documentSchema } from './records/document';
 import { emailActivitySchema } from './records/email-activity';
 import { emailSendSchema } from './records/email-send';
@@ -26,6 +28,10 @@ const schemas = {
   scriptErrors: scriptErrorSchema,
   emailSends: emailSendSchema,
   emailActivities: emailActivitySchema,
+  crmLogRequests: crmLogRequestSchema,
+  conversations: conversationSchema,
+  messages: messageSchema,
+  readMarkers: readMarkerSchema,
 };
 
 /** A Firestore collection that clients can read. Every record stores its own `id`. */

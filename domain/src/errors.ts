@@ -62,6 +62,13 @@ const USER_MESSAGES = {
   'email-refused': 'The mail server refused this email.',
   'email-bounced': 'This address didn’t accept the email. Check it and send again.',
   'email-outcome-unknown': 'May have been sent. Check with your client before you send it again.',
+  'crm-not-connected': 'Your organisation isn’t connected to Salesforce. Ask your administrator.',
+  'crm-reconnect-needed': 'Salesforce needs to be reconnected. Ask your administrator.',
+  'crm-unavailable': 'Salesforce can’t be reached right now. Try again shortly.',
+  'crm-limit-reached':
+    'Your organisation has reached its Salesforce limit for now. Try again later.',
+  'crm-contact-missing': 'This contact is no longer in Salesforce. Choose another.',
+  'crm-refused': 'Salesforce refused this.',
 } as const;
 
 export type ErrorCode = keyof typeof USER_MESSAGES;

@@ -16,6 +16,8 @@ export * from './queries';
 export * from './questions';
 export * from './recipient';
 export * from './records/assignment';
+export * from './records/conversation';
+export * from './records/crm';
 export * from './records/document';
 export * from './records/email-activity';
 export * from './records/email-send';

@@ -47,6 +47,8 @@ export const LIMITS = {
   linkLifetimeDays: 365,
   activityEventCount: 100,
   viewerEventsPerBatch: 100,
+  attachmentCount: 10,
+  groupMemberCount: 100,
   teamsPerUser: 25,
   assigneeCount: 1_000,
   mediaUrlsPerRequest: 1_000,
