@@ -76,7 +76,8 @@ service cloud.firestore {
     }
 
     function hasValidClient(record) {
-      return isText(record.clientName, 300)
+      return (record.contactRef == null || isText(record.contactRef, 300))
+        && isText(record.clientName, 300)
         && isText(record.clientCompany, 300)
         && (record.clientEmail == null
           || (isText(record.clientEmail, 254)
@@ -210,7 +211,6 @@ service cloud.firestore {
             'clientEmail', 'values', 'skippedSlideIds', 'createdAt'
           ])
           && isId(record.presentationId)
-          && (record.contactRef == null || isText(record.contactRef, 300))
           && hasValidClient(record)
           && record['values'] is map
           && record['values'].size() <= 20
@@ -232,7 +232,7 @@ service cloud.firestore {
             'id', 'orgId', 'userId', 'presentationId', 'presentationVersion', 'presentationTitle',
             'slideCount', 'personalisationId', 'startedAt', 'endedAt', 'outcome', 'notes',
             'slideViews', 'lastSlideId', 'captures', 'crmLogged', 'syncState', 'skippedSlideIds',
-            'clientName', 'clientCompany', 'clientEmail', 'personalValues'
+            'contactRef', 'clientName', 'clientCompany', 'clientEmail', 'personalValues'
           ])
           && isId(session.presentationId)
           && isCount(session.presentationVersion)
@@ -258,6 +258,27 @@ service cloud.firestore {
       allow get: if isOwnAbsentRecord(sessionId);
       allow read: if canReadMeetingRecord();
       allow create: if isOwnNewRecord(sessionId) && isValidSession(request.resource.data);
+    }
+
+    match /crmLogRequests/{sessionId} {
+      function isValidCrmLogRequest(record) {
+        return hasFields(record, [
+            'id', 'orgId', 'userId', 'contactId', 'contactName', 'timeZone', 'createdAt', 'status',
+            'errorCode', 'errorDetail', 'taskId'
+          ])
+          && record.contactId.matches('003[A-Za-z0-9]{12}([A-Za-z0-9]{3})?')
+          && isText(record.contactName, 300)
+          && isText(record.timeZone, 100)
+          && isCount(record.createdAt)
+          && record.status == 'queued'
+          && [record.errorCode, record.errorDetail, record.taskId].hasOnly([null]);
+      }
+
+      allow get: if isOwnAbsentRecord(sessionId);
+      allow read: if canReadMeetingRecord();
+      allow create: if isOwnNewRecord(sessionId)
+        && getRecord('sessions', sessionId).userId == request.auth.uid
+        && isValidCrmLogRequest(request.resource.data);
     }
 
     match /emailSends/{sendId} {

@@ -13,6 +13,7 @@ import {
 import { LIMITS } from './limits';
 import { mediaSourceSchema, sha256Schema } from './media';
 import { assignmentSchema } from './records/assignment';
+import { crmContactIdSchema, crmContactSchema, crmLogRequestSchema } from './records/crm';
 import { documentSchema } from './records/document';
 import { emailSendSchema } from './records/email-send';
 import { organisationSchema, userSchema } from './records/organisation';
@@ -25,6 +26,8 @@ const credentialsSchema = z.object({
   user: userSchema,
   organisation: organisationSchema,
 });
+
+const crmContactsSchema = z.object({ contacts: z.array(crmContactSchema) });
 
 const uploadKeySchema = z.object({ documentId: idSchema, uploadId: idSchema });
 
@@ -147,6 +150,26 @@ export const callables = {
   getEmailPreviewUrl: {
     input: z.object({ sendId: idSchema }),
     output: z.object({ url: z.string() }),
+  },
+
+  /** Matches a name, an email address or a company. Fewer than two characters match nothing. */
+  searchCrmContacts: {
+    input: z.object({ query: createTextSchema(254) }),
+    output: crmContactsSchema,
+  },
+
+  findCrmContactsByEmail: { input: z.object({ email: emailSchema }), output: crmContactsSchema },
+
+  /**
+   * Attempts the caller's failed or waiting request now, and returns it with the result. Refuses
+   * another `contact` with `crm-outcome-unknown` while a Task may exist on the first.
+   */
+  retryCrmLog: {
+    input: z.object({
+      sessionId: idSchema,
+      contact: z.object({ id: crmContactIdSchema, name: createTextSchema(300) }).optional(),
+    }),
+    output: z.object({ request: crmLogRequestSchema }),
   },
 
   getServerTime: { input: emptySchema, output: z.object({ time: timestampSchema }) },

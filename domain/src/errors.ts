@@ -58,7 +58,9 @@ const USER_MESSAGES = {
   'email-field-missing': 'A required personal field is blank. Fill it in and send again.',
   'email-daily-limit': `You can send up to ${LIMITS.emailsPerDay} emails a day. Send this tomorrow.`,
   'email-unsubscribed': 'This person has unsubscribed from your organisation’s emails.',
-  'email-delayed': 'The mail server is busy. Deckroam will keep trying.',
+  'email-delayed': 'This email is delayed. Deckroam will keep trying.',
+  'email-retries-exhausted':
+    'This email couldn’t be sent after several tries. Send it again later.',
   'email-refused': 'The mail server refused this email.',
   'email-bounced': 'This address didn’t accept the email. Check it and send again.',
   'email-outcome-unknown': 'May have been sent. Check with your client before you send it again.',
@@ -68,6 +70,9 @@ const USER_MESSAGES = {
   'crm-limit-reached':
     'Your organisation has reached its Salesforce limit for now. Try again later.',
   'crm-contact-missing': 'This contact is no longer in Salesforce. Choose another.',
+  'crm-user-limit': 'You’ve made a lot of Salesforce requests. Try again later.',
+  'crm-outcome-unknown':
+    'This meeting may already be logged to its first contact. Retry with that contact to find out.',
   'crm-refused': 'Salesforce refused this.',
 } as const;
 

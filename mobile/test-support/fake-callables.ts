@@ -16,6 +16,7 @@ import {
 import type { TokenClaims } from '@/services/backend';
 
 import { createEmptyDocument, publishVersion } from './fake-content';
+import { findCrmContactsByEmail, retryCrmLog, searchCrmContacts } from './fake-crm-logging';
 import { getEmailPreviewUrl, revokeEmailLink } from './fake-email-links';
 import { publishUpdate } from './fake-replacement';
 import { restoreVersion } from './fake-restore';
@@ -178,6 +179,18 @@ const handlers: { [Name in CallableName]: Handler<Name> } = {
 
   getEmailPreviewUrl: (server, { sendId }, claims) => ({
     url: getEmailPreviewUrl(server, authenticateUser(server, claims), sendId),
+  }),
+
+  searchCrmContacts: (server, { query }, claims) => ({
+    contacts: searchCrmContacts(server, authenticateUser(server, claims), query),
+  }),
+
+  findCrmContactsByEmail: (server, { email }, claims) => ({
+    contacts: findCrmContactsByEmail(server, authenticateUser(server, claims), email),
+  }),
+
+  retryCrmLog: (server, input, claims) => ({
+    request: retryCrmLog(server, authenticateUser(server, claims), input),
   }),
 
   getServerTime: () => ({ time: Date.now() }),

@@ -4,7 +4,12 @@ import type { TokenClaims } from '@/services/backend';
 
 import type { FakeServer } from './fake-server';
 
-const CREATE_ONLY_COLLECTIONS: CollectionName[] = ['sessions', 'personalisations', 'emailSends'];
+const CREATE_ONLY_COLLECTIONS: CollectionName[] = [
+  'sessions',
+  'personalisations',
+  'emailSends',
+  'crmLogRequests',
+];
 
 /** Returns null for a deactivated user or a stale role, as `isMember` in firestore.rules denies. */
 function findMember(server: FakeServer, claims: TokenClaims): User | null {
@@ -50,6 +55,7 @@ export function canWrite(
 ): boolean {
   const user = findMember(server, claims);
   if (!user || !id.startsWith(`${user.id}_`)) return false;
+  if (collection === 'crmLogRequests' && !server.getRecord('sessions', id)) return false;
   if (CREATE_ONLY_COLLECTIONS.includes(collection))
     return server.getRecord(collection, id) === null;
   if (collection === 'scriptErrors') return server.getRecord(collection, id) === null;
