@@ -323,6 +323,92 @@ service cloud.firestore {
       allow create: if isOwnNewRecord(sendId) && isValidEmailSend(request.resource.data);
     }
 
+    match /conversations/{conversationId} {
+      // The id of a direct conversation or a group contains the ids of the users who can create it.
+      allow get: if isMember() && resource == null && request.auth.uid in conversationId.split('_');
+      allow read: if isMemberOf(resource.data.orgId) && request.auth.uid in resource.data.memberIds;
+    }
+
+    match /messages/{messageId} {
+      // A trigger updates a team conversation's memberIds, so the caller's teamIds changes first.
+      function isInConversation(conversationId) {
+        let conversation = getRecord('conversations', conversationId);
+        return request.auth.uid in conversation.memberIds
+          && (conversation.teamId == null || conversation.teamId in getCaller().teamIds);
+      }
+
+      function isAttachment(attachment, id) {
+        return attachment.size() == 3
+          && attachment.kind in ['presentation', 'document']
+          && attachment.id == id
+          && isId(id)
+          && isText(attachment.title, 120);
+      }
+
+      // Rules have no loops.
+      function hasValidAttachments(attachments, ids) {
+        let count = attachments.size();
+        return isList(attachments, 10)
+          && ids is list
+          && ids.size() == count
+          && (count <= 0 || isAttachment(attachments[0], ids[0]))
+          && (count <= 1 || isAttachment(attachments[1], ids[1]))
+          && (count <= 2 || isAttachment(attachments[2], ids[2]))
+          && (count <= 3 || isAttachment(attachments[3], ids[3]))
+          && (count <= 4 || isAttachment(attachments[4], ids[4]))
+          && (count <= 5 || isAttachment(attachments[5], ids[5]))
+          && (count <= 6 || isAttachment(attachments[6], ids[6]))
+          && (count <= 7 || isAttachment(attachments[7], ids[7]))
+          && (count <= 8 || isAttachment(attachments[8], ids[8]))
+          && (count <= 9 || isAttachment(attachments[9], ids[9]));
+      }
+
+      function isValidMessage(message) {
+        return hasFields(message, [
+            'id', 'orgId', 'conversationId', 'senderId', 'text', 'attachmentIds', 'attachments',
+            'sentAt', 'sequence', 'state'
+          ])
+          && message.id == messageId
+          && isId(messageId)
+          && isId(message.conversationId)
+          && isText(message.text, 10000)
+          && hasValidAttachments(message.attachments, message.attachmentIds)
+          && (message.text.trim() != '' || message.attachments.size() > 0)
+          && isCount(message.sentAt)
+          // The latest time that a JavaScript Date holds.
+          && message.sentAt <= 8640000000000000
+          && message.sequence == null
+          && message.state == 'sent';
+      }
+
+      // The write queue reads the sender's message back, even after they left the conversation.
+      allow get: if isMember() && hasCallerPrefix(messageId);
+      allow read: if isMemberOf(resource.data.orgId)
+        && isInConversation(resource.data.conversationId);
+      allow create: if isMemberOf(request.resource.data.orgId)
+        && request.resource.data.senderId == request.auth.uid
+        && hasCallerPrefix(messageId)
+        && isValidMessage(request.resource.data)
+        && isInConversation(request.resource.data.conversationId);
+    }
+
+    match /readMarkers/{markerId} {
+      // Membership is not required: a marker that was queued before its user left is harmless.
+      function isOwnValidMarker(marker) {
+        return isMemberOf(marker.orgId)
+          && hasFields(marker, ['id', 'orgId', 'userId', 'conversationId', 'readCount'])
+          && marker.userId == request.auth.uid
+          && isId(marker.conversationId)
+          && marker.id == markerId
+          && markerId == marker.userId + '_' + marker.conversationId
+          && isCount(marker.readCount);
+      }
+
+      allow get: if isOwnAbsentRecord(markerId);
+      allow read: if isMemberOf(resource.data.orgId) && resource.data.userId == request.auth.uid;
+      allow create, update: if isOwnValidMarker(request.resource.data);
+    }
+
     match /emailActivities/{sendId} {
       allow get: if isOwnAbsentRecord(sendId);
       allow read: if canReadMeetingRecord();

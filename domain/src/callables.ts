@@ -13,6 +13,7 @@ import {
 import { LIMITS } from './limits';
 import { mediaSourceSchema, sha256Schema } from './media';
 import { assignmentSchema } from './records/assignment';
+import { conversationSchema } from './records/conversation';
 import { crmContactIdSchema, crmContactSchema, crmLogRequestSchema } from './records/crm';
 import { documentSchema } from './records/document';
 import { emailSendSchema } from './records/email-send';
@@ -30,6 +31,10 @@ const credentialsSchema = z.object({
 const crmContactsSchema = z.object({ contacts: z.array(crmContactSchema) });
 
 const uploadKeySchema = z.object({ documentId: idSchema, uploadId: idSchema });
+
+/** The empty string means that the members' names stand for it. */
+const groupTitleSchema = createTextSchema(LIMITS.titleLength);
+const groupUserIdsSchema = z.array(idSchema).max(LIMITS.groupMemberCount);
 
 const mediaRequestSchema = z.object({ source: mediaSourceSchema, hashes: z.array(sha256Schema) });
 export type MediaRequest = z.infer<typeof mediaRequestSchema>;
@@ -171,6 +176,36 @@ export const callables = {
     }),
     output: z.object({ request: crmLogRequestSchema }),
   },
+
+  /**
+   * Returns the caller's conversation, creating it if it is absent. The caller is a member of a new
+   * one. An existing group keeps its title and members.
+   */
+  ensureConversation: {
+    input: z.discriminatedUnion('kind', [
+      z.object({ kind: z.literal('direct'), userId: idSchema }),
+      z.object({
+        kind: z.literal('group'),
+        conversationId: idSchema,
+        title: groupTitleSchema,
+        memberIds: groupUserIdsSchema.min(1),
+      }),
+      z.object({ kind: z.literal('team'), teamId: idSchema }),
+    ]),
+    output: z.object({ conversation: conversationSchema }),
+  },
+
+  /** Renames a group and adds members. For any of its members. */
+  updateGroup: {
+    input: z.object({
+      conversationId: idSchema,
+      title: groupTitleSchema.optional(),
+      addedUserIds: groupUserIdsSchema,
+    }),
+    output: z.object({ conversation: conversationSchema }),
+  },
+
+  leaveGroup: { input: z.object({ conversationId: idSchema }), output: emptySchema },
 
   getServerTime: { input: emptySchema, output: z.object({ time: timestampSchema }) },
 

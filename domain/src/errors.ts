@@ -64,6 +64,10 @@ const USER_MESSAGES = {
   'email-refused': 'The mail server refused this email.',
   'email-bounced': 'This address didn’t accept the email. Check it and send again.',
   'email-outcome-unknown': 'May have been sent. Check with your client before you send it again.',
+  'conversation-not-member': 'You’re no longer in this conversation.',
+  'conversation-user-unavailable':
+    'Someone you chose is no longer in your organisation. Choose the people again.',
+  'conversation-full': `A group can have up to ${LIMITS.groupMemberCount} people.`,
   'crm-not-connected': 'Your organisation isn’t connected to Salesforce. Ask your administrator.',
   'crm-reconnect-needed': 'Salesforce needs to be reconnected. Ask your administrator.',
   'crm-unavailable': 'Salesforce can’t be reached right now. Try again shortly.',

@@ -97,6 +97,27 @@ export function createScriptErrorsQuery(
   };
 }
 
+export function createConversationsQuery(user: User): RecordQuery<'conversations'> {
+  return {
+    collection: 'conversations',
+    allOf: [matchOrganisation(user), ['memberIds', 'array-contains', user.id]],
+    orderBy: { field: 'lastMessageAt', direction: 'desc' },
+  };
+}
+
+/** The rules deny it until the conversation exists. A message with a null `sequence` sorts last. */
+export function createMessagesQuery(user: User, conversationId: string): RecordQuery<'messages'> {
+  return {
+    collection: 'messages',
+    allOf: [matchOrganisation(user), ['conversationId', '==', conversationId]],
+    orderBy: { field: 'sequence', direction: 'desc' },
+  };
+}
+
+export function createReadMarkersQuery(user: User): RecordQuery<'readMarkers'> {
+  return { collection: 'readMarkers', allOf: [matchOrganisation(user), ['userId', '==', user.id]] };
+}
+
 export function createTeamsQuery(user: User): RecordQuery<'teams'> {
   return { collection: 'teams', allOf: [matchOrganisation(user)] };
 }

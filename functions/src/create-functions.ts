@@ -1,6 +1,10 @@
 import type { Express } from 'express';
 import { initializeApp } from 'firebase-admin/app';
-import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
+import {
+  onDocumentCreated,
+  onDocumentUpdated,
+  onDocumentWritten,
+} from 'firebase-functions/firestore';
 import { onCall, onRequest } from 'firebase-functions/https';
 import type { Expression, SecretParam } from 'firebase-functions/params';
 import { onSchedule } from 'firebase-functions/scheduler';
@@ -22,6 +26,8 @@ import {
 } from './email/delivery/sweep-email-deliveries';
 import { collectMedia } from './media/collection/collect-media';
 import { COLLECTION_FUNCTION_TIMEOUT_SECONDS } from './media/collection/deletion-marks';
+import { numberMessages } from './messages/number-messages';
+import { reconcileTeam, reconcileUserTeams } from './messages/team-conversations';
 import { createServerContext, type ServerContext } from './server-context';
 import type { ServerServices } from './server-services';
 import { sendViewNotification } from './share/tracking/view-notification';
@@ -82,6 +88,21 @@ export function createFunctions({
     sendViewNotification: onDocumentCreated(
       { ...triggerOptions, document: 'viewNotifications/{sendId}' },
       (event) => sendViewNotification(getContext(), event.params.sendId),
+    ),
+
+    numberMessages: onDocumentCreated(
+      { ...triggerOptions, document: 'messages/{messageId}' },
+      ({ data }) => data && numberMessages(getContext(), data.get('conversationId')),
+    ),
+
+    reconcileUserTeams: onDocumentWritten(
+      { ...triggerOptions, document: 'users/{userId}' },
+      ({ params, data }) =>
+        reconcileUserTeams(getContext(), params.userId, data?.before.data(), data?.after.data()),
+    ),
+
+    reconcileTeam: onDocumentWritten({ ...triggerOptions, document: 'teams/{teamId}' }, (event) =>
+      reconcileTeam(getContext(), event.params.teamId),
     ),
 
     runConversionJob: onDocumentCreated(

@@ -1,11 +1,18 @@
-import { AppError, type CollectionName, type QueryPage, type RecordQuery } from '@deckroam/domain';
+import {
+  AppError,
+  type CollectionName,
+  parseRecord,
+  type QueryPage,
+  type RecordQuery,
+} from '@deckroam/domain';
 
 import type { Backend, TokenClaims } from '@/services/backend';
 
 import { evaluateQuery } from './evaluate-query';
 import { handleCall } from './fake-callables';
+import { deliverMessage } from './fake-conversations';
 import type { FakeDevice } from './fake-device';
-import { canQuery, canRead, canWrite } from './fake-rules';
+import { canCreateMessage, canQuery, canRead, canWrite } from './fake-rules';
 
 function assertAllowed(isAllowed: boolean): void {
   if (!isAllowed) throw new AppError('permission-denied', 'the rules deny the request');
@@ -45,7 +52,7 @@ export function createFakeBackend(device: FakeDevice): Backend {
     query: RecordQuery<Name>,
     page: QueryPage<Name>,
   ) {
-    assertAllowed(canQuery(server, claims));
+    assertAllowed(canQuery(server, claims, query));
     const records = evaluateQuery(server.listRecords(query.collection), query, page);
     assertAllowed(records.every(({ id }) => canRead(server, claims, query.collection, id)));
     return records;
@@ -106,6 +113,12 @@ export function createFakeBackend(device: FakeDevice): Backend {
 
     setRecord: (collection, record) =>
       sendAuthenticated(`setRecord ${collection}`, (claims) => {
+        if (collection === 'messages') {
+          const message = parseRecord('messages', record);
+          assertAllowed(canCreateMessage(server, claims, message));
+          deliverMessage(server, message);
+          return;
+        }
         assertAllowed(canWrite(server, claims, collection, record.id));
         server.setRecord(collection, record);
       }),

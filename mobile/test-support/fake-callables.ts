@@ -16,6 +16,7 @@ import {
 import type { TokenClaims } from '@/services/backend';
 
 import { createEmptyDocument, publishVersion } from './fake-content';
+import { ensureConversation, leaveGroup, updateGroup } from './fake-conversations';
 import { findCrmContactsByEmail, retryCrmLog, searchCrmContacts } from './fake-crm-logging';
 import { getEmailPreviewUrl, revokeEmailLink } from './fake-email-links';
 import { publishUpdate } from './fake-replacement';
@@ -192,6 +193,19 @@ const handlers: { [Name in CallableName]: Handler<Name> } = {
   retryCrmLog: (server, input, claims) => ({
     request: retryCrmLog(server, authenticateUser(server, claims), input),
   }),
+
+  ensureConversation: (server, input, claims) => ({
+    conversation: ensureConversation(server, authenticateUser(server, claims), input),
+  }),
+
+  updateGroup: (server, input, claims) => ({
+    conversation: updateGroup(server, authenticateUser(server, claims), input),
+  }),
+
+  leaveGroup(server, { conversationId }, claims) {
+    leaveGroup(server, authenticateUser(server, claims), conversationId);
+    return {};
+  },
 
   getServerTime: () => ({ time: Date.now() }),
 

@@ -1,4 +1,12 @@
-import { canManageContent, type CollectionName, isAssignedTo, type User } from '@deckroam/domain';
+import {
+  canManageContent,
+  type CollectionName,
+  isAssignedTo,
+  isConversationMember,
+  type Message,
+  type RecordQuery,
+  type User,
+} from '@deckroam/domain';
 
 import type { TokenClaims } from '@/services/backend';
 
@@ -17,6 +25,11 @@ function findMember(server: FakeServer, claims: TokenClaims): User | null {
   return user?.active && user.role === claims.role ? user : null;
 }
 
+function isInConversation(server: FakeServer, user: User, conversationId: string): boolean {
+  const conversation = server.getRecord('conversations', conversationId);
+  return conversation !== null && isConversationMember(conversation, user);
+}
+
 export function canRead(
   server: FakeServer,
   claims: TokenClaims,
@@ -27,6 +40,15 @@ export function canRead(
   const user = findMember(server, claims);
   if (!user) return false;
   if (collection === 'presentationDrafts') return id.startsWith(`${user.id}_`);
+  if (collection === 'readMarkers') return id.startsWith(`${user.id}_`);
+  if (collection === 'conversations') {
+    return (server.getRecord(collection, id)?.memberIds ?? id.split('_')).includes(user.id);
+  }
+  if (collection === 'messages') {
+    if (id.startsWith(`${user.id}_`)) return true;
+    const message = server.getRecord(collection, id);
+    return message !== null && isInConversation(server, user, message.conversationId);
+  }
   if (canManageContent(user)) return true;
 
   if (CREATE_ONLY_COLLECTIONS.includes(collection)) return id.startsWith(`${user.id}_`);
@@ -43,8 +65,31 @@ export function canRead(
   return true;
 }
 
-export function canQuery(server: FakeServer, claims: TokenClaims): boolean {
-  return findMember(server, claims) !== null;
+export function canQuery(server: FakeServer, claims: TokenClaims, query: RecordQuery): boolean {
+  const user = findMember(server, claims);
+  if (!user) return false;
+  if (query.collection !== 'messages') return true;
+  return query.allOf.some(
+    ([field, , value]) =>
+      field === 'conversationId' && isInConversation(server, user, String(value)),
+  );
+}
+
+export function canCreateMessage(
+  server: FakeServer,
+  claims: TokenClaims,
+  message: Message,
+): boolean {
+  const user = findMember(server, claims);
+  return (
+    user?.id === message.senderId &&
+    message.id.startsWith(`${user.id}_`) &&
+    server.getRecord('messages', message.id) === null &&
+    isInConversation(server, user, message.conversationId) &&
+    message.sequence === null &&
+    message.state === 'sent' &&
+    (message.text.trim() !== '' || message.attachments.length > 0)
+  );
 }
 
 export function canWrite(
@@ -58,6 +103,7 @@ export function canWrite(
   if (collection === 'crmLogRequests' && !server.getRecord('sessions', id)) return false;
   if (CREATE_ONLY_COLLECTIONS.includes(collection))
     return server.getRecord(collection, id) === null;
+  if (collection === 'readMarkers') return true;
   if (collection === 'scriptErrors') return server.getRecord(collection, id) === null;
   if (collection === 'documents') {
     return canManageContent(user) && server.getRecord(collection, id) !== null;

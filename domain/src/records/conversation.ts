@@ -47,7 +47,10 @@ export const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
-/** Its id is `getReadMarkerId(userId, conversationId)`. Only its user reads and writes it. */
+/**
+ * Its id is `getReadMarkerId(userId, conversationId)`. No client but its user's reads or writes it.
+ * The server sets it when the user joins a conversation that has messages.
+ */
 export const readMarkerSchema = z.object({
   id: z.string(),
   orgId: idSchema,

@@ -26,6 +26,8 @@ import { cancelUpload } from '../documents/cancel-upload';
 import { completeUpload } from '../documents/complete-upload';
 import { deleteDocument } from '../documents/delete-document';
 import { getMediaUrls } from '../media/get-media-urls';
+import { ensureConversation } from '../messages/ensure-conversation';
+import { leaveGroup, updateGroup } from '../messages/groups';
 import { assignPresentation } from '../presentations/assign-presentation';
 import { publishPresentation } from '../presentations/publish-presentation';
 import { restoreVersion } from '../presentations/restore-version';
@@ -71,6 +73,9 @@ const HANDLERS: { [Name in CallableName]: Handler<Name, CallableRequest> } = {
   setPresentationStatus: requireUser<'setPresentationStatus'>(setPresentationStatus),
   revokeEmailLink: requireUser<'revokeEmailLink'>(revokeEmailLink),
   getEmailPreviewUrl: requireUser<'getEmailPreviewUrl'>(getEmailPreviewUrl),
+  ensureConversation: requireUser<'ensureConversation'>(ensureConversation),
+  updateGroup: requireUser<'updateGroup'>(updateGroup),
+  leaveGroup: requireUser<'leaveGroup'>(leaveGroup),
   getServerTime: requireUser<'getServerTime'>(async (context) => ({ time: context.getTime() })),
   assignPresentation: requireUser<'assignPresentation'>(assignPresentation),
 };
