@@ -46,6 +46,7 @@ export async function seedSession(
     skippedSlideIds: [],
     personalisationId: null,
     personalValues: {},
+    contactRef: null,
     ...client,
     startedAt,
     endedAt: startedAt + calculateDurationMs({ slideViews }),

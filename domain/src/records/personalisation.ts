@@ -19,7 +19,7 @@ export const personalisationSchema = z.object({
   orgId: idSchema,
   userId: idSchema,
   presentationId: idSchema,
-  /** `phone:<id>` when the client was chosen from the phone's contacts. */
+  /** `phone:<id>` for one of the phone's contacts, or `crm:<id>` for a Salesforce contact. */
   contactRef: z.string().nullable(),
   ...clientSchema.shape,
   /** By personal field key. */

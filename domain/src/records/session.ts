@@ -26,6 +26,8 @@ export const sessionSchema = z.object({
   personalisationId: idSchema.nullable(),
   /** By personal field key, as the slides showed them. */
   personalValues: z.record(z.string(), z.string()),
+  /** The Personalisation's `contactRef`. */
+  contactRef: z.string().nullable(),
   ...clientSchema.shape,
   startedAt: timestampSchema,
   endedAt: timestampSchema,

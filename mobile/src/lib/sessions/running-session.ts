@@ -71,6 +71,7 @@ export function createSessionRecord(
     userId: user.id,
     personalisationId: personalisation?.id ?? null,
     personalValues: personalisation?.values ?? {},
+    contactRef: personalisation?.contactRef ?? null,
     ...getClient(personalisation ?? UNKNOWN_CLIENT),
     skippedSlideIds: personalisation?.skippedSlideIds ?? [],
     // The clock can be set back during a meeting.

@@ -27,6 +27,7 @@ async function searchForOldestMeeting() {
       skippedSlideIds: [],
       personalisationId: null,
       personalValues: {},
+      contactRef: null,
       ...UNKNOWN_CLIENT,
       clientCompany: index === 0 ? 'Café Example' : 'Example Foods',
       startedAt: index,
