@@ -10,6 +10,7 @@ import { createExpoProgram } from './process/expo';
 import { createLogFile } from './process/log-file';
 import { assertPortsFree, waitUntilListening } from './process/port-availability';
 import { startProgram } from './process/subprocess';
+import { DEMO_APP } from './salesforce/demo-app';
 import { DEMO_ORGANISATION, EMPTY_ORGANISATION } from './seed/organisations';
 import { seedBackend } from './seed/seed-backend';
 import { readBasePort, readDataDirectory } from './settings';
@@ -96,6 +97,10 @@ runCommand(async () => {
   printSummary([
     ...(hasApp ? [[flags.phone ? 'Metro' : 'Preview', getOrigin(ports.preview)]] : []),
     ['Inbox', getOrigin(ports.inbox)],
+    [
+      'Salesforce',
+      `${getOrigin(ports.salesforce)} (key ${DEMO_APP.clientId}, secret ${DEMO_APP.clientSecret})`,
+    ],
     ['Logs', join(dataDirectory, 'logs')],
   ]);
   // Runs until a signal, or the exit of a program, ends the command.

@@ -19,6 +19,7 @@ export function getPorts(basePort: number) {
     smtp: basePort + 5,
     inbox: basePort + 6,
     imap: basePort + 12,
+    salesforce: basePort + 13,
     // The Firebase CLI's own listeners.
     hub: basePort + 7,
     logging: basePort + 8,

@@ -5,6 +5,7 @@ import type { ServerServices } from '@deckroam/functions/server-services';
 import { BOUNCE_ACCOUNT, getBounceMailboxUrl } from '../mail/bounce-account';
 import { createDiskMediaStore } from '../media/disk-media-store';
 import { HOST, type Ports, PROJECT_ID } from '../ports';
+import { createStandInResolver } from '../salesforce/demo-app';
 
 export const MEDIA_URL_SECRET = 'development-media-url-secret';
 
@@ -23,5 +24,7 @@ export function createLocalServices(ports: Ports, mediaDirectory: string): Serve
     bounceMailbox: createImapMailbox(getBounceMailboxUrl(ports.imap)),
     signingSecret: 'development-signing-secret',
     publicUrl: `http://${HOST}:${ports.functions}/${PROJECT_ID}/us-central1/deckroam-web`,
+    crmEncryptionSecret: 'development-crm-encryption-secret',
+    resolveSalesforceUrl: createStandInResolver(ports.salesforce),
   };
 }

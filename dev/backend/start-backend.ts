@@ -2,6 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { sweepConversionJobs } from '@deckroam/functions/conversion/sweep-conversion-jobs';
+import { maintainCrmConnections } from '@deckroam/functions/crm/connection/maintain-connections';
+import { sweepCrmLogJobs } from '@deckroam/functions/crm/logging/sweep-log-jobs';
 import { pollBounceMailbox } from '@deckroam/functions/email/bounces/poll-bounce-mailbox';
 import { sweepEmailDeliveries } from '@deckroam/functions/email/delivery/sweep-email-deliveries';
 import { collectMedia } from '@deckroam/functions/media/collection/collect-media';
@@ -13,6 +15,7 @@ import { getPorts } from '../ports';
 import { CommandError, registerCleanup } from '../process/command';
 import { assertPortsFree } from '../process/port-availability';
 import { findPrerequisite } from '../process/prerequisites';
+import { startSalesforceServer } from '../salesforce/salesforce-server';
 import { waitUntil } from '../wait-until';
 import { connectToBackend } from './connect-to-backend';
 import { startEmulators } from './emulators';
@@ -22,8 +25,10 @@ import { warmUpFunctions } from './warm-up';
 /** The Functions emulator does not run scheduled functions, so a timer calls their handlers. */
 const SCHEDULED_HANDLERS = [
   { handler: sweepConversionJobs, intervalMs: 60_000 },
+  { handler: maintainCrmConnections, intervalMs: 60_000 },
   { handler: collectMedia, intervalMs: 60_000 },
   { handler: sweepEmailDeliveries, intervalMs: 15_000 },
+  { handler: sweepCrmLogJobs, intervalMs: 15_000 },
   { handler: pollBounceMailbox, intervalMs: 3_000 },
 ];
 
@@ -59,7 +64,7 @@ async function waitUntilEmulatorsReady(logPath: string): Promise<void> {
 }
 
 /**
- * Starts the emulators, the mail server and the media server. Call it inside `runCommand`, after
+ * Starts the emulators, and the mail, media and Salesforce servers. Call it inside `runCommand`, after
  * `assertBackendCanStart`. They stop when the command ends.
  */
 export async function startBackend({ basePort, dataDirectory, logPath }: BackendOptions) {
@@ -74,6 +79,8 @@ export async function startBackend({ basePort, dataDirectory, logPath }: Backend
     secret: MEDIA_URL_SECRET,
   });
   registerCleanup(mediaServer.stop);
+  const salesforceServer = await startSalesforceServer(ports.salesforce);
+  registerCleanup(salesforceServer.stop);
 
   const emulators = await startEmulators({
     ports,

@@ -14,6 +14,7 @@ import { seedEmail } from './emails';
 import { DEMO_ORGANISATION, EMPTY_ORGANISATION, seedOrganisation } from './organisations';
 import { publishSavingsReview } from './savings-review';
 import { seedSession, type SessionSeed } from './sessions';
+import { connectOrganisation } from '../salesforce/connect-organisation';
 
 /** In order of publication, so the last is the newest. The Sessions are the first rep's. */
 const PRESENTATIONS: { deck: Deck; teamNames: string[]; sessions?: SessionSeed[] }[] = [
@@ -98,7 +99,8 @@ const HANDOUTS = [PRICE_GUIDE, RETAIL_CASE_STUDY];
 /** Creates the empty organisation, and the demo organisation with its content, Sessions and emails. */
 export async function seedBackend(context: ServerContext): Promise<void> {
   await seedOrganisation(context, EMPTY_ORGANISATION);
-  const { manager, rep, team, teams } = await seedOrganisation(context, DEMO_ORGANISATION);
+  const { admin, manager, rep, team, teams } = await seedOrganisation(context, DEMO_ORGANISATION);
+  await connectOrganisation(context, admin);
   await publishSavingsReview(context, manager, [team.id]);
 
   for (const { deck, teamNames, sessions = [] } of PRESENTATIONS) {

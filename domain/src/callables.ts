@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { crmAppSettingsSchema, crmConnectionSchema } from './crm-connection';
 import {
   countSchema,
   createTextSchema,
@@ -206,6 +207,18 @@ export const callables = {
   },
 
   leaveGroup: { input: z.object({ conversationId: idSchema }), output: emptySchema },
+
+  /** Returns the Salesforce page that asks for consent, and voids any earlier one. For administrators. */
+  beginCrmConnection: {
+    input: crmAppSettingsSchema,
+    output: z.object({ authorisationUrl: z.string() }),
+  },
+
+  /** For administrators. */
+  getCrmConnection: { input: emptySchema, output: crmConnectionSchema },
+
+  /** Deletes the credentials and revokes the grant. For administrators. */
+  disconnectCrm: { input: emptySchema, output: crmConnectionSchema },
 
   getServerTime: { input: emptySchema, output: z.object({ time: timestampSchema }) },
 

@@ -4,6 +4,7 @@ export * from './callables';
 export * from './captures';
 export * from './collections';
 export * from './conversations';
+export * from './crm-connection';
 export * from './errors';
 export * from './fields';
 export * from './goto-target';

@@ -6,6 +6,8 @@ const httpsUrlSchema = requiredSchema.pipe(
   z.url({ protocol: /^https$/, error: 'must be an https:// URL' }),
 );
 
+const secretSchema = requiredSchema.pipe(z.string().min(32, 'must have at least 32 characters'));
+
 const parametersSchema = z.object({
   MAIL_FROM: requiredSchema,
   PUBLIC_URL: httpsUrlSchema,
@@ -19,7 +21,8 @@ const parametersSchema = z.object({
   S3_BUCKET: requiredSchema,
   S3_ACCESS_KEY_ID: requiredSchema,
   S3_SECRET_ACCESS_KEY: requiredSchema,
-  SIGNING_SECRET: requiredSchema.pipe(z.string().min(32, 'must have at least 32 characters')),
+  SIGNING_SECRET: secretSchema,
+  CRM_ENCRYPTION_SECRET: secretSchema,
 });
 
 const configurationSchema = parametersSchema.refine(

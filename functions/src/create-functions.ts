@@ -14,6 +14,12 @@ import { handleCallable } from './callables/handle-callable';
 import { CONVERSION_FUNCTION_TIMEOUT_SECONDS } from './conversion/conversion-jobs';
 import { runConversionJob } from './conversion/run-conversion-job';
 import { sweepConversionJobs } from './conversion/sweep-conversion-jobs';
+import {
+  MAINTENANCE_FUNCTION_TIMEOUT_SECONDS,
+  maintainCrmConnections,
+} from './crm/connection/maintain-connections';
+import { logSessionToCrm } from './crm/logging/log-session';
+import { sweepCrmLogJobs } from './crm/logging/sweep-log-jobs';
 import { propagateDocumentEdit } from './documents/propagate-document-edit';
 import {
   POLL_FUNCTION_TIMEOUT_SECONDS,
@@ -132,6 +138,25 @@ export function createFunctions({
         timeoutSeconds: COLLECTION_FUNCTION_TIMEOUT_SECONDS,
       },
       () => collectMedia(getContext()),
+    ),
+
+    maintainCrmConnections: onSchedule(
+      {
+        ...options,
+        schedule: 'every 6 hours',
+        timeoutSeconds: MAINTENANCE_FUNCTION_TIMEOUT_SECONDS,
+      },
+      () => maintainCrmConnections(getContext()),
+    ),
+
+    logSessionToCrm: onDocumentCreated(
+      { ...triggerOptions, document: 'crmLogRequests/{sessionId}', timeoutSeconds: 120 },
+      (event) => logSessionToCrm(getContext(), event.params.sessionId),
+    ),
+
+    sweepCrmLogJobs: onSchedule(
+      { ...options, schedule: 'every 1 minutes', timeoutSeconds: 540 },
+      () => sweepCrmLogJobs(getContext()),
     ),
 
     propagateDocumentEdit: onDocumentUpdated(

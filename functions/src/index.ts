@@ -20,6 +20,7 @@ const imapUrl = defineSecret('IMAP_URL');
 const s3AccessKeyId = defineSecret('S3_ACCESS_KEY_ID');
 const s3SecretAccessKey = defineSecret('S3_SECRET_ACCESS_KEY');
 const signingSecret = defineSecret('SIGNING_SECRET');
+const crmEncryptionSecret = defineSecret('CRM_ENCRYPTION_SECRET');
 
 function getServices(): ServerServices {
   const configuration = parseConfiguration({
@@ -34,6 +35,7 @@ function getServices(): ServerServices {
     S3_ACCESS_KEY_ID: s3AccessKeyId.value(),
     S3_SECRET_ACCESS_KEY: s3SecretAccessKey.value(),
     SIGNING_SECRET: signingSecret.value(),
+    CRM_ENCRYPTION_SECRET: crmEncryptionSecret.value(),
   });
   return {
     mailer: createSmtpMailer({
@@ -53,11 +55,13 @@ function getServices(): ServerServices {
     }),
     publicUrl: configuration.PUBLIC_URL.replace(/\/+$/, ''),
     signingSecret: configuration.SIGNING_SECRET,
+    crmEncryptionSecret: configuration.CRM_ENCRYPTION_SECRET,
+    resolveSalesforceUrl: (url) => url,
   };
 }
 
 export const deckroam = createFunctions({
   getServices,
-  secrets: [smtpUrl, imapUrl, s3AccessKeyId, s3SecretAccessKey, signingSecret],
+  secrets: [smtpUrl, imapUrl, s3AccessKeyId, s3SecretAccessKey, signingSecret, crmEncryptionSecret],
   isConversionInContainer,
 });

@@ -12,4 +12,8 @@ export interface ServerServices {
   signingSecret: string;
   /** The URL of the function `web` as clients reach it, without a trailing slash. */
   publicUrl: string;
+  /** The source of the key that encrypts Salesforce secrets and tokens. */
+  crmEncryptionSecret: string;
+  /** Maps a Salesforce URL that has passed the host allowlist to the URL to request. */
+  resolveSalesforceUrl(url: string): string;
 }

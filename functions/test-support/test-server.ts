@@ -51,6 +51,10 @@ export async function createTestServer() {
       mailer,
       signingSecret: randomUUID(),
       publicUrl: 'https://share.example.com',
+      crmEncryptionSecret: randomUUID(),
+      resolveSalesforceUrl() {
+        throw new Error('the test must call startTestSalesforce before it requests Salesforce');
+      },
     }),
     firestore,
     getTime: () => clock.now,

@@ -18,6 +18,7 @@ import type { TokenClaims } from '@/services/backend';
 import { createEmptyDocument, publishVersion } from './fake-content';
 import { ensureConversation, leaveGroup, updateGroup } from './fake-conversations';
 import { findCrmContactsByEmail, retryCrmLog, searchCrmContacts } from './fake-crm-logging';
+import { beginCrmConnection, disconnectCrm, getCrmConnection } from './fake-crm-connection';
 import { getEmailPreviewUrl, revokeEmailLink } from './fake-email-links';
 import { publishUpdate } from './fake-replacement';
 import { restoreVersion } from './fake-restore';
@@ -206,6 +207,15 @@ const handlers: { [Name in CallableName]: Handler<Name> } = {
     leaveGroup(server, authenticateUser(server, claims), conversationId);
     return {};
   },
+
+  beginCrmConnection: (server, _input, claims) =>
+    beginCrmConnection(authenticateUser(server, claims)),
+
+  getCrmConnection: (server, _input, claims) =>
+    getCrmConnection(server, authenticateUser(server, claims)),
+
+  disconnectCrm: (server, _input, claims) =>
+    disconnectCrm(server, authenticateUser(server, claims)),
 
   getServerTime: () => ({ time: Date.now() }),
 

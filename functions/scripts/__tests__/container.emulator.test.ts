@@ -56,6 +56,7 @@ async function startContainerCommand() {
       S3_ACCESS_KEY_ID: randomUUID(),
       S3_SECRET_ACCESS_KEY: randomUUID(),
       SIGNING_SECRET: randomUUID(),
+      CRM_ENCRYPTION_SECRET: randomUUID(),
     },
   });
   onTestFinished(() => void child.kill());

@@ -14,6 +14,7 @@ const VALUES = {
   S3_ACCESS_KEY_ID: 'id',
   S3_SECRET_ACCESS_KEY: 'key',
   SIGNING_SECRET: 'x'.repeat(32),
+  CRM_ENCRYPTION_SECRET: 'y'.repeat(32),
 };
 
 test('accepts a complete configuration', () => {
@@ -37,6 +38,7 @@ test.each([
   ['IMAP_URL', 'imap://imap.example.com', 'must be an imaps:// URL'],
   ['S3_ENDPOINT', 'http://s3.example.com', 'must be an https:// URL'],
   ['SIGNING_SECRET', 'short', 'must have at least 32 characters'],
+  ['CRM_ENCRYPTION_SECRET', 'short', 'must have at least 32 characters'],
 ])('refuses %s=%s', (name, value, problem) => {
   expect(() => parseConfiguration({ ...VALUES, [name]: value })).toThrow(`${name} ${problem}`);
 });

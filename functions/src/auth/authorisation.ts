@@ -6,6 +6,12 @@ export function assertManager(caller: User): void {
   }
 }
 
+export function assertAdministrator(caller: User): void {
+  if (caller.role !== 'admin') {
+    throw new AppError('permission-denied', `role ${caller.role} is not admin`);
+  }
+}
+
 /** A record of another organisation is reported as missing. */
 export function assertSameOrganisation<Item extends { orgId: string }>(
   caller: User,

@@ -20,6 +20,10 @@ import { authenticateUser, identifyUser } from '../auth/authenticate';
 import { issueCredentials } from '../auth/issue-credentials';
 import { requestSignInCode } from '../auth/request-sign-in-code';
 import { verifySignInCode } from '../auth/verify-sign-in-code';
+import { beginCrmConnection } from '../crm/connection/authorisations';
+import { disconnectCrm, getCrmConnection } from '../crm/connection/connections';
+import { findCrmContactsByEmail, searchCrmContacts } from '../crm/contacts/search-contacts';
+import { retryCrmLog } from '../crm/logging/retry-crm-log';
 import { assignDocument } from '../documents/assign-document';
 import { beginUpload } from '../documents/begin-upload';
 import { cancelUpload } from '../documents/cancel-upload';
@@ -76,6 +80,12 @@ const HANDLERS: { [Name in CallableName]: Handler<Name, CallableRequest> } = {
   ensureConversation: requireUser<'ensureConversation'>(ensureConversation),
   updateGroup: requireUser<'updateGroup'>(updateGroup),
   leaveGroup: requireUser<'leaveGroup'>(leaveGroup),
+  beginCrmConnection: requireUser<'beginCrmConnection'>(beginCrmConnection),
+  getCrmConnection: requireUser<'getCrmConnection'>(getCrmConnection),
+  disconnectCrm: requireUser<'disconnectCrm'>(disconnectCrm),
+  searchCrmContacts: requireUser<'searchCrmContacts'>(searchCrmContacts),
+  findCrmContactsByEmail: requireUser<'findCrmContactsByEmail'>(findCrmContactsByEmail),
+  retryCrmLog: requireUser<'retryCrmLog'>(retryCrmLog),
   getServerTime: requireUser<'getServerTime'>(async (context) => ({ time: context.getTime() })),
   assignPresentation: requireUser<'assignPresentation'>(assignPresentation),
 };

@@ -29,6 +29,9 @@ const MANAGER_INPUTS = {
 const INPUTS = {
   ...MANAGER_INPUTS,
   exchangeToken: {},
+  beginCrmConnection: { clientId: 'a', clientSecret: 'a', environment: 'sandbox', myDomain: '' },
+  getCrmConnection: {},
+  disconnectCrm: {},
   getServerTime: {},
   ensureConversation: { kind: 'direct', userId: 'a' },
   updateGroup: { conversationId: 'a', addedUserIds: [] },

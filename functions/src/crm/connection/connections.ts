@@ -1,0 +1,69 @@
+import type { CrmConnection, User } from '@deckroam/domain';
+
+import { getCallbackUrl } from './authorisations';
+import {
+  type ConnectionRecord,
+  decryptCredentials,
+  getAuthorisations,
+  getConnections,
+} from './connection-records';
+import { revokeToken } from './oauth-requests';
+import { assertAdministrator } from '../../auth/authorisation';
+import type { ServerContext } from '../../server-context';
+import { getCollection } from '../../store/records';
+
+function describeConnection(
+  context: ServerContext,
+  connection: ConnectionRecord | undefined,
+): CrmConnection {
+  const callbackUrl = getCallbackUrl(context);
+  if (!connection) return { status: 'disconnected', account: null, callbackUrl };
+  const { instanceUrl, username, clientId, loginUrl, connectedAt } = connection;
+  return {
+    status: decryptCredentials(context, connection) ? connection.status : 'reconnect-needed',
+    account: { instanceUrl, username, clientId, loginUrl, connectedAt },
+    callbackUrl,
+  };
+}
+
+/** Stores `connection`, or deletes the stored one given null, and revokes the previous grant. */
+export async function replaceConnection(
+  context: ServerContext,
+  orgId: string,
+  connection: ConnectionRecord | null,
+): Promise<void> {
+  const reference = getConnections(context).doc(orgId);
+  const previous = await context.firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(reference);
+    if (connection) transaction.set(reference, connection);
+    else transaction.delete(reference);
+    transaction.update(getCollection(context.firestore, 'organisations').doc(orgId), {
+      crmConnected: connection !== null,
+      crmInstanceUrl: connection?.instanceUrl ?? null,
+    });
+    return snapshot.data();
+  });
+  if (previous?.status !== 'connected') return;
+
+  const previousToken = decryptCredentials(context, previous)?.refreshToken;
+  const currentToken = connection && decryptCredentials(context, connection)?.refreshToken;
+  if (previousToken && previousToken !== currentToken) {
+    await revokeToken(context, previous.loginUrl, previousToken);
+  }
+}
+
+export async function getCrmConnection(
+  context: ServerContext,
+  caller: User,
+): Promise<CrmConnection> {
+  assertAdministrator(caller);
+  const snapshot = await getConnections(context).doc(caller.orgId).get();
+  return describeConnection(context, snapshot.data());
+}
+
+export async function disconnectCrm(context: ServerContext, caller: User): Promise<CrmConnection> {
+  assertAdministrator(caller);
+  await getAuthorisations(context).doc(caller.orgId).delete();
+  await replaceConnection(context, caller.orgId, null);
+  return describeConnection(context, undefined);
+}
