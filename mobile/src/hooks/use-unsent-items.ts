@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { isOutage } from '@/lib/backend/user-backend';
-import type { QueueItem } from '@/lib/sync/queue-item';
+import { isVisibleToUser, type QueueItem } from '@/lib/sync/queue-item';
 import { sortQueueItems } from '@/lib/sync/write-queue';
 
 import { useWorkspace } from './use-workspace';
@@ -18,7 +18,7 @@ export interface UnsentItem extends Pick<
 export function useUnsentItems(): UnsentItem[] {
   const { queue, uploads } = useWorkspace();
   const writes = sortQueueItems(useStore(queue.items.store).values())
-    .filter(({ operation }) => operation.type !== 'report')
+    .filter(({ operation }) => isVisibleToUser(operation))
     .map((item) => ({
       ...item,
       retry: () => queue.retry(item.id),

@@ -6,10 +6,13 @@ import { logFailure } from '@/lib/async/log-failure';
 import { QueryCache } from '@/lib/backend/query-cache';
 import { RecordList } from '@/lib/backend/record-list';
 import { isOutage } from '@/lib/backend/user-backend';
+import { Chat } from '@/lib/chat/chat';
 import { Catalogue } from '@/lib/content/catalogue';
 import { selectVisiblePresentations } from '@/lib/content/catalogue-records';
 import { getItemId, listAvailableContent, type VersionReference } from '@/lib/content/content-item';
 import { ExpiryMonitor } from '@/lib/content/expiry-monitor';
+import { CrmContactStore } from '@/lib/crm/crm-contact-store';
+import { CrmLogTracker } from '@/lib/crm/crm-log-tracker';
 import { DownloadManager } from '@/lib/downloads/download-manager';
 import { MediaFetcher } from '@/lib/downloads/media-fetcher';
 import { PreviewCache } from '@/lib/downloads/preview-cache';
@@ -20,8 +23,8 @@ import { PersonalisationStore } from '@/lib/personalisation/personalisation-stor
 import { PageIndex } from '@/lib/search/page-index';
 import { SessionRecorder } from '@/lib/sessions/session-recorder';
 import { StoredValue } from '@/lib/storage/stored-value';
-import type { WriteOperation } from '@/lib/sync/queue-item';
-import { SyncScheduler } from '@/lib/sync/sync-scheduler';
+import { isChatOperation, type WriteOperation } from '@/lib/sync/queue-item';
+import { FIRST_RETRY_DELAY_MS, SyncScheduler } from '@/lib/sync/sync-scheduler';
 import { WriteQueue } from '@/lib/sync/write-queue';
 import { UploadManager } from '@/lib/uploads/upload-manager';
 import { watchConversions } from '@/lib/uploads/watch-conversions';
@@ -48,8 +51,11 @@ export class Workspace {
   readonly queryCache: QueryCache;
   readonly sessions: RecordList<'sessions'>;
   readonly emails: EmailList;
+  readonly crmContacts: CrmContactStore;
+  readonly crmLogs: CrmLogTracker;
   readonly catalogue: Catalogue;
   readonly queue: WriteQueue;
+  readonly chat: Chat;
   readonly scheduler: SyncScheduler;
   readonly personalisations: PersonalisationStore;
   readonly recorder: SessionRecorder;
@@ -85,11 +91,15 @@ export class Workspace {
     this.queryCache = new QueryCache(context);
     this.sessions = new RecordList(context, this.queryCache, ['sessions'], createSessionsQuery);
     this.emails = new EmailList(context, this.queryCache);
+    this.crmContacts = new CrmContactStore(context);
+    this.crmLogs = new CrmLogTracker(context, this.sessions);
     this.catalogue = new Catalogue(context);
     this.queue = new WriteQueue(context, {
-      onPending: requestSync,
+      onPending: (operation) =>
+        isChatOperation(operation) ? void this.sendChatItems() : requestSync(),
       onSent: (operation) => this.applySentOperation(operation),
     });
+    this.chat = new Chat(context, this.queue);
     this.scheduler = new SyncScheduler(context, {
       runPass: () => this.runSyncPass(),
       onFailure: (errorCode) => this.reportSyncFailure(errorCode),
@@ -134,12 +144,14 @@ export class Workspace {
       // The next pull replaces an unreadable catalogue.
       this.catalogue.state.load().catch(logFailure),
       Promise.all([this.queue.load(), this.personalisations.prepared.load()]).then(() =>
-        this.recorder.load(),
+        Promise.all([this.recorder.load(), this.chat.load()]),
       ),
       this.downloads.load(),
       this.uploads.jobs.load(),
       this.queryCache.load(),
       this.emails.unseenFailureIds.load(),
+      this.crmContacts.stored.load(),
+      this.crmLogs.requests.load(),
       this.fetcher.deletePartialFiles(),
     ]);
   }
@@ -150,6 +162,8 @@ export class Workspace {
     this.preferences.store.subscribe(reconcileDownloads);
     watchConversions(this.context, this.catalogue, reconcileDownloads);
     this.emails.start();
+    this.crmLogs.start();
+    this.chat.start(this.recorder);
     this.expiry.start();
     this.scheduler.start();
     const timer = setTimeout(
@@ -190,7 +204,17 @@ export class Workspace {
     await this.catalogue.clear();
     await this.downloads.deleteAll();
     await this.previews.retainItems(new Set());
+    await this.crmContacts.clear();
+    await this.crmLogs.clear();
     await this.queryCache.clear();
+    await this.chat.clear();
+  }
+
+  /** Sends without a sync pass, and leaves whatever stays pending to the next one. */
+  private async sendChatItems(): Promise<void> {
+    if (!this.context.network.getState().isConnected) return;
+    await this.queue.flushChat().catch(logFailure);
+    if (this.queue.hasPendingItems()) this.scheduler.scheduleSync(FIRST_RETRY_DELAY_MS);
   }
 
   /** Uploads the queue, then pulls. File transfers continue afterwards, and never delay a pass. */
@@ -210,6 +234,7 @@ export class Workspace {
 
     void this.sessions.prefetch();
     void this.emails.prefetch();
+    this.chat.threads.requestUpdate();
     this.previews.retainItems(this.listItemIds()).catch(logFailure);
     void this.queryCache.refetchOutdatedQueries();
     return !this.queue.hasPendingItems();
@@ -246,10 +271,14 @@ export class Workspace {
       case 'create':
         if (operation.collection === 'sessions') {
           await this.sessions.addCreatedRecord({ ...operation.record, syncState: 'synced' });
+        } else if (operation.collection === 'crmLogRequests') {
+          await this.crmLogs.addCreatedRequest(operation.record);
         } else if (operation.collection === 'emailSends') {
           await this.emails.addCreatedRecord(operation.record);
         }
         return;
+      case 'message':
+        return this.chat.addSentMessage(operation.record);
       case 'set':
         return this.catalogue.saveDraft(operation.record);
       case 'update':

@@ -1,4 +1,5 @@
 import { AppError, type Personalisation } from '@deckroam/domain';
+import { createStore } from 'zustand/vanilla';
 
 import { logFailure } from '@/lib/async/log-failure';
 import type { InstalledVersion } from '@/lib/downloads/download-state';
@@ -24,10 +25,10 @@ export const CHECKPOINT_INTERVAL_MS = 5_000;
 /** Records the running Session, and saves it at every change. */
 export class SessionRecorder {
   readonly session: StoredValue<RunningSession | null>;
+  readonly screens = createStore(() => ({ openCount: 0 }));
   /** The answers of the running Session. Each Session has a new log. */
   captures = new CaptureLog(() => this.context.services.clock.getTime());
   private readonly captureStorage: CaptureStorage;
-  private openScreenCount = 0;
   private timing: { lastReading: number; timer: ReturnType<typeof setInterval> } | null = null;
 
   constructor(
@@ -49,7 +50,7 @@ export class SessionRecorder {
 
   /** True while a screen of the running Session is showing. */
   get isOpen(): boolean {
-    return this.openScreenCount > 0;
+    return this.screens.getState().openCount > 0;
   }
 
   /** The write queue and the prepared Personalisations must be loaded first. */
@@ -106,9 +107,9 @@ export class SessionRecorder {
 
   /** Marks a screen of the running Session as showing, until the returned function is called. */
   open(): () => void {
-    this.openScreenCount += 1;
+    this.screens.setState(({ openCount }) => ({ openCount: openCount + 1 }));
     return () => {
-      this.openScreenCount -= 1;
+      this.screens.setState(({ openCount }) => ({ openCount: openCount - 1 }));
       this.onReleased();
     };
   }

@@ -1,8 +1,13 @@
-import { AppError, getErrorCode } from '@deckroam/domain';
+import { AppError, getErrorCode, type ReadMarker } from '@deckroam/domain';
 
 import type { UserBackend } from '@/lib/backend/user-backend';
 
-import type { WriteOperation } from './queue-item';
+import { isVisibleToUser, type WriteOperation } from './queue-item';
+
+async function advanceMarker(backend: UserBackend, marker: ReadMarker): Promise<void> {
+  const stored = await backend.getRecord('readMarkers', marker.id);
+  if (marker.readCount > (stored?.readCount ?? 0)) await backend.setRecord('readMarkers', marker);
+}
 
 async function sendOnce(backend: UserBackend, operation: WriteOperation): Promise<void> {
   switch (operation.type) {
@@ -17,6 +22,10 @@ async function sendOnce(backend: UserBackend, operation: WriteOperation): Promis
       return backend.updateRecord(operation.collection, operation.recordId, operation.fields);
     case 'delete':
       return backend.deleteRecord(operation.collection, operation.recordId);
+    case 'message':
+      return backend.setRecord('messages', { ...operation.record, state: 'sent' });
+    case 'marker':
+      return advanceMarker(backend, operation.record);
     case 'call':
       await backend.call(operation.name, operation.input);
   }
@@ -42,11 +51,21 @@ export async function sendOperation(
   backend: UserBackend,
   operation: WriteOperation,
 ): Promise<void> {
+  if (operation.type === 'message' && operation.ensureInput) {
+    await backend.call('ensureConversation', operation.ensureInput);
+  }
   if (await trySend(backend, operation)) return;
   await backend.verifyUser();
   // Even if the token is current: a concurrent request can have exchanged it since the denial.
   if (await trySend(backend, operation)) return;
-  if (operation.type === 'report') return;
+  if (!isVisibleToUser(operation)) return;
+  if (operation.type === 'message') {
+    if (await backend.getRecord('messages', operation.record.id)) return;
+    throw new AppError(
+      'conversation-not-member',
+      `message ${operation.record.id} was denied twice`,
+    );
+  }
   if (operation.type === 'create') {
     if (await backend.getRecord(operation.collection, operation.record.id)) return;
   }

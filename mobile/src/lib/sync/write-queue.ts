@@ -1,11 +1,17 @@
 import { type ErrorCode, getErrorCode } from '@deckroam/domain';
 
+import { coalesceRuns } from '@/lib/async/coalesce-runs';
 import { logFailure } from '@/lib/async/log-failure';
 import { isOutage } from '@/lib/backend/user-backend';
 import { StoredMap } from '@/lib/storage/stored-map';
 import type { UserContext } from '@/lib/user-context';
 
-import type { QueueEntry, QueueItem, WriteOperation } from './queue-item';
+import {
+  isChatOperation,
+  type QueueEntry,
+  type QueueItem,
+  type WriteOperation,
+} from './queue-item';
 import { sendOperation } from './send-operation';
 
 /** These causes concern the account, so no other item can succeed either. */
@@ -18,7 +24,7 @@ const ACCOUNT_ERROR_CODES: ErrorCode[] = [
 
 export interface WriteQueueListener {
   /** An item became pending. */
-  onPending(): void;
+  onPending(operation: WriteOperation): void;
   /** The server holds the write. Awaited before the item leaves the queue. */
   onSent(operation: WriteOperation): Promise<void>;
 }
@@ -35,6 +41,8 @@ export function canCancelEmail(item: QueueItem): boolean {
 /** The durable list of writes that the server has not confirmed. */
 export class WriteQueue {
   readonly items: StoredMap<QueueItem>;
+  /** Like `flush`, for chat's items only. It can run during `flush`, and never overlaps itself. */
+  readonly flushChat = coalesceRuns(() => this.sendItems(isChatOperation));
   private lastSequence = 0;
 
   constructor(
@@ -58,12 +66,13 @@ export class WriteQueue {
       status: 'pending',
       errorCode: null,
     });
-    this.listener.onPending();
+    this.listener.onPending(entry.operation);
   }
 
   async retry(id: string): Promise<void> {
     await this.items.update(id, (item) => item && { ...item, status: 'pending', errorCode: null });
-    this.listener.onPending();
+    const item = this.items.get(id);
+    if (item) this.listener.onPending(item.operation);
   }
 
   discard(id: string): Promise<void> {
@@ -86,9 +95,14 @@ export class WriteQueue {
 
   /** Sends the pending items one by one. Rejects at the first outage or account error. */
   async flush(): Promise<void> {
+    await this.sendItems((operation) => !isChatOperation(operation));
+    await this.flushChat();
+  }
+
+  private async sendItems(isIncluded: (operation: WriteOperation) => boolean): Promise<void> {
     for (const { id } of sortQueueItems(this.items.listValues())) {
       const item = this.items.get(id);
-      if (!item || !this.isSendable(item)) continue;
+      if (!item || !isIncluded(item.operation) || !this.isSendable(item)) continue;
       const attemptedItem = await this.recordAttempt(item).catch(logFailure);
       if (attemptedItem) await this.sendItem(attemptedItem);
     }
@@ -105,7 +119,20 @@ export class WriteQueue {
 
   private isSendable(item: QueueItem): boolean {
     const isBlocked = item.dependsOn !== undefined && this.items.get(item.dependsOn) !== undefined;
-    return item.status === 'pending' && !isBlocked;
+    return item.status === 'pending' && !isBlocked && !this.followsPendingMessage(item);
+  }
+
+  private followsPendingMessage({ operation, sequence }: QueueItem): boolean {
+    if (operation.type !== 'message') return false;
+    return this.items
+      .listValues()
+      .some(
+        (other) =>
+          other.status === 'pending' &&
+          other.sequence < sequence &&
+          other.operation.type === 'message' &&
+          other.operation.record.conversationId === operation.record.conversationId,
+      );
   }
 
   private async sendItem(item: QueueItem): Promise<void> {
