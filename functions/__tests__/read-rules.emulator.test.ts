@@ -42,6 +42,8 @@ const RECORDS = [
   ['signInRequests/a', { orgId: 'org' }, []],
   ['signInClients/a', { orgId: 'org' }, []],
   ['userEmails/a', { orgId: 'org' }, []],
+  ['crmConnections/org', { orgId: 'org' }, []],
+  ['crmAuthorisations/org', { orgId: 'org', userId: 'admin' }, []],
   ['conversionJobs/a', { orgId: 'org' }, []],
   ['convertedUploads/a', { orgId: 'org' }, []],
 ];

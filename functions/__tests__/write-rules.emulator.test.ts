@@ -29,6 +29,8 @@ describe.each([
   'signInRequests',
   'signInClients',
   'userEmails',
+  'crmConnections',
+  'crmAuthorisations',
   'conversionJobs',
   'convertedUploads',
 ])('no client', (collection) => {

@@ -4,6 +4,7 @@ import * as logger from 'firebase-functions/logger';
 
 import type { ServerContext } from '../server-context';
 import { sendNotice } from './send-notice';
+import { createCrmCallbackRouter } from '../crm/connection/callback-routes';
 import { createPackageRouter } from '../share/package-routes';
 import { createTrackingRouter } from '../share/tracking/tracking-routes';
 import { createUnsubscribeRouter } from '../share/unsubscribe-routes';
@@ -35,6 +36,7 @@ export function createWebApp(context: ServerContext): Express {
     next();
   });
 
+  app.use(createCrmCallbackRouter(context));
   app.use(createPackageRouter(context));
   app.use(createViewerRouter(context));
   app.use(createTrackingRouter(context));

@@ -1,7 +1,14 @@
 /** The pages that a client opens from an email. Only the server imports this module. */
-export { type NoticeKind, type NoticeOptions, renderNoticePage } from './render-notice-page';
+export {
+  type NoticeKind,
+  type NoticeOptions,
+  type NoticeText,
+  renderAppNoticePage,
+  renderNoticePage,
+} from './render-notice-page';
 export {
   IMAGE_VARIANTS,
+  RELOAD_PARAMETER,
   type SlideSummary,
   type ViewerItem,
   type ViewerLink,

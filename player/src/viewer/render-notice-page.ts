@@ -16,11 +16,17 @@ export interface NoticeOptions {
   formAction?: string;
 }
 
+export interface NoticeText {
+  icon: IconName;
+  title: string;
+  message: string;
+}
+
 function describeNotice({
   kind,
   senderName = 'the sender',
   organisationName = 'this company',
-}: NoticeOptions): { icon: IconName; title: string; message: string } {
+}: NoticeOptions): NoticeText {
   switch (kind) {
     case 'unknown':
       return {
@@ -77,15 +83,24 @@ function renderAction({ kind, senderName, senderEmail, formAction = '' }: Notice
   return `<a class="button" href="${createMailtoUrl(senderEmail)}">${renderIcon('mail')}${label}</a>`;
 }
 
-/** Returns a page with one message for the client. It has no script and loads nothing. */
-export function renderNoticePage(options: NoticeOptions): string {
-  const { icon, title, message } = describeNotice(options);
+/** The page has no script and loads nothing. */
+function renderPage({ icon, title, message }: NoticeText, actionHtml: string, footer = 'Deckroam') {
   return renderDocument({
     title,
     style: NOTICE_STYLE,
     cspDirectives: ['img-src data:', "form-action 'self'"],
     bodyHtml: `<main><div class="notice-icon">${renderIcon(icon)}</div>
-<h1>${title}</h1><p>${escapeHtml(message)}</p>${renderAction(options)}</main>
-<footer>${escapeHtml(options.organisationName ?? 'Deckroam')}</footer>`,
+<h1>${escapeHtml(title)}</h1><p>${escapeHtml(message)}</p>${actionHtml}</main>
+<footer>${escapeHtml(footer)}</footer>`,
   });
+}
+
+/** Returns a page with one message for the client. */
+export function renderNoticePage(options: NoticeOptions): string {
+  return renderPage(describeNotice(options), renderAction(options), options.organisationName);
+}
+
+/** Returns a page with one message for a user of the app, and a link to `appUrl`. */
+export function renderAppNoticePage(text: NoticeText, appUrl: string): string {
+  return renderPage(text, `<a class="button" href="${escapeHtml(appUrl)}">Back to Deckroam</a>`);
 }

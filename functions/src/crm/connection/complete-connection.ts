@@ -21,7 +21,9 @@ export type ConnectionOutcome =
 
 /** By the `error` of the callback or of the token response. Any other is `refused`. */
 const ERROR_OUTCOMES = new Map<string | null, ConnectionOutcome>([
+  // Salesforce documents both spellings.
   ['access_denied', 'denied'],
+  ['access-denied', 'denied'],
   ['invalid_client', 'bad-credentials'],
   ['invalid_client_id', 'bad-credentials'],
   ['invalid_scope', 'missing-scope'],
