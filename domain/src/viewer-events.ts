@@ -22,9 +22,15 @@ const viewerEventSchema = z.discriminatedUnion('type', [
 ]);
 export type ViewerEvent = z.infer<typeof viewerEventSchema>;
 
-/** What the client's viewer posts, only after real interaction. A retry repeats `batchId`. */
-export const viewerEventBatchSchema = z.object({
+/** A retry repeats `batchId`. */
+const viewerEventBatchSchema = z.object({
   batchId: idSchema,
   events: z.array(viewerEventSchema).min(1).max(LIMITS.viewerEventsPerBatch),
 });
 export type ViewerEventBatch = z.infer<typeof viewerEventBatchSchema>;
+
+/** What the client's viewer posts, only after real interaction. The oldest batch is first. */
+export const viewerEventBatchesSchema = z
+  .array(viewerEventBatchSchema)
+  .min(1)
+  .max(LIMITS.viewerBatchesPerRequest);

@@ -1,3 +1,6 @@
+import { seedEmail } from '@deckroam/dev/seed/emails';
+import { assignPresentation } from '@deckroam/functions/presentations/assign-presentation';
+
 import {
   captureScreen,
   endPresenting,
@@ -9,6 +12,7 @@ import {
 import { fillEmail, getComposerField, sendEmail } from '../support/email-driver';
 import { expect, test } from '../support/fixtures';
 import { openPersonalPresentation, pickContact } from '../support/personalise-driver';
+import { createSampleDeck } from '../support/sample-deck';
 
 test('send by email', async ({ page, organisation }) => {
   const title = 'Price guide for commercial roofs, car parks and battery storage';
@@ -80,4 +84,62 @@ test('send an HTML5 package', async ({ page }) => {
   await getButton(page, 'Send by email').click();
   await expect(page.getByText(/^This holds an HTML5 package/)).toBeVisible();
   await captureScreen(page, 'send-email-package');
+});
+
+test('send a document', async ({ page, organisation }) => {
+  const { id } = await organisation.importDocument({ title: 'Price list', pageCount: 2 });
+  await organisation.assignDocument(id);
+  await signIn(page, organisation.rep.email);
+  await openTab(page, 'Library');
+  await getButton(page, /^Price list, PDF/).click();
+  await getButton(page, 'Send by email').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'send-document-entry');
+  await getButton(page, 'Send by email').click();
+  await fillEmail(page, { to: 'client@example.com' });
+  await captureScreen(page, 'send-document');
+  await sendEmail(page, {});
+  await expect
+    .poll(() => organisation.listRecords('emailSends'))
+    .toMatchObject([{ items: [{ kind: 'document', id }] }]);
+});
+
+test('the answers switch and an unavailable item', async ({ page, server, organisation }) => {
+  const options = { title: 'Solar pitch', pageCount: 2 };
+  const presentation = await organisation.publishPresentation(options);
+  await seedEmail(
+    server,
+    { user: organisation.rep, presentation, deck: createSampleDeck(options) },
+    {
+      to: 'client@example.com',
+      toName: 'Sample Client',
+      subject: 'Your proposal',
+      status: 'opened',
+      hoursAgo: 2,
+      opens: 1,
+      dwellSeconds: [10],
+      changedAnswers: [{ key: 'Budget', oldValue: '5000', newValue: '8000' }],
+    },
+  );
+  await signIn(page, organisation.rep.email);
+  await expect(getButton(page, /^Solar pitch,.*Ready offline$/)).toBeVisible();
+  await openTab(page, 'Messages');
+  await getButton(page, /, Your proposal,/).click();
+  await getButton(page, 'Email again').click();
+  const answersSwitch = page.getByRole('switch', { name: /^Include 1 answer/ });
+  await expect(answersSwitch).toBeChecked();
+  await captureScreen(page, 'send-email-answers');
+
+  await fillEmail(page, { to: 'other@example.com' });
+  await expect(answersSwitch).not.toBeChecked();
+  await captureScreen(page, 'send-email-answers-off');
+
+  await assignPresentation(server, organisation.manager, {
+    presentationId: presentation.id,
+    assignedTeamIds: [],
+    assignedUserIds: [],
+  });
+  const { pathname, search } = new URL(page.url());
+  await restartApp(page, pathname + search);
+  await expect(page.getByText('Archived, or no longer assigned to you.')).toBeVisible();
+  await captureScreen(page, 'send-email-unavailable');
 });

@@ -53,7 +53,7 @@ export async function createShareScenario(fields: Partial<EmailSend> = {}) {
     getPreviewUrl: async () =>
       (await server.call(server.manager, 'getEmailPreviewUrl', { sendId: send.id })).url,
     postEvents(events: ViewerEvent[], { batchId = randomUUID(), viewerUrl = urls.viewer } = {}) {
-      const body = JSON.stringify({ batchId, events });
+      const body = JSON.stringify([{ batchId, events }]);
       return requestAsBrowser(`${viewerUrl}/events`, { method: 'POST', body });
     },
   };

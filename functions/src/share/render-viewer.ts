@@ -1,4 +1,4 @@
-import type { EmailActivity } from '@deckroam/domain';
+import { type EmailActivity, getAnswerKey } from '@deckroam/domain';
 import { renderNoticePage, renderViewerPage, type ViewerItem } from '@deckroam/player/viewer';
 
 import type { ServerContext } from '../server-context';
@@ -21,6 +21,11 @@ function describeItem(
   const answers = new Map(
     [...item.captures, ...changedAnswers].map(({ key, value }) => [key, { key, value }]),
   );
+  // An HTML5 slide can read any value or answer. Text boxes are filled on the server.
+  const hasHtmlSlide = slides.some(({ page }) => page?.html);
+  const questionKeys = new Set(
+    slides.flatMap(({ question }) => (question ? getAnswerKey(question) : [])),
+  );
   return {
     itemIndex,
     title: linkItem.title,
@@ -28,8 +33,8 @@ function describeItem(
     slideCount: slides.length,
     liveSlideIndexes: slides.flatMap(({ page }, index) => (!page || page.html ? index : [])),
     firstSlide: describeSlide(context, share, { itemIndex, slides, slide }),
-    values: item.values,
-    answers: [...answers.values()],
+    values: hasHtmlSlide ? item.values : {},
+    answers: [...answers.values()].filter(({ key }) => hasHtmlSlide || questionKeys.has(key)),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { ManifestSlide, Page, Question, TextBox } from '@deckroam/domain';
+import type { EmailItem, Manifest, ManifestSlide, Page, Question, TextBox } from '@deckroam/domain';
 
 import { loadManifest } from '../media/manifests';
 import type { ServerContext } from '../server-context';
@@ -13,16 +13,8 @@ export interface ShownSlide extends Pick<ManifestSlide, 'id' | 'title' | 'key' |
   textBoxes?: TextBox[];
 }
 
-/** Lists the item's slides as sent, without the skipped ones. An unavailable item has none. */
-export async function loadShownSlides(
-  context: ServerContext,
-  { send, link, availableItemIndexes }: SharedContent,
-  itemIndex: number,
-): Promise<ShownSlide[]> {
-  const [item, linkItem] = [send.items[itemIndex], link.items[itemIndex]];
-  if (!item || !linkItem || !availableItemIndexes.includes(itemIndex)) return [];
-
-  const manifest = await loadManifest(context, link.orgId, linkItem.manifest);
+/** Lists the slides of `manifest` that `item` does not skip. */
+export function listShownSlides(manifest: Manifest, item: EmailItem): ShownSlide[] {
   if (manifest.kind === 'presentation') {
     const skippedIds = new Set(item.skippedSlideIds);
     return manifest.slides.filter(({ id }) => !skippedIds.has(id));
@@ -33,4 +25,16 @@ export async function loadShownSlides(
     pageIndex,
     page,
   }));
+}
+
+/** Lists the item's slides as sent. An unavailable item has none. */
+export async function loadShownSlides(
+  context: ServerContext,
+  { send, link, availableItemIndexes }: SharedContent,
+  itemIndex: number,
+): Promise<ShownSlide[]> {
+  const [item, linkItem] = [send.items[itemIndex], link.items[itemIndex]];
+  if (!item || !linkItem || !availableItemIndexes.includes(itemIndex)) return [];
+
+  return listShownSlides(await loadManifest(context, link.orgId, linkItem.manifest), item);
 }

@@ -1,4 +1,4 @@
-import type { ViewerEvent, ViewerEventBatch } from '@deckroam/domain';
+import { LIMITS, type ViewerEvent, type ViewerEventBatch } from '@deckroam/domain';
 
 /** Keeps a batch of the longest answers within the 64 KiB that a `keepalive` request may have. */
 const EVENTS_PER_BATCH = 10;
@@ -9,7 +9,7 @@ export type DeliveryResult = 'delivered' | 'retrying' | 'rejected';
 
 interface EventQueueOptions {
   /** Resolves with the HTTP status. */
-  postBatch(batch: ViewerEventBatch): Promise<number>;
+  postBatches(batches: ViewerEventBatch[]): Promise<number>;
   onResult(events: ViewerEvent[], result: DeliveryResult): void;
 }
 
@@ -23,21 +23,21 @@ function classifyStatus(status: number): DeliveryResult {
 }
 
 /** Posts one batch at a time, so that an older answer cannot overwrite a newer one. */
-export function createEventQueue({ postBatch, onResult }: EventQueueOptions) {
+export function createEventQueue({ postBatches, onResult }: EventQueueOptions) {
   const batches: ViewerEventBatch[] = [];
   let isSending = false;
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const attemptBatch = (batch: ViewerEventBatch) =>
-    postBatch(batch).then(classifyStatus, (): DeliveryResult => 'retrying');
+  const attemptPost = (postedBatches: ViewerEventBatch[]) =>
+    postBatches(postedBatches).then(classifyStatus, (): DeliveryResult => 'retrying');
 
   async function sendPending(): Promise<void> {
     const [batch] = batches;
     if (isSending || !batch) return;
     clearTimeout(retryTimer);
     isSending = true;
-    const result = await attemptBatch(batch);
+    const result = await attemptPost([batch]);
     isSending = false;
     if (result === 'retrying') {
       onResult(
@@ -65,9 +65,13 @@ export function createEventQueue({ postBatch, onResult }: EventQueueOptions) {
       void sendPending();
     },
 
-    /** For a page that is closing: starts every waiting batch. The server ignores a repeat. */
+    /**
+     * For a page that is closing: posts the batches in order in one request. That includes the one
+     * in flight, so that the server ignores it as a repeat if it arrives later.
+     */
     sendAllNow(): void {
-      for (const batch of batches.slice(isSending ? 1 : 0)) void attemptBatch(batch);
+      const hasWaitingBatch = batches.length > (isSending ? 1 : 0);
+      if (hasWaitingBatch) void attemptPost(batches.slice(0, LIMITS.viewerBatchesPerRequest));
     },
   };
 }

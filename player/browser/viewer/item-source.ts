@@ -1,3 +1,4 @@
+import { reloadViewer } from './reload';
 import {
   getSlidesUrl,
   getSlideUrl,
@@ -14,7 +15,7 @@ export async function fetchFromShare(url: string, options?: RequestInit): Promis
   const controller = new AbortController();
   setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   const response = await fetch(url, { ...options, signal: controller.signal });
-  if (response.status === HTTP_GONE) location.reload();
+  if (response.status === HTTP_GONE) reloadViewer();
   return response;
 }
 

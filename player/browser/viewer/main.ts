@@ -3,6 +3,7 @@ import { getElement } from './dom';
 import { createItemSource, type ItemSource } from './item-source';
 import { type LiveSlideRuntime, mountLiveSlide } from './live/mount-live-slide';
 import { clampSlideIndex, formatHash, parseHash } from './position';
+import { removeReloadParameter } from './reload';
 import type { LoadedSlide } from './slide-view';
 import { createStage } from './stage';
 import { createThumbnails } from './thumbnails';
@@ -96,4 +97,5 @@ addEventListener('hashchange', () => {
   const { item, slideIndex } = parseHash(location.hash, items);
   selectPosition(item, slideIndex);
 });
+removeReloadParameter();
 renderPosition();

@@ -53,11 +53,11 @@ export function startTracker({ viewerUrl, isPreview, senderName }: ViewerData) {
   let hasInteracted = false;
 
   const queue = createEventQueue({
-    async postBatch(batch) {
+    async postBatches(batches) {
       const response = await fetchFromShare(`${viewerUrl}/events`, {
         method: 'POST',
         headers: { 'Content-Type': 'application/json' },
-        body: JSON.stringify(batch),
+        body: JSON.stringify(batches),
         keepalive: true,
       });
       return response.status;

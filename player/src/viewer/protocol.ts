@@ -5,6 +5,9 @@ import type { LiveSlide } from '../live-slides';
 /** The id of the JSON script element that holds the `ViewerData`. */
 export const VIEWER_DATA_ID = 'viewer-data';
 
+/** The query parameter of a reload that the viewer starts, which counts no open. */
+export const RELOAD_PARAMETER = 'reload';
+
 /** `preview` has a bounded byte size. `full` is the converter's image. */
 export const IMAGE_VARIANTS = ['thumbnail', 'preview', 'full'] as const;
 export type ImageVariant = (typeof IMAGE_VARIANTS)[number];

@@ -15,6 +15,7 @@ import {
 
 import { loadManifest } from '../../media/manifests';
 import type { ServerContext } from '../../server-context';
+import { listShownSlides } from '../../share/shown-slides';
 import { getRecord } from '../../store/records';
 
 interface ItemContent {
@@ -117,12 +118,7 @@ export async function approveItem(
       ? await approveDocument(context, sender, item)
       : await approvePresentation(context, sender, send, item);
   const manifest = await loadManifest(context, send.orgId, content.manifest);
-  const pages =
-    manifest.kind === 'document'
-      ? manifest.pages
-      : manifest.slides
-          .filter(({ id }) => !item.skippedSlideIds.includes(id))
-          .map(({ page }) => page);
+  const pages = listShownSlides(manifest, item).map(({ page }) => page);
   if (pages.length === 0) throw new AppError('invalid-input', `${item.id} skips every slide`);
   return { ...content, kind: item.kind, slideCount: pages.length, coverPage: pages.find(Boolean) };
 }

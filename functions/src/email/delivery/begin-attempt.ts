@@ -4,8 +4,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { ApprovedItem } from './approve-item';
 import {
   canAttempt,
-  createDeliveryId,
   createErrorFields,
+  createNextAttempt,
   type Delivery,
   getDeliveries,
   getQuotas,
@@ -45,15 +45,16 @@ export function beginAttempt(
   const deliveryReference = getDeliveries(firestore).doc(id);
 
   return firestore.runTransaction(async (transaction) => {
-    const status = (await transaction.get(sendReference)).get('status');
+    const send = await transaction.get(sendReference);
+    const status = send.get('status');
     const delivery = (await transaction.get(deliveryReference)).data();
     if (!canAttempt(delivery, getTime())) return null;
     if (status !== 'queued') throw new AppError('cancelled', `send ${id} has status ${status}`);
-    if (!delivery) await consumeQuota(context, transaction, userId);
+    const isFirstLease = send.get('linkExpiresAt') === null;
+    if (isFirstLease) await consumeQuota(context, transaction, userId);
 
     const attempt: Delivery = {
-      deliveryId: delivery?.deliveryId ?? createDeliveryId(),
-      attemptCount: (delivery?.attemptCount ?? 0) + 1,
+      ...createNextAttempt(delivery),
       state: 'sending',
       dueAt: getTime() + ATTEMPT_LEASE_MS,
     };

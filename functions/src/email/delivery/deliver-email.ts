@@ -8,24 +8,34 @@ import { beginAttempt } from './begin-attempt';
 import { canAttempt, getDeliveries } from './delivery-records';
 import { parseSend } from './parse-send';
 import { prepareEmail } from './prepare-email';
-import { recordAcceptance, recordFailure, recordRejection } from './record-outcome';
+import {
+  recordAcceptance,
+  recordFailure,
+  recordPreparationFailure,
+  recordRejection,
+} from './record-outcome';
 
-async function attemptDelivery(context: ServerContext, sendData: unknown): Promise<void> {
+/** Does everything that precedes SMTP. Returns null when another invocation has made the attempt. */
+async function prepareAttempt(context: ServerContext, sendData: unknown) {
   const send = parseSend(sendData);
   const { items, email } = await prepareEmail(context, send);
   const manifestHashes = items.map(({ manifest }) => manifest.sha256);
   await retainMedia(context, send.orgId, manifestHashes);
   const attempt = await beginAttempt(context, send, items);
-  if (!attempt) return;
+  return attempt && { ...attempt, email };
+}
 
-  try {
-    await context.mailer.send({ ...email, deliveryId: attempt.deliveryId });
-  } catch (error) {
-    if (!(error instanceof MailError)) throw error;
-    logger.warn(`Sending email ${send.id} failed (${error.failure}): ${error.message}`);
-    return recordFailure(context, send.id, attempt.attemptCount, error);
+function handlePreparationError(
+  context: ServerContext,
+  sendId: string,
+  error: unknown,
+): Promise<void> {
+  if (error instanceof AppError && error.code !== 'unavailable') {
+    logger.info(`Email ${sendId} was rejected with code ${error.code}: ${error.message}`);
+    return recordRejection(context, sendId, error.code);
   }
-  await recordAcceptance(context, send.id);
+  logger.error(`Preparing email ${sendId} failed`, error);
+  return recordPreparationFailure(context, sendId);
 }
 
 /** Makes the next attempt at an EmailSend, if one is due. The caller retries when this rejects. */
@@ -38,11 +48,17 @@ export async function deliverEmail(context: ServerContext, sendId: string): Prom
   const isPending = delivery.exists || send.get('status') === 'queued';
   if (!isPending || !canAttempt(delivery.data(), getTime())) return;
 
+  const attempt = await prepareAttempt(context, send.data()).catch((error) =>
+    handlePreparationError(context, sendId, error),
+  );
+  if (!attempt) return;
+
   try {
-    await attemptDelivery(context, send.data());
+    await context.mailer.send({ ...attempt.email, deliveryId: attempt.deliveryId });
   } catch (error) {
-    if (!(error instanceof AppError) || error.code === 'unavailable') throw error;
-    logger.info(`Email ${sendId} was rejected with code ${error.code}: ${error.message}`);
-    await recordRejection(context, sendId, error.code);
+    if (!(error instanceof MailError)) throw error;
+    logger.warn(`Sending email ${sendId} failed (${error.failure}): ${error.message}`);
+    return recordFailure(context, sendId, attempt.attemptCount, error);
   }
+  await recordAcceptance(context, sendId);
 }

@@ -45,6 +45,14 @@ export function createDeliveryId(): string {
   return `deckroam-${randomBytes(16).toString('hex')}`;
 }
 
+/** Returns the identifying fields of the attempt that follows `delivery`, or of the first. */
+export function createNextAttempt(delivery: Delivery | undefined) {
+  return {
+    deliveryId: delivery?.deliveryId ?? createDeliveryId(),
+    attemptCount: (delivery?.attemptCount ?? 0) + 1,
+  };
+}
+
 /** True before the first attempt, and when a retry is due. */
 export function canAttempt(delivery: Delivery | undefined, time: number): boolean {
   return !delivery || (delivery.state === 'waiting' && Number(delivery.dueAt) <= time);

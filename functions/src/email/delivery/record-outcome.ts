@@ -5,6 +5,7 @@ import type { MailError } from '../mailer';
 import {
   canAttempt,
   createErrorFields,
+  createNextAttempt,
   getDeliveries,
   readAttemptedSend,
 } from './delivery-records';
@@ -13,6 +14,12 @@ import {
 export const RETRY_DELAYS_MS = [1, 5, 15, 60, 240].map((minutes) => minutes * 60_000);
 
 const FINISHED = { state: 'finished', dueAt: null } as const;
+
+const FAILURE_CODES = {
+  temporary: 'email-retries-exhausted',
+  refused: 'email-refused',
+  unknown: 'email-outcome-unknown',
+} as const;
 
 /** Fails a send that the checks refused, unless another invocation has made the attempt. */
 export function recordRejection(
@@ -32,6 +39,37 @@ export function recordRejection(
       // Malformed items would fail every query that returns this record.
       ...(!emailSendSchema.safeParse(send.data()).success && { items: [], itemIds: [] }),
     });
+  });
+}
+
+/** Counts an error before the lease as an attempt, which is retried like a temporary failure. */
+export function recordPreparationFailure(
+  { firestore, getTime }: ServerContext,
+  sendId: string,
+): Promise<void> {
+  return firestore.runTransaction(async (transaction) => {
+    const send = await transaction.get(firestore.collection('emailSends').doc(sendId));
+    const delivery = await transaction.get(getDeliveries(firestore).doc(sendId));
+    if (!canAttempt(delivery.data(), getTime())) return;
+    const attempt = createNextAttempt(delivery.data());
+    const retryDelayMs = RETRY_DELAYS_MS[attempt.attemptCount - 1];
+
+    if (send.get('status') !== 'queued') {
+      transaction.set(delivery.ref, { ...attempt, ...FINISHED });
+    } else if (retryDelayMs !== undefined) {
+      transaction.set(delivery.ref, {
+        ...attempt,
+        state: 'waiting',
+        dueAt: getTime() + retryDelayMs,
+      });
+      transaction.update(send.ref, createErrorFields('email-delayed'));
+    } else {
+      transaction.set(delivery.ref, { ...attempt, ...FINISHED });
+      transaction.update(send.ref, {
+        status: 'failed',
+        ...createErrorFields(FAILURE_CODES.temporary),
+      });
+    }
   });
 }
 
@@ -77,9 +115,8 @@ export function recordFailure(
       updateSend({ status: 'bounced', ...createErrorFields('email-bounced', response) });
       appendEvent('bounced', getTime());
     } else {
-      const errorCode = failure === 'unknown' ? 'email-outcome-unknown' : 'email-refused';
       updateDelivery(FINISHED);
-      updateSend({ status: 'failed', ...createErrorFields(errorCode, response) });
+      updateSend({ status: 'failed', ...createErrorFields(FAILURE_CODES[failure], response) });
     }
   });
 }

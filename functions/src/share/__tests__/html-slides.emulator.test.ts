@@ -78,7 +78,7 @@ async function flushEvents(page) {
     const bodies = [];
     window.fetch = async (url, { body }) => { bodies.push(body); return new Response(); };
     dispatchEvent(new Event('pagehide'));
-    return bodies.flatMap((body) => JSON.parse(body).events);
+    return bodies.flatMap((body) => JSON.parse(body)).flatMap(({ events }) => events);
   })()`);
 }
 

@@ -44,9 +44,19 @@ function createSlide(name, pageIndex, { textBoxes, ...pageFields } = {}) {
   return { ...fields, notes: page.notes, documentId: document.id, pageIndex, page, textBoxes };
 }
 
-/** Sends three slides, of which the second is skipped, and then the document. */
-async function shareDeck({ cover = {}, item = {} } = {}) {
-  const slides = [createSlide('cover', 0, cover), createSlide('secret', 1), createSlide('last', 2)];
+function createQuestionSlide(answerName) {
+  const question = { kind: 'text', prompt: 'Your view?', answerName };
+  return { id: answerName, title: answerName, notes: '', question };
+}
+
+/** Sends three slides, of which the second is skipped, and `extraSlides`, and then the document. */
+async function shareDeck({ cover = {}, item = {}, extraSlides = [] } = {}) {
+  const slides = [
+    createSlide('cover', 0, cover),
+    createSlide('secret', 1),
+    createSlide('last', 2),
+    ...extraSlides,
+  ];
   const manifest = { schemaVersion: 1, kind: 'presentation', slides };
   const summary = await storeManifest(server.context, document.orgId, manifest);
   const presentation = { ...(await publishFirstPage(server, document)), ...summary };
@@ -155,10 +165,27 @@ test('fills text boxes, and omits one whose value is blank', async () => {
   expect((await getJson('/items/0/slides/0')).textBoxes).toMatchObject([{ text: 'For Example' }]);
 });
 
+test('holds no personal values without an HTML5 slide', async () => {
+  const { getData } = await shareDeck({ item: { values: { margin: '12%' } } });
+  expect((await getData()).items[0].values).toEqual({});
+});
+
+test('holds only the answers of shown questions without an HTML5 slide', async () => {
+  const captures = ['Goal', 'Skipped', 'Calculator'].map((key) => ({ key, value: '1', at: 1 }));
+  const { getData } = await shareDeck({
+    item: { captures, skippedSlideIds: ['Skipped'] },
+    extraSlides: ['Goal', 'Skipped'].map(createQuestionSlide),
+  });
+  expect((await getData()).items[0].answers).toEqual([{ key: 'Goal', value: '1' }]);
+});
+
 test("overlays the meeting's answers with the client's changes to that item", async () => {
   const createAnswer = (key, value) => ({ key, value, at: 1 });
   const captures = [createAnswer('Goal', 'Savings'), createAnswer('Usage', '10')];
-  const { send, getData } = await shareDeck({ item: { captures } });
+  const { send, getData } = await shareDeck({
+    item: { captures },
+    extraSlides: ['Goal', 'Usage'].map(createQuestionSlide),
+  });
   await server.updateRecord('emailActivities', send.id, {
     answers: [
       { ...createAnswer('Usage', '20'), itemIndex: 0 },

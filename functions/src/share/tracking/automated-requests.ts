@@ -5,7 +5,7 @@ const APPLE_PRIVACY_PROXY = 'Mozilla/5.0';
 const GMAIL_PREFETCH = /Chrome\/42\.0\.2311\.135.*Edge\/12\.246/;
 
 /** These fetch an image when a person opens the email, but `isbot` lists them. */
-const MAIL_IMAGE_PROXY = /GoogleImageProxy|YahooMailProxy/;
+const MAIL_READER = /GoogleImageProxy|YahooMailProxy|^Outlook-(Android|iOS)\//;
 
 const PURPOSE_HEADERS = ['Sec-Purpose', 'Purpose', 'X-Purpose', 'X-Moz'];
 
@@ -18,5 +18,5 @@ export function isAutomatedRequest(request: Request): boolean {
   const userAgent = request.get('User-Agent');
   if (!userAgent || userAgent === APPLE_PRIVACY_PROXY || GMAIL_PREFETCH.test(userAgent))
     return true;
-  return isbot(userAgent) && !MAIL_IMAGE_PROXY.test(userAgent);
+  return isbot(userAgent) && !MAIL_READER.test(userAgent);
 }

@@ -1,4 +1,5 @@
 import { getErrorCode } from '@deckroam/domain';
+import { RELOAD_PARAMETER } from '@deckroam/player/viewer';
 import { type Request, Router } from 'express';
 import type { Request as FunctionRequest } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
@@ -6,7 +7,7 @@ import * as logger from 'firebase-functions/logger';
 import { isAutomatedRequest } from './automated-requests';
 import { countOpen, type OpenType } from './count-open';
 import { RATE_WINDOW_MS, RateLimitError, recordViewerEvents } from './record-viewer-events';
-import { validateBatch } from './validate-batch';
+import { validateBatches } from './validate-batch';
 import type { ServerContext } from '../../server-context';
 import { renderViewer } from '../render-viewer';
 import { getShare, requireShare, SHARE_PATH } from '../require-share';
@@ -19,15 +20,16 @@ const TRANSPARENT_GIF = Buffer.from(
   'base64',
 );
 
-function isTracked(request: Request, share: Share): boolean {
-  return !share.isPreview && !isAutomatedRequest(request);
+function isOpenCounted(request: Request, share: Share): boolean {
+  const isViewerReload = RELOAD_PARAMETER in request.query;
+  return !share.isPreview && !isViewerReload && !isAutomatedRequest(request);
 }
 
 /** Serves the viewer's page, the email's pixel and the viewer's reports. */
 export function createTrackingRouter(context: ServerContext): Router {
   /** Never rejects: a failure to count must not stop the response. */
   async function trackOpen(request: Request, share: Share, type: OpenType): Promise<void> {
-    if (!isTracked(request, share)) return;
+    if (!isOpenCounted(request, share)) return;
     await countOpen(context, share.send.id, type).catch((error) =>
       logger.error(`Counting an open of send ${share.send.id} failed`, error),
     );
@@ -57,8 +59,9 @@ export function createTrackingRouter(context: ServerContext): Router {
     const { rawBody = Buffer.alloc(0) } = request as Partial<FunctionRequest>;
     if (rawBody.length > MAXIMUM_BODY_SIZE_BYTES) return response.sendStatus(413);
     try {
-      const batch = await validateBatch(context, share, rawBody.toString());
-      if (isTracked(request, share)) await recordViewerEvents(context, share.send.id, batch);
+      const batches = await validateBatches(context, share, rawBody.toString());
+      if (share.isPreview) return response.sendStatus(204);
+      for (const batch of batches) await recordViewerEvents(context, share.send.id, batch);
       return response.sendStatus(204);
     } catch (error) {
       if (error instanceof RateLimitError) {

@@ -3,7 +3,8 @@ import {
   LIMITS,
   truncateText,
   type ViewerEvent,
-  viewerEventBatchSchema,
+  type ViewerEventBatch,
+  viewerEventBatchesSchema,
 } from '@deckroam/domain';
 
 import { parseInput } from '../../callables/parse-input';
@@ -38,16 +39,12 @@ function validateEvent(event: ViewerEvent, slides: ShownSlide[]): ValidatedEvent
   return { ...event, title: truncateText(slide.title, LIMITS.titleLength) };
 }
 
-/**
- * Rejects with the code `invalid-input` unless every event refers to something that was shared.
- * Omits the events of items that have since been withdrawn.
- */
-export async function validateBatch(
+/** Omits the events of items that have since been withdrawn. */
+async function validateBatch(
   context: ServerContext,
   share: Share,
-  body: string,
+  batch: ViewerEventBatch,
 ): Promise<ValidatedBatch> {
-  const batch = parseInput(viewerEventBatchSchema, parseJson(body));
   const events: ValidatedEvent[] = [];
   for (const event of batch.events) {
     const { itemIndex } = event;
@@ -58,4 +55,17 @@ export async function validateBatch(
     events.push(validateEvent(event, await loadShownSlides(context, share, itemIndex)));
   }
   return { batchId: batch.batchId, events };
+}
+
+/** Rejects with the code `invalid-input` unless every event refers to something that was shared. */
+export async function validateBatches(
+  context: ServerContext,
+  share: Share,
+  body: string,
+): Promise<ValidatedBatch[]> {
+  const validatedBatches: ValidatedBatch[] = [];
+  for (const batch of parseInput(viewerEventBatchesSchema, parseJson(body))) {
+    validatedBatches.push(await validateBatch(context, share, batch));
+  }
+  return validatedBatches;
 }

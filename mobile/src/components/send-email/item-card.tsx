@@ -79,7 +79,7 @@ export function ItemCard({ control, item: { content, inputs }, index, onRemove }
       </RowGroup>
       {!unavailableReason && (
         <>
-          <PackageNotice content={sentContent ?? null} />
+          <PackageNotice content={sentContent ?? null} isInstalled={sentContent === installed} />
           {inputs.map((input, inputIndex) => (
             <FormTextField
               key={input.key}
@@ -97,10 +97,17 @@ export function ItemCard({ control, item: { content, inputs }, index, onRemove }
   );
 }
 
-/** `content` is null for a version that is no longer on the phone. */
-function PackageNotice({ content }: { content: ContentVersion | null }) {
+interface PackageNoticeProps {
+  /** Null for a version that is no longer on the phone. */
+  content: ContentVersion | null;
+  isInstalled: boolean;
+}
+
+function PackageNotice({ content, isInstalled }: PackageNoticeProps) {
   const { data: manifest, isLoading } = useManifest(content);
-  if (isLoading || (manifest && Object.keys(manifest.packages ?? {}).length === 0)) return null;
+  // An installed manifest is a local read, so a notice would only flash.
+  if (isLoading && isInstalled) return null;
+  if (manifest && Object.keys(manifest.packages ?? {}).length === 0) return null;
   const subject = manifest ? 'This holds an HTML5 package, which' : 'Any HTML5 package in this';
   return (
     <Notice

@@ -12,10 +12,16 @@ import {
   composerSchema,
   type ComposerValues,
   isClientRecipient,
+  isDraftRecipient,
 } from '@/lib/email/composer-form';
-import { applyClient, type ComposerItem, createComposerItem } from '@/lib/email/composer-item';
+import {
+  applyClient,
+  type ComposerItem,
+  createComposerItem,
+  listClientValues,
+} from '@/lib/email/composer-item';
 import { createDefaultMessage } from '@/lib/email/default-message';
-import { formatClient } from '@/lib/personalisation/clients';
+import { formatClient, listClientDetails } from '@/lib/personalisation/clients';
 
 export type ComposerControl = Control<ComposerValues, unknown, ComposedEmail>;
 
@@ -58,13 +64,23 @@ export function useComposerForm(draft: ComposerDraft) {
     lastDefaultMessageRef.current = message;
   }, [subject, body, isSubmitted, getValues, setValue]);
 
+  // The answers are the draft's client's, so each other recipient starts without them.
+  useEffect(() => {
+    if (isDraftRecipient(draft.client, client, recipientText)) return;
+    for (const index of getValues('items').keys())
+      setValue(`items.${index}.includesCaptures`, false);
+  }, [draft.client, client, recipientText, getValues, setValue]);
+
   function chooseClient(nextClient: ChosenClient): void {
+    const isPreviousAddress = !!client.clientEmail && isClientRecipient(client, recipientText);
+    const typedAddress = isPreviousAddress ? '' : recipientText;
+    const previousDetails = [...listClientDetails(client), ...listClientValues(draft.items)];
     setClient(nextClient);
-    setValue('to', nextClient.clientEmail ?? '', {
+    setValue('to', nextClient.clientEmail ?? typedAddress, {
       shouldDirty: true,
       shouldValidate: isSubmitted,
     });
-    replace(getValues('items').map((item) => applyClient(item, nextClient)));
+    replace(getValues('items').map((item) => applyClient(item, nextClient, previousDetails)));
   }
 
   function toggleContent(content: ContentVersion): void {

@@ -1,4 +1,4 @@
-import type { SlideMessage } from '@deckroam/domain';
+import { findGotoTarget, type SlideMessage } from '@deckroam/domain';
 
 import type { PlayableSlide } from './playable-slide';
 import type { SlideRuntime } from './slide-runtime';
@@ -46,7 +46,7 @@ export function applySlideMessage(
 
 function showTarget(target: string, sender: MessageSender): void {
   const { slides, showSlide } = sender.runtime;
-  const slide = slides.find(({ id }) => id === target) ?? slides.find(({ key }) => key === target);
+  const slide = findGotoTarget(slides, target);
   if (slide) showSlide(slides.indexOf(slide));
   else logScriptError(`goto: no slide in this meeting has the id or key "${target}"`, sender);
 }

@@ -11,7 +11,12 @@ import type { ContentVersion } from '@/lib/content/content-item';
 import { getClient } from '@/lib/personalisation/clients';
 
 import type { ComposerValues } from './composer-form';
-import { type ComposerItem, createComposerItem, restoreComposerItem } from './composer-item';
+import {
+  type ComposerItem,
+  createComposerItem,
+  restoreComposerItem,
+  selectNewestVersion,
+} from './composer-item';
 
 /** What the composer opens with. */
 export interface ComposerDraft {
@@ -59,9 +64,17 @@ export function createResendDraft(
   catalogue: CatalogueRecords,
 ): ComposerDraft {
   const { subject, body, linkLifetimeDays, notifiesOnView } = send;
+  const items = send.items.map((item, index) => {
+    // The server accepts a long-superseded version only if the meeting showed it.
+    const isMeetingItem = send.sessionId !== null && index === 0;
+    return restoreComposerItem(
+      isMeetingItem ? item : selectNewestVersion(item, catalogue),
+      catalogue,
+    );
+  });
   return {
     client: { clientName: send.toName, clientCompany: '', clientEmail: send.to },
-    items: send.items.map((item) => restoreComposerItem(item, catalogue)),
+    items,
     sessionId: send.sessionId,
     values: { subject, body, linkLifetimeDays, notifiesOnView },
     replacedSendId: mode === 'edit' ? send.id : undefined,

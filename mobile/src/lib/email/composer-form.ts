@@ -9,6 +9,7 @@ import {
 } from '@deckroam/domain';
 import { z } from 'zod';
 
+import { formatClient, isSameClient } from '@/lib/personalisation/clients';
 import { formatRequiredMessage } from '@/lib/personalisation/personalisation-form';
 
 import type { ComposerItem } from './composer-item';
@@ -63,4 +64,17 @@ export type ComposedEmail = z.output<typeof composerSchema>;
 export function isClientRecipient({ clientEmail }: Client, recipientText: string): boolean {
   const readAddress = (text: string) => recipientSchema.safeParse(text).data?.address ?? text;
   return !clientEmail || readAddress(recipientText) === readAddress(clientEmail);
+}
+
+/**
+ * True while the email is addressed to `draftClient`. Without an address, that client is compared
+ * with `chosenClient` by name, and an unknown one matches any.
+ */
+export function isDraftRecipient(
+  draftClient: Client,
+  chosenClient: Client,
+  recipientText: string,
+): boolean {
+  if (draftClient.clientEmail) return isClientRecipient(draftClient, recipientText);
+  return formatClient(draftClient) === '' || isSameClient(draftClient, chosenClient);
 }

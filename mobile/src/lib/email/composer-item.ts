@@ -31,17 +31,22 @@ export function createComposerItem(
   };
 }
 
+function findPresentation(
+  { kind, id }: Pick<EmailItem, 'kind' | 'id'>,
+  { presentations }: CatalogueRecords,
+) {
+  return presentations.find((presentation) => kind === 'presentation' && presentation.id === id);
+}
+
 /**
  * Keeps the version of `item`. The phone has only the newest version's fields, so an earlier
  * version gets one input for each of its values.
  */
 export function restoreComposerItem(
   { values, ...content }: EmailItem,
-  { presentations }: CatalogueRecords,
+  catalogue: CatalogueRecords,
 ): ComposerItem {
-  const newest = presentations.find(
-    ({ id }) => content.kind === 'presentation' && id === content.id,
-  );
+  const newest = findPresentation(content, catalogue);
   const valuesByKey = new Map(Object.entries(values));
   const fields =
     newest?.version === content.version
@@ -54,11 +59,31 @@ export function restoreComposerItem(
   return { content, inputs, includesCaptures: true };
 }
 
-/** Overwrites the inputs that mean the client's name, company or email. */
-export function applyClient(item: ComposerItem, client: Client): ComposerItem {
+/** Returns `item` with the version and title that the catalogue has now. */
+export function selectNewestVersion(item: EmailItem, catalogue: CatalogueRecords): EmailItem {
+  const { version, title } = findPresentation(item, catalogue) ?? item;
+  return { ...item, version, title };
+}
+
+/** Lists the values of the inputs that mean the client's name, company or email. */
+export function listClientValues(items: ComposerItem[]): string[] {
+  return items.flatMap(({ inputs }) => inputs.filter(findClientDetail).map(({ value }) => value));
+}
+
+/**
+ * Fills the inputs that mean the client's name, company or email. Where `client` lacks the detail,
+ * the input keeps its value, unless that is one of `previousDetails`.
+ */
+export function applyClient(
+  item: ComposerItem,
+  client: Client,
+  previousDetails: string[],
+): ComposerItem {
   const inputs = item.inputs.map((input) => {
     const detail = findClientDetail(input);
-    return detail ? { ...input, value: client[detail] ?? '' } : input;
+    if (!detail) return input;
+    const typedValue = previousDetails.includes(input.value) ? '' : input.value;
+    return { ...input, value: client[detail] || typedValue };
   });
   return { ...item, inputs };
 }

@@ -39,7 +39,7 @@ export function listRecentClients(records: Client[]): Client[] {
   return clients;
 }
 
-function isSameClient(first: Client, second: Client): boolean {
+export function isSameClient(first: Client, second: Client): boolean {
   if (first.clientEmail && second.clientEmail) return first.clientEmail === second.clientEmail;
   return foldText(formatClient(first)) === foldText(formatClient(second));
 }

@@ -1,11 +1,13 @@
 import {
   EMPTY_WEB_STORAGE,
+  findGotoTarget,
   type SharedSlideState,
   type SlideMessage,
   type WebStorage,
 } from '@deckroam/domain';
 
 import { createElement, createFailure } from '../dom';
+import { reloadViewer } from '../reload';
 import { readSlideMessage } from './read-slide-message';
 import type { LiveSlideRuntime, MountedSlide } from './runtime';
 import { SlideCaptures } from './slide-captures';
@@ -25,12 +27,12 @@ const FAILURE_MESSAGE = 'We couldn’t load this slide. Check your connection.';
 const storageByPackageUrl = new Map<string, WebStorage>();
 const defaultsByItemIndex: Map<string, string>[] = [];
 
-function navigate(message: SlideMessage, runtime: LiveSlideRuntime): void {
+function applyNavigationMessage(message: SlideMessage, runtime: LiveSlideRuntime): void {
   const action = message.type === 'swipe' ? message.direction : message.type;
   if (action === 'next') runtime.showNextSlide();
   if (action === 'previous') runtime.showPreviousSlide();
   if (message.type === 'goto') {
-    const slide = runtime.slides.find(({ id, key }) => [id, key].includes(message.target));
+    const slide = findGotoTarget(runtime.slides, message.target);
     if (slide) runtime.showSlide(slide.id);
   }
 }
@@ -44,7 +46,7 @@ export function mountHtmlSlide(
   const listeners = new AbortController();
   const root = createElement('div', { class: 'live-html', 'aria-busy': 'true' });
   // Reloading the viewer keeps its position, and shows the notice of a link that has ended.
-  const failure = createFailure(FAILURE_MESSAGE, () => location.reload());
+  const failure = createFailure(FAILURE_MESSAGE, reloadViewer);
   container.append(root);
 
   const getSharedState = (): SharedSlideState => ({
@@ -93,7 +95,7 @@ export function mountHtmlSlide(
     } else if (message?.type === 'storage') {
       storageByPackageUrl.set(packageUrl, message.storage);
     } else if (message && !root.hidden) {
-      navigate(message, runtime);
+      applyNavigationMessage(message, runtime);
     }
   }
 

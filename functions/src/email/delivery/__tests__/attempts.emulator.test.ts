@@ -170,6 +170,49 @@ test('the send fails after the last retry', async () => {
 
   for (const delayMs of RETRY_DELAYS_MS) await sweepAfter(delayMs);
 
-  expect(await fixture.getSend(id)).toMatchObject({ status: 'failed', errorDetail: '451 Busy' });
+  expect(await fixture.getSend(id)).toMatchObject({
+    status: 'failed',
+    errorCode: 'email-retries-exhausted',
+    errorDetail: '451 Busy',
+  });
   expect(sendMail).toHaveBeenCalledTimes(RETRY_DELAYS_MS.length + 1);
+});
+
+function failManifestReads() {
+  fixture.context.manifestCache.clear();
+  return vi.spyOn(fixture.context.mediaStore, 'read').mockRejectedValue(new Error('AccessDenied'));
+}
+
+test('an error before SMTP is not repeated until its retry is due', async () => {
+  const readMedia = failManifestReads();
+  await fixture.deliverSend();
+
+  await sweepAfter(RETRY_DELAYS_MS[0]);
+  await sweepAfter(RETRY_DELAYS_MS[1] - 1);
+
+  expect(readMedia).toHaveBeenCalledTimes(2);
+});
+
+test('a persistent error before SMTP fails the send after the last retry', async () => {
+  failManifestReads();
+  const { id } = await fixture.deliverSend();
+
+  for (const delayMs of RETRY_DELAYS_MS) await sweepAfter(delayMs);
+
+  expect(await fixture.getSend(id)).toMatchObject({
+    status: 'failed',
+    errorCode: 'email-retries-exhausted',
+  });
+});
+
+test('a send that recovers from an error before SMTP counts against the daily limit', async () => {
+  const readMedia = failManifestReads();
+  const { id } = await fixture.deliverSend();
+  readMedia.mockRestore();
+
+  await sweepAfter(RETRY_DELAYS_MS[0]);
+
+  const quota = await getQuotas(fixture.context.firestore).doc(fixture.rep.id).get();
+  expect((await fixture.getSend(id)).status).toBe('sent');
+  expect(quota.data().sendCount).toBe(1);
 });

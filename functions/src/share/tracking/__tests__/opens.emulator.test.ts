@@ -69,10 +69,15 @@ test.each([
   expect(await getSend()).toMatchObject({ status: 'sent', opens: 0 });
 });
 
-test('Gmail’s image proxy counts', async () => {
+test.each([
+  'Mozilla/5.0 (Windows NT 5.1; rv:11.0) Gecko Firefox/11.0 (via ggpht.com GoogleImageProxy)',
+  'Outlook-Android/2.0',
+  'Outlook-iOS/2.0',
+  'Mozilla/4.0 (compatible; ms-office; MSOffice 16)',
+  'Microsoft Office/16.0 (Windows NT 10.0; Microsoft Outlook 16.0.17126; Pro)',
+  'Mozilla/5.0 (Windows NT 10.0; Win64; x64; rv:128.0) Gecko/20100101 Thunderbird/128.3.1',
+])('a pixel load by %s counts', async (userAgent) => {
   const { urls, getSend } = await createShareScenario();
-  const userAgent =
-    'Mozilla/5.0 (Windows NT 5.1; rv:11.0) Gecko Firefox/11.0 (via ggpht.com GoogleImageProxy)';
 
   await requestAsBrowser(urls.pixel, { headers: { 'User-Agent': userAgent } });
 

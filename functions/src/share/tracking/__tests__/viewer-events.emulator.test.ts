@@ -58,6 +58,29 @@ test.each([
   expect(response.status).toBe(expectedStatus);
 });
 
+test('an older batch that arrives after the closing request changes nothing', async () => {
+  const { urls, postEvents, getActivity } = await createShareScenario();
+  const body = JSON.stringify([
+    { batchId: 'old', events: [ANSWER] },
+    { batchId: 'new', events: [{ ...ANSWER, value: '9000' }] },
+  ]);
+
+  await requestAsBrowser(`${urls.viewer}/events`, { method: 'POST', body });
+  await postEvents([ANSWER], { batchId: 'old' });
+
+  expect((await getActivity()).answers).toMatchObject([{ value: '9000' }]);
+});
+
+test('stores an answer from a browser that isbot lists', async () => {
+  const { urls, getActivity } = await createShareScenario();
+  const body = JSON.stringify([{ batchId: 'a', events: [ANSWER] }]);
+  const headers = { 'User-Agent': 'Mozilla/5.0 HeadlessChrome/120.0.0.0' };
+
+  await requestAsBrowser(`${urls.viewer}/events`, { method: 'POST', body, headers });
+
+  expect((await getActivity()).answers).toMatchObject([{ value: '8000' }]);
+});
+
 test('ignores only the events of a withdrawn item', async () => {
   const { server, presentation, postEvents, getActivity } = await createShareScenario();
   await server.updateRecord('presentations', presentation.id, { status: 'archived' });

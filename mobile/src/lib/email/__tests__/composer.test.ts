@@ -12,7 +12,7 @@ import { getPresentationContent } from '@/lib/content/content-item';
 import { publishPresentation } from '../../../../test-support/builders';
 import { restartApp, signInAs } from '../../../../test-support/test-app';
 import { createContentDraft, createFollowUpDraft, createResendDraft } from '../composer-draft';
-import { composerSchema } from '../composer-form';
+import { composerSchema, isDraftRecipient } from '../composer-form';
 import { applyClient, findUnavailableReason } from '../composer-item';
 import { createDefaultMessage } from '../default-message';
 import { queueEmail } from '../queue-email';
@@ -94,9 +94,31 @@ describe('the form', () => {
     const { content } = await openApp();
     const [item] = createContentDraft(content, { ...CLIENT, values: { roof: '90' } }).items;
 
-    const { inputs } = applyClient(item, { ...CLIENT, clientCompany: 'Example Stores' });
+    const { inputs } = applyClient(item, { ...CLIENT, clientCompany: 'Example Stores' }, []);
 
     expect(inputs.map(({ value }) => value)).toEqual(['Example Stores', '90']);
+  });
+
+  test.each([
+    ['keeps a typed company', [], 'Example Foods'],
+    ['clears the previous client’s company', ['Example Foods'], ''],
+  ])('choosing a client without a company %s', async (_name, previousDetails, expectedValue) => {
+    const { draft } = await openApp();
+
+    const { inputs } = applyClient(draft.items[0], UNKNOWN_CLIENT, previousDetails);
+
+    expect(inputs[0].value).toBe(expectedValue);
+  });
+
+  test.each([
+    ['Sample Client', true],
+    ['Sample Buyer', false],
+  ])('a draft’s client without an address matches the contact %s: %s', (clientName, expected) => {
+    const draftClient = { ...CLIENT, clientEmail: null };
+
+    expect(isDraftRecipient(draftClient, { ...CLIENT, clientName }, CLIENT.clientEmail)).toBe(
+      expected,
+    );
   });
 
   test('the default subject counts the other items', () => {
@@ -161,6 +183,22 @@ describe('queueing', () => {
 
     expect(second.items).toEqual(first.items);
     expect(second.trackingToken).not.toBe(first.trackingToken);
+  });
+
+  test.each([
+    [null, [3, 3]],
+    ['meeting', [2, 3]],
+  ])('a resend with sessionId %s has the versions %j', async (sessionId, expectedVersions) => {
+    const { workspace, draft, publishVersion } = await openApp();
+    const [item] = parseForm(draft).data.items;
+    const catalogue = {
+      ...workspace.catalogue.state.get(),
+      presentations: [publishVersion([COMPANY])],
+    };
+
+    const { items } = createResendDraft({ sessionId, items: [item, item] }, 'again', catalogue);
+
+    expect(items.map(({ content }) => content.version)).toEqual(expectedVersions);
   });
 
   test.each([
