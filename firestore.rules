@@ -270,6 +270,7 @@ service cloud.firestore {
           && isText(record.contactName, 300)
           && isText(record.timeZone, 100)
           && isCount(record.createdAt)
+          && record.createdAt <= 9007199254740991
           && record.status == 'queued'
           && [record.errorCode, record.errorDetail, record.taskId].hasOnly([null]);
       }

@@ -8,6 +8,8 @@ const FAULT_HANDLERS = {
     const message = 'TotalRequests Limit exceeded.';
     response.status(403).json([{ errorCode: 'REQUEST_LIMIT_EXCEEDED', message }]);
   },
+  /** Neither carries out the request nor answers it. */
+  hang: () => undefined,
   /** Closes the connection without carrying out the request. */
   'lost-request'(request) {
     request.socket.destroy();

@@ -3,15 +3,13 @@ export type FieldValue = string | boolean | null;
 /** A related record's field has a dotted name, such as `Account.Name`. */
 export type SalesforceRecord = { Id: string } & Record<string, FieldValue>;
 
-/** What the stand-in does wrong. Tests assign these, or send them to `PUT /faults`. */
+/** Faults that last until they are cleared. Tests assign these, or send them to `PUT /faults`. */
 export interface Faults {
   isApiLimitReached?: boolean;
   /** The message of a validation rule that rejects every Task. */
   validationMessage?: string;
   /** An `errorCode` that rejects every Task that names an owner. */
   ownerErrorCode?: string;
-  /** Applies to the next Task only. `hang` commits nothing and never responds. */
-  nextCreate?: 'lose-response' | 'hang' | 'row-lock' | 'server-error';
 }
 
 export interface OrgData {

@@ -32,17 +32,7 @@ export function createRestRouter(data: OrgData): Router {
   });
 
   router.post('/sobjects/Task', (request, response) => {
-    const fault = data.faults.nextCreate;
-    delete data.faults.nextCreate;
-    if (fault === 'hang') return;
-    if (fault === 'row-lock') {
-      throw new ApiError('UNABLE_TO_LOCK_ROW', 'unable to obtain exclusive access to this record');
-    }
-    if (fault === 'server-error') throw new ApiError('UNKNOWN_EXCEPTION', 'Unexpected error', 500);
-
-    const result = createTask(data, request.body);
-    if (fault === 'lose-response') request.socket.destroy();
-    else response.status(201).json(result);
+    response.status(201).json(createTask(data, request.body));
   });
 
   router.use(() => {

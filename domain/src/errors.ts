@@ -77,6 +77,8 @@ const USER_MESSAGES = {
   'crm-user-limit': 'You’ve made a lot of Salesforce requests. Try again later.',
   'crm-outcome-unknown':
     'This meeting may already be logged to its first contact. Retry with that contact to find out.',
+  'crm-status-missing':
+    'Salesforce has no task status that counts as closed. Ask your administrator.',
   'crm-refused': 'Salesforce refused this.',
 } as const;
 
