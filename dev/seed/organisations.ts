@@ -82,5 +82,5 @@ export async function seedOrganisation(context: ServerContext, seed: Organisatio
   const team = teams.find(({ id }) => rep?.teamIds.includes(id));
   if (!manager || !rep || !team)
     throw new Error(`${seed.name} needs a manager and a rep in a team`);
-  return { organisation, admin, manager, rep, team, teams };
+  return { organisation, admin, manager, rep, members, team, teams };
 }

@@ -1,3 +1,4 @@
+import type { Presentation } from '@deckroam/domain';
 import { assignDocument } from '@deckroam/functions/documents/assign-document';
 import type { ServerContext } from '@deckroam/functions/server-context';
 
@@ -9,6 +10,7 @@ import { PRICE_GUIDE } from './decks/price-guide';
 import { RETAIL_CASE_STUDY } from './decks/retail-case-study';
 import { SAVINGS_OUTLOOK } from './decks/savings-outlook';
 import { REVISED_SERVICE_PLANS, SERVICE_PLANS } from './decks/service-plans';
+import { seedDemoConversations } from './demo-conversations';
 import { DEMO_EMAILS } from './demo-emails';
 import { seedEmail } from './emails';
 import { DEMO_ORGANISATION, EMPTY_ORGANISATION, seedOrganisation } from './organisations';
@@ -43,6 +45,7 @@ const PRESENTATIONS: { deck: Deck; teamNames: string[]; sessions?: SessionSeed[]
           clientCompany: 'Example Stores',
           clientEmail: 'buyer@example.com',
         },
+        crm: { contactId: '003000000000002AAA', isLogged: true },
         daysAgo: 5,
         startHour: 9,
         outcome: 'positive',
@@ -76,6 +79,7 @@ const PRESENTATIONS: { deck: Deck; teamNames: string[]; sessions?: SessionSeed[]
           clientCompany: 'Example Foods',
           clientEmail: 'client@example.com',
         },
+        crm: { contactId: '003000000000001AAA', isLogged: false },
         daysAgo: 1,
         startHour: 10,
         outcome: 'positive',
@@ -96,16 +100,19 @@ const PRESENTATIONS: { deck: Deck; teamNames: string[]; sessions?: SessionSeed[]
 /** The decks whose documents are assigned too, so that they appear in the reps' Library. */
 const HANDOUTS = [PRICE_GUIDE, RETAIL_CASE_STUDY];
 
-/** Creates the empty organisation, and the demo organisation with its content, Sessions and emails. */
+/** Creates the empty organisation, and the demo organisation with its content and activity. */
 export async function seedBackend(context: ServerContext): Promise<void> {
   await seedOrganisation(context, EMPTY_ORGANISATION);
-  const { admin, manager, rep, team, teams } = await seedOrganisation(context, DEMO_ORGANISATION);
+  const organisation = await seedOrganisation(context, DEMO_ORGANISATION);
+  const { admin, manager, rep, team, teams } = organisation;
   await connectOrganisation(context, admin);
   await publishSavingsReview(context, manager, [team.id]);
 
+  const presentations = new Map<Deck, Presentation>();
   for (const { deck, teamNames, sessions = [] } of PRESENTATIONS) {
     const teamIds = teams.filter(({ name }) => teamNames.includes(name)).map(({ id }) => id);
     const presentation = await publishDeck(context, manager, { deck, teamIds });
+    presentations.set(deck, presentation);
     if (HANDOUTS.includes(deck)) {
       for (const documentId of Object.keys(presentation.documentVersions)) {
         await assignDocument(context, manager, {
@@ -125,4 +132,5 @@ export async function seedBackend(context: ServerContext): Promise<void> {
       await seedEmail(context, { user: rep, presentation, deck }, email);
     }
   }
+  await seedDemoConversations(context, organisation, presentations);
 }
