@@ -4,6 +4,7 @@ import {
   DAY_MS,
   type Outcome,
   type Presentation,
+  QUEUED_CRM_LOG_STATE,
   sessionSchema,
   UNKNOWN_CLIENT,
   type User,
@@ -16,6 +17,8 @@ import type { Deck } from './decks/deck';
 
 export interface SessionSeed {
   client?: Client;
+  /** A contact of the Salesforce stand-in. With `isLogged`, the trigger logs the Session to it. */
+  crm?: { contactId: string; isLogged: boolean };
   daysAgo: number;
   startHour: number;
   outcome: Outcome;
@@ -27,7 +30,7 @@ export interface SessionSeed {
 export async function seedSession(
   context: ServerContext,
   { user, presentation, deck }: { user: User; presentation: Presentation; deck: Deck },
-  { client = UNKNOWN_CLIENT, daysAgo, startHour, outcome, notes, dwellSeconds }: SessionSeed,
+  { client = UNKNOWN_CLIENT, crm, daysAgo, startHour, outcome, notes, dwellSeconds }: SessionSeed,
 ): Promise<void> {
   const slideViews = presentation.slides.slice(0, dwellSeconds.length).map((slide, index) => ({
     slideId: slide.id,
@@ -46,7 +49,7 @@ export async function seedSession(
     skippedSlideIds: [],
     personalisationId: null,
     personalValues: {},
-    contactRef: null,
+    contactRef: crm ? `crm:${crm.contactId}` : null,
     ...client,
     startedAt,
     endedAt: startedAt + calculateDurationMs({ slideViews }),
@@ -59,4 +62,17 @@ export async function seedSession(
     syncState: 'synced',
   });
   await getCollection(context.firestore, 'sessions').doc(session.id).create(session);
+  if (!crm?.isLogged) return;
+  await getCollection(context.firestore, 'crmLogRequests')
+    .doc(session.id)
+    .create({
+      ...QUEUED_CRM_LOG_STATE,
+      id: session.id,
+      orgId: user.orgId,
+      userId: user.id,
+      contactId: crm.contactId,
+      contactName: client.clientName,
+      timeZone: 'Europe/London',
+      createdAt: session.endedAt,
+    });
 }

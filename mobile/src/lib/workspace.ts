@@ -285,6 +285,10 @@ export class Workspace {
         return this.catalogue.updateDocument(operation.recordId, operation.fields);
       case 'delete':
         return this.catalogue.deleteDraft(operation.recordId);
+      case 'call':
+        if (operation.name === 'retryCrmLog') {
+          await this.crmLogs.markRetried(operation.input.sessionId);
+        }
     }
   }
 

@@ -21,6 +21,8 @@ interface PagingProps {
 interface PagedListProps<Item> extends PagingProps {
   items: Item[];
   search: { placeholder: string; hint: string; filter: (items: Item[], text: string) => Item[] };
+  /** `items` is already filtered. `controls` go under the search field. */
+  filter?: { isActive: boolean; controls: ReactNode; empty: ReactNode };
   renderRow: (item: Item) => ReactNode;
   header: ReactNode;
   /** Shown once the server has confirmed that there are no items. */
@@ -31,6 +33,7 @@ interface PagedListProps<Item> extends PagingProps {
 export function PagedList<Item extends { id: string }>({
   items,
   search,
+  filter,
   renderRow,
   header,
   empty,
@@ -41,13 +44,14 @@ export function PagedList<Item extends { id: string }>({
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText.trim() !== '';
   const matches = search.filter(items, searchText);
-  // A search would otherwise read every page, because its short list is always at its end.
-  const loadsOnScroll = !isSearching && !query.isFetchNextPageError;
+  // A search or filter would otherwise read every page, because its short list is always at its end.
+  const loadsOnScroll = !isSearching && !filter?.isActive && !query.isFetchNextPageError;
 
   function renderEmpty(): ReactNode {
     if (isSearching) {
       return <EmptyState icon="search" title={`No ${pluralNoun} found`} message={search.hint} />;
     }
+    if (filter?.isActive) return filter.empty;
     if (query.data) return empty;
     if (!query.error) return <RowsSkeleton label={`Loading ${pluralNoun}`} />;
     return (
@@ -66,12 +70,15 @@ export function PagedList<Item extends { id: string }>({
       header={
         <>
           {header}
-          {(items.length > 0 || isSearching) && (
-            <SearchField
-              placeholder={search.placeholder}
-              value={searchText}
-              onChangeText={setSearchText}
-            />
+          {(items.length > 0 || isSearching || filter?.isActive) && (
+            <>
+              <SearchField
+                placeholder={search.placeholder}
+                value={searchText}
+                onChangeText={setSearchText}
+              />
+              {filter?.controls}
+            </>
           )}
         </>
       }

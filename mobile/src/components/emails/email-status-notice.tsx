@@ -1,10 +1,7 @@
 import type { EmailSend } from '@deckroam/domain';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
-import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
-import { ROW_PADDING } from '@/components/ui/row-content';
+import { QuotedReply } from '@/components/ui/quoted-reply';
 import { useQueuedEmail } from '@/hooks/use-email-sends';
 import { useIsConnected } from '@/hooks/use-workspace';
 
@@ -21,14 +18,7 @@ export function EmailStatusNotice({ send }: { send: EmailSend }) {
       <>
         <Notice tone={EMAIL_STATUSES[send.status].tone} message={problem} />
         {send.errorDetail !== null && (
-          <Card style={styles.detail}>
-            <AppText variant="caption" color="textMuted">
-              The mail server said
-            </AppText>
-            <AppText variant="label" selectable>
-              {send.errorDetail}
-            </AppText>
-          </Card>
+          <QuotedReply caption="The mail server said" text={send.errorDetail} />
         )}
       </>
     );
@@ -48,5 +38,3 @@ export function EmailStatusNotice({ send }: { send: EmailSend }) {
   }
   return null;
 }
-
-const styles = StyleSheet.create({ detail: { padding: ROW_PADDING } });

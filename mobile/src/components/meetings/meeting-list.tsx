@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { PagedList } from '@/components/content/paged-list';
+import { Chip, ChipRow } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
+import { useIsCrmConnected } from '@/hooks/use-crm';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useSessions } from '@/hooks/use-sessions';
 import { searchByClient } from '@/lib/personalisation/clients';
@@ -11,10 +13,36 @@ import { MeetingRow } from './meeting-row';
 export function MeetingList({ header }: { header: ReactNode }) {
   const { sessions, query } = useSessions();
   const currentTime = useCurrentTime();
+  const isCrmConnected = useIsCrmConnected();
+  const [isFiltered, setIsFiltered] = useState(false);
+  const unlogged = sessions.filter(({ crmLogged }) => !crmLogged);
+  const filter = {
+    isActive: isFiltered,
+    controls: (
+      <ChipRow>
+        <Chip label="All" isSelected={!isFiltered} onPress={() => setIsFiltered(false)} />
+        <Chip
+          label="Not logged to CRM"
+          icon="flag"
+          isSelected={isFiltered}
+          onPress={() => setIsFiltered(true)}
+        />
+      </ChipRow>
+    ),
+    empty: (
+      <EmptyState
+        icon="check-circle"
+        tone="success"
+        title="Nothing left to log"
+        message={`Your ${query.hasNextPage ? 'recent ' : ''}meetings are all in Salesforce.`}
+      />
+    ),
+  };
 
   return (
     <PagedList
-      items={sessions}
+      items={isCrmConnected && isFiltered ? unlogged : sessions}
+      filter={isCrmConnected ? filter : undefined}
       query={query}
       pluralNoun="meetings"
       search={{

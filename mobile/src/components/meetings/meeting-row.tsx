@@ -2,12 +2,14 @@ import { calculateDurationMs, type Session } from '@deckroam/domain';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { CRM_LOG_LABELS } from '@/components/crm/crm-log-labels';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { IconTile } from '@/components/ui/icon-tile';
 import { getRowLabel, ROW_PADDING } from '@/components/ui/row-content';
 import { StatusLabel } from '@/components/ui/status-label';
 import { spacing } from '@/constants/theme';
+import { useCrmLogState, useIsCrmConnected } from '@/hooks/use-crm';
 import { formatDayAndTime, formatDuration } from '@/lib/format';
 import { formatClient } from '@/lib/personalisation/clients';
 
@@ -18,6 +20,8 @@ export function MeetingRow({ session, currentTime }: { session: Session; current
   const outcome = OUTCOMES[session.outcome];
   const outcomeLabel = session.outcome === 'none' ? undefined : outcome.label;
   const syncStatus = SYNC_STATUS_LABELS[useSessionSyncStatus(session)];
+  const crmLogState = useCrmLogState(session);
+  const crmStatus = useIsCrmConnected() ? CRM_LOG_LABELS[crmLogState.status] : undefined;
   const client = formatClient(session);
   const startedAt = formatDayAndTime(session.startedAt, currentTime);
   const times = `${startedAt} · ${formatDuration(calculateDurationMs(session))}`;
@@ -25,7 +29,14 @@ export function MeetingRow({ session, currentTime }: { session: Session; current
   return (
     <AppPressable
       role="button"
-      label={getRowLabel(client, session.presentationTitle, times, outcomeLabel, syncStatus.label)}
+      label={getRowLabel(
+        client,
+        session.presentationTitle,
+        times,
+        outcomeLabel,
+        crmStatus?.label,
+        syncStatus.label,
+      )}
       onPress={() => router.push(`/meetings/${session.id}`)}
       style={styles.row}
     >
@@ -43,6 +54,7 @@ export function MeetingRow({ session, currentTime }: { session: Session; current
           </AppText>
           <StatusLabel {...syncStatus} />
         </View>
+        {crmStatus && <StatusLabel {...crmStatus} />}
       </View>
     </AppPressable>
   );

@@ -2,6 +2,7 @@ import { calculateDurationMs, type Session } from '@deckroam/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
+import { CrmLogSection } from '@/components/crm/crm-log-section';
 import { MeetingFollowUps } from '@/components/emails/meeting-follow-ups';
 import { navigateBack } from '@/components/navigation/navigate-back';
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
@@ -18,6 +19,7 @@ import { StackScreen } from '@/components/ui/stack-screen';
 import { StatTiles } from '@/components/ui/stat-tiles';
 import { spacing } from '@/constants/theme';
 import { usePresentation } from '@/hooks/use-catalogue';
+import { useIsCrmConnected } from '@/hooks/use-crm';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useInstalledVersion } from '@/hooks/use-download';
 import { useManifest } from '@/hooks/use-media';
@@ -66,6 +68,9 @@ function MeetingSummary({ session }: { session: Session }) {
   const slidesById = new Map(slides.map((slide) => [slide.id, slide]));
   const views = [...session.slideViews].sort((first, second) => second.ms - first.ms);
   const longestMs = views[0]?.ms || 1;
+  // Without a connection there is nothing to do in this section, so it goes last.
+  const isCrmConnected = useIsCrmConnected();
+  const crmSection = <CrmLogSection session={session} />;
 
   return (
     <StackScreen
@@ -99,6 +104,7 @@ function MeetingSummary({ session }: { session: Session }) {
                 Version {session.presentationVersion}
               </AppText>
             </Card>
+            {isCrmConnected && crmSection}
             <MeetingFollowUps sessionId={session.id} />
             {session.captures.length > 0 && (
               <>
@@ -125,6 +131,7 @@ function MeetingSummary({ session }: { session: Session }) {
             <SectionHeader title="Time on each slide" />
           </>
         }
+        footer={!isCrmConnected && crmSection}
         renderItem={({ item, index }) => (
           <RowGroupItem isFirst={index === 0} isLast={index === views.length - 1}>
             <MeterRow

@@ -1,7 +1,10 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 
+import { useCrmFailureToast } from '@/components/crm/use-crm-failure-toast';
 import { useFailureToasts } from '@/components/emails/unseen-failures';
 import { TabBar, type TabItem } from '@/components/ui/tab-bar';
+import { useUnreadMessageCount } from '@/hooks/use-chat';
+import { usePrefetchDirectory } from '@/hooks/use-directory';
 import { useUnseenFailureIds } from '@/hooks/use-email-sends';
 
 /** Each key is the name of a route in `app/(workspace)/(tabs)`. */
@@ -14,8 +17,9 @@ const TAB_ITEMS: TabItem[] = [
 ];
 
 function WorkspaceTabBar({ state, navigation }: BottomTabBarProps) {
-  const badgeCount = useUnseenFailureIds().length;
+  const badgeCount = useUnreadMessageCount() + useUnseenFailureIds().length;
   useFailureToasts();
+  useCrmFailureToast();
   return (
     <TabBar
       items={TAB_ITEMS.map((item) => (item.key === 'messages' ? { ...item, badgeCount } : item))}
@@ -26,6 +30,7 @@ function WorkspaceTabBar({ state, navigation }: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
+  usePrefetchDirectory();
   return (
     <Tabs
       screenOptions={{ headerShown: false }}

@@ -1,6 +1,7 @@
-import { type Client, getUserMessage } from '@deckroam/domain';
+import { type Client, type CrmContact, getUserMessage } from '@deckroam/domain';
 import type { ReactNode } from 'react';
 
+import { ContactSheet } from '@/components/crm/contact-sheet';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -10,9 +11,13 @@ import { RowGroup } from '@/components/ui/row-group';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Sheet } from '@/components/ui/sheet';
 import { useAction } from '@/hooks/use-action';
+import { useIsCrmConnected } from '@/hooks/use-crm';
 import { usePreparedPersonalisations } from '@/hooks/use-personalisations';
 import { useServices } from '@/hooks/use-services';
 import { useSessions } from '@/hooks/use-sessions';
+import { useWorkspace } from '@/hooks/use-workspace';
+import { logFailure } from '@/lib/async/log-failure';
+import { createCrmContactRef, getContactClient, parseCrmContactRef } from '@/lib/crm/contact-ref';
 import { formatClient, listClientDetails, listRecentClients } from '@/lib/personalisation/clients';
 import { showErrorToast } from '@/store/show-error-toast';
 
@@ -28,7 +33,10 @@ interface ClientPickerProps {
 /** Other clients' names appear only in the sheet, because a client may be watching the form. */
 export function ClientPicker({ chosenClient, onChoose }: ClientPickerProps) {
   const { contacts } = useServices();
+  const { crmContacts } = useWorkspace();
+  const isCrmConnected = useIsCrmConnected();
   const sheet = useChoiceSheet();
+  const crmSheet = useChoiceSheet();
   const pickContact = useAction(async () => {
     const contact = await contacts.pickContact();
     if (!contact) return;
@@ -49,13 +57,19 @@ export function ClientPicker({ chosenClient, onChoose }: ClientPickerProps) {
     sheet.choose(() => onChoose({ ...client, contactRef: null }));
   }
 
+  function chooseCrmContact(contact: CrmContact): void {
+    pickContact.clearError();
+    crmContacts.addContact(contact).catch(logFailure);
+    onChoose({ ...getContactClient(contact), contactRef: createCrmContactRef(contact.id) });
+  }
+
   return (
     <>
       <RowGroup>
         {chosenClient ? (
           <ClientRow
             client={chosenClient}
-            subtitle={chosenClient.contactRef ? 'From your contacts' : 'Recent client'}
+            subtitle={describeSource(chosenClient)}
             trailing={
               <Button
                 variant="plain"
@@ -69,7 +83,11 @@ export function ClientPicker({ chosenClient, onChoose }: ClientPickerProps) {
           <Row
             leading={<IconTile icon="user-plus" />}
             title="Choose a client"
-            subtitle="From contacts or recent clients"
+            subtitle={
+              isCrmConnected
+                ? 'From Salesforce or your contacts'
+                : 'From contacts or recent clients'
+            }
             hasChevron
             onPress={sheet.open}
           />
@@ -84,6 +102,15 @@ export function ClientPicker({ chosenClient, onChoose }: ClientPickerProps) {
       )}
       <Sheet title="Choose a client" {...sheet.sheetProps}>
         <RowGroup>
+          {isCrmConnected && (
+            <Row
+              leading={<IconTile icon="cloud" />}
+              title="Salesforce contacts"
+              subtitle="Search by name, company or email"
+              hasChevron
+              onPress={() => sheet.choose(crmSheet.open)}
+            />
+          )}
           <Row
             leading={<IconTile icon="book" />}
             title="Phone contacts"
@@ -94,8 +121,14 @@ export function ClientPicker({ chosenClient, onChoose }: ClientPickerProps) {
         </RowGroup>
         <RecentClients onChoose={chooseRecentClient} />
       </Sheet>
+      <ContactSheet sheet={crmSheet} onChoose={chooseCrmContact} />
     </>
   );
+}
+
+function describeSource({ contactRef }: ChosenClient): string {
+  if (contactRef === null) return 'Recent client';
+  return parseCrmContactRef(contactRef) ? 'From Salesforce' : 'From your contacts';
 }
 
 function RecentClients({ onChoose }: { onChoose: (client: Client) => void }) {

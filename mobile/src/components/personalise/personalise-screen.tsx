@@ -1,7 +1,8 @@
-import { LIMITS, type Personalisation } from '@deckroam/domain';
+import { type CrmContact, LIMITS, type Personalisation } from '@deckroam/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 
+import { EmailMatches } from '@/components/crm/email-matches';
 import { navigateBack } from '@/components/navigation/navigate-back';
 import { UnsavedChangesGuard } from '@/components/navigation/unsaved-changes-guard';
 import { PresentationUnavailable } from '@/components/presentations/presentation-unavailable';
@@ -19,8 +20,10 @@ import { useManifest } from '@/hooks/use-media';
 import { usePreparedPersonalisations } from '@/hooks/use-personalisations';
 import { useUnfinishedSession } from '@/hooks/use-sessions';
 import { useWorkspace } from '@/hooks/use-workspace';
+import { logFailure } from '@/lib/async/log-failure';
 import type { PresentationSummary } from '@/lib/content/catalogue-records';
 import { getPresentationContent } from '@/lib/content/content-item';
+import { createCrmContactRef, parseCrmContactRef } from '@/lib/crm/contact-ref';
 import { findPreviewSlide, getPreviewValues } from '@/lib/personalisation/preview';
 import { showErrorToast } from '@/store/show-error-toast';
 import { showToast } from '@/store/toast-store';
@@ -58,7 +61,7 @@ interface PersonaliseFormProps {
 }
 
 function PersonaliseForm({ presentation, initial, slideId, wasBlocked }: PersonaliseFormProps) {
-  const { personalisations, recorder } = useWorkspace();
+  const { personalisations, recorder, crmContacts } = useWorkspace();
   const newestContent = getPresentationContent(presentation);
   const installed = useInstalledVersion(newestContent.itemId);
   const content = installed ?? newestContent;
@@ -86,6 +89,17 @@ function PersonaliseForm({ presentation, initial, slideId, wasBlocked }: Persona
     if (exit === 'present') router.replace('/present');
     if (exit === 'back') navigateBack();
   }, [exit]);
+
+  /** Keeps the details that the rep has entered, and fills in the blank ones. */
+  function acceptEmailMatch(contact: CrmContact): void {
+    crmContacts.addContact(contact).catch(logFailure);
+    form.chooseClient({
+      clientName: personalisation.clientName || contact.name,
+      clientCompany: personalisation.clientCompany || contact.company,
+      clientEmail: personalisation.clientEmail,
+      contactRef: createCrmContactRef(contact.id),
+    });
+  }
 
   async function saveAndPresent(): Promise<void> {
     if (!installed) return;
@@ -139,6 +153,9 @@ function PersonaliseForm({ presentation, initial, slideId, wasBlocked }: Persona
             {...KEYBOARD_PROPS[name]}
           />
         ))}
+        {parseCrmContactRef(personalisation.contactRef) === null && (
+          <EmailMatches email={personalisation.clientEmail} onChoose={acceptEmailMatch} />
+        )}
         {slides.length > 1 && (
           <SlideSelector
             slides={slides}

@@ -63,7 +63,10 @@ export function usePersonaliseForm(
     chosenClient,
     chooseClient,
     setSkippedSlideIds,
-    hasChanges: isDirty || skippedSlideIds.join() !== initial.skippedSlideIds.join(),
+    hasChanges:
+      isDirty ||
+      personalisation.contactRef !== initial.contactRef ||
+      skippedSlideIds.join() !== initial.skippedSlideIds.join(),
     canSaveForLater: canSaveForLater(inputs, values),
     isBlank:
       formatClient(details) === '' &&

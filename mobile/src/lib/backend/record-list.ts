@@ -114,17 +114,18 @@ export class RecordList<Name extends CollectionName> {
       this.context,
       (onChange, onError) => this.context.backend.watchRecord(collection, id, onChange, onError),
       async (record) => {
-        if (record) await this.replaceRecord(record);
+        if (record) await this.updateRecord(id, record);
       },
     );
   }
 
-  private async replaceRecord(record: RecordOf<Name>): Promise<void> {
+  /** Applies a change that the server has made to a loaded record. */
+  async updateRecord(id: string, fields: Partial<RecordOf<Name>>): Promise<void> {
     await this.cancelFetch();
     const list = this.getPages();
     if (!list) return;
     const pages = list.pages.map((page) =>
-      page.map((listed) => (listed.id === record.id ? record : listed)),
+      page.map((listed) => (listed.id === id ? { ...listed, ...fields } : listed)),
     );
     this.setPages({ ...list, pages }, this.getUpdateTime());
   }

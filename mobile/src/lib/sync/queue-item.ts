@@ -61,7 +61,7 @@ export interface QueueItem extends QueueEntry {
   queuedAt: number;
   /** `failed` items are kept, and wait for the user to retry or discard them. */
   status: 'pending' | 'failed';
-  /** Set on an email before its first request, after which the server may hold it. */
+  /** Set on an email or a CRM log request before its first attempt, after which the server may hold it. */
   isAttempted?: boolean;
   /** The cause of the last unsuccessful attempt. */
   errorCode: ErrorCode | null;

@@ -111,8 +111,10 @@ export class WriteQueue {
   /** Resolves to the item to send, or to undefined when it was cancelled first. */
   private async recordAttempt(item: QueueItem): Promise<QueueItem | undefined> {
     const { operation } = item;
-    const isEmail = operation.type === 'create' && operation.collection === 'emailSends';
-    if (!isEmail || item.isAttempted) return item;
+    const isRevocable =
+      operation.type === 'create' &&
+      ['emailSends', 'crmLogRequests'].includes(operation.collection);
+    if (!isRevocable || item.isAttempted) return item;
     await this.replaceUnchangedItem(item, { ...item, isAttempted: true });
     return this.items.get(item.id);
   }

@@ -1,0 +1,51 @@
+import type { CrmContact } from '@deckroam/domain';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { RowGroup } from '@/components/ui/row-group';
+import { useIsCrmConnected, useUsedContacts } from '@/hooks/use-crm';
+
+import { ContactRow } from './contact-rows';
+import { useContactLookup } from './use-contact-lookup';
+
+interface EmailMatchesProps {
+  /** In lower case. */
+  email: string | null;
+  onChoose: (contact: CrmContact) => void;
+}
+
+/** Offers the Salesforce contacts that have `email`. Until Salesforce answers, the used ones. */
+export function EmailMatches({ email, onChoose }: EmailMatchesProps) {
+  const isCrmConnected = useIsCrmConnected();
+  const usedMatches = useUsedContacts().contacts.filter(
+    (contact) => contact.email?.toLowerCase() === email,
+  );
+  const matches = useContactLookup('email', email).contacts ?? usedMatches;
+  if (!isCrmConnected || matches.length === 0) return null;
+
+  return (
+    <>
+      <AppText role="status" variant="label" color="textMuted">
+        {matches.length === 1
+          ? 'This email matches a Salesforce contact'
+          : `This email matches ${matches.length} Salesforce contacts`}
+      </AppText>
+      <RowGroup>
+        {matches.map((contact) => (
+          <ContactRow
+            key={contact.id}
+            contact={contact}
+            trailing={
+              <Button
+                variant="plain"
+                label="Use"
+                accessibilityLabel={`Use ${[contact.name, contact.company].filter(Boolean).join(', ')}`}
+                onPress={() => onChoose(contact)}
+              />
+            }
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { router, usePathname } from 'expo-router';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { useWorkspace } from '@/hooks/use-workspace';
+import { logFailure } from '@/lib/async/log-failure';
+import { showToast } from '@/store/toast-store';
+
+/** A client may be looking at these screens. */
+const MEETING_PATHS = ['/present', '/end-meeting'];
+
+/** Announces a failed request, again after each meeting and restart, until its summary is opened. */
+export function useCrmFailureToast(): void {
+  const { crmLogs } = useWorkspace();
+  const pathname = usePathname();
+  const requests = useStore(crmLogs.requests.store);
+  const { id, contactName } = requests.find(({ isUnseenFailure }) => isUnseenFailure) ?? {};
+  const isInMeeting = MEETING_PATHS.includes(pathname);
+  const isSummaryOpen = pathname === `/meetings/${id}`;
+
+  useEffect(() => {
+    if (id === undefined || isInMeeting) return;
+    if (isSummaryOpen) {
+      crmLogs.markFailureSeen(id).catch(logFailure);
+      return;
+    }
+    showToast({
+      tone: 'danger',
+      message: `Your meeting with ${contactName} wasn’t logged to CRM.`,
+      action: { label: 'View', onPress: () => router.push(`/meetings/${id}`) },
+    });
+  }, [crmLogs, id, contactName, isInMeeting, isSummaryOpen]);
+}
