@@ -97,3 +97,8 @@ html,
 body {
   overscroll-behavior: none;
 }
+
+/* A multiline input grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}

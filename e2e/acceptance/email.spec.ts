@@ -1,8 +1,8 @@
 import { listInboxMessages } from '@deckroam/dev/mail/inbox-client';
 import { devices, type Page } from '@playwright/test';
 
-import { getButton, openTab, restartApp, setDeviceState, signIn } from '../support/app-driver';
-import { sendEmail } from '../support/email-driver';
+import { getButton, restartApp, setDeviceState, signIn } from '../support/app-driver';
+import { openSentEmails, sendEmail } from '../support/email-driver';
 import { expect, test } from '../support/fixtures';
 import { ports } from '../support/ports';
 
@@ -36,11 +36,11 @@ test('an email is queued offline, sent on reconnecting, opened and revoked', asy
 
   await test.step('check 7: queued offline, and sent within one sync', async () => {
     await setDeviceState(page, { isAirplaneMode: true });
-    await openTab(page, 'Messages');
+    await openSentEmails(page);
     await getButton(page, 'New email').click();
     await sendEmail(page, { to, subject: 'Your proposal', itemTitles: ['Solar pitch'] });
     await expect(getEmailRow(page, 'Queued')).toBeVisible();
-    await restartApp(page, '/messages');
+    await restartApp(page, '/messages?segment=emails');
     await expect(getEmailRow(page, 'Queued')).toBeVisible();
     expect(await listInboxMessages(ports.inbox, to)).toEqual([]);
 

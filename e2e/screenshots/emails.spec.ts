@@ -4,8 +4,8 @@ import { seedEmail } from '@deckroam/dev/seed/emails';
 import { getCollection } from '@deckroam/functions/store/records';
 import type { Page } from '@playwright/test';
 
-import { captureScreen, getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
-import { sendEmail } from '../support/email-driver';
+import { captureScreen, getButton, setDeviceState, signIn } from '../support/app-driver';
+import { openSentEmails, sendEmail } from '../support/email-driver';
 import { expect, test } from '../support/fixtures';
 
 function getText(page: Page, text: string | RegExp) {
@@ -31,7 +31,7 @@ test('the Sent list and sent emails', async ({ page, server, organisation }) => 
   }
   await signIn(page, rep.email);
   await expect(getButton(page, /, Ready offline$/)).toHaveCount(sources.length);
-  await openTab(page, 'Messages');
+  await openSentEmails(page);
   await captureAfterText(page, 'No emails sent yet', 'empty');
 
   for (const source of sources) {

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton } from './app-driver';
+import { getButton, openTab } from './app-driver';
 
 interface EmailInput {
   /** Each of these keeps what the composer filled in when it is absent. */
@@ -13,6 +13,11 @@ interface EmailInput {
 
 export function getComposerField(page: Page, label: string) {
   return page.getByRole('textbox', { name: label, exact: true });
+}
+
+export async function openSentEmails(page: Page): Promise<void> {
+  await openTab(page, 'Messages');
+  await page.getByRole('radio', { name: 'Sent emails' }).click();
 }
 
 /** Fills in the composer, which must be open. */

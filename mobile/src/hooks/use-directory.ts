@@ -1,7 +1,18 @@
 import { createActiveUsersQuery, createTeamsQuery } from '@deckroam/domain';
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+
+import type { UserContext } from '@/lib/user-context';
 
 import { useUser, useWorkspace } from './use-workspace';
+
+export const DIRECTORY_QUERY_KEY = ['users'];
+
+export function createUserOptions(backend: UserContext['backend'], userId: string) {
+  return queryOptions({
+    queryKey: ['users', userId],
+    queryFn: () => backend.getRecord('users', userId),
+  });
+}
 
 export function useTeams() {
   const { backend } = useWorkspace().context;
@@ -12,23 +23,28 @@ export function useTeams() {
   });
 }
 
-export function useActiveUsers() {
+function useDirectoryOptions() {
   const { backend } = useWorkspace().context;
   const user = useUser();
-  return useQuery({
-    queryKey: ['users'],
+  return queryOptions({
+    queryKey: DIRECTORY_QUERY_KEY,
     queryFn: () => backend.queryAllRecords(createActiveUsersQuery(user)),
   });
+}
+
+export function useActiveUsers() {
+  return useQuery(useDirectoryOptions());
+}
+
+/** Reads the directory once on a new phone, so that chats have names and people offline. */
+export function usePrefetchDirectory(): void {
+  useQuery({ ...useDirectoryOptions(), staleTime: Infinity, notifyOnChangeProps: [] });
 }
 
 /** Returns undefined while the name is unknown, as it is offline before its first read. */
 export function useDisplayName(userId: string): string | undefined {
   const { backend } = useWorkspace().context;
   const user = useUser();
-  const query = useQuery({
-    queryKey: ['users', userId],
-    queryFn: () => backend.getRecord('users', userId),
-    enabled: userId !== user.id,
-  });
+  const query = useQuery({ ...createUserOptions(backend, userId), enabled: userId !== user.id });
   return userId === user.id ? user.displayName : query.data?.displayName;
 }

@@ -1,4 +1,5 @@
 import type { EmailSend } from '@deckroam/domain';
+import type { ReactNode } from 'react';
 
 import { PagedList } from '@/components/content/paged-list';
 import { openComposer } from '@/components/send-email/open-composer';
@@ -14,7 +15,7 @@ function searchEmails(sends: EmailSend[], text: string): EmailSend[] {
   return createTitleSearch(sends, ['to', 'toName', 'subject', 'status'])(text);
 }
 
-export function SentList() {
+export function SentList({ header }: { header: ReactNode }) {
   const { sends, query } = useEmailSends();
   const currentTime = useCurrentTime();
   useLiveEmailList();
@@ -29,7 +30,12 @@ export function SentList() {
         hint: 'Try a name, an address, a subject or a status.',
         filter: searchEmails,
       }}
-      header={<UnseenFailureNotice sends={sends} />}
+      header={
+        <>
+          {header}
+          <UnseenFailureNotice sends={sends} />
+        </>
+      }
       renderRow={(send) => <EmailRow send={send} currentTime={currentTime} />}
       empty={
         <EmptyState

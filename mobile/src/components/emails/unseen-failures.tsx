@@ -1,5 +1,5 @@
 import type { EmailSend } from '@deckroam/domain';
-import { router, usePathname } from 'expo-router';
+import { router, useGlobalSearchParams, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
 import { Notice } from '@/components/ui/notice';
@@ -26,14 +26,16 @@ export function UnseenFailureNotice({ sends }: { sends: EmailSend[] }) {
 export function useFailureToasts(): void {
   const { emails } = useWorkspace();
   const pathname = usePathname();
+  const { segment } = useGlobalSearchParams<{ segment?: string }>();
+  const isListShown = pathname === '/messages' && segment === 'emails';
   useEffect(
     () =>
       emails.unseenFailureIds.store.subscribe((unseenIds, previousIds) => {
         const newId = unseenIds.find((id) => !previousIds.includes(id));
         const send = emails.listRecords().find(({ id }) => id === newId);
-        const isShown = pathname === '/messages' || pathname === `/emails/${newId}`;
+        const isShown = isListShown || pathname === `/emails/${newId}`;
         if (send && !isShown) showToast(describeFailure(send));
       }),
-    [emails, pathname],
+    [emails, isListShown, pathname],
   );
 }

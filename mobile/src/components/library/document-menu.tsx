@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { createShareAction } from '@/components/chat/share-action';
 import { useReplaceFile } from '@/components/replace/use-replace-file';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import type { ModalProps } from '@/components/ui/modal-frame';
@@ -49,6 +50,7 @@ export function DocumentMenu({ document, ...modalProps }: DocumentMenuProps) {
       icon: 'users',
       onPress: () => router.push(`/documents/${document.id}/assign`),
     },
+    createShareAction({ kind: 'document', id: document.id }),
     {
       label: 'Delete',
       icon: 'trash-2',

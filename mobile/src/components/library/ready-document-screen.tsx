@@ -6,11 +6,13 @@ import {
 } from '@deckroam/domain';
 import { useState } from 'react';
 
+import { createShareAction } from '@/components/chat/share-action';
 import { DownloadNotice } from '@/components/content/download-notice';
 import { navigateBack } from '@/components/navigation/navigate-back';
 import { ReplacementPanel } from '@/components/replace/replacement-panel';
 import { DocumentUpdateNotice } from '@/components/replace/update-notices';
 import { openComposer } from '@/components/send-email/open-composer';
+import { ActionSheet } from '@/components/ui/action-sheet';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { Badge } from '@/components/ui/badge';
 import { Button, type ButtonProps } from '@/components/ui/button';
@@ -44,6 +46,7 @@ export function ReadyDocumentScreen({ document, replacement }: ReadyState) {
   const isConnected = useIsConnected();
   const { columnCount } = useLayoutMetrics();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const menuProps = { isVisible: isMenuVisible, onClose: () => setIsMenuVisible(false) };
   const makePresentation = useMakePresentation(document);
   const newestContent = getDocumentContent(document);
   const content = useReadableContent(document.id);
@@ -103,7 +106,7 @@ export function ReadyDocumentScreen({ document, replacement }: ReadyState) {
     <StackScreen
       onBack={navigateBack}
       primaryAction={canManage ? makePresentation.action : readAction}
-      onMore={canManage ? () => setIsMenuVisible(true) : undefined}
+      onMore={() => setIsMenuVisible(true)}
     >
       <ScreenList
         data={manifest.isError ? [] : pageIds}
@@ -121,11 +124,13 @@ export function ReadyDocumentScreen({ document, replacement }: ReadyState) {
         empty={pagesError}
       />
       {makePresentation.dialog}
-      {canManage && (
-        <DocumentMenu
-          document={document}
-          isVisible={isMenuVisible}
-          onClose={() => setIsMenuVisible(false)}
+      {canManage ? (
+        <DocumentMenu document={document} {...menuProps} />
+      ) : (
+        <ActionSheet
+          label="Document options"
+          actions={[createShareAction({ kind: 'document', id: document.id })]}
+          {...menuProps}
         />
       )}
     </StackScreen>

@@ -2,6 +2,7 @@ import { canManageContent, getUserMessage } from '@deckroam/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { createShareAction } from '@/components/chat/share-action';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { Dialog } from '@/components/ui/dialog';
 import type { ModalProps } from '@/components/ui/modal-frame';
@@ -97,7 +98,9 @@ export function PresentationMenu({ presentation, ...modalProps }: PresentationMe
             icon: 'repeat',
             onPress: () => router.push(`/presentations/${id}/slides`),
           },
-          ...(status === 'published' ? [downloadAction] : []),
+          ...(status === 'published'
+            ? [createShareAction({ kind: 'presentation', id }), downloadAction]
+            : []),
           ...(canArchive ? [archiveAction] : []),
         ]}
         {...modalProps}

@@ -14,7 +14,7 @@ async function openSentList() {
   device = scenario.device;
   const fields = { status: 'sent', sentAt: Date.now(), linkExpiresAt: Date.now() + DAY_MS };
   const send = server.setRecord('emailSends', createEmailSend(rep, fields));
-  await renderSignedIn(device, rep, '/messages');
+  await renderSignedIn(device, rep, '/messages?segment=emails');
   await screen.findByRole('button', { name: /Your proposal, .*, Sent$/ });
   return { server, send };
 }

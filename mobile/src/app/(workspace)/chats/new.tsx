@@ -1,0 +1,1 @@
+export { NewChatScreen as default } from '@/components/chat/new-chat-screen';
