@@ -16,6 +16,7 @@ import { previewDocumentPicker } from './stand-ins/document-picker';
 import { loadPreviewFileStore } from './stand-ins/file-store';
 import { enforceAirplaneMode, previewNetworkMonitor } from './stand-ins/network';
 import { PreviewPdfView } from './stand-ins/pdf-view';
+import { previewUrlOpener } from './stand-ins/url-opener';
 import { PREVIEW_POLICY, PreviewWebView } from './stand-ins/web-view';
 
 /** Uses the phone's adapter wherever its library works in a browser, and a stand-in elsewhere. */
@@ -43,6 +44,7 @@ export async function loadPreviewServices(): Promise<Services> {
       exitPresentMode: () => Promise.resolve(),
     },
     haptics: { play: () => undefined },
+    urlOpener: previewUrlOpener,
     clock: systemClock,
     ids: nativeIdGenerator,
   };

@@ -63,15 +63,15 @@ test('an email is queued offline, sent on reconnecting, opened and revoked', asy
   });
 
   await test.step('the sender’s preview counts nothing', async () => {
-    const emailPath = new URL(page.url()).pathname;
+    const newTab = page.context().waitForEvent('page');
 
     await chooseOption(page, 'Preview as the client');
 
-    await expect(page).toHaveURL(/\/s\//);
-    await expect(page).toHaveTitle(/Solar pitch/);
+    const previewTab = await newTab;
+    await expect(previewTab).toHaveURL(/\/s\//);
+    await expect(previewTab).toHaveTitle(/Solar pitch/);
     expect(await listOpenCounts()).toEqual([1]);
-    // In a browser, `openURL` replaces the app's page.
-    await restartApp(page, emailPath);
+    await previewTab.close();
   });
 
   await test.step('a revoked link no longer opens', async () => {

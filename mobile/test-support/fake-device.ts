@@ -40,6 +40,7 @@ export class FakeDevice {
   readonly network = createStore<NetworkState>(() => ({ isConnected: true, isMetered: false }));
   readonly lifecycle = createStore(() => ({ isForeground: true }));
   readonly playedHaptics: string[] = [];
+  readonly openedUrls: string[] = [];
   /** The open Firestore listeners. */
   readonly listeners = new Set<() => void>();
   /** The stored sign-in token. */
@@ -142,6 +143,7 @@ export class FakeDevice {
         exitPresentMode: async () => void (this.isInPresentMode = false),
       },
       haptics: { play: (feedback) => void this.playedHaptics.push(feedback) },
+      urlOpener: { openUrl: async (url) => void this.openedUrls.push(url) },
       clock: {
         getTime: () => Date.now() + this.clockOffsetMs,
         getMonotonicTime: () => performance.now(),

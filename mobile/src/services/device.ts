@@ -72,6 +72,11 @@ export interface Display {
   exitPresentMode(): Promise<void>;
 }
 
+export interface UrlOpener {
+  /** Hands `url` to the browser, or to the app that handles its scheme. */
+  openUrl(url: string): Promise<void>;
+}
+
 export interface Haptics {
   play(feedback: 'selection' | 'success' | 'error'): void;
 }

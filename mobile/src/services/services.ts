@@ -14,6 +14,7 @@ import type {
   IdGenerator,
   KeyValueStore,
   NetworkMonitor,
+  UrlOpener,
 } from './device';
 import type { FileStore } from './file-store';
 import type { PdfViewProps } from './pdf-view';
@@ -36,6 +37,7 @@ export interface Services {
   DatePicker: DatePicker;
   display: Display;
   haptics: Haptics;
+  urlOpener: UrlOpener;
   clock: Clock;
   ids: IdGenerator;
 }

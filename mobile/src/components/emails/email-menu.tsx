@@ -1,5 +1,4 @@
 import type { EmailSend } from '@deckroam/domain';
-import { openURL } from 'expo-linking';
 import { useState } from 'react';
 
 import { navigateBack } from '@/components/navigation/navigate-back';
@@ -43,7 +42,7 @@ export function EmailMenu({ send, isVisible, onClose }: EmailMenuProps) {
   async function openPreview() {
     showToast({ message: 'Opening the preview…' });
     const { url } = await context.backend.call('getEmailPreviewUrl', { sendId: send.id });
-    await openURL(url);
+    await context.services.urlOpener.openUrl(url);
   }
 
   async function revokeLink() {

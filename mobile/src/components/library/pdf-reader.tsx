@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +10,7 @@ import { useLayoutMetrics } from '@/hooks/use-layout-metrics';
 import { useServices } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
 import { isLinkAllowed } from '@/lib/library/external-link';
+import type { UrlOpener } from '@/services/device';
 import { showErrorToast } from '@/store/show-error-toast';
 import { showToast } from '@/store/toast-store';
 
@@ -23,13 +23,13 @@ export interface PdfReaderProps {
   initialPageIndex: number;
 }
 
-function openLink(url: string): void {
-  if (isLinkAllowed(url)) openURL(url).catch(showErrorToast);
+function openLink(urlOpener: UrlOpener, url: string): void {
+  if (isLinkAllowed(url)) urlOpener.openUrl(url).catch(showErrorToast);
   else showToast({ message: 'Only web and email links can be opened.', tone: 'danger' });
 }
 
 export function PdfReader({ uri, title, pageCount, initialPageIndex }: PdfReaderProps) {
-  const { PdfView } = useServices();
+  const { PdfView, urlOpener } = useServices();
   const { colors } = useTheme();
   const { sideInset, topInset, bottomInset } = useLayoutMetrics(sizes.maxFloatingWidth);
   const [pageIndex, setPageIndex] = useState(initialPageIndex);
@@ -52,7 +52,7 @@ export function PdfReader({ uri, title, pageCount, initialPageIndex }: PdfReader
         initialPageIndex={initialPageIndex}
         backgroundColor={colors.surface}
         onPageChange={setPageIndex}
-        onLinkPress={openLink}
+        onLinkPress={(url) => openLink(urlOpener, url)}
         onError={() => setHasFailed(true)}
       />
       <View style={[styles.bar, { paddingHorizontal: sideInset }]}>

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { SignOutDialog } from '@/components/account/sign-out-dialog';
+import { SalesforceRow } from '@/components/salesforce/salesforce-row';
 import { SyncBadge } from '@/components/sync/sync-badge';
 import { Avatar } from '@/components/ui/avatar';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -81,6 +82,7 @@ export function SettingsScreen() {
         <SectionHeader title="Organisation" />
         <RowGroup>
           <Row leading={<IconTile icon="briefcase" />} title={organisation.name} />
+          {user.role === 'admin' && <SalesforceRow />}
         </RowGroup>
         <RowGroup>
           <Row

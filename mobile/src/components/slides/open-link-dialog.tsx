@@ -1,11 +1,11 @@
-import { openURL } from 'expo-linking';
-
 import { Dialog } from '@/components/ui/dialog';
 import type { ModalProps } from '@/components/ui/modal-frame';
+import { useServices } from '@/hooks/use-services';
 import { logFailure } from '@/lib/async/log-failure';
 
 /** Confirms, so that a stray tap in front of a client never leaves the presentation. */
 export function OpenLinkDialog({ url, ...modalProps }: ModalProps & { url: string }) {
+  const { urlOpener } = useServices();
   return (
     <Dialog
       title="Open this link?"
@@ -13,7 +13,7 @@ export function OpenLinkDialog({ url, ...modalProps }: ModalProps & { url: strin
       confirmLabel="Open"
       onConfirm={() => {
         modalProps.onClose();
-        openURL(url).catch(logFailure);
+        urlOpener.openUrl(url).catch(logFailure);
       }}
       {...modalProps}
     />

@@ -19,6 +19,7 @@ import { nativeKeyValueStore } from './key-value-store';
 import { createNativeNetworkMonitor } from './network-monitor';
 import { NativePdfView } from './pdf-view';
 import { nativeSecureStore } from './secure-store';
+import { nativeUrlOpener } from './url-opener';
 import { NativeWebView } from './web-view';
 
 export function createNativeFirebaseClients(options: FirebaseOptions): FirebaseClients {
@@ -43,6 +44,7 @@ export function createNativeServices(firebaseClients: FirebaseClients): Services
     DatePicker: NativeDatePicker,
     display: nativeDisplay,
     haptics: nativeHaptics,
+    urlOpener: nativeUrlOpener,
     clock: systemClock,
     ids: nativeIdGenerator,
   };

@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import {
@@ -11,8 +10,6 @@ import { FakeDevice } from '../../../../test-support/fake-device';
 import { FakePdfView } from '../../../../test-support/fake-pdf-view';
 import { FakeServer } from '../../../../test-support/fake-server';
 import { pressButton, renderSignedIn } from '../../../../test-support/render-app';
-
-jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
 
 let server, device, manager, document;
 
@@ -123,6 +120,6 @@ describe('the reader', () => {
 
     act(() => view.props.onLinkPress('deckroam://upload'));
 
-    expect(openURL).not.toHaveBeenCalled();
+    expect(device.openedUrls).toEqual([]);
   });
 });

@@ -1,0 +1,1 @@
+export { SalesforceScreen as default } from '@/components/salesforce/salesforce-screen';
