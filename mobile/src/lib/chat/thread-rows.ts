@@ -1,10 +1,9 @@
-import { MINUTE_MS } from '@deckroam/domain';
-import { isSameDay } from 'date-fns';
+import { isSameDay, minutesToMilliseconds } from 'date-fns';
 
 import type { ChatMessage } from './outbox';
 
 /** A longer interval between one sender's messages starts a new group. */
-const GROUP_INTERVAL_MS = 5 * MINUTE_MS;
+const GROUP_INTERVAL_MS = minutesToMilliseconds(5);
 
 export interface ThreadRow {
   message: ChatMessage;
