@@ -85,7 +85,7 @@ export function createFakeBackend(device: FakeDevice): Backend {
       device.listeners.delete(report);
       for (const endSubscription of subscriptions) endSubscription();
     };
-    device.listeners.add(report);
+    device.listeners.set(report, pathPrefix);
     void report();
     return unsubscribe;
   }

@@ -41,8 +41,8 @@ export class FakeDevice {
   readonly lifecycle = createStore(() => ({ isForeground: true }));
   readonly playedHaptics: string[] = [];
   readonly openedUrls: string[] = [];
-  /** The open Firestore listeners. */
-  readonly listeners = new Set<() => void>();
+  /** The open Firestore listeners, each with the path prefix that it watches. */
+  readonly listeners = new Map<() => void, string>();
   /** The stored sign-in token. */
   claims: TokenClaims | null = null;
   /** A larger file cannot be written. Writing does not change the value. */
@@ -71,6 +71,10 @@ export class FakeDevice {
 
   setForeground(isForeground: boolean): void {
     this.lifecycle.setState({ isForeground });
+  }
+
+  countListeners(collection: string): number {
+    return [...this.listeners.values()].filter((path) => path.startsWith(`${collection}/`)).length;
   }
 
   assertConnected(): void {

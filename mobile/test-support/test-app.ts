@@ -1,3 +1,5 @@
+import { setMaxListeners } from 'node:events';
+
 import type { User } from '@deckroam/domain';
 
 import { AccountManager } from '@/lib/account/account-manager';
@@ -6,6 +8,9 @@ import type { Services } from '@/services/services';
 
 import type { FakeDevice } from './fake-device';
 import { SIGN_IN_CODE } from './fake-server';
+
+// A workspace's signal has more `abort` listeners than the 10 at which Node reports a leak.
+setMaxListeners(30);
 
 export interface LaunchedApp {
   device: FakeDevice;

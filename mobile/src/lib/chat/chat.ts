@@ -4,10 +4,8 @@ import {
   type Conversation,
   createEmptyConversation,
   getDirectConversationId,
-  getTeamConversationId,
   LIMITS,
   type Message,
-  type Team,
   type User,
 } from '@deckroam/domain';
 
@@ -82,14 +80,9 @@ export class Chat {
   /** Returns the conversation's id. The server creates it with its first message. */
   openDirect(userId: string): string {
     const id = getDirectConversationId(this.getUser().id, userId);
-    this.addConversation({ id, memberIds: [userId] }, { kind: 'direct', userId }).catch(logFailure);
-    return id;
-  }
-
-  /** Like `openDirect`, for one of the user's teams. */
-  openTeam({ id: teamId, name }: Pick<Team, 'id' | 'name'>): string {
-    const id = getTeamConversationId(teamId);
-    this.addConversation({ id, title: name, teamId }, { kind: 'team', teamId }).catch(logFailure);
+    this.addConversation({ id, title: '', memberIds: [userId] }, { kind: 'direct', userId }).catch(
+      logFailure,
+    );
     return id;
   }
 
@@ -180,19 +173,17 @@ export class Chat {
   }
 
   private addConversation(
-    fields: Pick<Conversation, 'id'> &
-      Partial<Pick<Conversation, 'title' | 'teamId' | 'memberIds'>>,
+    fields: Pick<Conversation, 'id' | 'title' | 'memberIds'>,
     ensureInput: CallableInput<'ensureConversation'>,
   ): Promise<void> {
     const user = this.getUser();
     const conversation = createEmptyConversation(
       {
-        title: '',
         teamId: null,
         ...fields,
         orgId: user.orgId,
         kind: ensureInput.kind,
-        memberIds: [...new Set([user.id, ...(fields.memberIds ?? [])])],
+        memberIds: [...new Set([user.id, ...fields.memberIds])],
       },
       this.context.services.clock.getTime(),
     );

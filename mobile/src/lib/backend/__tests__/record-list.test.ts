@@ -112,11 +112,11 @@ test('two watchers share one listener, which ends with the last', async () => {
   const { list, device } = await openList(1);
   const stopFunctions = [list.watch(), list.watch()];
   await runBackgroundWork();
-  const listenerCounts = [device.listeners.size];
+  const listenerCounts = [device.countListeners('emailSends')];
 
   for (const stop of stopFunctions) {
     stop();
-    listenerCounts.push(device.listeners.size);
+    listenerCounts.push(device.countListeners('emailSends'));
   }
 
   expect(listenerCounts).toEqual([1, 1, 0]);
@@ -130,7 +130,7 @@ test.each(['setConnected', 'setForeground'])('listens only after %s(true)', asyn
   for (const value of [true, false, true]) {
     device[method](value);
     await runBackgroundWork();
-    listenerCounts.push(device.listeners.size);
+    listenerCounts.push(device.countListeners('emailSends'));
   }
 
   expect(listenerCounts).toEqual([1, 0, 1]);

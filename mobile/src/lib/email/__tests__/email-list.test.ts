@@ -50,11 +50,11 @@ test('a queued email stays listed until it is sent, with no screen open', async 
 test('stops listening once no email is queued on the server', async () => {
   const { device, reconnect, setServerStatus } = await queueEmailOffline();
   await reconnect();
-  expect(device.listeners.size).toBe(1);
+  expect(device.countListeners('emailSends')).toBe(1);
 
   await setServerStatus('sent');
 
-  expect(device.listeners.size).toBe(0);
+  expect(device.countListeners('emailSends')).toBe(0);
 });
 
 test('learns the outcome of an email that was queued when the app was killed', async () => {
