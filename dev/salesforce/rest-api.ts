@@ -6,7 +6,8 @@ import type { OrgData } from './org-data';
 import { runSearch } from './parameterized-search';
 import { runQuery } from './soql';
 
-const sendApiError: ErrorRequestHandler = (error, _request, response, _next) => {
+const sendApiError: ErrorRequestHandler = (error, _request, response, next) => {
+  if (response.headersSent) return next(error);
   const { status, errorCode, message } =
     error instanceof ApiError ? error : new ApiError('JSON_PARSER_ERROR', String(error));
   response.status(status).json([{ errorCode, message }]);

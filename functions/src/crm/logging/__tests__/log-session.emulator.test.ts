@@ -180,6 +180,16 @@ describe('retries', () => {
     });
   });
 
+  test('until the last attempt crashes', async () => {
+    scenario.salesforce.failNextRequest('/query', 'maintenance');
+    await scenario.runTrigger();
+    await setAttemptCount(MAXIMUM_ATTEMPT_COUNT);
+
+    await scenario.sweepAfter(MAXIMUM_RETRY_DELAY_MS);
+
+    expect(await scenario.getRequest()).toMatchObject({ status: 'failed', errorCode: 'internal' });
+  });
+
   test('for as long as reconnection is needed', async () => {
     scenario.salesforce.revokeGrants();
     await scenario.runTrigger();
