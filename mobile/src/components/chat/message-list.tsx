@@ -20,6 +20,9 @@ const ANCHOR_OPTIONS = {
   autoscrollToBottomThreshold: END_THRESHOLD,
 };
 
+/** An animated scroll targets estimated row heights, and stops short of the end. */
+const SCROLL_OPTIONS = { animated: false };
+
 interface MessageListProps {
   /** Not empty: FlashList applies its initial position only to the rows that it mounts with. */
   rows: ThreadRow[];
@@ -46,12 +49,12 @@ export function MessageList({ rows, showsSenderNames, header, onStartReached }: 
 
   // Sending shows the new message, wherever the list was scrolled to.
   useEffect(() => {
-    if (queuedId) listRef.current?.scrollToEnd();
+    if (queuedId) listRef.current?.scrollToEnd(SCROLL_OPTIONS);
   }, [queuedId]);
 
   // The keyboard and a growing composer shrink the list from below.
   function keepEndVisible(): void {
-    if (isLoaded && isAtEnd) listRef.current?.scrollToEnd({ animated: false });
+    if (isLoaded && isAtEnd) listRef.current?.scrollToEnd(SCROLL_OPTIONS);
   }
 
   return (
@@ -85,7 +88,7 @@ export function MessageList({ rows, showsSenderNames, header, onStartReached }: 
             icon="chevrons-down"
             color="accent"
             label="Jump to the newest message"
-            onPress={() => listRef.current?.scrollToEnd()}
+            onPress={() => listRef.current?.scrollToEnd(SCROLL_OPTIONS)}
           />
         </FrostedPanel>
       )}

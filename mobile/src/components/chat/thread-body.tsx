@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { Notice } from '@/components/ui/notice';
 import { StatusLabel } from '@/components/ui/status-label';
-import { sizes, spacing } from '@/constants/theme';
+import { sizes } from '@/constants/theme';
 import { useThread } from '@/hooks/use-chat';
 import { useLayoutMetrics } from '@/hooks/use-layout-metrics';
 import { useTheme } from '@/hooks/use-theme';

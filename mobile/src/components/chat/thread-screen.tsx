@@ -34,8 +34,7 @@ function Thread({ conversation, isRemoved }: { conversation: Conversation; isRem
 
   function getReadOnlyReason(): string | null {
     if (isRemoved) return getUserMessage('conversation-not-member');
-    if (colleague?.active === false)
-      return `${title}’s account is deactivated, so you can’t message them.`;
+    if (colleague?.active === false) return 'You can’t message a deactivated account.';
     return null;
   }
   const readOnlyReason = getReadOnlyReason();
