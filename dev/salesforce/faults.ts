@@ -4,10 +4,6 @@ const FAULT_HANDLERS = {
   maintenance(_request, response) {
     response.status(503).type('html').send('<html><h1>We are down for maintenance.</h1></html>');
   },
-  'limit-exceeded'(_request, response) {
-    const message = 'TotalRequests Limit exceeded.';
-    response.status(403).json([{ errorCode: 'REQUEST_LIMIT_EXCEEDED', message }]);
-  },
   /** Neither carries out the request nor answers it. */
   hang: () => undefined,
   /** Closes the connection without carrying out the request. */

@@ -11,12 +11,19 @@ import {
 
 test('connecting Salesforce', async ({ page, organisation }) => {
   await signIn(page, organisation.admin.email);
+  await setDeviceState(page, { isAirplaneMode: true });
   await openTab(page, 'Settings');
-  await getButton(page, 'Salesforce, Not connected').click();
+  await getButton(page, 'Salesforce').click();
+  await expect(page.getByText('Can’t check the connection')).toBeVisible();
+  await captureScreen(page, 'salesforce-unreachable');
+
+  await setDeviceState(page, { isAirplaneMode: false });
+  await expect(getButton(page, 'Connect')).toBeVisible();
   await captureScreen(page, 'salesforce-setup');
 
   await page.getByRole('radio', { name: 'My Domain' }).click();
   await getButton(page, 'Connect').click();
+  await page.getByText('Your External Client App').hover();
   await page.mouse.wheel(0, 1000);
   await captureScreen(page, 'salesforce-invalid');
 

@@ -17,7 +17,10 @@ beforeEach(async () => {
 });
 
 const queryUsers = () =>
-  requestSalesforce(server.context, orgId, { method: 'GET', path: '/query?q=SELECT+Id+FROM+User' });
+  requestSalesforce(server.context, orgId, {
+    method: 'GET',
+    path: '/query?q=SELECT+Id+FROM+User+WHERE+IsActive+=+true',
+  });
 
 const countRefreshes = () => resolveUrl.mock.calls.filter(([url]) => url.endsWith('/token')).length;
 const getStatus = async () => (await server.call(server.admin, 'getCrmConnection', {})).status;
@@ -39,7 +42,10 @@ test('refuses an organisation that is not connected', async () => {
 });
 
 test.each([
-  ['limit-exceeded', { code: 'crm-limit-reached', isOutcomeUnknown: false }],
+  [
+    createApiError(403, 'REQUEST_LIMIT_EXCEEDED'),
+    { code: 'crm-limit-reached', isOutcomeUnknown: false },
+  ],
   ['maintenance', { code: 'crm-unavailable', isOutcomeUnknown: true }],
   ['lost-response', { code: 'crm-unavailable', isOutcomeUnknown: true }],
   [createApiError(400, 'UNABLE_TO_LOCK_ROW'), { code: 'crm-unavailable', isOutcomeUnknown: false }],

@@ -168,7 +168,7 @@ test('keeps a working connection after a failed reconnection', async () => {
   await connect({ clientSecret: 'wrong' });
 
   salesforce.expireSessions();
-  const request = { method: 'GET', path: '/query?q=SELECT+Id+FROM+User' };
+  const request = { method: 'GET', path: '/query?q=SELECT+Id+FROM+User+WHERE+IsActive+=+true' };
   expect(await requestSalesforce(server.context, orgId, request)).toHaveProperty('records');
 });
 
