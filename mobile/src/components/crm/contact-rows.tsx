@@ -13,7 +13,7 @@ interface ContactRowProps {
 }
 
 export function ContactRow({ contact: { name, company, email }, ...rowProps }: ContactRowProps) {
-  const subtitle = [company, email].filter(Boolean).join(' · ');
+  const subtitle = [company, email].filter(Boolean).join('\n');
   return <Row leading={<Avatar name={name} />} title={name} subtitle={subtitle} {...rowProps} />;
 }
 

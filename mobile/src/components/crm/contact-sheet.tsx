@@ -45,8 +45,10 @@ function ContactSearch({ onChoose }: Pick<ContactSheetProps, 'onChoose'>) {
     .filter(({ id }) => !found.some((contact) => contact.id === id))
     .slice(0, SHOWN_RECENT_COUNT);
 
-  function renderStatus(): ReactNode {
-    if (found.length > 0) return null;
+  const isLoading = isConnected && isSearchable && !lookup.contacts && !lookup.errorCode;
+
+  function renderNotice(): ReactNode {
+    if (isLoading || found.length > 0) return null;
     if (!isConnected) {
       const message =
         recent.length > 0
@@ -61,7 +63,6 @@ function ContactSearch({ onChoose }: Pick<ContactSheetProps, 'onChoose'>) {
       const action = { label: 'Retry', onPress: lookup.retry };
       return <Notice tone="danger" message={getUserMessage(lookup.errorCode)} action={action} />;
     }
-    if (!lookup.contacts) return <RowsSkeleton label="Searching Salesforce" />;
     return (
       <Notice message={`Salesforce found no one for “${query}”. Try a surname or an email.`} />
     );
@@ -71,9 +72,10 @@ function ContactSearch({ onChoose }: Pick<ContactSheetProps, 'onChoose'>) {
     // A constant height keeps the search field still while the results change.
     <View style={[styles.content, { minHeight: height }]}>
       <SearchField placeholder="Name, company or email" value={text} onChangeText={setText} />
+      {renderNotice()}
       <ContactGroup title="Search results" contacts={found} onChoose={onChoose} />
       <ContactGroup title="Recently used" contacts={recent} onChoose={onChoose} />
-      {renderStatus()}
+      {isLoading && <RowsSkeleton label="Searching Salesforce" />}
     </View>
   );
 }

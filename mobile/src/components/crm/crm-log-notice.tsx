@@ -41,7 +41,7 @@ export function CrmLogNotice({ session, state }: { session: Session; state: CrmL
     case 'failed':
       return (
         <>
-          <Notice tone="danger" message={`Not logged. ${reason}`} />
+          <Notice tone="danger" message={`Not logged to ${contactName ?? 'CRM'}. ${reason}`} />
           {errorDetail !== null && <QuotedReply caption="Salesforce said" text={errorDetail} />}
         </>
       );

@@ -34,7 +34,7 @@ export function EmailMatches({ email, onChoose }: EmailMatchesProps) {
         {matches.map((contact) => (
           <ContactRow
             key={contact.id}
-            contact={contact}
+            contact={{ ...contact, email: null }}
             trailing={
               <Button
                 variant="plain"

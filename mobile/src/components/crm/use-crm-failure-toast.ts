@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { useWorkspace } from '@/hooks/use-workspace';
 import { logFailure } from '@/lib/async/log-failure';
-import { showToast } from '@/store/toast-store';
+import { dismissToast, showToast, type Toast, useToastStore } from '@/store/toast-store';
 
 /** A client may be looking at these screens. */
 const MEETING_PATHS = ['/present', '/end-meeting'];
@@ -24,10 +24,14 @@ export function useCrmFailureToast(): void {
       crmLogs.markFailureSeen(id).catch(logFailure);
       return;
     }
-    showToast({
+    const toast: Toast = {
       tone: 'danger',
       message: `Your meeting with ${contactName} wasn’t logged to CRM.`,
       action: { label: 'View', onPress: () => router.push(`/meetings/${id}`) },
-    });
+    };
+    showToast(toast);
+    return () => {
+      if (useToastStore.getState().toast === toast) dismissToast();
+    };
   }, [crmLogs, id, contactName, isInMeeting, isSummaryOpen]);
 }

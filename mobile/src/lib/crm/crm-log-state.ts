@@ -9,7 +9,7 @@ export interface CrmLogState {
   status: CrmLogStatus;
   errorCode: ErrorCode | null;
   errorDetail: string | null;
-  /** The contact of the server's request, if this phone knows of one. */
+  /** The contact that the server's result concerns, if this phone knows of one. */
   contactName: string | null;
   /** False while the server may be logging to the current contact, and once it has. */
   canChangeContact: boolean;
@@ -33,7 +33,8 @@ export function getCrmLogState(
   };
   if (session.crmLogged || request?.status === 'logged') return { ...state, status: 'logged' };
   if (item?.status === 'failed') {
-    return { ...state, status: 'failed', errorCode: item.errorCode, canChangeContact: true };
+    const { errorCode } = item;
+    return { ...state, status: 'failed', errorCode, contactName: null, canChangeContact: true };
   }
   if (item) {
     const canChangeContact = item.operation.type === 'create' && !item.isAttempted;
