@@ -4,8 +4,10 @@ const FAULT_HANDLERS = {
   maintenance(_request, response) {
     response.status(503).type('html').send('<html><h1>We are down for maintenance.</h1></html>');
   },
-  /** Neither carries out the request nor answers it. */
-  hang: () => undefined,
+  'limit-exceeded'(_request, response) {
+    const message = 'TotalRequests Limit exceeded.';
+    response.status(403).json([{ errorCode: 'REQUEST_LIMIT_EXCEEDED', message }]);
+  },
   /** Closes the connection without carrying out the request. */
   'lost-request'(request) {
     request.socket.destroy();
