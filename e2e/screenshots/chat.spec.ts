@@ -54,6 +54,7 @@ test('chats, threads and groups', async ({ page, server, organisation }) => {
     daysAgo: 2,
     minutesAgo: 120 - index,
     text: `Site visit ${index + 1}`,
+    isUnread: index >= 90,
   }));
   await seedConversation(server, admin, { kind: 'direct', userId: rep.id }, history);
   await getCollection(server.firestore, 'users').doc(admin.id).update({ active: false });
@@ -84,8 +85,9 @@ test('chats, threads and groups', async ({ page, server, organisation }) => {
   await openTab(page, 'Messages');
   await capture('list');
   await openChat(page, admin.displayName);
-  await expect(getVisibleText(page, 'Site visit 120').last()).toBeInViewport();
   await capture('deactivated');
+  await expect(getVisibleText(page, 'New messages')).toBeInViewport();
+  await expect(getButton(page, 'Jump to the newest message')).toBeVisible();
   await page.mouse.move(200, 400);
   await expect(async () => {
     await page.mouse.wheel(0, -900);
