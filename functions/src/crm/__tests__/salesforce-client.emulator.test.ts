@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
-import { connectTestSalesforce } from '../../../test-support/test-salesforce';
+import { connectTestSalesforce, startTestSalesforce } from '../../../test-support/test-salesforce';
 import { createTestServer } from '../../../test-support/test-server';
 import { getConnections } from '../connection/connection-records';
 import { maintainCrmConnections } from '../connection/maintain-connections';
@@ -65,6 +65,12 @@ test('refreshes only once when the 401 repeats', async () => {
 
   await expect(queryUsers()).rejects.toMatchObject({ code: 'crm-unavailable' });
   expect(countRefreshes()).toBe(1);
+});
+
+test('a connection survives a restart of the stand-in', async () => {
+  await startTestSalesforce(server);
+
+  expect(await queryUsers()).toHaveProperty('records');
 });
 
 describe('with an expired session', () => {
