@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { SignOutDialog } from '@/components/account/sign-out-dialog';
-import { SalesforceRow } from '@/components/salesforce/salesforce-row';
+import { OrganisationGroup } from '@/components/settings/organisation-group';
 import { SyncBadge } from '@/components/sync/sync-badge';
 import { Avatar } from '@/components/ui/avatar';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -29,7 +29,7 @@ const ROLE_NAMES: Record<Role, string> = {
 
 export function SettingsScreen() {
   const workspace = useWorkspace();
-  const { user, organisation } = useStore(workspace.context.profile);
+  const { user } = useStore(workspace.context.profile);
   const preferences = useStore(workspace.preferences.store);
   const downloadedBytes = sumDownloadSizes(useInstalledVersions());
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
@@ -79,11 +79,7 @@ export function SettingsScreen() {
             onChange={(notifiesOnEmailView) => changePreferences({ notifiesOnEmailView })}
           />
         </RowGroup>
-        <SectionHeader title="Organisation" />
-        <RowGroup>
-          <Row leading={<IconTile icon="briefcase" />} title={organisation.name} />
-          {user.role === 'admin' && <SalesforceRow />}
-        </RowGroup>
+        <OrganisationGroup />
         <RowGroup>
           <Row
             leading={<IconTile icon="log-out" tone="danger" />}
