@@ -1,0 +1,1 @@
+export { AdminNavigator as default } from '@/components/admin/admin-navigator';
