@@ -7,6 +7,7 @@ const TRANSFORMED_PACKAGES = [
   '@?firebase',
   '@noble',
   '@shopify/flash-list',
+  'gifted-charts-core',
   'p-limit',
   'yocto-queue',
 ];

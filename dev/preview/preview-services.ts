@@ -16,6 +16,7 @@ import { previewDocumentPicker } from './stand-ins/document-picker';
 import { loadPreviewFileStore } from './stand-ins/file-store';
 import { enforceAirplaneMode, previewNetworkMonitor } from './stand-ins/network';
 import { PreviewPdfView } from './stand-ins/pdf-view';
+import { previewShareSheet } from './stand-ins/share-sheet';
 import { previewUrlOpener } from './stand-ins/url-opener';
 import { PREVIEW_POLICY, PreviewWebView } from './stand-ins/web-view';
 
@@ -45,6 +46,7 @@ export async function loadPreviewServices(): Promise<Services> {
     },
     haptics: { play: () => undefined },
     urlOpener: previewUrlOpener,
+    shareSheet: previewShareSheet,
     clock: systemClock,
     ids: nativeIdGenerator,
   };

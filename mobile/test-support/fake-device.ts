@@ -41,6 +41,7 @@ export class FakeDevice {
   readonly lifecycle = createStore(() => ({ isForeground: true }));
   readonly playedHaptics: string[] = [];
   readonly openedUrls: string[] = [];
+  readonly sharedFiles: { name: string; text: string }[] = [];
   /** The open Firestore listeners, each with the path prefix that it watches. */
   readonly listeners = new Map<() => void, string>();
   /** The stored sign-in token. */
@@ -148,6 +149,13 @@ export class FakeDevice {
       },
       haptics: { play: (feedback) => void this.playedHaptics.push(feedback) },
       urlOpener: { openUrl: async (url) => void this.openedUrls.push(url) },
+      shareSheet: {
+        shareCsvFile: async ({ uri, name }) => {
+          const [, bytes] = [...this.files].find(([path]) => uri.endsWith(path)) ?? [];
+          if (!bytes) throw new Error(`no file exists at ${uri}`);
+          this.sharedFiles.push({ name, text: bytes.toString() });
+        },
+      },
       clock: {
         getTime: () => Date.now() + this.clockOffsetMs,
         getMonotonicTime: () => performance.now(),

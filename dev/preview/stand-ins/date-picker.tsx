@@ -5,14 +5,21 @@ import type { DatePickerProps } from '@/services/date-picker';
 
 const INPUT_FORMAT = 'yyyy-MM-dd';
 
-export function PreviewDatePicker({ value, minimumDate, colorScheme, onChange }: DatePickerProps) {
+export function PreviewDatePicker({
+  value,
+  minimumDate,
+  maximumDate,
+  colorScheme,
+  onChange,
+}: DatePickerProps) {
   const colors = palettes[colorScheme];
   return (
     <input
       type="date"
       aria-label="Date"
       defaultValue={format(value, INPUT_FORMAT)}
-      min={format(minimumDate, INPUT_FORMAT)}
+      min={minimumDate && format(minimumDate, INPUT_FORMAT)}
+      max={maximumDate && format(maximumDate, INPUT_FORMAT)}
       onChange={({ target }) => {
         if (target.value && target.validity.valid) onChange(parseISO(target.value));
       }}

@@ -2,7 +2,8 @@ import type { ComponentType } from 'react';
 
 export interface DatePickerProps {
   value: Date;
-  minimumDate: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
   colorScheme: 'light' | 'dark';
   accentColor: string;
   onChange: (date: Date) => void;

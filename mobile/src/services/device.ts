@@ -77,6 +77,11 @@ export interface UrlOpener {
   openUrl(url: string): Promise<void>;
 }
 
+export interface ShareSheet {
+  /** Resolves when the sheet closes. On Android, the receiving app can read the file later. */
+  shareCsvFile(file: { uri: string; name: string }): Promise<void>;
+}
+
 export interface Haptics {
   play(feedback: 'selection' | 'success' | 'error'): void;
 }

@@ -14,6 +14,7 @@ import type {
   IdGenerator,
   KeyValueStore,
   NetworkMonitor,
+  ShareSheet,
   UrlOpener,
 } from './device';
 import type { FileStore } from './file-store';
@@ -38,6 +39,7 @@ export interface Services {
   display: Display;
   haptics: Haptics;
   urlOpener: UrlOpener;
+  shareSheet: ShareSheet;
   clock: Clock;
   ids: IdGenerator;
 }

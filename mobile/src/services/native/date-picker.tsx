@@ -6,12 +6,13 @@ import type { DatePickerProps } from '../date-picker';
 export function NativeDatePicker({
   value,
   minimumDate,
+  maximumDate,
   colorScheme,
   accentColor,
   onChange,
   onClose,
 }: DatePickerProps) {
-  const dateProps = { mode: 'date', value, minimumDate } as const;
+  const dateProps = { mode: 'date', value, minimumDate, maximumDate } as const;
   if (Platform.OS === 'ios') {
     return (
       <DateTimePicker

@@ -19,6 +19,7 @@ import { nativeKeyValueStore } from './key-value-store';
 import { createNativeNetworkMonitor } from './network-monitor';
 import { NativePdfView } from './pdf-view';
 import { nativeSecureStore } from './secure-store';
+import { nativeShareSheet } from './share-sheet';
 import { nativeUrlOpener } from './url-opener';
 import { NativeWebView } from './web-view';
 
@@ -45,6 +46,7 @@ export function createNativeServices(firebaseClients: FirebaseClients): Services
     display: nativeDisplay,
     haptics: nativeHaptics,
     urlOpener: nativeUrlOpener,
+    shareSheet: nativeShareSheet,
     clock: systemClock,
     ids: nativeIdGenerator,
   };
