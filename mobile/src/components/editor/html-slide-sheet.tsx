@@ -3,23 +3,17 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field-error';
-import { Icon } from '@/components/ui/icon';
 import type { ModalProps } from '@/components/ui/modal-frame';
 import { Notice } from '@/components/ui/notice';
+import { RadioRow } from '@/components/ui/radio-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Sheet } from '@/components/ui/sheet';
-import { ToggleRow, type ToggleRowProps } from '@/components/ui/toggle-row';
 import { useDraftEditor } from '@/hooks/use-draft-editor';
 import { useManifest } from '@/hooks/use-media';
 import type { DocumentSummary } from '@/lib/content/catalogue-records';
 import { getDocumentContent } from '@/lib/content/content-item';
 import { setEntryFile, updateSlide } from '@/lib/editor/draft-content';
-
-function RadioRow(props: ToggleRowProps) {
-  const indicator = props.isChecked && <Icon name="check" color="accent" />;
-  return <ToggleRow role="radio" indicator={indicator} {...props} />;
-}
 
 interface HtmlSlideSheetProps extends ModalProps {
   slide: PageDraftSlide;

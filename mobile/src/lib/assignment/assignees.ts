@@ -55,8 +55,11 @@ export function listAssignees(teams: Team[], users: User[], assignment: Assignme
   return [...sortAssignees(teamAssignees, assignment), ...sortAssignees(userAssignees, assignment)];
 }
 
-/** Keeps the assignees whose name or email contains every word of `query`. */
-export function searchAssignees(assignees: Assignee[], query: string): Assignee[] {
+/** Keeps the items whose folded `searchText` contains every word of `query`. */
+export function searchAssignees<Item extends { searchText: string }>(
+  assignees: Item[],
+  query: string,
+): Item[] {
   const words = foldText(query).split(/\s+/);
   return assignees.filter(({ searchText }) => words.every((word) => searchText.includes(word)));
 }
