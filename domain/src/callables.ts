@@ -20,6 +20,7 @@ import { documentSchema } from './records/document';
 import { emailSendSchema } from './records/email-send';
 import { organisationSchema, userSchema } from './records/organisation';
 import { presentationSchema, publishableContentSchema } from './records/presentation';
+import { reportCallables } from './reports';
 
 const emptySchema = z.object({});
 
@@ -180,7 +181,7 @@ export const callables = {
 
   /**
    * Returns the caller's conversation, creating it if it is absent. The caller is a member of a new
-   * one. An existing group keeps its title and members.
+   * one. A new group omits inactive users, and an existing group keeps its title and members.
    */
   ensureConversation: {
     input: z.discriminatedUnion('kind', [
@@ -191,7 +192,6 @@ export const callables = {
         title: groupTitleSchema,
         memberIds: groupUserIdsSchema.min(1),
       }),
-      z.object({ kind: z.literal('team'), teamId: idSchema }),
     ]),
     output: z.object({ conversation: conversationSchema }),
   },
@@ -219,6 +219,8 @@ export const callables = {
 
   /** Deletes the credentials and revokes the grant. For administrators. */
   disconnectCrm: { input: emptySchema, output: crmConnectionSchema },
+
+  ...reportCallables,
 
   getServerTime: { input: emptySchema, output: z.object({ time: timestampSchema }) },
 

@@ -17,10 +17,17 @@ import type { TokenClaims } from '@/services/backend';
 
 import { createEmptyDocument, publishVersion } from './fake-content';
 import { ensureConversation, leaveGroup, updateGroup } from './fake-conversations';
-import { findCrmContactsByEmail, retryCrmLog, searchCrmContacts } from './fake-crm-logging';
 import { beginCrmConnection, disconnectCrm, getCrmConnection } from './fake-crm-connection';
+import { findCrmContactsByEmail, retryCrmLog, searchCrmContacts } from './fake-crm-logging';
 import { getEmailPreviewUrl, revokeEmailLink } from './fake-email-links';
 import { publishUpdate } from './fake-replacement';
+import {
+  getReport,
+  listAnswerValues,
+  listReportEmails,
+  listReportSessions,
+  rebuildReports,
+} from './fake-reports';
 import { restoreVersion } from './fake-restore';
 import { canRead } from './fake-rules';
 import { type FakeServer, SIGN_IN_CODE } from './fake-server';
@@ -216,6 +223,19 @@ const handlers: { [Name in CallableName]: Handler<Name> } = {
 
   disconnectCrm: (server, _input, claims) =>
     disconnectCrm(server, authenticateUser(server, claims)),
+
+  getReport: (server, input, claims) => getReport(server, authenticateUser(server, claims), input),
+
+  listAnswerValues: (server, input, claims) =>
+    listAnswerValues(server, authenticateUser(server, claims), input),
+
+  listReportSessions: (server, input, claims) =>
+    listReportSessions(server, authenticateUser(server, claims), input),
+
+  listReportEmails: (server, input, claims) =>
+    listReportEmails(server, authenticateUser(server, claims), input),
+
+  rebuildReports: (server, _input, claims) => rebuildReports(authenticateUser(server, claims)),
 
   getServerTime: () => ({ time: Date.now() }),
 

@@ -5,6 +5,7 @@ import { createTestServer, matchFailure } from '../../../test-support/test-serve
 
 const uploadKey = { documentId: 'a', uploadId: 'a' };
 const slide = { id: 'a', documentId: 'a', pageId: 'a', title: null, notes: null };
+const filter = { fromDay: '2026-01-01', toDay: '2026-01-30' };
 const MANAGER_INPUTS = {
   beginUpload: { ...uploadKey, title: 'Deck', folder: '', fileName: 'a.pdf', sizeBytes: 1 },
   completeUpload: uploadKey,
@@ -33,6 +34,11 @@ const INPUTS = {
   getCrmConnection: {},
   disconnectCrm: {},
   getServerTime: {},
+  getReport: { filter },
+  listAnswerValues: { filter, key: 'Budget' },
+  listReportSessions: { filter },
+  listReportEmails: { filter },
+  rebuildReports: {},
   ensureConversation: { kind: 'direct', userId: 'a' },
   updateGroup: { conversationId: 'a', addedUserIds: [] },
   leaveGroup: { conversationId: 'a' },
