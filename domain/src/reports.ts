@@ -99,7 +99,7 @@ export type Report = z.infer<typeof reportSchema>;
 const answerValueSchema = z.object({ value: z.string(), sessionCount: countSchema });
 export type AnswerValue = z.infer<typeof answerValueSchema>;
 
-const reportSessionSchema = sessionSchema
+export const reportSessionSchema = sessionSchema
   .pick({
     id: true,
     userId: true,
@@ -124,7 +124,7 @@ const reportSessionSchema = sessionSchema
   });
 export type ReportSession = z.infer<typeof reportSessionSchema>;
 
-const reportEmailSchema = emailSendSchema
+export const reportEmailSchema = emailSendSchema
   .pick({
     id: true,
     userId: true,

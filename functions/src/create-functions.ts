@@ -30,10 +30,15 @@ import {
   SWEEP_FUNCTION_TIMEOUT_SECONDS,
   sweepEmailDeliveries,
 } from './email/delivery/sweep-email-deliveries';
+import { redactIfErased, redactPersonalisationIfErased } from './erasure/redact-late-records';
+import { ERASURE_FUNCTION_TIMEOUT_SECONDS, runErasureJob } from './erasure/run-erasure-job';
 import { collectMedia } from './media/collection/collect-media';
 import { COLLECTION_FUNCTION_TIMEOUT_SECONDS } from './media/collection/deletion-marks';
 import { numberMessages } from './messages/number-messages';
 import { reconcileTeam, reconcileUserTeams } from './messages/team-conversations';
+import { deleteUserDevices } from './metrics/delete-user-devices';
+import { continueRebuild } from './reports/rebuild-reports';
+import { aggregateRecord } from './reports/sync-facts';
 import { createServerContext, type ServerContext } from './server-context';
 import type { ServerServices } from './server-services';
 import { sendViewNotification } from './share/tracking/view-notification';
@@ -107,8 +112,37 @@ export function createFunctions({
         reconcileUserTeams(getContext(), params.userId, data?.before.data(), data?.after.data()),
     ),
 
+    deleteUserDevices: onDocumentUpdated(
+      { ...triggerOptions, document: 'users/{userId}' },
+      ({ params, data }) =>
+        data?.after.get('active') === false && deleteUserDevices(getContext(), params.userId),
+    ),
+
     reconcileTeam: onDocumentWritten({ ...triggerOptions, document: 'teams/{teamId}' }, (event) =>
       reconcileTeam(getContext(), event.params.teamId),
+    ),
+
+    aggregateSession: onDocumentWritten(
+      { ...triggerOptions, document: 'sessions/{sessionId}' },
+      ({ params, data }) =>
+        aggregateRecord(getContext(), 'sessions', params.sessionId, {
+          before: data?.before.data(),
+          after: data?.after.data(),
+        }),
+    ),
+
+    aggregateEmailSend: onDocumentWritten(
+      { ...triggerOptions, document: 'emailSends/{sendId}' },
+      ({ params, data }) =>
+        aggregateRecord(getContext(), 'emailSends', params.sendId, {
+          before: data?.before.data(),
+          after: data?.after.data(),
+        }),
+    ),
+
+    continueReportRebuild: onDocumentWritten(
+      { ...triggerOptions, document: 'reportRebuilds/{orgId}', timeoutSeconds: 300 },
+      (event) => continueRebuild(getContext(), event.params.orgId),
     ),
 
     runConversionJob: onDocumentCreated(
@@ -157,6 +191,25 @@ export function createFunctions({
     sweepCrmLogJobs: onSchedule(
       { ...options, schedule: 'every 1 minutes', timeoutSeconds: 540 },
       () => sweepCrmLogJobs(getContext()),
+    ),
+
+    runErasureJob: onDocumentWritten(
+      {
+        ...triggerOptions,
+        document: 'erasureJobs/{erasureId}',
+        timeoutSeconds: ERASURE_FUNCTION_TIMEOUT_SECONDS,
+      },
+      (event) => runErasureJob(getContext(), event.params.erasureId),
+    ),
+
+    redactLateSession: onDocumentCreated(
+      { ...triggerOptions, document: 'sessions/{sessionId}' },
+      (event) => redactIfErased(getContext(), 'sessions', event.params.sessionId),
+    ),
+
+    redactLatePersonalisation: onDocumentCreated(
+      { ...triggerOptions, document: 'personalisations/{personalisationId}' },
+      (event) => redactPersonalisationIfErased(getContext(), event.params.personalisationId),
     ),
 
     propagateDocumentEdit: onDocumentUpdated(

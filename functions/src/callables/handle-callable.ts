@@ -29,14 +29,22 @@ import { beginUpload } from '../documents/begin-upload';
 import { cancelUpload } from '../documents/cancel-upload';
 import { completeUpload } from '../documents/complete-upload';
 import { deleteDocument } from '../documents/delete-document';
+import { eraseClient, listErasures } from '../erasure/erase-client';
+import { eraseMeeting, listMeetings } from '../erasure/meetings';
+import { previewErasure } from '../erasure/preview-erasure';
 import { getMediaUrls } from '../media/get-media-urls';
 import { ensureConversation } from '../messages/ensure-conversation';
 import { leaveGroup, updateGroup } from '../messages/groups';
+import { getSystemMetrics } from '../metrics/get-system-metrics';
 import { assignPresentation } from '../presentations/assign-presentation';
 import { publishPresentation } from '../presentations/publish-presentation';
 import { restoreVersion } from '../presentations/restore-version';
 import { setPresentationStatus } from '../presentations/set-presentation-status';
 import { updatePresentation } from '../presentations/update-presentation';
+import { getReport } from '../reports/get-report';
+import { listAnswerValues } from '../reports/list-answer-values';
+import { listReportEmails, listReportSessions } from '../reports/list-report-records';
+import { rebuildReports } from '../reports/rebuild-reports';
 import type { ServerContext } from '../server-context';
 import { getEmailPreviewUrl, revokeEmailLink } from '../share/link-callables';
 
@@ -86,6 +94,17 @@ const HANDLERS: { [Name in CallableName]: Handler<Name, CallableRequest> } = {
   searchCrmContacts: requireUser<'searchCrmContacts'>(searchCrmContacts),
   findCrmContactsByEmail: requireUser<'findCrmContactsByEmail'>(findCrmContactsByEmail),
   retryCrmLog: requireUser<'retryCrmLog'>(retryCrmLog),
+  getSystemMetrics: requireUser<'getSystemMetrics'>(getSystemMetrics),
+  previewErasure: requireUser<'previewErasure'>(previewErasure),
+  eraseClient: requireUser<'eraseClient'>(eraseClient),
+  listErasures: requireUser<'listErasures'>(listErasures),
+  eraseMeeting: requireUser<'eraseMeeting'>(eraseMeeting),
+  listMeetings: requireUser<'listMeetings'>(listMeetings),
+  getReport: requireUser<'getReport'>(getReport),
+  listAnswerValues: requireUser<'listAnswerValues'>(listAnswerValues),
+  listReportSessions: requireUser<'listReportSessions'>(listReportSessions),
+  listReportEmails: requireUser<'listReportEmails'>(listReportEmails),
+  rebuildReports: requireUser<'rebuildReports'>(rebuildReports),
   getServerTime: requireUser<'getServerTime'>(async (context) => ({ time: context.getTime() })),
   assignPresentation: requireUser<'assignPresentation'>(assignPresentation),
 };

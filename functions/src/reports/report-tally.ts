@@ -1,0 +1,108 @@
+import { type DayRange, getPreviousRange, isDayInRange, type ReportTotals } from '@deckroam/domain';
+
+import type { SendFact, SessionFact } from './facts';
+import { matchesRecord, type ReportScope } from './report-scope';
+import { type Sample, selectLatestSample } from './sample-sessions';
+
+export interface SlideTally {
+  presentationId: string;
+  slideHash: string;
+  sample: Sample;
+  sessionCount: number;
+  totalMs: number;
+  stopCount: number;
+}
+
+function createTotals(): ReportTotals {
+  return {
+    sessionCount: 0,
+    durationMs: 0,
+    outcomes: { positive: 0, neutral: 0, negative: 0, none: 0 },
+    emails: { sent: 0, delivered: 0, opened: 0, bounced: 0 },
+  };
+}
+
+function getOrCreate<Value>(map: Map<string, Value>, key: string, create: () => Value): Value {
+  const storedValue = map.get(key);
+  if (storedValue) return storedValue;
+  const value = create();
+  map.set(key, value);
+  return value;
+}
+
+function incrementCount(counts: Map<string, number>, key: string): void {
+  counts.set(key, (counts.get(key) ?? 0) + 1);
+}
+
+/** Sums facts, in any order, into the figures of `range` and the totals of the previous range. */
+export class ReportTally {
+  readonly totals = createTotals();
+  readonly previousTotals = createTotals();
+  readonly totalsByPresentation = new Map<string, ReportTotals>();
+  readonly totalsByUser = new Map<string, ReportTotals>();
+  readonly sessionCountsByDay = new Map<string, number>();
+  readonly sessionCountsByKey = new Map<string, number>();
+  /** By presentation id, then by slide hash: a slide id is unique only in its presentation. */
+  private readonly slides = new Map<string, Map<string, SlideTally>>();
+  private readonly previousRange: DayRange;
+
+  constructor(
+    private readonly scope: ReportScope,
+    private readonly range: DayRange,
+  ) {
+    this.previousRange = getPreviousRange(range);
+  }
+
+  addSession(sessionId: string, fact: SessionFact): void {
+    const [startedAt, userId, presentationId, outcome, lastSlideHash, views, answers] = fact;
+    if (!matchesRecord(this.scope, userId, [presentationId])) return;
+    const day = this.scope.getDay(startedAt);
+    const durationMs = views.reduce((total, [, ms]) => total + ms, 0);
+    for (const totals of this.listAffectedTotals(day, userId, [presentationId])) {
+      totals.sessionCount++;
+      totals.durationMs += durationMs;
+      totals.outcomes[outcome]++;
+    }
+    if (!isDayInRange(day, this.range)) return;
+
+    incrementCount(this.sessionCountsByDay, day);
+    for (const [key] of answers) incrementCount(this.sessionCountsByKey, key);
+    const sample = { sessionId, startedAt };
+    const slides = getOrCreate(this.slides, presentationId, () => new Map<string, SlideTally>());
+    for (const [slideHash, ms] of views) {
+      const slide = getOrCreate(slides, slideHash, () => ({
+        presentationId,
+        slideHash,
+        sample,
+        sessionCount: 0,
+        totalMs: 0,
+        stopCount: 0,
+      }));
+      slide.sample = selectLatestSample(slide.sample, sample);
+      slide.sessionCount++;
+      slide.totalMs += ms;
+      if (slideHash === lastSlideHash) slide.stopCount++;
+    }
+  }
+
+  addSend([sentAt, userId, presentationIds, status]: SendFact): void {
+    if (!matchesRecord(this.scope, userId, presentationIds)) return;
+    const day = this.scope.getDay(sentAt);
+    const selectedIds = presentationIds.filter((id) => this.scope.presentations.includes(id));
+    for (const totals of this.listAffectedTotals(day, userId, selectedIds)) totals.emails[status]++;
+  }
+
+  listSlides(): SlideTally[] {
+    return [...this.slides.values()].flatMap((slides) => [...slides.values()]);
+  }
+
+  private listAffectedTotals(day: string, userId: string, presentationIds: string[]) {
+    if (isDayInRange(day, this.previousRange)) return [this.previousTotals];
+    if (!isDayInRange(day, this.range)) return [];
+    return [
+      this.totals,
+      getOrCreate(this.totalsByUser, userId, createTotals),
+      ...presentationIds.map((id) => getOrCreate(this.totalsByPresentation, id, createTotals)),
+    ];
+  }
+}

@@ -1,0 +1,82 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import {
+  type DocumentData,
+  type DocumentSnapshot,
+  FieldValue,
+  type Firestore,
+} from 'firebase-admin/firestore';
+
+import {
+  type FactLocation,
+  getGroupId,
+  getLocationReference,
+  getPageGroup,
+  measureFactBytes,
+} from './fact-pages';
+import { createFact, type SourceCollection } from './facts';
+import { PageChanges } from './page-changes';
+import type { ServerContext } from '../server-context';
+
+/** Replaces the fact at `oldLocation` with that of `record`, and returns the new location. */
+async function replaceFact(
+  changes: PageChanges,
+  collection: SourceCollection,
+  record: DocumentSnapshot,
+  oldLocation: FactLocation | undefined,
+): Promise<FactLocation | null> {
+  if (oldLocation) {
+    changes.setFact(oldLocation.page, record.id, FieldValue.delete(), -oldLocation.sizeBytes);
+  }
+  const fact = createFact(collection, record.data());
+  if (!fact) return null;
+
+  const [time, userId] = fact;
+  const group = getPageGroup(record.get('orgId'), userId, time);
+  const json = JSON.stringify(fact);
+  const sizeBytes = measureFactBytes(record.id, json);
+  const fitsOldLocation =
+    oldLocation &&
+    getGroupId(oldLocation.page) === getGroupId(group) &&
+    sizeBytes <= oldLocation.sizeBytes;
+  const page = fitsOldLocation ? oldLocation.page : await changes.findOpenPage(group);
+  changes.setFact(page, record.id, json, sizeBytes);
+  return { page, sizeBytes };
+}
+
+/**
+ * Makes the stored facts of `recordIds` match the records as they are now. The transaction locks
+ * each record and its location but reads no page, so only calls for the same record contend.
+ */
+export function syncFacts(
+  firestore: Firestore,
+  collection: SourceCollection,
+  recordIds: string[],
+): Promise<void> {
+  const recordReferences = recordIds.map((id) => firestore.collection(collection).doc(id));
+  const locationReferences = recordIds.map((id) => getLocationReference(firestore, collection, id));
+  return firestore.runTransaction(async (transaction) => {
+    const records = await transaction.getAll(...recordReferences);
+    const oldLocations = await transaction.getAll(...locationReferences);
+    const changes = new PageChanges(firestore, collection);
+    for (const [index, record] of records.entries()) {
+      const oldLocation = oldLocations[index]?.data();
+      const location = await replaceFact(changes, collection, record, oldLocation);
+      const reference = getLocationReference(firestore, collection, record.id);
+      if (location) transaction.set(reference, location);
+      else if (oldLocation) transaction.delete(reference);
+    }
+    changes.write(transaction);
+  });
+}
+
+/** Handles a write trigger. `before` and `after` decide only whether the write affects reports. */
+export async function aggregateRecord(
+  { firestore }: ServerContext,
+  collection: SourceCollection,
+  recordId: string,
+  { before, after }: { before?: DocumentData; after?: DocumentData },
+): Promise<void> {
+  if (isDeepStrictEqual(createFact(collection, before), createFact(collection, after))) return;
+  await syncFacts(firestore, collection, [recordId]);
+}
