@@ -120,6 +120,10 @@ service cloud.firestore {
       allow read: if isMemberOf(resource.data.orgId);
     }
 
+    match /auditEvents/{eventId} {
+      allow read: if isMemberOf(resource.data.orgId) && request.auth.token.role == 'admin';
+    }
+
     match /documents/{documentId} {
       allow get: if isMember() && resource == null;
       allow read: if isMemberOf(resource.data.orgId)
@@ -295,11 +299,12 @@ service cloud.firestore {
       // The server checks the items and the address when it sends.
       function isValidEmailSend(send) {
         return hasFields(send, [
-            'id', 'orgId', 'userId', 'to', 'toName', 'subject', 'body', 'itemIds', 'items',
-            'sessionId', 'trackingToken', 'linkLifetimeDays', 'notifiesOnView', 'createdAt',
-            'status', 'errorCode', 'errorDetail', 'sentAt', 'opens', 'firstOpenedAt',
+            'id', 'orgId', 'userId', 'ownerId', 'to', 'toName', 'subject', 'body', 'itemIds',
+            'items', 'sessionId', 'trackingToken', 'linkLifetimeDays', 'notifiesOnView',
+            'createdAt', 'status', 'errorCode', 'errorDetail', 'sentAt', 'opens', 'firstOpenedAt',
             'linkExpiresAt', 'linkRevokedAt'
           ])
+          && send.ownerId == send.userId
           && isText(send.to, 254)
           && send.to == send.to.trim().lower()
           && isText(send.toName, 300)
@@ -320,7 +325,8 @@ service cloud.firestore {
       }
 
       allow get: if isOwnAbsentRecord(sendId);
-      allow read: if canReadMeetingRecord();
+      allow read: if isMemberOf(resource.data.orgId)
+        && (hasManagerRole() || resource.data.ownerId == request.auth.uid);
       allow create: if isOwnNewRecord(sendId) && isValidEmailSend(request.resource.data);
     }
 
@@ -410,9 +416,69 @@ service cloud.firestore {
       allow create, update: if isOwnValidMarker(request.resource.data);
     }
 
+    // Five minutes of tolerance. A phone whose clock is further off reads the server's time.
+    function isNotInFuture(time) {
+      return isCount(time) && time <= request.time.toMillis() + 300000;
+    }
+
+    match /devices/{deviceId} {
+      function isSafeCount(value) {
+        return isCount(value) && value <= 9007199254740991;
+      }
+
+      function hasValidFailures(device) {
+        let times = device.lastFailureTimes;
+        return isList(device.failures, 20)
+          && isNotInFuture(device.lastFailureAt)
+          && times.keys().hasOnly(['storage', 'access', 'media', 'refusal', 'internal'])
+          && isNotInFuture(times.get('storage', 0))
+          && isNotInFuture(times.get('access', 0))
+          && isNotInFuture(times.get('media', 0))
+          && isNotInFuture(times.get('refusal', 0))
+          && isNotInFuture(times.get('internal', 0));
+      }
+
+      function isValidDevice(device) {
+        return hasFields(device, [
+            'id', 'orgId', 'userId', 'model', 'system', 'appVersion', 'reportedAt', 'lastSyncedAt',
+            'status', 'assignedItemCount', 'readyItemCount', 'usedBytes', 'pendingItemCount',
+            'failedItemCount', 'failures', 'lastFailureAt', 'lastFailureTimes'
+          ])
+          && isText(device.model, 100)
+          && isText(device.system, 100)
+          && isText(device.appVersion, 100)
+          && isNotInFuture(device.reportedAt)
+          && device.reportedAt >= request.time.toMillis() - 300000
+          && (device.lastSyncedAt == null || isNotInFuture(device.lastSyncedAt))
+          && device.status in ['ready', 'not-ready', 'signed-out']
+          && isSafeCount(device.assignedItemCount)
+          && isSafeCount(device.readyItemCount)
+          && isSafeCount(device.usedBytes)
+          && isSafeCount(device.pendingItemCount)
+          && isSafeCount(device.failedItemCount)
+          && hasValidFailures(device);
+      }
+
+      allow get: if isMember() && request.auth.token.role == 'admin' && resource == null;
+      allow read: if isMemberOf(resource.data.orgId) && request.auth.token.role == 'admin';
+      allow create, update: if isOwnNewRecord(deviceId) && isValidDevice(request.resource.data);
+    }
+
+    match /userActivities/{userId} {
+      allow create, update: if isMemberOf(request.resource.data.orgId)
+        && request.auth.uid == userId
+        && hasFields(request.resource.data, ['id', 'orgId', 'lastSyncedAt'])
+        && request.resource.data.id == userId
+        && isNotInFuture(request.resource.data.lastSyncedAt);
+    }
+
     match /emailActivities/{sendId} {
-      allow get: if isOwnAbsentRecord(sendId);
-      allow read: if canReadMeetingRecord();
+      function ownsLink() {
+        return getRecord('emailSends', sendId).ownerId == request.auth.uid;
+      }
+
+      allow get: if isOwnAbsentRecord(sendId) || (isMember() && resource == null && ownsLink());
+      allow read: if isMemberOf(resource.data.orgId) && (hasManagerRole() || ownsLink());
     }
   }
 }

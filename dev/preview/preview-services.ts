@@ -32,6 +32,7 @@ export async function loadPreviewServices(): Promise<Services> {
     keyValueStore: nativeKeyValueStore,
     network: previewNetworkMonitor,
     lifecycle: nativeAppLifecycle,
+    deviceInfo: { model: 'Browser preview', system: 'Web', appVersion: 'development' },
     deviceLock: previewDeviceLock,
     contacts: previewContacts,
     documentPicker: previewDocumentPicker,
@@ -41,6 +42,9 @@ export async function loadPreviewServices(): Promise<Services> {
     sandboxPolicy: PREVIEW_POLICY,
     // A desktop browser has no orientation lock, navigation bar or vibrator.
     display: {
+      setAppearance(appearance) {
+        document.documentElement.style.colorScheme = appearance === 'system' ? '' : appearance;
+      },
       enterPresentMode: () => Promise.resolve(),
       exitPresentMode: () => Promise.resolve(),
     },

@@ -2,6 +2,7 @@ import type { Presentation } from '@deckroam/domain';
 import { assignDocument } from '@deckroam/functions/documents/assign-document';
 import type { ServerContext } from '@deckroam/functions/server-context';
 
+import { seedAdministration } from './administration';
 import { importDeck, publishDeck } from './content';
 import { BATTERY_STORAGE } from './decks/battery-storage';
 import { COMMERCIAL_SOLAR } from './decks/commercial-solar';
@@ -12,6 +13,7 @@ import { SAVINGS_OUTLOOK } from './decks/savings-outlook';
 import { REVISED_SERVICE_PLANS, SERVICE_PLANS } from './decks/service-plans';
 import { seedDemoConversations } from './demo-conversations';
 import { DEMO_EMAILS } from './demo-emails';
+import { seedDevices } from './devices';
 import { seedEmail } from './emails';
 import { DEMO_ORGANISATION, EMPTY_ORGANISATION, seedOrganisation } from './organisations';
 import { publishSavingsReview } from './savings-review';
@@ -105,6 +107,7 @@ export async function seedBackend(context: ServerContext): Promise<void> {
   await seedOrganisation(context, EMPTY_ORGANISATION);
   const organisation = await seedOrganisation(context, DEMO_ORGANISATION);
   const { admin, manager, rep, team, teams } = organisation;
+  await seedAdministration(context, admin, team.id);
   await connectOrganisation(context, admin);
   await publishSavingsReview(context, manager, [team.id]);
 
@@ -132,5 +135,6 @@ export async function seedBackend(context: ServerContext): Promise<void> {
       await seedEmail(context, { user: rep, presentation, deck }, email);
     }
   }
+  await seedDevices(context, organisation.members);
   await seedDemoConversations(context, organisation, presentations);
 }

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
+import { administrationCallables } from './administration-callables';
 import { crmAppSettingsSchema, crmConnectionSchema } from './crm-connection';
+import { erasureCallables } from './erasure';
 import {
   countSchema,
   createTextSchema,
@@ -21,6 +23,7 @@ import { emailSendSchema } from './records/email-send';
 import { organisationSchema, userSchema } from './records/organisation';
 import { presentationSchema, publishableContentSchema } from './records/presentation';
 import { reportCallables } from './reports';
+import { systemMetricsSchema } from './system-metrics';
 
 const emptySchema = z.object({});
 
@@ -46,6 +49,8 @@ export type MediaRequest = z.infer<typeof mediaRequestSchema>;
  * is `{ code: ErrorCode }`. Except for sign-in, repeating a call has no further effect.
  */
 export const callables = {
+  ...administrationCallables,
+
   /** Answers the same for a known and an unknown address. */
   requestSignInCode: { input: z.object({ email: emailSchema }), output: emptySchema },
 
@@ -147,13 +152,13 @@ export const callables = {
     output: z.object({ presentation: presentationSchema }),
   },
 
-  /** Stops serving the link for good. For the sender or an administrator. */
+  /** Stops serving the link for good. For its owner or an administrator. */
   revokeEmailLink: {
     input: z.object({ sendId: idSchema }),
     output: z.object({ emailSend: emailSendSchema }),
   },
 
-  /** Returns the sender a short-lived URL of the client's page that counts and stores nothing. */
+  /** Returns the link's owner a short-lived URL of the client's page that counts and stores nothing. */
   getEmailPreviewUrl: {
     input: z.object({ sendId: idSchema }),
     output: z.object({ url: z.string() }),
@@ -221,6 +226,11 @@ export const callables = {
   disconnectCrm: { input: emptySchema, output: crmConnectionSchema },
 
   ...reportCallables,
+
+  /** For administrators. */
+  getSystemMetrics: { input: emptySchema, output: systemMetricsSchema },
+
+  ...erasureCallables,
 
   getServerTime: { input: emptySchema, output: z.object({ time: timestampSchema }) },
 

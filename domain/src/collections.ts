@@ -1,7 +1,9 @@
 import type { z } from 'zod';
 
+import { auditEventSchema } from './records/audit-event';
 import { conversationSchema, messageSchema, readMarkerSchema } from './records/conversation';
 import { crmLogRequestSchema } from './records/crm';
+import { deviceSchema, userActivitySchema } from './records/device';
 import { documentSchema } from './records/document';
 import { emailActivitySchema } from './records/email-activity';
 import { emailSendSchema } from './records/email-send';
@@ -19,6 +21,7 @@ const schemas = {
   organisations: organisationSchema,
   users: userSchema,
   teams: teamSchema,
+  auditEvents: auditEventSchema,
   documents: documentSchema,
   presentationDrafts: presentationDraftSchema,
   presentations: presentationSchema,
@@ -32,6 +35,8 @@ const schemas = {
   conversations: conversationSchema,
   messages: messageSchema,
   readMarkers: readMarkerSchema,
+  devices: deviceSchema,
+  userActivities: userActivitySchema,
 };
 
 /** A Firestore collection that clients can read. Every record stores its own `id`. */

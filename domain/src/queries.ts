@@ -81,7 +81,7 @@ export function createSessionsQuery(user: User): RecordQuery<'sessions'> {
 export function createEmailSendsQuery(user: User): RecordQuery<'emailSends'> {
   return {
     collection: 'emailSends',
-    allOf: [matchOrganisation(user), ['userId', '==', user.id]],
+    allOf: [matchOrganisation(user), ['ownerId', '==', user.id]],
     orderBy: { field: 'createdAt', direction: 'desc' },
   };
 }
@@ -124,4 +124,28 @@ export function createTeamsQuery(user: User): RecordQuery<'teams'> {
 
 export function createActiveUsersQuery(user: User): RecordQuery<'users'> {
   return { collection: 'users', allOf: [matchOrganisation(user), ['active', '==', true]] };
+}
+
+/** Includes invited, deactivated and deleted users: see `getUserStatus`. */
+export function createUsersQuery(user: User): RecordQuery<'users'> {
+  return { collection: 'users', allOf: [matchOrganisation(user)] };
+}
+
+/** For administrators. */
+export function createAuditEventsQuery(user: User): RecordQuery<'auditEvents'> {
+  return {
+    collection: 'auditEvents',
+    allOf: [matchOrganisation(user)],
+    orderBy: { field: 'createdAt', direction: 'desc' },
+  };
+}
+
+export type DeviceFilter = 'all' | 'not-ready' | 'failed';
+
+/** For administrators. `failed` only orders by the last failure: the caller stops at an old one. */
+export function createDevicesQuery(user: User, filter: DeviceFilter): RecordQuery<'devices'> {
+  const allOf = [matchOrganisation(user)];
+  if (filter === 'not-ready') allOf.push(['status', '==', 'not-ready']);
+  const field = filter === 'failed' ? 'lastFailureAt' : 'reportedAt';
+  return { collection: 'devices', allOf, orderBy: { field, direction: 'desc' } };
 }

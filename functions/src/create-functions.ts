@@ -39,9 +39,11 @@ import { reconcileTeam, reconcileUserTeams } from './messages/team-conversations
 import { deleteUserDevices } from './metrics/delete-user-devices';
 import { continueRebuild } from './reports/rebuild-reports';
 import { aggregateRecord } from './reports/sync-facts';
+import { runCleanupJob } from './organisations/cleanup-jobs';
 import { createServerContext, type ServerContext } from './server-context';
 import type { ServerServices } from './server-services';
 import { sendViewNotification } from './share/tracking/view-notification';
+import { sendInvitation } from './users/send-invitation';
 import { createWebApp } from './web/create-web-app';
 
 export interface FunctionsOptions {
@@ -79,6 +81,16 @@ export function createFunctions({
     sendSignInCode: onDocumentCreated(
       { ...triggerOptions, document: 'signInRequests/{requestId}' },
       (event) => sendSignInCode(getContext(), event.params.requestId),
+    ),
+
+    sendInvitation: onDocumentCreated(
+      { ...triggerOptions, document: 'invitationEmails/{emailId}', concurrency: 8 },
+      (event) => sendInvitation(getContext(), event.params.emailId),
+    ),
+
+    runCleanupJob: onDocumentCreated(
+      { ...triggerOptions, document: 'cleanupJobs/{jobId}', timeoutSeconds: 540 },
+      (event) => runCleanupJob(getContext(), event.params.jobId),
     ),
 
     deliverEmail: onDocumentCreated(

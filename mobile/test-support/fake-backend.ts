@@ -12,6 +12,7 @@ import { evaluateQuery } from './evaluate-query';
 import { handleCall } from './fake-callables';
 import { deliverMessage } from './fake-conversations';
 import type { FakeDevice } from './fake-device';
+import { hasValidReportTime } from './fake-metrics';
 import { canCreateMessage, canQuery, canRead, canWrite } from './fake-rules';
 
 function assertAllowed(isAllowed: boolean): void {
@@ -120,6 +121,7 @@ export function createFakeBackend(device: FakeDevice): Backend {
           return;
         }
         assertAllowed(canWrite(server, claims, collection, record.id));
+        assertAllowed(hasValidReportTime(collection, record));
         server.setRecord(collection, record);
       }),
 

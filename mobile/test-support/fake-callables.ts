@@ -15,11 +15,20 @@ import {
 
 import type { TokenClaims } from '@/services/backend';
 
+import { createAdministrationHandlers } from './fake-administration';
 import { createEmptyDocument, publishVersion } from './fake-content';
 import { ensureConversation, leaveGroup, updateGroup } from './fake-conversations';
 import { beginCrmConnection, disconnectCrm, getCrmConnection } from './fake-crm-connection';
 import { findCrmContactsByEmail, retryCrmLog, searchCrmContacts } from './fake-crm-logging';
 import { getEmailPreviewUrl, revokeEmailLink } from './fake-email-links';
+import {
+  eraseClient,
+  eraseMeeting,
+  listErasures,
+  listMeetings,
+  previewErasure,
+} from './fake-erasure';
+import { getSystemMetrics } from './fake-metrics';
 import { publishUpdate } from './fake-replacement';
 import {
   getReport,
@@ -84,6 +93,8 @@ function listReadableHashes(server: FakeServer, user: User, source: MediaSource)
 }
 
 const handlers: { [Name in CallableName]: Handler<Name> } = {
+  ...createAdministrationHandlers(authenticateUser),
+
   requestSignInCode(server, { email }) {
     server.signInCodes.set(email, SIGN_IN_CODE);
     return {};
@@ -95,7 +106,9 @@ const handlers: { [Name in CallableName]: Handler<Name> } = {
       throw new AppError('sign-in-code-invalid', 'code is wrong or used');
     }
     server.signInCodes.delete(email);
-    return issueCredentials(server, user);
+    const acceptedUser =
+      user.invitedAt === null ? user : server.updateRecord('users', user.id, { invitedAt: null });
+    return issueCredentials(server, acceptedUser);
   },
 
   exchangeToken: (server, _input, claims) => issueCredentials(server, identifyUser(server, claims)),
@@ -236,6 +249,27 @@ const handlers: { [Name in CallableName]: Handler<Name> } = {
     listReportEmails(server, authenticateUser(server, claims), input),
 
   rebuildReports: (server, _input, claims) => rebuildReports(authenticateUser(server, claims)),
+
+  getSystemMetrics: (server, _input, claims) =>
+    getSystemMetrics(server, authenticateUser(server, claims)),
+
+  previewErasure: (server, { address }, claims) =>
+    previewErasure(server, authenticateUser(server, claims), address),
+
+  eraseClient: (server, input, claims) => ({
+    erasure: eraseClient(server, authenticateUser(server, claims), input),
+  }),
+
+  listErasures: (server) => ({ erasures: listErasures(server) }),
+
+  eraseMeeting(server, { sessionId }, claims) {
+    eraseMeeting(server, authenticateUser(server, claims), sessionId);
+    return {};
+  },
+
+  listMeetings: (server, input, claims) => ({
+    meetings: listMeetings(server, authenticateUser(server, claims), input),
+  }),
 
   getServerTime: () => ({ time: Date.now() }),
 

@@ -6,7 +6,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { TokenClaims } from '@/services/backend';
 import type { DatePickerProps } from '@/services/date-picker';
-import type { NetworkState, PhoneContact, PickedFile } from '@/services/device';
+import type { Appearance, NetworkState, PhoneContact, PickedFile } from '@/services/device';
 import type { Services } from '@/services/services';
 
 import { createFakeBackend } from './fake-backend';
@@ -39,6 +39,8 @@ export class FakeDevice {
   readonly files = new Map<string, Buffer>();
   readonly network = createStore<NetworkState>(() => ({ isConnected: true, isMetered: false }));
   readonly lifecycle = createStore(() => ({ isForeground: true }));
+  /** False under a system prompt and in the app switcher, as well as in the background. */
+  readonly activity = createStore(() => ({ isActive: true }));
   readonly playedHaptics: string[] = [];
   readonly openedUrls: string[] = [];
   readonly sharedFiles: { name: string; text: string }[] = [];
@@ -52,7 +54,9 @@ export class FakeDevice {
   clockOffsetMs = 0;
   isLockEnrolled = true;
   isUnlockAccepted = true;
+  unlockPromptCount = 0;
   isInPresentMode = false;
+  appearance: Appearance = 'system';
   /** What the contact picker returns. `denied` refuses the permission. */
   pickedContact: PhoneContact | 'denied' | null = null;
   /** The props of the date picker that rendered last. A test chooses a date with `onChange`. */
@@ -72,6 +76,7 @@ export class FakeDevice {
 
   setForeground(isForeground: boolean): void {
     this.lifecycle.setState({ isForeground });
+    this.activity.setState({ isActive: isForeground });
   }
 
   countListeners(collection: string): number {
@@ -118,10 +123,16 @@ export class FakeDevice {
       lifecycle: {
         subscribe: (listener) =>
           this.lifecycle.subscribe(({ isForeground }) => listener(isForeground)),
+        subscribeToActivity: (listener) =>
+          this.activity.subscribe(({ isActive }) => listener(isActive)),
       },
+      deviceInfo: { model: 'Test Phone', system: 'Test OS 1', appVersion: '1.0.0' },
       deviceLock: {
         isEnrolled: async () => this.isLockEnrolled,
-        authenticate: async () => this.isUnlockAccepted,
+        authenticate: async () => {
+          this.unlockPromptCount += 1;
+          return this.isUnlockAccepted;
+        },
       },
       contacts: {
         pickContact: async () => {
@@ -144,6 +155,7 @@ export class FakeDevice {
         return null;
       },
       display: {
+        setAppearance: (appearance) => void (this.appearance = appearance),
         enterPresentMode: async () => void (this.isInPresentMode = true),
         exitPresentMode: async () => void (this.isInPresentMode = false),
       },

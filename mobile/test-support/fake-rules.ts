@@ -39,6 +39,7 @@ export function canRead(
   if (collection === 'users' && id === claims.userId) return true;
   const user = findMember(server, claims);
   if (!user) return false;
+  if (collection === 'devices') return user.role === 'admin';
   if (collection === 'presentationDrafts') return id.startsWith(`${user.id}_`);
   if (collection === 'readMarkers') return id.startsWith(`${user.id}_`);
   if (collection === 'conversations') {
@@ -49,8 +50,11 @@ export function canRead(
     const message = server.getRecord(collection, id);
     return message !== null && isInConversation(server, user, message.conversationId);
   }
+  if (collection === 'auditEvents') return user.role === 'admin';
   if (canManageContent(user)) return true;
 
+  const send = collection === 'emailSends' && server.getRecord(collection, id);
+  if (send) return send.ownerId === user.id;
   if (CREATE_ONLY_COLLECTIONS.includes(collection)) return id.startsWith(`${user.id}_`);
   if (collection === 'documents') {
     const document = server.getRecord(collection, id);
@@ -68,6 +72,7 @@ export function canRead(
 export function canQuery(server: FakeServer, claims: TokenClaims, query: RecordQuery): boolean {
   const user = findMember(server, claims);
   if (!user) return false;
+  if (query.collection === 'auditEvents') return user.role === 'admin';
   if (query.collection !== 'messages') return true;
   return query.allOf.some(
     ([field, , value]) =>
@@ -99,11 +104,13 @@ export function canWrite(
   id: string,
 ): boolean {
   const user = findMember(server, claims);
+  if (collection === 'userActivities') return id === user?.id;
+  if (collection === 'users') return user?.id === id;
   if (!user || !id.startsWith(`${user.id}_`)) return false;
   if (collection === 'crmLogRequests' && !server.getRecord('sessions', id)) return false;
   if (CREATE_ONLY_COLLECTIONS.includes(collection))
     return server.getRecord(collection, id) === null;
-  if (collection === 'readMarkers') return true;
+  if (collection === 'readMarkers' || collection === 'devices') return true;
   if (collection === 'scriptErrors') return server.getRecord(collection, id) === null;
   if (collection === 'documents') {
     return canManageContent(user) && server.getRecord(collection, id) !== null;

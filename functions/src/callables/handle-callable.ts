@@ -16,7 +16,7 @@ import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
 import { parseInput } from './parse-input';
-import { authenticateUser, identifyUser } from '../auth/authenticate';
+import { authenticateUser, identifyTokenHolder, identifyUser } from '../auth/authenticate';
 import { issueCredentials } from '../auth/issue-credentials';
 import { requestSignInCode } from '../auth/request-sign-in-code';
 import { verifySignInCode } from '../auth/verify-sign-in-code';
@@ -36,6 +36,7 @@ import { getMediaUrls } from '../media/get-media-urls';
 import { ensureConversation } from '../messages/ensure-conversation';
 import { leaveGroup, updateGroup } from '../messages/groups';
 import { getSystemMetrics } from '../metrics/get-system-metrics';
+import { updateOrganisation } from '../organisations/update-organisation';
 import { assignPresentation } from '../presentations/assign-presentation';
 import { publishPresentation } from '../presentations/publish-presentation';
 import { restoreVersion } from '../presentations/restore-version';
@@ -47,6 +48,13 @@ import { listReportEmails, listReportSessions } from '../reports/list-report-rec
 import { rebuildReports } from '../reports/rebuild-reports';
 import type { ServerContext } from '../server-context';
 import { getEmailPreviewUrl, revokeEmailLink } from '../share/link-callables';
+import { deleteTeam, saveTeam, setTeamMembers } from '../teams/team-callables';
+import { deleteAccount } from '../users/delete-account';
+import { cancelInvitation, resendInvitation } from '../users/invitations';
+import { inviteUsers } from '../users/invite-users';
+import { transferContent, transferItem } from '../users/transfer-content';
+import { setUserActive, updateUser } from '../users/update-user';
+import { uploadLateSessions } from '../users/upload-late-sessions';
 
 type Handler<Name extends CallableName, Caller> = (
   context: ServerContext,
@@ -73,6 +81,20 @@ const HANDLERS: { [Name in CallableName]: Handler<Name, CallableRequest> } = {
   verifySignInCode: (context, _request, input) => verifySignInCode(context, input),
   exchangeToken: async (context, request) =>
     issueCredentials(context, await identifyUser(context, request.auth?.token)),
+  uploadLateSessions: async (context, request, input) =>
+    uploadLateSessions(context, await identifyTokenHolder(context, request.auth?.token), input),
+  inviteUsers: requireUser<'inviteUsers'>(inviteUsers),
+  resendInvitation: requireUser<'resendInvitation'>(resendInvitation),
+  cancelInvitation: requireUser<'cancelInvitation'>(cancelInvitation),
+  updateUser: requireUser<'updateUser'>(updateUser),
+  setUserActive: requireUser<'setUserActive'>(setUserActive),
+  saveTeam: requireUser<'saveTeam'>(saveTeam),
+  deleteTeam: requireUser<'deleteTeam'>(deleteTeam),
+  setTeamMembers: requireUser<'setTeamMembers'>(setTeamMembers),
+  updateOrganisation: requireUser<'updateOrganisation'>(updateOrganisation),
+  transferContent: requireUser<'transferContent'>(transferContent),
+  transferItem: requireUser<'transferItem'>(transferItem),
+  deleteAccount: requireUser<'deleteAccount'>(deleteAccount),
   beginUpload: requireUser<'beginUpload'>(beginUpload),
   completeUpload: requireUser<'completeUpload'>(completeUpload),
   cancelUpload: requireUser<'cancelUpload'>(cancelUpload),

@@ -4,6 +4,7 @@ import { createReadStream } from 'node:fs';
 import type { MediaFile } from '@deckroam/domain';
 import pLimit from 'p-limit';
 
+import { recordStoredFile } from '../metrics/media-usage';
 import type { ServerContext } from '../server-context';
 import { retainMedia } from './collection/deletion-marks';
 
@@ -38,9 +39,11 @@ export async function storeMediaFiles(
   await retainMedia(context, orgId, [...filesByHash.keys()]);
   const limit = pLimit(STORE_CONCURRENCY);
   try {
-    await limit.map(filesByHash.values(), async ({ sha256, path, contentType }) => {
+    await limit.map(filesByHash.values(), async (file) => {
+      const { sha256, path, contentType } = file;
       signal?.throwIfAborted();
       await context.mediaStore.put({ id: getMediaKey(orgId, sha256), path, contentType });
+      await recordStoredFile(context.firestore, orgId, file);
     });
   } finally {
     limit.clearQueue();

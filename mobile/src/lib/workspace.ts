@@ -13,11 +13,13 @@ import { getItemId, listAvailableContent, type VersionReference } from '@/lib/co
 import { ExpiryMonitor } from '@/lib/content/expiry-monitor';
 import { CrmContactStore } from '@/lib/crm/crm-contact-store';
 import { CrmLogTracker } from '@/lib/crm/crm-log-tracker';
+import { DeviceReporter } from '@/lib/device-status/device-reporter';
 import { DownloadManager } from '@/lib/downloads/download-manager';
 import { MediaFetcher } from '@/lib/downloads/media-fetcher';
 import { PreviewCache } from '@/lib/downloads/preview-cache';
 import { DraftManager } from '@/lib/drafts/draft-manager';
 import { EmailList } from '@/lib/email/email-list';
+import { CacheEraser } from '@/lib/erasure/cache-eraser';
 import { DocumentManager } from '@/lib/library/document-manager';
 import { PersonalisationStore } from '@/lib/personalisation/personalisation-store';
 import { PageIndex } from '@/lib/search/page-index';
@@ -66,6 +68,8 @@ export class Workspace {
   readonly drafts: DraftManager;
   readonly documents: DocumentManager;
   readonly fetcher: MediaFetcher;
+  readonly deviceReporter: DeviceReporter;
+  private readonly cacheEraser: CacheEraser;
   private readonly expiry: ExpiryMonitor;
   private readonly controller = new AbortController();
 
@@ -93,6 +97,7 @@ export class Workspace {
     this.emails = new EmailList(context, this.queryCache);
     this.crmContacts = new CrmContactStore(context);
     this.crmLogs = new CrmLogTracker(context, this.sessions);
+    this.cacheEraser = new CacheEraser(this);
     this.catalogue = new Catalogue(context);
     this.queue = new WriteQueue(context, {
       onPending: (operation) =>
@@ -133,6 +138,7 @@ export class Workspace {
       requestSync,
     );
     this.drafts = new DraftManager(context, this.catalogue, this.queue);
+    this.deviceReporter = new DeviceReporter(this);
   }
 
   /** Reads local storage only. */
@@ -152,6 +158,8 @@ export class Workspace {
       this.emails.unseenFailureIds.load(),
       this.crmContacts.stored.load(),
       this.crmLogs.requests.load(),
+      this.cacheEraser.appliedRevision.load(),
+      this.deviceReporter.state.load().catch(logFailure),
       this.fetcher.deletePartialFiles(),
     ]);
   }
@@ -165,6 +173,7 @@ export class Workspace {
     this.crmLogs.start();
     this.chat.start(this.recorder);
     this.expiry.start();
+    this.deviceReporter.start();
     this.scheduler.start();
     const timer = setTimeout(
       () => this.downloads.repairMissingFiles().catch(logFailure),
@@ -224,6 +233,7 @@ export class Workspace {
     await this.queue.flush();
     const profile = await this.readProfile();
     try {
+      await this.cacheEraser.applyRevision(profile.organisation);
       await this.catalogue.pull(profile);
       await this.expiry.verifyTime();
     } finally {

@@ -27,6 +27,8 @@ export interface NetworkMonitor {
 export interface AppLifecycle {
   /** Reports each move between the foreground and the background. Returns unsubscribe. */
   subscribe(listener: (isForeground: boolean) => void): () => void;
+  /** Like `subscribe`, but the app is also inactive in iOS's app switcher and under its prompts. */
+  subscribeToActivity(listener: (isActive: boolean) => void): () => void;
 }
 
 export interface DeviceLock {
@@ -66,7 +68,11 @@ export interface Contacts {
   openSettings(): Promise<void>;
 }
 
+export type Appearance = 'system' | 'light' | 'dark';
+
 export interface Display {
+  /** Applies to what the system draws for the app: bars, keyboards, pickers and sheets. */
+  setAppearance(appearance: Appearance): void;
   /** Keeps the screen awake, allows every orientation and hides the system navigation bar. */
   enterPresentMode(): Promise<void>;
   exitPresentMode(): Promise<void>;
@@ -96,4 +102,12 @@ export interface Clock {
 export interface IdGenerator {
   /** Returns a random UUID. */
   createId(): string;
+}
+
+/** Describes the phone without identifying it. An unknown value is the empty string. */
+export interface DeviceInfo {
+  model: string;
+  /** The operating system's name and version. */
+  system: string;
+  appVersion: string;
 }

@@ -7,6 +7,7 @@ import type {
   AppLifecycle,
   Clock,
   Contacts,
+  DeviceInfo,
   DeviceLock,
   Display,
   DocumentPicker,
@@ -28,6 +29,7 @@ export interface Services {
   keyValueStore: KeyValueStore;
   network: NetworkMonitor;
   lifecycle: AppLifecycle;
+  deviceInfo: DeviceInfo;
   deviceLock: DeviceLock;
   contacts: Contacts;
   documentPicker: DocumentPicker;

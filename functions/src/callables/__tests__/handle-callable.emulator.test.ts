@@ -27,12 +27,34 @@ const MANAGER_INPUTS = {
   restoreVersion: { presentationId: 'a', requestId: 'a', version: 1 },
   setPresentationStatus: { presentationId: 'a', status: 'archived' },
 };
+const ADMINISTRATOR_INPUTS = {
+  inviteUsers: { emails: ['new@example.com'], role: 'admin', teamIds: [] },
+  resendInvitation: { userId: 'a' },
+  cancelInvitation: { userId: 'a' },
+  updateUser: { userId: 'a', role: 'admin' },
+  setUserActive: { userId: 'a', active: false },
+  saveTeam: { teamId: 'a', name: 'North' },
+  deleteTeam: { teamId: 'a' },
+  setTeamMembers: { teamId: 'a', addedUserIds: [], removedUserIds: [] },
+  updateOrganisation: { name: 'Example' },
+  transferContent: { fromUserId: 'a', toUserId: 'b' },
+  transferItem: { kind: 'document', id: 'a', toUserId: 'b' },
+};
 const INPUTS = {
+  ...ADMINISTRATOR_INPUTS,
+  deleteAccount: {},
+  uploadLateSessions: { sessions: [], personalisations: [] },
   ...MANAGER_INPUTS,
   exchangeToken: {},
   beginCrmConnection: { clientId: 'a', clientSecret: 'a', environment: 'sandbox', myDomain: '' },
   getCrmConnection: {},
   disconnectCrm: {},
+  getSystemMetrics: {},
+  previewErasure: { address: 'client@example.com' },
+  eraseClient: { address: 'client@example.com', requestId: 'a' },
+  listErasures: {},
+  eraseMeeting: { sessionId: 'a' },
+  listMeetings: { userId: null, latestStartedAt: null, after: null },
   getServerTime: {},
   getReport: { filter },
   listAnswerValues: { filter, key: 'Budget' },
@@ -50,6 +72,7 @@ const INPUTS = {
   getMediaUrls: { requests: [] },
 };
 const SIGNED_IN_NAMES = Object.keys(callables).filter((name) => !name.endsWith('SignInCode'));
+const ACTIVE_USER_NAMES = SIGNED_IN_NAMES.filter((name) => name !== 'uploadLateSessions');
 
 let server;
 beforeEach(async () => {
@@ -62,7 +85,7 @@ test.each(SIGNED_IN_NAMES)('%s refuses a call without a token', async (name) => 
   );
 });
 
-test.each(SIGNED_IN_NAMES)('%s refuses a deactivated user', async (name) => {
+test.each(ACTIVE_USER_NAMES)('%s refuses a deactivated user', async (name) => {
   const user = await server.addUser({ role: 'manager', active: false });
 
   await expect(server.call(user, name, INPUTS[name])).rejects.toMatchObject(
@@ -70,7 +93,7 @@ test.each(SIGNED_IN_NAMES)('%s refuses a deactivated user', async (name) => {
   );
 });
 
-test.each(SIGNED_IN_NAMES.filter((name) => name !== 'exchangeToken'))(
+test.each(ACTIVE_USER_NAMES.filter((name) => name !== 'exchangeToken'))(
   '%s refuses a token with a stale role',
   async (name) => {
     await server.updateRecord('users', server.manager.id, { role: 'rep' });
@@ -85,6 +108,12 @@ test.each(Object.keys(MANAGER_INPUTS))('%s refuses a rep', async (name) => {
   const rep = await server.addUser({ role: 'rep' });
 
   await expect(server.call(rep, name, INPUTS[name])).rejects.toMatchObject(
+    matchFailure('permission-denied'),
+  );
+});
+
+test.each(Object.keys(ADMINISTRATOR_INPUTS))('%s refuses a manager', async (name) => {
+  await expect(server.call(server.manager, name, INPUTS[name])).rejects.toMatchObject(
     matchFailure('permission-denied'),
   );
 });

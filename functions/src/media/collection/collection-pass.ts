@@ -2,6 +2,7 @@ import { deduplicateFiles, listManifestFiles, type MediaFile } from '@deckroam/d
 import { FieldPath } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
 
+import { deleteStoredFileRecord } from '../../metrics/media-usage';
 import type { ServerContext } from '../../server-context';
 import { getCollection } from '../../store/records';
 import { loadManifest, MANIFEST_READ_CONCURRENCY } from '../manifests';
@@ -72,9 +73,11 @@ async function sweepCandidates(context: ServerContext, pass: CollectionPass): Pr
   if (hashes.length === 0) return true;
 
   const expiredHashes = await markUnreferencedMedia(context, orgId, hashes, startedAt);
-  await pLimit(DELETE_CONCURRENCY).map(expiredHashes, (hash) =>
-    context.mediaStore.delete(getMediaKey(orgId, hash)),
-  );
+  await pLimit(DELETE_CONCURRENCY).map(expiredHashes, async (hash) => {
+    // In this order a failure leaves the file, which the next pass finds again.
+    await deleteStoredFileRecord(context.firestore, orgId, hash);
+    await context.mediaStore.delete(getMediaKey(orgId, hash));
+  });
   await deleteMarks(context.firestore, orgId, expiredHashes);
   for (const hash of hashes) candidates.delete(hash);
   return false;

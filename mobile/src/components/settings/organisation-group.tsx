@@ -1,5 +1,7 @@
 import { useStore } from 'zustand';
 
+import { MetricsRow } from '@/components/metrics/metrics-row';
+import { EraseClientRow } from '@/components/erasure/erase-client-row';
 import { SalesforceRow } from '@/components/salesforce/salesforce-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { SectionHeader } from '@/components/ui/section-header';
@@ -14,7 +16,9 @@ export function OrganisationGroup() {
     <>
       <SectionHeader title="Organisation" />
       <RowGroup>
+        <MetricsRow />
         <SalesforceRow />
+        <EraseClientRow />
       </RowGroup>
     </>
   );

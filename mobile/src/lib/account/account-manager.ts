@@ -4,7 +4,9 @@ import { createStore } from 'zustand/vanilla';
 import { logFailure } from '@/lib/async/log-failure';
 import { throwIfCancelled } from '@/lib/async/run-transfer';
 import { withTimeout } from '@/lib/async/with-timeout';
+import { isOutage } from '@/lib/backend/user-backend';
 import { StoredValue } from '@/lib/storage/stored-value';
+import type { Profile } from '@/lib/user-context';
 import { Workspace } from '@/lib/workspace';
 import type { Services } from '@/services/services';
 
@@ -14,16 +16,25 @@ import {
   measureOfflineTime,
   type SignOutReason,
 } from './account';
+import { readClock } from './elapsed-time';
+import { eraseUserData } from './erase-user-data';
+import { LateUpload } from './late-upload';
+import { watchLockTimeout } from './lock-timeout';
 
 export type AccessState =
   | { status: 'loading' }
   | { status: 'failed'; errorCode: ErrorCode }
-  | { status: 'signed-out'; reason: SignOutReason | null; lastEmail: string }
+  | {
+      status: 'signed-out';
+      reason: SignOutReason | null;
+      lastEmail: string;
+      lateUpload?: LateUpload;
+    }
   | { status: 'locked' | 'unlocked'; workspace: Workspace };
 
 type Credentials = CallableOutput<'verifySignInCode'>;
 
-/** Decides who may use the app: sign-in, the offline lock, expiry and sign-out. */
+/** Decides who may use the app: sign-in, the offline lock, expiry, sign-out and deletion. */
 export class AccountManager {
   readonly store = createStore<AccessState>(() => ({ status: 'loading' }));
   private readonly account: StoredValue<Account | null>;
@@ -42,6 +53,7 @@ export class AccountManager {
       if (!account) return this.showSignIn(null, '');
 
       const workspace = await this.loadWorkspace(account);
+      if (account.status === 'deactivated') return await this.deactivate(workspace, account);
       const { isLockEnabled } = workspace.preferences.get();
       if (isLockEnabled && !(await this.services.deviceLock.isEnrolled())) {
         return this.showSignIn('no-passcode', account.user.email);
@@ -54,12 +66,18 @@ export class AccountManager {
     }
   }
 
-  /** Resolves to false when the user cancels or the device refuses. */
-  async unlock(): Promise<boolean> {
-    if (!(await this.services.deviceLock.authenticate())) return false;
-    const state = this.store.getState();
-    if (state.status === 'locked') this.store.setState({ ...state, status: 'unlocked' }, true);
-    return true;
+  /** After `no-passcode`, only `signIn` unlocks the app. */
+  async unlock(): Promise<'unlocked' | 'refused' | 'no-passcode'> {
+    const { deviceLock } = this.services;
+    const workspace = this.getWorkspace();
+    if (await deviceLock.isEnrolled()) {
+      if (!(await deviceLock.authenticate())) return 'refused';
+    } else if (!workspace?.recorder.isOpen) {
+      // A meeting continues, because it may have no connection to sign in with.
+      return 'no-passcode';
+    }
+    if (workspace && workspace === this.getWorkspace()) this.showWorkspace(workspace, 'unlocked');
+    return 'unlocked';
   }
 
   async requestCode(email: string): Promise<void> {
@@ -75,26 +93,69 @@ export class AccountManager {
       this.authenticate(email, code, controller.signal),
       'signIn',
     ).finally(() => controller.abort());
-    const account = { user, organisation, offlineMs: 0, measuredAt: this.services.clock.getTime() };
-    const workspace = await this.loadWorkspace(account);
+    const account = this.createAccount({ user, organisation });
+    const lockedWorkspace = this.getWorkspace();
+    const isUnlocking = lockedWorkspace?.context.profile.getState().user.id === user.id;
+    const workspace = isUnlocking ? lockedWorkspace : await this.loadWorkspace(account);
     await this.account.set(account);
     this.acceptedCode = null;
-    this.openWorkspace(workspace, 'unlocked');
+    if (isUnlocking) this.showWorkspace(workspace, 'unlocked');
+    else this.openWorkspace(workspace, 'unlocked');
   }
 
   /** Keeps the user's queue and running Session for their next sign-in. */
   async signOut(reason: SignOutReason | null = null): Promise<void> {
     const lastEmail = reason ? (this.account.get()?.user.email ?? '') : '';
+    const state = this.store.getState();
+    if (!reason && 'workspace' in state) await state.workspace.deviceReporter.reportSignOut();
     this.close();
-    this.services.backend.signOut().catch(logFailure);
-    await this.account.set(null).catch(logFailure);
+    await this.removeAccount();
     this.showSignIn(reason, lastEmail);
+  }
+
+  /** Deletes the account on the server, and then everything of the user's on this phone. */
+  async deleteAccount(workspace: Workspace): Promise<void> {
+    const previousStatus = this.account.get()?.status ?? 'active';
+    await this.setAccountStatus('deletion-requested');
+    try {
+      await workspace.context.backend.call('deleteAccount', {});
+    } catch (error) {
+      // After an outage, the next sync pass shows whether the account still exists.
+      const isUnanswered = isOutage(getErrorCode(error));
+      if (!workspace.context.signal.aborted) {
+        await this.setAccountStatus(isUnanswered ? 'deletion-requested' : previousStatus);
+      }
+      void workspace.scheduler.requestSync();
+      throw error;
+    }
+    await this.eraseAccount(workspace);
   }
 
   /** Stops all background work. */
   close(): void {
     const state = this.store.getState();
     if ('workspace' in state) state.workspace.close();
+    else if ('lateUpload' in state) state.lateUpload?.stop();
+  }
+
+  private getWorkspace(): Workspace | null {
+    const state = this.store.getState();
+    return 'workspace' in state ? state.workspace : null;
+  }
+
+  private createAccount(profile: Profile): Account {
+    const measuredAt = readClock(this.services.clock);
+    return { ...profile, status: 'active', offlineMs: 0, measuredAt };
+  }
+
+  private async setAccountStatus(status: Account['status']): Promise<void> {
+    const account = this.account.get();
+    if (account) await this.account.set({ ...account, status });
+  }
+
+  private async removeAccount(): Promise<void> {
+    this.services.backend.signOut().catch(logFailure);
+    await this.account.set(null).catch(logFailure);
   }
 
   private async authenticate(
@@ -110,14 +171,15 @@ export class AccountManager {
     // After the timeout, the token could replace that of a user who has signed in since.
     throwIfCancelled(signal);
     const { credentials } = this.acceptedCode;
+    // A late upload depends on the token that is about to be replaced.
+    if (!this.getWorkspace()) this.close();
     await backend.signIn(credentials.customToken);
     return credentials;
   }
 
   private async loadWorkspace(account: Account): Promise<Workspace> {
     const workspace: Workspace = new Workspace(this.services, account, {
-      onVerified: (profile) =>
-        this.account.set({ ...profile, offlineMs: 0, measuredAt: this.services.clock.getTime() }),
+      onVerified: (profile) => this.account.set(this.createAccount(profile)),
       onUnverified: () => {
         if (this.isExpired()) this.revokeAccess(workspace, 'offline-too-long').catch(logFailure);
       },
@@ -129,23 +191,61 @@ export class AccountManager {
 
   private openWorkspace(workspace: Workspace, status: 'locked' | 'unlocked'): void {
     this.close();
-    this.store.setState({ status, workspace }, true);
+    this.showWorkspace(workspace, status);
+    // Before `start`, so that the lock is in place when the workspace learns of the foreground.
+    watchLockTimeout(workspace.context, () => {
+      if (workspace.preferences.get().isLockEnabled) this.showWorkspace(workspace, 'locked');
+    });
     workspace.start();
+  }
+
+  private showWorkspace(workspace: Workspace, status: 'locked' | 'unlocked'): void {
+    workspace.context.lifecycle.setState({ isLocked: status === 'locked' });
+    this.store.setState({ status, workspace }, true);
   }
 
   private isExpired(): boolean {
     const storedAccount = this.account.get();
     if (!storedAccount) return false;
-    const account = measureOfflineTime(storedAccount, this.services.clock.getTime());
+    const account = measureOfflineTime(storedAccount, readClock(this.services.clock));
     this.account.set(account).catch(logFailure);
     return hasOfflineAccessExpired(account);
   }
 
   /** Never interrupts a meeting: the sync pass that follows it reports the reason again. */
   private async revokeAccess(workspace: Workspace, reason: SignOutReason): Promise<void> {
-    if (workspace.recorder.isOpen) return;
-    await this.signOut(reason);
-    if (reason === 'deactivated') await workspace.deleteContent();
+    const account = this.account.get();
+    if (!account || workspace.recorder.isOpen) return;
+    if (account.status === 'deletion-requested' && reason !== 'offline-too-long') {
+      await this.eraseAccount(workspace);
+    } else if (reason === 'deactivated') {
+      await this.deactivate(workspace, account);
+    } else {
+      await this.signOut(reason);
+    }
+  }
+
+  /** Keeps the account and its token, also across restarts, until the late upload settles. */
+  private async deactivate(workspace: Workspace, account: Account): Promise<void> {
+    this.close();
+    workspace.close();
+    await this.setAccountStatus('deactivated').catch(logFailure);
+    const lateUpload = new LateUpload(workspace, () => this.removeAccount());
+    const lastEmail = account.user.email;
+    this.store.setState(
+      { status: 'signed-out', reason: 'deactivated', lastEmail, lateUpload },
+      true,
+    );
+    lateUpload.start();
+  }
+
+  /** The stored account goes last, so that the next launch repeats an interrupted erasure. */
+  private async eraseAccount(workspace: Workspace): Promise<void> {
+    workspace.close();
+    await this.setAccountStatus('deletion-requested').catch(logFailure);
+    await eraseUserData(workspace.context);
+    await this.removeAccount();
+    this.showSignIn('deleted', '');
   }
 
   private showSignIn(reason: SignOutReason | null, lastEmail: string): void {

@@ -9,6 +9,7 @@ import { nativeAppLifecycle } from './app-lifecycle';
 import { systemClock } from './clock';
 import { nativeContacts } from './contacts';
 import { NativeDatePicker } from './date-picker';
+import { nativeDeviceInfo } from './device-info';
 import { nativeDeviceLock } from './device-lock';
 import { applyDefaultOrientation, nativeDisplay } from './display';
 import { nativeDocumentPicker } from './document-picker';
@@ -36,6 +37,7 @@ export function createNativeServices(firebaseClients: FirebaseClients): Services
     keyValueStore: nativeKeyValueStore,
     network: createNativeNetworkMonitor(),
     lifecycle: nativeAppLifecycle,
+    deviceInfo: nativeDeviceInfo,
     deviceLock: nativeDeviceLock,
     contacts: nativeContacts,
     documentPicker: nativeDocumentPicker,
