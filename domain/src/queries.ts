@@ -131,6 +131,11 @@ export function createUsersQuery(user: User): RecordQuery<'users'> {
   return { collection: 'users', allOf: [matchOrganisation(user)] };
 }
 
+/** Takes at most 30 addresses. */
+export function createUsersByEmailQuery(user: User, emails: string[]): RecordQuery<'users'> {
+  return { collection: 'users', allOf: [matchOrganisation(user), ['email', 'in', emails]] };
+}
+
 /** For administrators. */
 export function createAuditEventsQuery(user: User): RecordQuery<'auditEvents'> {
   return {
