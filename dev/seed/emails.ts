@@ -54,6 +54,7 @@ function createSend({ user, presentation }: EmailSource, seed: EmailSeed, time: 
     id: createRecordId(user),
     orgId: user.orgId,
     userId: user.id,
+    ownerId: user.id,
     toName: '',
     body: `Hello,\n\nThank you for your time. Here is ${title}, as promised.\n\n${user.displayName}`,
     itemIds: [id],

@@ -64,7 +64,10 @@ export const EMPTY_ORGANISATION = createMinimalSeed('Empty Ltd', 'empty');
 
 /** Creates the organisation, teams and users. `manager` and `rep` are the first with that role. */
 export async function seedOrganisation(context: ServerContext, seed: OrganisationSeed) {
-  const { organisation, admin } = await createOrganisation(context, seed);
+  const { organisation, admin } = await createOrganisation(context, {
+    ...seed,
+    timeZone: 'Europe/London',
+  });
   const orgId = organisation.id;
 
   const teams: Team[] = seed.teamNames.map((name) => ({ id: randomUUID(), orgId, name }));

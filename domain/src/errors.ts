@@ -21,6 +21,18 @@ const USER_MESSAGES = {
   'sign-in-request-limit': 'Too many codes were requested. Wait a few minutes and try again.',
   'sign-in-locked': 'Too many wrong codes were entered for this address. Try again later.',
   'email-in-use': 'This email address already belongs to someone.',
+  'last-administrator':
+    'Your organisation needs an active administrator. Make someone else an administrator first.',
+  'invitation-accepted': 'This person has already signed in. You can deactivate them instead.',
+  'invitation-daily-limit': `You can send up to ${LIMITS.invitationsPerDay} invitations a day. Try again tomorrow.`,
+  'team-name-in-use': 'Another team already has this name.',
+  'team-limit': `An organisation can have up to ${LIMITS.teamCount} teams.`,
+  'user-team-limit': `A person can be in up to ${LIMITS.teamsPerUser} teams.`,
+  'transfer-recipient-inactive': 'Choose someone who is active and has signed in.',
+  'transfer-recipient-role':
+    'Only a manager or an administrator can own presentations and documents.',
+  'late-upload-expired': 'Your account can no longer upload meetings. Ask your administrator.',
+  'export-too-large': 'This is too much for one file. Choose fewer days or add a filter.',
   'file-empty': 'This file is empty.',
   'file-too-large': `This file is larger than the ${LIMITS.fileSizeBytes / 2 ** 20} MB limit.`,
   'file-unsupported':
@@ -65,9 +77,9 @@ const USER_MESSAGES = {
   'email-bounced': 'This address didn’t accept the email. Check it and send again.',
   'email-outcome-unknown': 'May have been sent. Check with your client before you send it again.',
   'conversation-not-member': 'You’re no longer in this conversation.',
-  'conversation-user-unavailable':
-    'Someone you chose is no longer in your organisation. Choose the people again.',
+  'conversation-user-unavailable': 'Someone you chose is no longer in your organisation.',
   'conversation-full': `A group can have up to ${LIMITS.groupMemberCount} people.`,
+  'client-erased': 'This client’s data has been erased.',
   'crm-not-connected': 'Your organisation isn’t connected to Salesforce. Ask your administrator.',
   'crm-reconnect-needed': 'Salesforce needs to be reconnected. Ask your administrator.',
   'crm-unavailable': 'Salesforce can’t be reached right now. Try again shortly.',

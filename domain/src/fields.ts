@@ -38,3 +38,18 @@ export const folderSchema = createTextSchema(LIMITS.folderLength);
 export const tagsSchema = z
   .array(createTextSchema(LIMITS.tagLength).min(1))
   .max(LIMITS.tagCount, `Use ${LIMITS.tagCount} tags or fewer.`);
+
+function isTimeZone(name: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-GB', { timeZone: name });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** An IANA name. The pattern excludes offsets such as "+01:00", which only some runtimes accept. */
+export const timeZoneSchema = z
+  .string()
+  .regex(/^[A-Z][\w+/-]{1,63}$/, 'Choose a time zone.')
+  .refine(isTimeZone, 'Choose a time zone.');

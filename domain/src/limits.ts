@@ -48,10 +48,20 @@ export const LIMITS = {
   activityEventCount: 100,
   viewerEventsPerBatch: 100,
   viewerBatchesPerRequest: 100,
+  /** Salesforce refuses a shorter search term. */
+  crmSearchMinimumLength: 2,
   attachmentCount: 10,
   groupMemberCount: 100,
   messagePreviewLength: 120,
   teamsPerUser: 25,
+  teamCount: 500,
+  /** Users added to a team in one request, and likewise users removed. */
+  teamMemberChangeCount: 200,
+  invitationsPerRequest: 100,
+  /** For one organisation, in one UTC day. Counts resent invitations and unavailable addresses. */
+  invitationsPerDay: 1_000,
+  /** Sessions in one `uploadLateSessions` request, and likewise Personalisations. */
+  lateRecordsPerRequest: 20,
   assigneeCount: 1_000,
   mediaUrlsPerRequest: 1_000,
 } as const;
@@ -60,6 +70,8 @@ export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const SIGN_IN_RESEND_INTERVAL_MS = 30_000;
 export const MAXIMUM_OFFLINE_MS = 30 * DAY_MS;
+export const LATE_UPLOAD_PERIOD_MS = 30 * DAY_MS;
+export const INVITATION_RESEND_INTERVAL_MS = MINUTE_MS;
 export const DEFAULT_LINK_LIFETIME_DAYS = 90;
 export const MEDIA_URL_LIFETIME_MS = 15 * MINUTE_MS;
 export const UPLOAD_PART_SIZE_BYTES = 8 * MEGABYTE;

@@ -43,6 +43,7 @@ export async function shareItems(server: ServerContext, sender: User, items: Ema
     id: createRecordId(sender),
     orgId: sender.orgId,
     userId: sender.id,
+    ownerId: sender.id,
     to: `client-${randomUUID()}@example.com`,
     toName: 'Demo Client',
     subject: 'Our meeting',

@@ -23,6 +23,7 @@ function createSend(userId, fields = {}) {
     id: `${userId}_${randomUUID()}`,
     orgId: 'org',
     userId,
+    ownerId: userId,
     to: 'client@example.com',
     toName: '',
     subject: 'Subject',
@@ -42,9 +43,10 @@ const saveSend = (client, send) => client.set(`emailSends/${send.id}`, send);
 const isAccepted = (fields) =>
   rules.isAllowed('rep', (client) => saveSend(client, createSend('rep', fields)));
 
-async function seedRecord(collection) {
-  const record = createSend('rep');
+async function seedRecord(collection, fields = {}) {
+  const record = createSend('rep', fields);
   const path = `${collection}/${record.id}`;
+  await rules.seed(`emailSends/${record.id}`, record);
   await rules.seed(path, record);
   return { path, record };
 }
@@ -64,6 +66,7 @@ test('nobody creates a send for another user', async () => {
 test.each([
   { id: `manager_${randomUUID()}` },
   { orgId: 'other' },
+  { ownerId: 'manager' },
   { status: 'sent' },
   { opens: 1 },
   { errorCode: 'internal' },
@@ -100,6 +103,18 @@ test.for(['emailSends', 'emailActivities'])(
 
     expect(await rules.listAllowedCallers((client) => client.get(path))).toEqual([
       'rep',
+      ...MANAGERS,
+    ]);
+  },
+);
+
+test.for(['emailSends', 'emailActivities'])(
+  'the new owner reads %s in place of the sender after a transfer',
+  async (collection) => {
+    const { path } = await seedRecord(collection, { ownerId: 'teamlessRep' });
+
+    expect(await rules.listAllowedCallers((client) => client.get(path))).toEqual([
+      'teamlessRep',
       ...MANAGERS,
     ]);
   },

@@ -6,13 +6,14 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { createOrganisation } from '../src/users/create-organisation';
 
 const USAGE =
-  'Usage: npm run create-organisation -- --project ID --name NAME --admin-email EMAIL --admin-name NAME';
+  'Usage: npm run create-organisation -- --project ID --name NAME --admin-email EMAIL --admin-name NAME [--time-zone IANA_NAME]';
 
 function parseOptions() {
   const { values } = parseArgs({
     options: {
       project: { type: 'string', default: '' },
       name: { type: 'string', default: '' },
+      'time-zone': { type: 'string', default: 'UTC' },
       'admin-email': { type: 'string', default: '' },
       'admin-name': { type: 'string', default: '' },
     },
@@ -31,6 +32,7 @@ try {
     { firestore: getFirestore() },
     {
       name: options.name,
+      timeZone: options['time-zone'],
       admin: { email: options['admin-email'], displayName: options['admin-name'] },
     },
   );

@@ -39,6 +39,7 @@ export async function createDeliveryFixture() {
       id: createId(rep),
       orgId: rep.orgId,
       userId: rep.id,
+      ownerId: rep.id,
       to: 'client@example.com',
       toName: '',
       subject: 'Subject',

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-import type { RecordQuery, User } from '@deckroam/domain';
+import { type RecordQuery, type User, userSchema } from '@deckroam/domain';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import {
   and,
@@ -27,7 +27,8 @@ import { assertEmulatorsConfigured } from './emulators';
 
 function createUser(id: string, fields: Partial<User>): User {
   const profile = { email: `${id}@example.com`, displayName: id };
-  return { id, orgId: 'org', role: 'manager', teamIds: [], active: true, ...profile, ...fields };
+  const membership = { orgId: 'org', role: 'manager', teamIds: [], active: true };
+  return userSchema.parse({ id, ...membership, ...profile, ...fields });
 }
 
 export const USERS = {

@@ -73,6 +73,7 @@ export async function createSentEmail(
     id: createId(manager),
     orgId: manager.orgId,
     userId: manager.id,
+    ownerId: manager.id,
     to: createEmail(),
     toName: 'Demo Client',
     subject: 'Our meeting',

@@ -63,6 +63,7 @@ export async function createTestServer() {
 
   const { organisation, admin } = await createOrganisation(context, {
     name: 'Example',
+    timeZone: 'Europe/London',
     admin: { email: createEmail(), displayName: 'Demo Admin' },
   });
   const addUser = (fields: Partial<User> & Pick<User, 'role'>) =>

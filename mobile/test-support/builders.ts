@@ -23,6 +23,9 @@ export function addUser(server: FakeServer, fields: Partial<User> = {}): User {
     role: 'rep',
     teamIds: [],
     active: true,
+    invitedAt: null,
+    deactivatedAt: null,
+    deletedAt: null,
     ...fields,
   });
 }

@@ -13,6 +13,7 @@ export function createEmailSend(user: User, fields: Partial<EmailSend> = {}): Em
     id: `${user.id}_${randomUUID()}`,
     orgId: user.orgId,
     userId: user.id,
+    ownerId: user.id,
     to: 'client@example.com',
     toName: '',
     subject: 'Your proposal',

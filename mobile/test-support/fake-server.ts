@@ -21,6 +21,7 @@ export class FakeServer {
     this.setRecord('organisations', {
       id: ORGANISATION_ID,
       name: 'Demo Organisation',
+      timeZone: 'Europe/London',
       crmConnected: false,
       crmInstanceUrl: null,
       contentRevision: 0,

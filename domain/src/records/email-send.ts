@@ -32,7 +32,10 @@ export type EmailItem = z.infer<typeof emailItemSchema>;
 export const emailSendSchema = z.object({
   id: idSchema,
   orgId: idSchema,
+  /** The sender, whom reports credit. */
   userId: idSchema,
+  /** Who sees and revokes the link, and gets its replies: the sender, until a transfer. */
+  ownerId: idSchema,
   /** Trimmed and in lower case, as `emailSchema` returns it. */
   to: z.string(),
   /** The empty string when unknown. */
@@ -63,6 +66,8 @@ export const emailSendSchema = z.object({
   firstOpenedAt: timestampSchema.nullable(),
   linkExpiresAt: timestampSchema.nullable(),
   linkRevokedAt: timestampSchema.nullable(),
+  /** Set by the server when it has redacted the client's data. */
+  erasedAt: timestampSchema.optional(),
 });
 export type EmailSend = z.infer<typeof emailSendSchema>;
 

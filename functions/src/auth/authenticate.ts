@@ -10,8 +10,8 @@ export interface TokenClaims {
   role?: unknown;
 }
 
-/** Returns the active user that `claims` identifies, whatever role they state. */
-export async function identifyUser(
+/** Returns the user that `claims` identifies, even a deactivated one. */
+export async function identifyTokenHolder(
   context: ServerContext,
   claims: TokenClaims | undefined,
 ): Promise<User> {
@@ -20,6 +20,15 @@ export async function identifyUser(
   if (!user || user.orgId !== claims.orgId) {
     throw new AppError('unauthenticated', `uid ${claims.uid} is not a user of the token's orgId`);
   }
+  return user;
+}
+
+/** Returns the active user that `claims` identifies, whatever role they state. */
+export async function identifyUser(
+  context: ServerContext,
+  claims: TokenClaims | undefined,
+): Promise<User> {
+  const user = await identifyTokenHolder(context, claims);
   if (!user.active) throw new AppError('account-deactivated', `user ${user.id} is not active`);
   return user;
 }

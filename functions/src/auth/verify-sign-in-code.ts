@@ -11,6 +11,7 @@ import {
   isCodeExpired,
   type SignInCode,
 } from './sign-in-records';
+import { acceptInvitation } from '../users/invitations';
 import { findUserByEmail } from '../users/user-emails';
 
 function matchesCode(context: ServerContext, storedCode: SignInCode, guess: string): boolean {
@@ -51,7 +52,8 @@ export async function verifySignInCode(
   { email, code }: ParsedInput<'verifySignInCode'>,
 ): Promise<CallableOutput<'verifySignInCode'>> {
   const isCorrect = await consumeCode(context, email, code);
-  const user = isCorrect ? await findUserByEmail(context.firestore, email) : undefined;
+  let user = isCorrect ? await findUserByEmail(context.firestore, email) : undefined;
+  if (user && user.invitedAt !== null) user = await acceptInvitation(context, user.id);
   if (!user?.active) {
     throw new AppError('sign-in-code-invalid', 'code is wrong, used or expired');
   }

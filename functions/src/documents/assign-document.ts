@@ -2,6 +2,11 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { AppError, type CallableOutput, type ParsedInput, type User } from '@deckroam/domain';
 
+import {
+  createContentTarget,
+  describeAssignment,
+  recordAuditEvent,
+} from '../audit/record-audit-event';
 import { assertManager, assertSameOrganisation } from '../auth/authorisation';
 import type { ServerContext } from '../server-context';
 import { readDocument, writeDocument } from './document-records';
@@ -25,6 +30,12 @@ export async function assignDocument(
     }
     const assigned = { ...previous, ...assignment };
     if (isDeepStrictEqual(assigned, previous)) return { document: previous };
+    recordAuditEvent(context, transaction, {
+      actor: caller,
+      action: 'document-assigned',
+      target: createContentTarget('document', previous),
+      detail: describeAssignment(assignment),
+    });
     return { document: writeDocument(context, transaction, assigned) };
   });
 }

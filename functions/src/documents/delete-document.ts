@@ -1,5 +1,6 @@
 import type { CallableOutput, ParsedInput, User } from '@deckroam/domain';
 
+import { createContentTarget, recordAuditEvent } from '../audit/record-audit-event';
 import { assertManager, assertOwner } from '../auth/authorisation';
 import { getJobReference } from '../conversion/conversion-jobs';
 import type { ServerContext } from '../server-context';
@@ -13,11 +14,12 @@ import { incrementContentRevision } from '../store/records';
 
 /** Deletes no media: a published version lists its own files, and keeps working. */
 export async function deleteDocument(
-  { firestore, mediaStore }: ServerContext,
+  context: ServerContext,
   caller: User,
   { documentId }: ParsedInput<'deleteDocument'>,
 ): Promise<CallableOutput<'deleteDocument'>> {
   assertManager(caller);
+  const { firestore, mediaStore } = context;
 
   const abandonedUpload = await firestore.runTransaction(async (transaction) => {
     const document = await readDocument(firestore, transaction, documentId);
@@ -28,6 +30,11 @@ export async function deleteDocument(
     transaction.delete(getJobReference(firestore, documentId));
     transaction.delete(getConvertedUploadReference(firestore, documentId));
     incrementContentRevision(firestore, transaction, document.orgId);
+    recordAuditEvent(context, transaction, {
+      actor: caller,
+      action: 'document-deleted',
+      target: createContentTarget('document', document),
+    });
     return document.upload && getStagedUpload(document, document.upload);
   });
 

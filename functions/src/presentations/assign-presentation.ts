@@ -2,6 +2,11 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { CallableOutput, ParsedInput, User } from '@deckroam/domain';
 
+import {
+  createContentTarget,
+  describeAssignment,
+  recordAuditEvent,
+} from '../audit/record-audit-event';
 import { assertManager, assertSameOrganisation } from '../auth/authorisation';
 import type { ServerContext } from '../server-context';
 import { getCollection, incrementContentRevision } from '../store/records';
@@ -27,6 +32,12 @@ export async function assignPresentation(
     const presentation = { ...assigned, updatedAt: context.getTime() };
     transaction.set(reference, presentation);
     incrementContentRevision(firestore, transaction, caller.orgId);
+    recordAuditEvent(context, transaction, {
+      actor: caller,
+      action: 'presentation-assigned',
+      target: createContentTarget('presentation', presentation),
+      detail: describeAssignment(assignment),
+    });
     return { presentation };
   });
 }

@@ -1,5 +1,6 @@
 import {
   AppError,
+  type AuditAction,
   createSlideRecord,
   type DraftContent,
   getVersionId,
@@ -11,6 +12,7 @@ import {
 } from '@deckroam/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
+import { createContentTarget, recordAuditEvent } from '../audit/record-audit-event';
 import { assertIdPrefix, assertManager, assertOwner } from '../auth/authorisation';
 import { storeManifest } from '../media/manifests';
 import type { ServerContext } from '../server-context';
@@ -21,6 +23,7 @@ interface VersionRequest {
   /** The idempotency key: a repeated request publishes nothing. */
   requestId: string;
   changeNote: string;
+  auditAction: AuditAction;
   /** Whether the version replaces the owner's draft. */
   deletesDraft: boolean;
   /**
@@ -152,6 +155,12 @@ export async function publishNextVersion(
       transaction.delete(getCollection(firestore, 'presentationDrafts').doc(presentationId));
     }
     incrementContentRevision(firestore, transaction, orgId);
+    recordAuditEvent(context, transaction, {
+      actor: caller,
+      action: request.auditAction,
+      target: createContentTarget('presentation', presentation),
+      detail: `Version ${presentation.version}`,
+    });
     return presentation;
   });
 }

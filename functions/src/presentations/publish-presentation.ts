@@ -19,6 +19,7 @@ export async function publishPresentation(
     presentationId,
     requestId,
     changeNote,
+    auditAction: 'presentation-published',
     deletesDraft: true,
     async buildContent() {
       if (isExpired(content, context.getTime())) {

@@ -22,6 +22,7 @@ export async function restoreVersion(
     presentationId,
     requestId,
     changeNote: `Restored version ${version}`,
+    auditAction: 'presentation-restored',
     deletesDraft: false,
     async buildContent(previous) {
       if (!previous) throw new AppError('not-found', `presentation ${presentationId} is missing`);

@@ -1,5 +1,6 @@
 import type { CallableOutput, ParsedInput, User } from '@deckroam/domain';
 
+import { createContentTarget, recordAuditEvent } from '../audit/record-audit-event';
 import { assertManager, assertOwner } from '../auth/authorisation';
 import type { ServerContext } from '../server-context';
 import { getCollection, incrementContentRevision } from '../store/records';
@@ -20,6 +21,11 @@ export async function setPresentationStatus(
     const presentation = { ...previous, status, updatedAt: context.getTime() };
     transaction.set(reference, presentation);
     incrementContentRevision(firestore, transaction, caller.orgId);
+    recordAuditEvent(context, transaction, {
+      actor: caller,
+      action: status === 'archived' ? 'presentation-archived' : 'presentation-unarchived',
+      target: createContentTarget('presentation', presentation),
+    });
     return { presentation };
   });
 }

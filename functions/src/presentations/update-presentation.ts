@@ -62,6 +62,7 @@ export async function updatePresentation(
     presentationId,
     requestId,
     changeNote: await createChangeNote(context, caller.orgId, input),
+    auditAction: 'presentation-updated',
     deletesDraft: false,
     async buildContent(previous) {
       if (!previous)

@@ -1,5 +1,6 @@
 import { AppError, type CallableOutput, type ParsedInput, type User } from '@deckroam/domain';
 
+import { recordAuditEvent } from '../audit/record-audit-event';
 import { assertSameOrganisation } from '../auth/authorisation';
 import type { ServerContext } from '../server-context';
 import { createPreviewToken, PREVIEW_LIFETIME_MS } from './preview-tokens';
@@ -7,19 +8,24 @@ import { getShareLinks, getShareUrls } from './share-links';
 import { getCollection, getRecord } from '../store/records';
 
 export function revokeEmailLink(
-  { firestore, getTime }: ServerContext,
+  context: ServerContext,
   caller: User,
   { sendId }: ParsedInput<'revokeEmailLink'>,
 ): Promise<CallableOutput<'revokeEmailLink'>> {
+  const { firestore, getTime } = context;
   const reference = getCollection(firestore, 'emailSends').doc(sendId);
   return firestore.runTransaction(async (transaction) => {
     const send = (await transaction.get(reference)).data();
     assertSameOrganisation(caller, send);
-    if (send.userId !== caller.id && caller.role !== 'admin') {
-      throw new AppError('not-owner', `user ${caller.id} did not send ${sendId}`);
+    if (send.ownerId !== caller.id && caller.role !== 'admin') {
+      throw new AppError('not-owner', `user ${caller.id} does not own send ${sendId}`);
     }
     const linkRevokedAt = send.linkRevokedAt ?? getTime();
     transaction.update(reference, { linkRevokedAt });
+    if (send.linkRevokedAt === null && send.ownerId !== caller.id) {
+      const target = { kind: 'link', id: sendId, name: '' } as const;
+      recordAuditEvent(context, transaction, { actor: caller, action: 'link-revoked', target });
+    }
     return { emailSend: { ...send, linkRevokedAt } };
   });
 }
@@ -34,8 +40,8 @@ export async function getEmailPreviewUrl(
     getShareLinks(context.firestore).doc(sendId).get(),
   ]);
   assertSameOrganisation(caller, send);
-  if (send.userId !== caller.id) {
-    throw new AppError('not-owner', `user ${caller.id} did not send ${sendId}`);
+  if (send.ownerId !== caller.id) {
+    throw new AppError('not-owner', `user ${caller.id} does not own send ${sendId}`);
   }
   if (!linkSnapshot.exists) throw new AppError('not-found', `send ${sendId} has no link`);
 

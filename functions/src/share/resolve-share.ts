@@ -14,6 +14,7 @@ import { isSameSecret } from './signatures';
 import { getRecord } from '../store/records';
 
 export interface ShareOrigin {
+  /** The link's owner, who replaces the original sender after a transfer. */
   sender: User;
   organisation: Organisation;
 }
@@ -67,7 +68,7 @@ export async function verifyToken(
 export async function findApprovedLink({ firestore }: ServerContext, send: EmailSend) {
   const [linkSnapshot, sender, organisation] = await Promise.all([
     getShareLinks(firestore).doc(send.id).get(),
-    getRecord(firestore, 'users', send.userId),
+    getRecord(firestore, 'users', send.ownerId),
     getRecord(firestore, 'organisations', send.orgId),
   ]);
   const link = linkSnapshot.data();

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { idSchema, type Organisation, titleSchema, type User } from '@deckroam/domain';
+import {
+  idSchema,
+  type Organisation,
+  timeZoneSchema,
+  titleSchema,
+  type User,
+} from '@deckroam/domain';
 import { z } from 'zod';
 
 import { parseInput } from '../callables/parse-input';
@@ -11,6 +17,7 @@ import { getCollection } from '../store/records';
 const newOrganisationSchema = z.object({
   id: idSchema.default(() => randomUUID()),
   name: titleSchema,
+  timeZone: timeZoneSchema.default('UTC'),
   admin: newUserSchema.pick({ id: true, email: true, displayName: true }),
 });
 
@@ -19,9 +26,16 @@ export async function createOrganisation(
   { firestore }: Pick<ServerContext, 'firestore'>,
   input: z.input<typeof newOrganisationSchema>,
 ): Promise<{ organisation: Organisation; admin: User }> {
-  const { id, name, admin: profile } = parseInput(newOrganisationSchema, input);
-  const organisation = { id, name, crmConnected: false, crmInstanceUrl: null, contentRevision: 0 };
-  const admin: User = { ...profile, orgId: id, role: 'admin', teamIds: [], active: true };
+  const { id, name, timeZone, admin: profile } = parseInput(newOrganisationSchema, input);
+  const organisation = {
+    id,
+    name,
+    timeZone,
+    crmConnected: false,
+    crmInstanceUrl: null,
+    contentRevision: 0,
+  };
+  const admin: User = newUserSchema.parse({ ...profile, orgId: id, role: 'admin' });
 
   await firestore.runTransaction(async (transaction) => {
     await insertUser(firestore, transaction, admin);

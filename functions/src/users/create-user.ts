@@ -5,9 +5,9 @@ import {
   emailSchema,
   idSchema,
   LIMITS,
-  roleSchema,
   titleSchema,
   type User,
+  userSchema,
 } from '@deckroam/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
@@ -17,19 +17,23 @@ import type { ServerContext } from '../server-context';
 import { getUserEmailReference } from './user-emails';
 import { getCollection } from '../store/records';
 
-export const newUserSchema = z.object({
+export const newUserSchema = userSchema.extend({
   /** Has no underscore, so that the prefix `${id}_` identifies one user. */
   id: z
     .string()
     .regex(/^[A-Za-z0-9-]{1,64}$/)
     .default(() => randomUUID()),
-  orgId: idSchema,
   email: emailSchema,
   displayName: titleSchema,
-  role: roleSchema,
   teamIds: z.array(idSchema).max(LIMITS.teamsPerUser).default([]),
   active: z.boolean().default(true),
 });
+
+/** Only writes. The transaction fails if the address belongs to a user. */
+export function writeNewUser(firestore: Firestore, transaction: Transaction, user: User): void {
+  transaction.create(getUserEmailReference(firestore, user.email), { userId: user.id });
+  transaction.create(getCollection(firestore, 'users').doc(user.id), user);
+}
 
 /** Reads, then writes: call it before the transaction's other writes. */
 export async function insertUser(
@@ -41,8 +45,7 @@ export async function insertUser(
   if ((await transaction.get(emailReference)).exists) {
     throw new AppError('email-in-use', `email ${user.email} already belongs to a user`);
   }
-  transaction.create(emailReference, { userId: user.id });
-  transaction.create(getCollection(firestore, 'users').doc(user.id), user);
+  writeNewUser(firestore, transaction, user);
 }
 
 /** Firebase Auth creates its own account for the id at the user's first sign-in. */

@@ -1,3 +1,4 @@
+import type { User } from '@deckroam/domain';
 import * as logger from 'firebase-functions/logger';
 
 import { type Authorisation, consumeAuthorisation, getCallbackUrl } from './authorisations';
@@ -34,6 +35,7 @@ const ERROR_OUTCOMES = new Map<string | null, ConnectionOutcome>([
 
 async function exchangeCode(
   context: ServerContext,
+  user: User,
   { orgId, loginUrl, clientId, clientSecret, codeVerifier }: Authorisation,
   code: string,
 ): Promise<ConnectionOutcome> {
@@ -54,7 +56,7 @@ async function exchangeCode(
 
   const credentials = { clientSecret, accessToken, refreshToken };
   const now = context.getTime();
-  await replaceConnection(context, orgId, {
+  await replaceConnection(context, user, {
     orgId,
     status: 'connected',
     loginUrl,
@@ -84,7 +86,7 @@ export async function completeConnection(
   if (!code) return ERROR_OUTCOMES.get(query.get('error')) ?? 'refused';
 
   try {
-    return await exchangeCode(context, authorisation, code);
+    return await exchangeCode(context, user, authorisation, code);
   } catch (error) {
     if (!(error instanceof SalesforceError)) throw error;
     logger.info(`orgId ${authorisation.orgId} did not connect: ${error.message}`);

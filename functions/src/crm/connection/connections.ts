@@ -8,6 +8,7 @@ import {
   getConnections,
 } from './connection-records';
 import { revokeToken } from './oauth-requests';
+import { recordAuditEvent } from '../../audit/record-audit-event';
 import { assertAdministrator } from '../../auth/authorisation';
 import type { ServerContext } from '../../server-context';
 import { getCollection } from '../../store/records';
@@ -29,17 +30,29 @@ function describeConnection(
 /** Stores `connection`, or deletes the stored one given null, and revokes the previous grant. */
 export async function replaceConnection(
   context: ServerContext,
-  orgId: string,
+  actor: User,
   connection: ConnectionRecord | null,
 ): Promise<void> {
+  const { orgId } = actor;
+  const organisationReference = getCollection(context.firestore, 'organisations').doc(orgId);
   const reference = getConnections(context).doc(orgId);
   const previous = await context.firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(reference);
+    const organisation = (await transaction.get(organisationReference)).data();
+    if (!organisation) throw new Error(`organisation ${orgId} of user ${actor.id} is missing`);
+    if (!connection && !snapshot.exists && !organisation.crmConnected) return undefined;
+
     if (connection) transaction.set(reference, connection);
     else transaction.delete(reference);
-    transaction.update(getCollection(context.firestore, 'organisations').doc(orgId), {
+    transaction.update(organisationReference, {
       crmConnected: connection !== null,
       crmInstanceUrl: connection?.instanceUrl ?? null,
+    });
+    recordAuditEvent(context, transaction, {
+      actor,
+      action: connection ? 'crm-connected' : 'crm-disconnected',
+      target: { kind: 'organisation', id: orgId, name: organisation.name },
+      detail: connection ? new URL(connection.instanceUrl).host : '',
     });
     return snapshot.data();
   });
@@ -64,6 +77,6 @@ export async function getCrmConnection(
 export async function disconnectCrm(context: ServerContext, caller: User): Promise<CrmConnection> {
   assertAdministrator(caller);
   await getAuthorisations(context).doc(caller.orgId).delete();
-  await replaceConnection(context, caller.orgId, null);
+  await replaceConnection(context, caller, null);
   return describeConnection(context, undefined);
 }

@@ -55,11 +55,11 @@ function createViewEmail(send: EmailSend, sender: User): Email {
   };
 }
 
-/** Emails the sender of `sendId` at most once. Rejects when the trigger should be retried. */
+/** Emails the owner of `sendId` at most once. Rejects when the trigger should be retried. */
 export async function sendViewNotification(context: ServerContext, sendId: string): Promise<void> {
   const { firestore, mailer } = context;
   const send = await getRecord(firestore, 'emailSends', sendId);
-  const sender = send && (await getRecord(firestore, 'users', send.userId));
+  const sender = send && (await getRecord(firestore, 'users', send.ownerId));
 
   const reference = getViewNotificationReference(firestore, sendId);
   const notification = await firestore.runTransaction(async (transaction) => {

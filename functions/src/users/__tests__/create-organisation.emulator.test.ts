@@ -25,6 +25,9 @@ test('makes the administrator findable by the normalised address', async () => {
     orgId: organisation.id,
     role: 'admin',
     active: true,
+    invitedAt: null,
+    deactivatedAt: null,
+    deletedAt: null,
   });
 });
 

@@ -27,6 +27,7 @@ export async function queueEmail(
     id: sendId,
     orgId: user.orgId,
     userId: user.id,
+    ownerId: user.id,
     to: to.address,
     toName: to.name || truncateText(collapseWhitespace(clientName), LIMITS.personalValueLength),
     itemIds: email.items.map(({ id }) => id),

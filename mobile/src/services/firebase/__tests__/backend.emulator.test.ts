@@ -31,6 +31,9 @@ async function signInAs(role) {
     role,
     teamIds: ['team-1'],
     active: true,
+    invitedAt: null,
+    deactivatedAt: null,
+    deletedAt: null,
   };
   await storeUser(user);
   // The Auth emulator accepts plain JSON as a custom token.
