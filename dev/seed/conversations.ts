@@ -4,10 +4,12 @@ import {
   type CallableInput,
   createJoinMarker,
   DAY_MS,
+  getTeamConversationId,
   type Message,
   type User,
 } from '@deckroam/domain';
 import { ensureConversation } from '@deckroam/functions/messages/ensure-conversation';
+import { reconcileTeam } from '@deckroam/functions/messages/team-conversations';
 import type { ServerContext } from '@deckroam/functions/server-context';
 import { getCollection } from '@deckroam/functions/store/records';
 
@@ -25,15 +27,13 @@ export interface MessageSeed {
   isUnread?: boolean;
 }
 
-/** Creates a conversation of `creator`'s whose `messages`, oldest first, are already numbered. */
-export async function seedConversation(
+/** Appends `messages`, oldest first, already numbered. */
+async function seedMessages(
   context: ServerContext,
-  creator: User,
-  input: CallableInput<'ensureConversation'>,
+  id: string,
   messages: MessageSeed[],
 ): Promise<void> {
   const { firestore } = context;
-  const { id } = (await ensureConversation(context, creator, input)).conversation;
   const reference = getCollection(firestore, 'conversations').doc(id);
 
   await firestore.runTransaction(async (transaction) => {
@@ -65,4 +65,24 @@ export async function seedConversation(
       transaction.set(getCollection(firestore, 'readMarkers').doc(marker.id), marker);
     }
   });
+}
+
+/** Creates a direct or group conversation of `creator`'s. */
+export async function seedConversation(
+  context: ServerContext,
+  creator: User,
+  input: CallableInput<'ensureConversation'>,
+  messages: MessageSeed[],
+): Promise<void> {
+  const { conversation } = await ensureConversation(context, creator, input);
+  await seedMessages(context, conversation.id, messages);
+}
+
+export async function seedTeamConversation(
+  context: ServerContext,
+  teamId: string,
+  messages: MessageSeed[],
+): Promise<void> {
+  await reconcileTeam(context, teamId);
+  await seedMessages(context, getTeamConversationId(teamId), messages);
 }

@@ -1,9 +1,8 @@
 import type { Attachment, Presentation, Team, User } from '@deckroam/domain';
-import { reconcileTeam } from '@deckroam/functions/messages/team-conversations';
 import type { ServerContext } from '@deckroam/functions/server-context';
 
 import { createRecordId } from './content';
-import { seedConversation } from './conversations';
+import { seedConversation, seedTeamConversation } from './conversations';
 import type { Deck } from './decks/deck';
 import { PRICE_GUIDE } from './decks/price-guide';
 import { RETAIL_CASE_STUDY } from './decks/retail-case-study';
@@ -34,8 +33,7 @@ export async function seedDemoConversations(
     return [{ kind: 'presentation', id: presentation.id, title: presentation.title }];
   }
 
-  await reconcileTeam(context, team.id);
-  await seedConversation(context, manager, { kind: 'team', teamId: team.id }, [
+  await seedTeamConversation(context, team.id, [
     {
       sender: manager,
       daysAgo: 3,

@@ -1,4 +1,8 @@
-import { type MessageSeed, seedConversation } from '@deckroam/dev/seed/conversations';
+import {
+  type MessageSeed,
+  seedConversation,
+  seedTeamConversation,
+} from '@deckroam/dev/seed/conversations';
 import { LIMITS } from '@deckroam/domain';
 import { getCollection } from '@deckroam/functions/store/records';
 
@@ -24,7 +28,7 @@ test('chats, threads and groups', async ({ page, server, organisation }) => {
   const { id } = await organisation.publishPresentation({ title: 'Price guide', pageCount: 3 });
   const groupId = `${manager.id}_tender`;
 
-  await seedConversation(server, manager, { kind: 'team', teamId: team.id }, [
+  await seedTeamConversation(server, team.id, [
     { sender: rep, daysAgo: 1, minutesAgo: 0, text: 'Are the new prices ready?' },
     {
       sender: manager,
@@ -125,6 +129,13 @@ test('chats, threads and groups', async ({ page, server, organisation }) => {
   await capture('refused');
   await goBack();
   await capture('list-refused');
+  await openChat(page, manager.displayName);
+  await getButton(page, 'Delete message').click();
+  await capture('delete-refused');
+  await getButton(page, 'Delete').click();
+  await expect(getVisibleText(page, 'Can you join the call?')).toBeHidden();
+  await capture('deleted');
+  await goBack();
   await page.getByRole('searchbox', { name: 'Search chats' }).fill('zebra');
   await capture('no-results');
 });
@@ -143,4 +154,50 @@ test('a new group', async ({ page, organisation }) => {
   await sendMessage(page, 'Welcome, both.');
   await expect(getVisibleText(page, 'Sent')).toBeVisible();
   await captureScreen(page, 'chat-unnamed-group');
+});
+
+test('attaching content and adding people', async ({ page, server, organisation }) => {
+  const { admin, manager, rep } = organisation;
+  await organisation.publishPresentation({ title: 'Price guide', pageCount: 1 });
+  const group = { conversationId: `${manager.id}_bid`, title: 'Bid', memberIds: [rep.id] };
+  await seedConversation(server, manager, { kind: 'group', ...group }, []);
+  await signIn(page, rep.email);
+  await openTab(page, 'Messages');
+  await openChat(page, group.title);
+
+  await getButton(page, 'Attach a presentation or document').click();
+  await page.getByRole('checkbox', { name: /^Price guide/ }).click();
+  await captureScreen(page, 'chat-attach');
+  await getButton(page, 'Done').click();
+  await expect(getButton(page, 'Remove Price guide')).toBeVisible();
+
+  await getButton(page, /^Details of/).click();
+  await getButton(page, 'Add people').click();
+  await selectPerson(page, admin.displayName);
+  await captureScreen(page, 'chat-add-people-selected');
+  await getButton(page, 'Add 1 person').click();
+  await expect(getButton(page, 'Leave group')).toBeVisible();
+  await expect(getVisibleText(page, admin.displayName)).toBeVisible();
+  await captureScreen(page, 'chat-people-added');
+});
+
+test('a thread that never loaded, offline', async ({ page, server, organisation }) => {
+  const { manager, rep } = organisation;
+  await seedConversation(server, manager, { kind: 'direct', userId: rep.id }, [
+    { sender: manager, minutesAgo: 5, text: 'Call me after the meeting.', isUnread: true },
+  ]);
+  // The conversation still counts the message, which the phone therefore never caches.
+  const messages = getCollection(server.firestore, 'messages').where('senderId', '==', manager.id);
+  for (const { ref } of (await messages.get()).docs) await ref.delete();
+  await signIn(page, rep.email);
+  await openTab(page, 'Messages');
+  const unreadRow = getButton(page, new RegExp(`^${manager.displayName},.*1 unread`));
+  await expect(unreadRow).toBeVisible();
+  await setDeviceState(page, { isAirplaneMode: true });
+
+  await unreadRow.click();
+  await expect(getVisibleText(page, /^The earlier messages appear/)).toBeVisible();
+  await captureScreen(page, 'chat-offline-unloaded');
+  await getButton(page, 'Back').click();
+  await expect(unreadRow).toBeVisible();
 });

@@ -100,3 +100,14 @@ test('crm: logging', async ({ page, server, organisation }) => {
   await getButton(page, 'Not logged to CRM').click();
   await captureScreen(page, 'crm-meetings-filter-empty');
 });
+
+test('crm: a failed email match', async ({ page, server, organisation }) => {
+  await connectSalesforce(server, organisation);
+  await server.firestore
+    .doc(`crmConnections/${organisation.rep.orgId}`)
+    .update({ status: 'reconnect-needed' });
+  await openPersonalise(page, organisation);
+  await page.getByLabel('Email', { exact: true }).fill('office@example.com');
+  await expect(page.getByText(/needs to be reconnected/)).toBeVisible();
+  await captureScreen(page, 'crm-personalise-match-failed');
+});

@@ -3,6 +3,7 @@ import {
   type CrmContact,
   type CrmLogRequest,
   foldText,
+  LIMITS,
   type ParsedInput,
   QUEUED_CRM_LOG_STATE,
   type User,
@@ -40,7 +41,7 @@ function listContacts(server: FakeServer, user: User): CrmContact[] {
 }
 
 export function searchCrmContacts(server: FakeServer, user: User, query: string): CrmContact[] {
-  if (query.length < 2) return [];
+  if (query.length < LIMITS.crmSearchMinimumLength) return [];
   return listContacts(server, user).filter(({ name, company, email }) =>
     foldText(`${name} ${company} ${email ?? ''}`).includes(foldText(query)),
   );

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-import { getSession, refreshSession, type SalesforceSession } from './connection/sessions';
+import {
+  getSalesforceSession,
+  refreshSalesforceSession,
+  type SalesforceSession,
+} from './connection/sessions';
 import { SalesforceError } from './salesforce-error';
 import { fetchSalesforce, type SalesforceResponse } from './salesforce-http';
 import type { ServerContext } from '../server-context';
@@ -61,10 +65,10 @@ export async function requestSalesforce(
   orgId: string,
   request: SalesforceRequest,
 ): Promise<unknown> {
-  const session = await getSession(context, orgId);
+  const session = await getSalesforceSession(context, orgId);
   let response = await sendRequest(context, session, request);
   if (response.status === 401) {
-    const refreshedSession = await refreshSession(context, orgId, session);
+    const refreshedSession = await refreshSalesforceSession(context, orgId, session);
     response = await sendRequest(context, refreshedSession, request);
   }
   if (response.status >= 300 || response.body === undefined) throw createResponseError(response);

@@ -33,10 +33,11 @@ export async function fetchSalesforce(
   context: ServerContext,
   url: string,
   init: Pick<RequestInit, 'method' | 'headers' | 'body'>,
+  timeoutMs = SALESFORCE_TIMEOUT_MS,
 ): Promise<SalesforceResponse> {
   const resolvedUrl = resolveAllowedUrl(context, url);
   try {
-    const signal = AbortSignal.timeout(SALESFORCE_TIMEOUT_MS);
+    const signal = AbortSignal.timeout(timeoutMs);
     const response = await fetch(resolvedUrl, { ...init, redirect: 'manual', signal });
     return { status: response.status, body: parseJson(await response.text()) };
   } catch (cause) {

@@ -3,13 +3,22 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { getCollection, getOrganisationRecords } from '../store/records';
 
+export async function filterActiveUserIds(
+  firestore: Firestore,
+  orgId: string,
+  userIds: string[],
+): Promise<string[]> {
+  const users = await getOrganisationRecords(firestore, 'users', orgId, userIds);
+  return userIds.filter((userId) => users.get(userId)?.active);
+}
+
 export async function assertActiveUsers(
   firestore: Firestore,
   orgId: string,
   userIds: string[],
 ): Promise<void> {
-  const users = await getOrganisationRecords(firestore, 'users', orgId, userIds);
-  const unavailableId = userIds.find((userId) => !users.get(userId)?.active);
+  const activeIds = await filterActiveUserIds(firestore, orgId, userIds);
+  const unavailableId = userIds.find((userId) => !activeIds.includes(userId));
   if (unavailableId) {
     throw new AppError(
       'conversation-user-unavailable',

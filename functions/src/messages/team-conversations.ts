@@ -13,7 +13,7 @@ function listActiveTeamIds(user: Partial<Membership> | undefined): string[] {
 }
 
 /** Adds or removes one member according to current state, with four reads at any team size. */
-export async function reconcileTeamMember(
+async function reconcileTeamMember(
   { firestore, getTime }: ServerContext,
   teamId: string,
   userId: string,

@@ -2,7 +2,7 @@ import type { Manifest, MediaFile } from '@deckroam/domain';
 import { queryOptions, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import { MEDIA_QUERY_SCOPE } from '@/lib/backend/query-cache';
+import { UNPERSISTED_QUERY_SCOPE } from '@/lib/backend/query-cache';
 import type { VersionReference } from '@/lib/content/content-item';
 import type { Workspace } from '@/lib/workspace';
 
@@ -32,7 +32,7 @@ export function useMediaUri(
   const isStored = useIsStored(content);
   const preview = useQuery({
     ...MEDIA_QUERY_OPTIONS,
-    queryKey: [MEDIA_QUERY_SCOPE, 'uri', content?.itemId, file?.sha256],
+    queryKey: [UNPERSISTED_QUERY_SCOPE, 'uri', content?.itemId, file?.sha256],
     queryFn:
       content && file && !isStored
         ? async () => (await previews.loadFile({ source: content.source, file })).getUri(file)
@@ -44,7 +44,7 @@ export function useMediaUri(
 export function createManifestOptions(workspace: Workspace, content: VersionReference | null) {
   return queryOptions({
     ...MEDIA_QUERY_OPTIONS,
-    queryKey: [MEDIA_QUERY_SCOPE, 'manifest', content?.manifest.sha256],
+    queryKey: [UNPERSISTED_QUERY_SCOPE, 'manifest', content?.manifest.sha256],
     queryFn: content ? () => workspace.loadManifest(content) : skipToken,
   });
 }

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import { MEDIA_QUERY_SCOPE } from '@/lib/backend/query-cache';
+import { UNPERSISTED_QUERY_SCOPE } from '@/lib/backend/query-cache';
 import type { ContentVersion } from '@/lib/content/content-item';
 import { type PageHit, searchPages } from '@/lib/search/page-index';
 
@@ -21,7 +21,7 @@ function useIndexedItems(contents: ContentVersion[], isEnabled: boolean) {
   const { pageIndex } = useWorkspace();
   const query = useQuery({
     queryKey: [
-      MEDIA_QUERY_SCOPE,
+      UNPERSISTED_QUERY_SCOPE,
       'page-index',
       isEnabled,
       contents.map(({ manifest, title }) => manifest.sha256 + title).join(),

@@ -1,7 +1,7 @@
 import { isUpdateNeeded } from '@deckroam/domain';
 import { useQueries, useQueryClient } from '@tanstack/react-query';
 
-import { MEDIA_QUERY_SCOPE } from '@/lib/backend/query-cache';
+import { UNPERSISTED_QUERY_SCOPE } from '@/lib/backend/query-cache';
 import type { DocumentSummary, PresentationSummary } from '@/lib/content/catalogue-records';
 import type { ContentVersion } from '@/lib/content/content-item';
 import {
@@ -30,7 +30,7 @@ export function usePresentationUpdates(
     queries: candidates.map((outdated) => ({
       ...MEDIA_QUERY_OPTIONS,
       queryKey: [
-        MEDIA_QUERY_SCOPE,
+        UNPERSISTED_QUERY_SCOPE,
         'update-plan',
         outdated.presentation.id,
         outdated.presentation.version,

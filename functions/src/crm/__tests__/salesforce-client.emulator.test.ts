@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { connectTestSalesforce, startTestSalesforce } from '../../../test-support/test-salesforce';
 import { createTestServer } from '../../../test-support/test-server';
@@ -87,6 +87,16 @@ describe('with an expired session', () => {
   test('stores the rotated token for the next refresh', async () => {
     await queryUsers();
     salesforce.expireSessions();
+
+    expect(await queryUsers()).toHaveProperty('records');
+  });
+
+  test('waits for a refresh that takes 30 seconds', async () => {
+    const timeout = vi.spyOn(AbortSignal, 'timeout').mockImplementation((timeoutMs) => {
+      const durationMs = resolveUrl.mock.lastCall[0].endsWith('/token') ? 30_000 : 0;
+      return durationMs > timeoutMs ? AbortSignal.abort() : new AbortController().signal;
+    });
+    onTestFinished(() => timeout.mockRestore());
 
     expect(await queryUsers()).toHaveProperty('records');
   });

@@ -2,7 +2,7 @@ import * as logger from 'firebase-functions/logger';
 import pLimit from 'p-limit';
 
 import { getAuthorisations, getConnections } from './connection-records';
-import { refreshSession } from './sessions';
+import { refreshSalesforceSession } from './sessions';
 import type { ServerContext } from '../../server-context';
 
 export const MAINTENANCE_FUNCTION_TIMEOUT_SECONDS = 540;
@@ -19,7 +19,7 @@ async function refreshIdleConnections(context: ServerContext): Promise<void> {
     .limit(BATCH_SIZE)
     .get();
   await pLimit(CONCURRENCY).map(docs, (snapshot) =>
-    refreshSession(context, snapshot.id, snapshot.data()).catch((error: unknown) =>
+    refreshSalesforceSession(context, snapshot.id, snapshot.data()).catch((error: unknown) =>
       logger.warn(`the idle refresh of orgId ${snapshot.id} failed`, error),
     ),
   );

@@ -33,12 +33,15 @@ export async function requestTokens(
   context: ServerContext,
   loginUrl: string,
   parameters: Record<string, string>,
+  timeoutMs?: number,
 ): Promise<TokenResponse> {
-  const { status, body } = await fetchSalesforce(context, `${loginUrl}/services/oauth2/token`, {
+  const url = `${loginUrl}/services/oauth2/token`;
+  const init = {
     method: 'POST',
     headers: { Accept: 'application/json' },
     body: new URLSearchParams(parameters),
-  });
+  };
+  const { status, body } = await fetchSalesforce(context, url, init, timeoutMs);
 
   const tokens = tokenResponseSchema.safeParse(body).data;
   if (tokens) {

@@ -15,15 +15,17 @@ import { getCollection } from '../../store/records';
 import { SalesforceError } from '../salesforce-error';
 import { SALESFORCE_TIMEOUT_MS } from '../salesforce-http';
 
-/** Far longer than the token request and the write that follows it. */
-const LEASE_MS = 6 * SALESFORCE_TIMEOUT_MS;
+/** Longer than other timeouts: aborting a refresh loses the rotated token, and with it the grant. */
+const REFRESH_TIMEOUT_MS = 40_000;
+/** Covers the token request and the write that follows it. */
+const LEASE_MS = REFRESH_TIMEOUT_MS + 20_000;
 const LEASE_POLL_INTERVAL_MS = 200;
 const LEASE_POLL_COUNT = SALESFORCE_TIMEOUT_MS / LEASE_POLL_INTERVAL_MS;
 
 /** A working connection as it was read, with its decrypted credentials. */
 export type SalesforceSession = ConnectionRecord & Credentials & { updateTime: Timestamp };
 
-export async function getSession(
+export async function getSalesforceSession(
   context: ServerContext,
   orgId: string,
 ): Promise<SalesforceSession> {
@@ -80,14 +82,15 @@ async function exchangeRefreshToken(
   session: SalesforceSession,
 ): Promise<void> {
   const { orgId, loginUrl, clientId, clientSecret, refreshToken } = session;
+  const parameters = {
+    grant_type: 'refresh_token',
+    client_id: clientId,
+    client_secret: clientSecret,
+    refresh_token: refreshToken,
+  };
   let tokens: TokenResponse;
   try {
-    tokens = await requestTokens(context, loginUrl, {
-      grant_type: 'refresh_token',
-      client_id: clientId,
-      client_secret: clientSecret,
-      refresh_token: refreshToken,
-    });
+    tokens = await requestTokens(context, loginUrl, parameters, REFRESH_TIMEOUT_MS);
   } catch (cause) {
     if (cause instanceof SalesforceError && cause.code === 'crm-refused') {
       await releaseLease(context, session, { status: 'reconnect-needed' });
@@ -114,17 +117,17 @@ async function exchangeRefreshToken(
  * Returns a session newer than `expiredSession`. Salesforce revokes the grant when a rotated
  * refresh token is reused, so one caller refreshes under a lease and the others await its result.
  */
-export async function refreshSession(
+export async function refreshSalesforceSession(
   context: ServerContext,
   orgId: string,
   expiredSession: Pick<ConnectionRecord, 'encryptedCredentials'>,
 ): Promise<SalesforceSession> {
   for (let pollIndex = 0; pollIndex < LEASE_POLL_COUNT; pollIndex++) {
-    const session = await getSession(context, orgId);
+    const session = await getSalesforceSession(context, orgId);
     if (session.encryptedCredentials !== expiredSession.encryptedCredentials) return session;
     if (await acquireLease(context, session)) {
       await exchangeRefreshToken(context, session);
-      return getSession(context, orgId);
+      return getSalesforceSession(context, orgId);
     }
     await sleep(LEASE_POLL_INTERVAL_MS);
   }

@@ -1,4 +1,10 @@
-import type { CallableOutput, CrmContact, ParsedInput, User } from '@deckroam/domain';
+import {
+  type CallableOutput,
+  type CrmContact,
+  LIMITS,
+  type ParsedInput,
+  type User,
+} from '@deckroam/domain';
 import { z } from 'zod';
 
 import type { ServerContext } from '../../server-context';
@@ -6,7 +12,6 @@ import { requestSalesforce } from '../salesforce-client';
 import { escapeLikeText, parseResponse, queryRecords, quoteText } from '../soql';
 import { consumeUserQuota } from '../user-quota';
 
-const MINIMUM_TERM_LENGTH = 2;
 const RESULT_LIMIT = 25;
 const FIELDS = ['Id', 'Name', 'Email', 'Account.Name'];
 
@@ -32,7 +37,9 @@ function queryContacts(context: ServerContext, orgId: string, filter: string) {
 /** Terms hold no reserved SOSL character, and the wildcard keeps `and` or `or` from being an operator. */
 function listSearchTerms(query: string): string[] {
   const words = query.normalize('NFC').match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  return words.filter((word) => word.length >= MINIMUM_TERM_LENGTH).map((word) => `${word}*`);
+  return words
+    .filter((word) => word.length >= LIMITS.crmSearchMinimumLength)
+    .map((word) => `${word}*`);
 }
 
 async function searchIndex(context: ServerContext, orgId: string, query: string) {
@@ -65,11 +72,14 @@ export async function searchCrmContacts(
   caller: User,
   { query }: ParsedInput<'searchCrmContacts'>,
 ): Promise<CallableOutput<'searchCrmContacts'>> {
-  if (query.length < MINIMUM_TERM_LENGTH) return { contacts: [] };
+  if (query.length < LIMITS.crmSearchMinimumLength) return { contacts: [] };
   await consumeUserQuota(context, caller.id);
-  const contacts = await searchIndex(context, caller.orgId, query);
-  if (contacts.length > 0) return { contacts };
-  return { contacts: await queryByPrefix(context, caller.orgId, query) };
+  const indexMatches = await searchIndex(context, caller.orgId, query);
+  if (indexMatches.length >= RESULT_LIMIT) return { contacts: indexMatches };
+  const prefixMatches = (await queryByPrefix(context, caller.orgId, query)).filter(
+    ({ id }) => !indexMatches.some((contact) => contact.id === id),
+  );
+  return { contacts: [...indexMatches, ...prefixMatches].slice(0, RESULT_LIMIT) };
 }
 
 export async function findCrmContactsByEmail(

@@ -75,6 +75,21 @@ describe('a group', () => {
     expect(await getGroup()).toMatchObject({ title: 'Bid', memberIds: [manager.id, rep.id] });
   });
 
+  test.each([
+    ['a deactivated user', () => server.addUser({ role: 'rep', active: false })],
+    ['a user of another organisation', async () => (await createTestServer()).manager],
+  ])('is created without %s', async (_name, getUser) => {
+    const memberIds = [rep.id, (await getUser()).id];
+
+    const group = await ensureConversation(manager, {
+      ...input,
+      conversationId: createId(manager),
+      memberIds,
+    });
+
+    expect(group.memberIds).toEqual([manager.id, rep.id]);
+  });
+
   test('cannot take the id of a direct conversation', async () => {
     const directId = getDirectConversationId(manager.id, rep.id);
 

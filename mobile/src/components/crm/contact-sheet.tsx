@@ -1,4 +1,4 @@
-import { type CrmContact, getUserMessage, truncateText } from '@deckroam/domain';
+import { type CrmContact, LIMITS, truncateText } from '@deckroam/domain';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -13,10 +13,9 @@ import { useIsConnected } from '@/hooks/use-workspace';
 import { searchContacts } from '@/lib/crm/crm-contact-store';
 
 import { ContactGroup } from './contact-rows';
+import { LookupErrorNotice } from './lookup-error-notice';
 import { useContactLookup } from './use-contact-lookup';
 
-/** Salesforce refuses a shorter search. */
-const MIN_QUERY_LENGTH = 2;
 const MAX_QUERY_LENGTH = 100;
 const SHOWN_RECENT_COUNT = 20;
 
@@ -38,20 +37,20 @@ function ContactSearch({ onChoose }: Pick<ContactSheetProps, 'onChoose'>) {
   const isConnected = useIsConnected();
   const [text, setText] = useState('');
   const query = truncateText(text.trim(), MAX_QUERY_LENGTH);
-  const isSearchable = query.length >= MIN_QUERY_LENGTH;
+  const isSearchable = query.length >= LIMITS.crmSearchMinimumLength;
   const lookup = useContactLookup('search', isSearchable ? query : null);
-  const found = lookup.contacts ?? [];
-  const recent = searchContacts(useUsedContacts().contacts, query)
-    .filter(({ id }) => !found.some((contact) => contact.id === id))
+  const searchResults = lookup.contacts ?? [];
+  const recentContacts = searchContacts(useUsedContacts().contacts, query)
+    .filter(({ id }) => !searchResults.some((contact) => contact.id === id))
     .slice(0, SHOWN_RECENT_COUNT);
 
   const isLoading = isConnected && isSearchable && !lookup.contacts && !lookup.errorCode;
 
   function renderNotice(): ReactNode {
-    if (isLoading || found.length > 0) return null;
+    if (isLoading || searchResults.length > 0) return null;
     if (!isConnected) {
       const message =
-        recent.length > 0
+        recentContacts.length > 0
           ? 'You’re offline, so these are the contacts you’ve used before.'
           : 'You’re offline. Search again when you have a signal, even after the meeting.';
       return <Notice tone="warning" icon="wifi-off" message={message} />;
@@ -59,10 +58,7 @@ function ContactSearch({ onChoose }: Pick<ContactSheetProps, 'onChoose'>) {
     if (!isSearchable) {
       return <Notice icon="search" message="Type at least two characters to search Salesforce." />;
     }
-    if (lookup.errorCode) {
-      const action = { label: 'Retry', onPress: lookup.retry };
-      return <Notice tone="danger" message={getUserMessage(lookup.errorCode)} action={action} />;
-    }
+    if (lookup.errorCode) return <LookupErrorNotice lookup={lookup} />;
     return (
       <Notice message={`Salesforce found no one for “${query}”. Try a surname or an email.`} />
     );
@@ -73,8 +69,8 @@ function ContactSearch({ onChoose }: Pick<ContactSheetProps, 'onChoose'>) {
     <View style={[styles.content, { minHeight: height }]}>
       <SearchField placeholder="Name, company or email" value={text} onChangeText={setText} />
       {renderNotice()}
-      <ContactGroup title="Search results" contacts={found} onChoose={onChoose} />
-      <ContactGroup title="Recently used" contacts={recent} onChoose={onChoose} />
+      <ContactGroup title="Search results" contacts={searchResults} onChoose={onChoose} />
+      <ContactGroup title="Recently used" contacts={recentContacts} onChoose={onChoose} />
       {isLoading && <RowsSkeleton label="Searching Salesforce" />}
     </View>
   );

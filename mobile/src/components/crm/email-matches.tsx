@@ -6,6 +6,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { useIsCrmConnected, useUsedContacts } from '@/hooks/use-crm';
 
 import { ContactRow } from './contact-rows';
+import { LookupErrorNotice } from './lookup-error-notice';
 import { useContactLookup } from './use-contact-lookup';
 
 interface EmailMatchesProps {
@@ -14,14 +15,16 @@ interface EmailMatchesProps {
   onChoose: (contact: CrmContact) => void;
 }
 
-/** Offers the Salesforce contacts that have `email`. Until Salesforce answers, the used ones. */
+/** Offers the Salesforce contacts that have `email`. Until Salesforce responds, the used ones. */
 export function EmailMatches({ email, onChoose }: EmailMatchesProps) {
   const isCrmConnected = useIsCrmConnected();
   const usedMatches = useUsedContacts().contacts.filter(
     (contact) => contact.email?.toLowerCase() === email,
   );
-  const matches = useContactLookup('email', email).contacts ?? usedMatches;
-  if (!isCrmConnected || matches.length === 0) return null;
+  const lookup = useContactLookup('email', email);
+  const matches = lookup.contacts ?? usedMatches;
+  if (!isCrmConnected) return null;
+  if (matches.length === 0) return <LookupErrorNotice lookup={lookup} />;
 
   return (
     <>
@@ -46,6 +49,7 @@ export function EmailMatches({ email, onChoose }: EmailMatchesProps) {
           />
         ))}
       </RowGroup>
+      <LookupErrorNotice lookup={lookup} />
     </>
   );
 }

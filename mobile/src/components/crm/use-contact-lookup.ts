@@ -4,20 +4,20 @@ import { useDebounce } from 'use-debounce';
 
 import { useIsCrmConnected } from '@/hooks/use-crm';
 import { useIsConnected, useWorkspace } from '@/hooks/use-workspace';
-import { MEDIA_QUERY_SCOPE } from '@/lib/backend/query-cache';
+import { UNPERSISTED_QUERY_SCOPE } from '@/lib/backend/query-cache';
 
 const DEBOUNCE_MS = 350;
 
 export interface ContactLookup {
-  /** Undefined until Salesforce has answered for the current text. */
+  /** Undefined until Salesforce has responded for the current text. */
   contacts: CrmContact[] | undefined;
   errorCode: ErrorCode | null;
   retry: () => void;
 }
 
 /**
- * Asks Salesforce once `text` has stopped changing. A null `text` asks nothing. Each text has its
- * own query, so a late answer never replaces a newer one.
+ * Sends a request once `text` has stopped changing, and none for a null `text`. Each text has its
+ * own query, so a late response never replaces a newer one.
  */
 export function useContactLookup(kind: 'search' | 'email', text: string | null): ContactLookup {
   const { backend } = useWorkspace().context;
@@ -25,8 +25,7 @@ export function useContactLookup(kind: 'search' | 'email', text: string | null):
   const isCrmConnected = useIsCrmConnected();
   const [debouncedText] = useDebounce(text, DEBOUNCE_MS);
   const query = useQuery({
-    // This scope keeps search results out of the persisted cache.
-    queryKey: [MEDIA_QUERY_SCOPE, 'crm-contacts', kind, text],
+    queryKey: [UNPERSISTED_QUERY_SCOPE, 'crm-contacts', kind, text],
     queryFn: () =>
       kind === 'search'
         ? backend.call('searchCrmContacts', { query: text ?? '' })

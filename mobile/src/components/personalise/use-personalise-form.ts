@@ -36,9 +36,12 @@ export function usePersonaliseForm(
   );
 
   const details = readFormValues(fields, values);
-  // Typing another name makes it another client.
+  const typedEmail = values.clientEmail?.trim().toLowerCase();
+  // Typing another name, or changing the chosen email, makes it another client.
   const isChoiceCurrent =
-    lastChoice && listClientDetails(lastChoice)[0]?.trim() === listClientDetails(details)[0];
+    lastChoice &&
+    listClientDetails(lastChoice)[0]?.trim() === listClientDetails(details)[0] &&
+    (!lastChoice.clientEmail || lastChoice.clientEmail.trim().toLowerCase() === typedEmail);
   const chosenClient = isChoiceCurrent ? lastChoice : null;
   const personalisation: Personalisation = {
     ...initial,

@@ -14,8 +14,8 @@ import type { UserContext } from '@/lib/user-context';
 
 const STALE_TIME_MS = 5 * 60_000;
 
-/** The first element of the key of a query whose result is a local file, and is not persisted. */
-export const MEDIA_QUERY_SCOPE = 'media';
+/** The first element of the key of a query whose result is not persisted. */
+export const UNPERSISTED_QUERY_SCOPE = 'unpersisted';
 
 /** Unlike the library's storage persisters, it writes without a delay and reports a failure. */
 function createFilePersister({ services, getPath }: UserContext): Persister {
@@ -53,7 +53,7 @@ export class QueryCache {
       dehydrateOptions: {
         // A failed refetch sets the status to `error`, but its data is still the best available.
         shouldDehydrateQuery: ({ queryKey, state }) =>
-          queryKey[0] !== MEDIA_QUERY_SCOPE && state.data !== undefined,
+          queryKey[0] !== UNPERSISTED_QUERY_SCOPE && state.data !== undefined,
       },
     };
   }
@@ -62,7 +62,7 @@ export class QueryCache {
     await persistQueryClientRestore(this.options).catch(logFailure);
     const unsubscribe = this.client.getQueryCache().subscribe((event) => {
       const hasNewData = event.type === 'updated' && event.action.type === 'success';
-      if (hasNewData && event.query.queryKey[0] !== MEDIA_QUERY_SCOPE)
+      if (hasNewData && event.query.queryKey[0] !== UNPERSISTED_QUERY_SCOPE)
         this.save().catch(logFailure);
     });
     this.context.signal.addEventListener('abort', unsubscribe);

@@ -5,6 +5,7 @@ import type { UserContext } from '@/lib/user-context';
 
 import { keepSubscribed } from './keep-subscribed';
 import type { QueryCache } from './query-cache';
+import { QueryWatcher } from './query-watcher';
 
 export const LIST_PAGE_SIZE = 50;
 
@@ -24,15 +25,20 @@ function createPages<Item>(records: Item[], maxPageCount: number): Pages<Item> {
 export class RecordList<Name extends CollectionName> {
   /** Created while the list is watched, and in no snapshot yet: a listener can lag a write. */
   private readonly unreportedIds = new Set<string>();
-  private watcherCount = 0;
-  private stopListener: (() => void) | undefined;
+  private readonly watcher: QueryWatcher<Name>;
 
   constructor(
     private readonly context: UserContext,
     private readonly queryCache: QueryCache,
     private readonly queryKey: QueryKey,
     private readonly createQuery: (user: User) => RecordQuery<Name>,
-  ) {}
+  ) {
+    this.watcher = new QueryWatcher(
+      context,
+      () => ({ query: this.getQuery(), limit: LIST_PAGE_SIZE }),
+      (records) => this.applyFirstPage(records),
+    );
+  }
 
   createOptions() {
     return infiniteQueryOptions({
@@ -68,12 +74,21 @@ export class RecordList<Name extends CollectionName> {
     await this.queryCache.client.prefetchInfiniteQuery({ ...this.createOptions(), staleTime: 0 });
   }
 
+  /** Replaces every loaded page with the server's first page. */
+  async reload(): Promise<void> {
+    const records = await this.context.backend.queryRecords(this.getQuery(), {
+      limit: LIST_PAGE_SIZE,
+    });
+    await this.cancelFetch();
+    this.setPages(createPages(records, 1));
+  }
+
   /** Keeps a record listed from the moment that it leaves the write queue. Durable on resolving. */
   async addCreatedRecord(record: RecordOf<Name>): Promise<void> {
     await this.cancelFetch();
     // A listed copy came from the server, so it is at least as new.
     if (!this.listRecords().some(({ id }) => id === record.id)) {
-      if (this.watcherCount > 0) this.unreportedIds.add(record.id);
+      if (this.watcher.isWatched) this.unreportedIds.add(record.id);
       const { pages, pageParams } = this.getPages() ?? createPages<RecordOf<Name>>([], 1);
       const [firstPage = [], ...laterPages] = pages;
       // The time stays 0 until the server has been read, so that `prefetch` still reads it.
@@ -91,19 +106,10 @@ export class RecordList<Name extends CollectionName> {
 
   /** Keeps the first page live until the returned function is called. Callers share a listener. */
   watch(): () => void {
-    this.watcherCount += 1;
-    this.stopListener ??= keepSubscribed<RecordOf<Name>[]>(
-      this.context,
-      (onChange, onError) =>
-        this.context.backend.watchQuery(this.getQuery(), LIST_PAGE_SIZE, onChange, onError),
-      (records) => this.applyFirstPage(records),
-    );
+    const stopWatching = this.watcher.watch();
     return () => {
-      this.watcherCount -= 1;
-      if (this.watcherCount > 0) return;
-      this.stopListener?.();
-      this.stopListener = undefined;
-      this.unreportedIds.clear();
+      stopWatching();
+      if (!this.watcher.isWatched) this.unreportedIds.clear();
     };
   }
 

@@ -6,11 +6,10 @@ import {
 } from '@deckroam/domain';
 import { createStore } from 'zustand/vanilla';
 
+import { QueryWatcher } from '@/lib/backend/query-watcher';
 import { createFileTextStorage } from '@/lib/storage/file-text-storage';
 import { StoredValue } from '@/lib/storage/stored-value';
 import type { UserContext } from '@/lib/user-context';
-
-import { QueryWatcher } from './query-watcher';
 
 export const CONVERSATION_PAGE_SIZE = 50;
 
@@ -78,6 +77,12 @@ export class ConversationList {
     this.limit = 2 * this.listSynced().length;
     this.paging.setState({ isLoadingMore: true });
     this.watcher.restart();
+  }
+
+  /** Loads another page if the conversation can be on one. A group created here cannot. */
+  loadMoreToFind(conversationId: string): void {
+    const isLocalGroup = this.getLocal(conversationId)?.ensureInput?.kind === 'group';
+    if (!this.getSynced(conversationId) && !isLocalGroup) this.loadMore();
   }
 
   /** Lists the conversation synchronously, and resolves once it is durable. */

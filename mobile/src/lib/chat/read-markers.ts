@@ -6,11 +6,10 @@ import {
   type ReadMarker,
 } from '@deckroam/domain';
 
+import { QueryWatcher } from '@/lib/backend/query-watcher';
 import { StoredValue } from '@/lib/storage/stored-value';
 import type { WriteQueue } from '@/lib/sync/write-queue';
 import type { UserContext } from '@/lib/user-context';
-
-import { QueryWatcher } from './query-watcher';
 
 /** A user has at most one marker for each colleague, team and group. */
 const MAXIMUM_MARKER_COUNT = 10_000;

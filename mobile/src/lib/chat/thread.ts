@@ -2,11 +2,10 @@ import { createMessagesQuery, type ErrorCode, getErrorCode, type Message } from 
 import { createStore } from 'zustand/vanilla';
 
 import { logFailure } from '@/lib/async/log-failure';
+import { QueryWatcher } from '@/lib/backend/query-watcher';
 import { createFileTextStorage } from '@/lib/storage/file-text-storage';
 import { StoredValue } from '@/lib/storage/stored-value';
 import type { UserContext } from '@/lib/user-context';
-
-import { QueryWatcher } from './query-watcher';
 
 export const MESSAGE_PAGE_SIZE = 50;
 

@@ -93,10 +93,15 @@ export class WriteQueue {
     return this.items.listValues().some((item) => this.isSendable(item));
   }
 
-  /** Sends the pending items one by one. Rejects at the first outage or account error. */
+  /**
+   * Sends chat's items and the others concurrently, each one by one until an outage or account
+   * error, with which it rejects.
+   */
   async flush(): Promise<void> {
-    await this.sendItems((operation) => !isChatOperation(operation));
-    await this.flushChat();
+    const runs = [this.sendItems((operation) => !isChatOperation(operation)), this.flushChat()];
+    // Both settle first, so that the next flush cannot overlap a run that is still sending.
+    await Promise.allSettled(runs);
+    await Promise.all(runs);
   }
 
   private async sendItems(isIncluded: (operation: WriteOperation) => boolean): Promise<void> {

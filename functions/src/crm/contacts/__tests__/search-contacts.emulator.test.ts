@@ -50,6 +50,14 @@ test.each([
   expect((await searchContacts(query)).map(({ name }) => name)).toEqual(expectedNames);
 });
 
+test('a match in the index does not hide the other contacts of a company', async () => {
+  const [client, buyer] = salesforce.data.records.Contact;
+  Object.assign(client, { Name: 'Sample Acme', 'Account.Name': 'Acme' });
+  Object.assign(buyer, { 'Account.Name': 'Acme' });
+
+  expect(await searchContacts('Acme')).toMatchObject([{ id: client.Id }, { id: buyer.Id }]);
+});
+
 test('one character finds nothing and makes no request', async () => {
   expect(await searchContacts(' D ')).toEqual([]);
   expect(salesforce.data.apiRequestCount).toBe(0);

@@ -1,5 +1,5 @@
 import { LIMITS } from '@deckroam/domain';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { deliverMessage, ensureConversation } from '../../../../test-support/fake-conversations';
 import { pressButton, renderSignedIn } from '../../../../test-support/render-app';
@@ -19,7 +19,22 @@ function createGroupScenario() {
     title: 'Tender',
     memberIds: [rep.id],
   });
-  return { ...scenario, id, openThread: () => renderSignedIn(device, rep, `/chats/${id}`) };
+  const receiveMessage = (fields) =>
+    deliverMessage(server, {
+      id: `${manager.id}_message`,
+      orgId: manager.orgId,
+      conversationId: id,
+      senderId: manager.id,
+      text: '',
+      attachmentIds: [],
+      attachments: [],
+      sentAt: Date.now(),
+      sequence: null,
+      state: 'sent',
+      ...fields,
+    });
+  const openThread = () => renderSignedIn(device, rep, `/chats/${id}`);
+  return { ...scenario, id, receiveMessage, openThread };
 }
 
 test('a refused message shows its reason, and Retry sends it', async () => {
@@ -46,18 +61,10 @@ test('text over the limit names the limit and cannot be sent', async () => {
 });
 
 test('an unassigned attachment shows its title and cannot be opened', async () => {
-  const { server, manager, id, openThread } = createGroupScenario();
-  deliverMessage(server, {
-    id: `${manager.id}_message`,
-    orgId: manager.orgId,
-    conversationId: id,
-    senderId: manager.id,
-    text: '',
+  const { receiveMessage, openThread } = createGroupScenario();
+  receiveMessage({
     attachmentIds: ['margins'],
     attachments: [{ kind: 'document', id: 'margins', title: 'Margins' }],
-    sentAt: Date.now(),
-    sequence: null,
-    state: 'sent',
   });
 
   await openThread();
@@ -78,4 +85,21 @@ test('confirming Leave removes the user from the group', async () => {
     expect(server.getRecord('conversations', id).memberIds).toEqual([manager.id]),
   );
   expect(await screen.findByText('No chats yet')).toBeOnTheScreen();
+});
+
+test('a message is marked read only once it has loaded', async () => {
+  const { server, receiveMessage, openThread } = createGroupScenario();
+  receiveMessage({ text: 'Hello' });
+  const removeFaults = [
+    device.faults.reject('backend.queryRecords messages', 'internal'),
+    device.faults.reject('backend.watch messages', 'internal'),
+  ];
+  await openThread();
+  await screen.findByText('The messages haven’t loaded');
+  expect(server.listRecords('readMarkers')).toEqual([]);
+
+  await act(async () => removeFaults.forEach((removeFault) => removeFault()));
+  await pressButton('Retry');
+
+  await waitFor(() => expect(server.listRecords('readMarkers')).toMatchObject([{ readCount: 1 }]));
 });

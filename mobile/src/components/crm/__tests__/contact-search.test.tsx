@@ -10,11 +10,15 @@ const SEARCH_OPERATION = 'backend.call searchCrmContacts';
 let device;
 afterEach(() => killApp(device));
 
-async function openSearch() {
+async function openPersonalise() {
   const { server, rep, publishToRep, ...scenario } = createRepScenario();
   device = scenario.device;
   connectCrm(server);
   await renderSignedIn(device, rep, `/presentations/${publishToRep().id}/personalise`);
+}
+
+async function openSearch() {
+  await openPersonalise();
   await pressButton(/^Choose a client/);
   await pressButton(/^Salesforce contacts/);
   await screen.findByLabelText('Name, company or email');
@@ -24,7 +28,7 @@ function search(text) {
   fireEvent.changeText(screen.getByLabelText('Name, company or email'), text);
 }
 
-test('a late answer to an earlier search does not replace the newer one', async () => {
+test('a late response to an earlier search does not replace the newer one', async () => {
   await openSearch();
   const releaseReply = device.faults.delayReply(SEARCH_OPERATION, { count: 1 });
   search('Buyer');
@@ -49,13 +53,27 @@ test('a failed search gives the reason, and Retry', async () => {
   expect(await screen.findByText('Sample Buyer')).toBeOnTheScreen();
 });
 
-test('typing another client’s name drops the chosen contact', async () => {
+test.each([
+  ['Client name', 'Someone Else'],
+  ['Email', 'other@example.com'],
+])('changing the field %s drops the chosen contact', async (label, text) => {
   await openSearch();
   search('Buyer');
   await pressButton(/^Sample Buyer/);
   await screen.findByText('From Salesforce');
 
-  fireEvent.changeText(screen.getByLabelText('Client name'), 'Someone Else');
+  fireEvent.changeText(screen.getByLabelText(label), text);
 
   await waitFor(() => expect(screen.queryByText('From Salesforce')).toBeNull());
+});
+
+test('a failed email match gives the reason, and Retry', async () => {
+  await openPersonalise();
+  device.faults.reject('backend.call findCrmContactsByEmail', 'crm-limit-reached', { count: 1 });
+  fireEvent.changeText(await screen.findByLabelText('Email'), 'buyer@example.com');
+  await screen.findByText(/reached its Salesforce limit/);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('This email matches a Salesforce contact')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { runBackgroundWork, runSync } from '@/lib/__tests__/fixtures';
+import { CONVERSATION_PAGE_SIZE } from '@/lib/chat/conversation-list';
 import { findFirstUnreadId } from '@/lib/chat/thread-messages';
 
 import { createRange, listSequences, sendText, signInToGroup } from './chat-scenario';
@@ -178,4 +179,17 @@ test('the first unread message skips the user’s own and later ones', () => {
   }));
 
   expect(findFirstUnreadId(history, 'me', { unreadCount: 2, messageCount: 4 })).toBe('message-2');
+});
+
+test.each([
+  ['a direct conversation', true, (chat, userId) => chat.openDirect(userId)],
+  ['a new group', false, (chat, userId) => chat.createGroup('Bid', [userId])],
+])('looking for %s loads another page: %s', async (_name, expected, openConversation) => {
+  const { chat, manager, addGroup } = await signInToGroup();
+  for (const index of createRange(1, CONVERSATION_PAGE_SIZE)) addGroup(`group-${index}`);
+  await runBackgroundWork();
+
+  chat.conversations.loadMoreToFind(openConversation(chat, manager.id));
+
+  expect(chat.conversations.paging.getState().isLoadingMore).toBe(expected);
 });

@@ -151,6 +151,23 @@ test('a message waits for an earlier one that is pending after an internal error
   expect(listServerTexts()).toEqual(['One', 'Two']);
 });
 
+test.each([
+  ['hangs', (faults) => faults.hang('backend.call retryCrmLog')],
+  ['meets an outage', (faults) => faults.reject('backend.call retryCrmLog', 'unavailable')],
+])('a queued message is sent while an earlier Salesforce request %s', async (_name, addFault) => {
+  const { chat, workspace, groupId, faults, setConnected, listServerTexts } = await signInToGroup();
+  await setConnected(false);
+  const operation = { type: 'call', name: 'retryCrmLog', input: { sessionId: 'session' } };
+  await workspace.queue.add({ id: 'retry', title: 'Log to CRM', operation });
+  await sendText(chat, groupId, 'Hello');
+  await runBackgroundWork();
+  addFault(faults);
+
+  await setConnected(true);
+
+  expect(listServerTexts()).toEqual(['Hello']);
+});
+
 async function sendToDeactivatedUser() {
   const scenario = await signInToGroup();
   const { chat, server, manager } = scenario;

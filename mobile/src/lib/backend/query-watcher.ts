@@ -7,8 +7,9 @@ import {
 } from '@deckroam/domain';
 import { createStore } from 'zustand/vanilla';
 
-import { keepSubscribed } from '@/lib/backend/keep-subscribed';
 import type { UserContext } from '@/lib/user-context';
+
+import { keepSubscribed } from './keep-subscribed';
 
 /** A query's shared listener, with the cause of its last refusal. */
 export class QueryWatcher<Name extends CollectionName> {
