@@ -58,6 +58,7 @@ function createAppConfig(appDirectory) {
         },
       ],
       [`${appDirectory}/plugins/with-async-storage-size`, { sizeMegabytes: 100 }],
+      `${appDirectory}/plugins/with-hidden-recents-preview`,
       `${appDirectory}/plugins/with-pdf-packaging`,
     ],
     experiments: { reactCompiler: true },

@@ -8,6 +8,7 @@ import { listConversationRows } from '@/lib/chat/conversation-rows';
 import { EMPTY_DRAFT, isSendable } from '@/lib/chat/message-drafts';
 import { countUnreadMessages } from '@/lib/chat/read-markers';
 import { findFirstUnreadId, mergeMessages, type UnreadRange } from '@/lib/chat/thread-messages';
+import { isAppVisible } from '@/lib/user-context';
 
 import { useIsConnected, useUser, useWorkspace } from './use-workspace';
 
@@ -65,10 +66,10 @@ export function useConversation(conversationId: string): {
   const { conversations } = useWorkspace().chat;
   const list = useStore(conversations.state.store);
   const synced = useSyncedConversation(conversationId);
-  useEffect(() => {
-    // It can be on a later page.
-    if (!synced) conversations.loadMore();
-  }, [conversations, list, synced]);
+  useEffect(
+    () => conversations.loadMoreToFind(conversationId),
+    [conversations, conversationId, list],
+  );
 
   if (synced) return { conversation: synced, status: 'synced' };
   const local = list.local.find(({ conversation }) => conversation.id === conversationId);
@@ -77,11 +78,17 @@ export function useConversation(conversationId: string): {
   return { conversation: local?.conversation, status: isListComplete ? 'removed' : 'pending' };
 }
 
-/** Marks the conversation read while the screen is focused. Returns what was unread at first. */
-function useReadMarker(conversation: Conversation | undefined): UnreadRange | null {
+/**
+ * Marks the conversation read while the screen is focused and `lastSequence`, the last loaded
+ * message, is its newest. Returns what was unread at first.
+ */
+function useReadMarker(
+  conversation: Conversation | undefined,
+  lastSequence: number,
+): UnreadRange | null {
   const { chat, context } = useWorkspace();
   const userId = useUser().id;
-  const { isForeground } = useStore(context.lifecycle);
+  const isVisible = useStore(context.lifecycle, isAppVisible);
   const [unreadRange, setUnreadRange] = useState<UnreadRange | null>(null);
   if (conversation && !unreadRange) {
     const unreadCount = countUnreadMessages(conversation, userId, chat.markers.state.get());
@@ -89,8 +96,9 @@ function useReadMarker(conversation: Conversation | undefined): UnreadRange | nu
   }
   useFocusEffect(
     useCallback(() => {
-      if (conversation && isForeground) chat.markers.markRead(conversation).catch(logFailure);
-    }, [chat, conversation, isForeground]),
+      if (!conversation || !isVisible || lastSequence < conversation.messageCount) return;
+      chat.markers.markRead(conversation).catch(logFailure);
+    }, [chat, conversation, isVisible, lastSequence]),
   );
   return unreadRange;
 }
@@ -105,7 +113,7 @@ export function useThread(conversationId: string) {
   const state = useStore(thread.store);
   const { errorCode } = useStore(thread.watcher.store);
   const outgoing = useStore(outbox.store);
-  const unreadRange = useReadMarker(conversation);
+  const unreadRange = useReadMarker(conversation, state.history.at(-1)?.sequence ?? 0);
 
   useFocusEffect(
     useCallback(() => (isSynced ? thread.watcher.watch() : undefined), [thread, isSynced]),

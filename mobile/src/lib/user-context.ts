@@ -10,13 +10,23 @@ export interface Profile {
   organisation: Organisation;
 }
 
+export interface LifecycleState {
+  isForeground: boolean;
+  isLocked: boolean;
+}
+
+/** False while the user cannot see the screens, which stay mounted. */
+export function isAppVisible({ isForeground, isLocked }: LifecycleState): boolean {
+  return isForeground && !isLocked;
+}
+
 /** What every part of one user's workspace depends on. */
 export interface UserContext {
   services: Services;
   backend: UserBackend;
   profile: StoreApi<Profile>;
   network: StoreApi<NetworkState>;
-  lifecycle: StoreApi<{ isForeground: boolean }>;
+  lifecycle: StoreApi<LifecycleState>;
   /** Aborted when the workspace closes. */
   signal: AbortSignal;
   /** Returns the storage key or file path of `name` in the user's namespace. */
@@ -35,7 +45,7 @@ export function createUserContext(
     backend: new UserBackend(services.backend, user.id, signal),
     profile: createStore(() => ({ user, organisation })),
     network: createStore<NetworkState>(() => ({ isConnected: true, isMetered: true })),
-    lifecycle: createStore<{ isForeground: boolean }>(() => ({ isForeground: true })),
+    lifecycle: createStore<LifecycleState>(() => ({ isForeground: true, isLocked: false })),
     signal,
     getPath: (name) => `users/${user.id}/${name}`,
     createRecordId: () => `${user.id}_${services.ids.createId()}`,

@@ -8,27 +8,17 @@ import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useAccountManager } from '@/hooks/use-access';
 import { useAction } from '@/hooks/use-action';
-import type { SignOutReason } from '@/lib/account/account';
 import { isOutage } from '@/lib/backend/user-backend';
 
 import { AccountIntro } from './account-intro';
-
-const SIGN_OUT_MESSAGES: Record<SignOutReason, string> = {
-  'offline-too-long':
-    'You’ve been offline for 30 days, so you need to sign in again. Your meetings are safe.',
-  'no-passcode':
-    'This phone has no passcode, so you need to sign in each time. Set one to open Deckroam offline.',
-  'token-invalid': 'You need to sign in again. Your meetings are safe.',
-  deactivated: getUserMessage('account-deactivated'),
-};
+import { SignOutNotice } from './sign-out-notice';
 
 interface EmailStepProps {
   initialEmail: string;
-  signOutReason: SignOutReason | null;
   onCodeSent: (email: string) => void;
 }
 
-export function EmailStep({ initialEmail, signOutReason, onCodeSent }: EmailStepProps) {
+export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
   const accountManager = useAccountManager();
   const form = useForm({
     resolver: zodResolver(callables.requestSignInCode.input),
@@ -52,7 +42,7 @@ export function EmailStep({ initialEmail, signOutReason, onCodeSent }: EmailStep
         <AccountIntro title="Sign in to Deckroam">
           Present anywhere, with or without a signal. We’ll email you a code to get started.
         </AccountIntro>
-        {signOutReason && <Notice tone="warning" message={SIGN_OUT_MESSAGES[signOutReason]} />}
+        <SignOutNotice />
         <FormTextField
           control={form.control}
           name="email"

@@ -1,39 +1,62 @@
 import { getUserMessage } from '@deckroam/domain';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { BackHandler, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
+import { Button, type ButtonProps } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useAccountManager } from '@/hooks/use-access';
-import { useAction } from '@/hooks/use-action';
+import { type AsyncAction, useAction } from '@/hooks/use-action';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useUser } from '@/hooks/use-workspace';
 
 import { AccountIntro } from './account-intro';
+import { CodeStep } from './code-step';
 import { SignOutDialog } from './sign-out-dialog';
 
-export function LockScreen() {
+interface LockScreenProps {
+  unlock: AsyncAction<[]>;
+  /** Without a passcode, an emailed code unlocks the app. */
+  hasPasscode: boolean;
+}
+
+export function LockScreen({ unlock, hasPasscode }: LockScreenProps) {
   const accountManager = useAccountManager();
   const user = useUser();
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
-  const unlock = useAction(() => accountManager.unlock());
+  const [isCodeSent, setIsCodeSent] = useState(false);
+  const requestCode = useAction(async () => {
+    await accountManager.requestCode(user.email);
+    setIsCodeSent(true);
+  });
+  // The default action would close the screen under the lock.
+  useHardwareBack(() => BackHandler.exitApp());
 
-  const promptForUnlock = useEffectEvent(() => unlock.run());
-  useEffect(() => promptForUnlock(), []);
+  if (isCodeSent) return <CodeStep email={user.email} onBack={() => setIsCodeSent(false)} />;
 
+  const { errorCode } = hasPasscode ? unlock : requestCode;
+  const name = <AppText variant="bodyStrong">{user.displayName}</AppText>;
+  const primaryAction: ButtonProps = hasPasscode
+    ? { label: 'Unlock', icon: 'unlock', onPress: unlock.run }
+    : { label: 'Email me a code', isLoading: requestCode.isPending, onPress: requestCode.run };
   return (
-    <StackScreen primaryAction={{ label: 'Unlock', icon: 'unlock', onPress: () => unlock.run() }}>
+    <StackScreen primaryAction={primaryAction}>
       <ScreenScrollView>
         <AccountIntro title="Welcome back">
-          Use your face, fingerprint or passcode to open Deckroam as{' '}
-          <AppText variant="bodyStrong">{user.displayName}</AppText>. No signal needed.
+          {hasPasscode ? (
+            <>
+              Use your face, fingerprint or passcode to open Deckroam as {name}. No signal needed.
+            </>
+          ) : (
+            <>This phone has no passcode, so you need an emailed code to carry on as {name}.</>
+          )}
         </AccountIntro>
-        {unlock.errorCode && <Notice tone="danger" message={getUserMessage(unlock.errorCode)} />}
+        {errorCode && <Notice tone="danger" message={getUserMessage(errorCode)} />}
         <Button
           variant="plain"
-          label="Sign in with email instead"
+          label={hasPasscode ? 'Sign in with email instead' : 'Sign out'}
           onPress={() => setIsSignOutVisible(true)}
           style={styles.link}
         />

@@ -7,15 +7,13 @@ import { EmailStep } from './email-step';
 
 export function SignInScreen() {
   const access = useAccess();
-  const signedOut = access.status === 'signed-out' ? access : null;
-  const [email, setEmail] = useState(signedOut?.lastEmail ?? '');
+  const [email, setEmail] = useState(access.status === 'signed-out' ? access.lastEmail : '');
   const [isCodeSent, setIsCodeSent] = useState(false);
 
   if (isCodeSent) return <CodeStep email={email} onBack={() => setIsCodeSent(false)} />;
   return (
     <EmailStep
       initialEmail={email}
-      signOutReason={signedOut?.reason ?? null}
       onCodeSent={(address) => {
         setEmail(address);
         setIsCodeSent(true);

@@ -1,14 +1,12 @@
 import { Dialog } from '@/components/ui/dialog';
 import type { ModalProps } from '@/components/ui/modal-frame';
 import { useAccountManager } from '@/hooks/use-access';
-import { useRunningSession } from '@/hooks/use-sessions';
-import { useSyncStatus } from '@/hooks/use-sync-status';
+import { useUnsentCount } from '@/hooks/use-unsent-count';
 import { formatCount } from '@/lib/format';
 
 export function SignOutDialog(modalProps: ModalProps) {
   const accountManager = useAccountManager();
-  const { pendingCount, failedCount } = useSyncStatus();
-  const unsentCount = pendingCount + failedCount + (useRunningSession() ? 1 : 0);
+  const unsentCount = useUnsentCount();
   const warning = `You have ${formatCount(unsentCount, 'item')} waiting to sync. Nothing is sent until you sign in on this phone again. `;
 
   return (

@@ -46,6 +46,7 @@ export function TextBoxCanvas({
     <View aria-hidden style={[styles.canvas, pageSize]}>
       <Image
         source={imageUri ?? thumbnailUri}
+        cachePolicy="memory"
         accessibilityLabel=""
         style={[styles.page, { backgroundColor: colors.surfaceStrong, borderColor: colors.border }]}
       />

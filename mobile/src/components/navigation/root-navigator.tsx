@@ -3,7 +3,6 @@ import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'exp
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 
-import { ToastHost } from '@/components/ui/toast-host';
 import { useAccess, useAccountManager } from '@/hooks/use-access';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -42,7 +41,6 @@ export function RootNavigator() {
           <Stack.Screen name="sign-in" />
         </Stack.Protected>
       </Stack>
-      <ToastHost />
     </ThemeProvider>
   );
 }

@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 
-import { LockScreen } from '@/components/account/lock-screen';
+import { LockGate } from '@/components/account/lock-gate';
 import { SLIDE_SCREEN_OPTIONS } from '@/components/slides/slide-stage';
 import { useAccess } from '@/hooks/use-access';
 import { WorkspaceContext } from '@/hooks/use-workspace';
@@ -14,9 +14,7 @@ export function WorkspaceNavigator() {
   return (
     <WorkspaceContext value={workspace}>
       <QueryClientProvider client={workspace.queryCache.client}>
-        {access.status === 'locked' ? (
-          <LockScreen />
-        ) : (
+        <LockGate isLocked={access.status === 'locked'}>
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="present" options={SLIDE_SCREEN_OPTIONS} />
@@ -27,7 +25,7 @@ export function WorkspaceNavigator() {
             />
             <Stack.Screen name="end-meeting" options={{ animation: 'fade' }} />
           </Stack>
-        )}
+        </LockGate>
       </QueryClientProvider>
     </WorkspaceContext>
   );

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { MediaThumbnail } from '@/components/content/media-thumbnail';
 import { RemoveDownloadDialog } from '@/components/content/remove-download-dialog';
 import { navigateBack } from '@/components/navigation/navigate-back';
+import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
@@ -17,6 +18,8 @@ import { useWorkspace } from '@/hooks/use-workspace';
 import { type InstalledVersion, sumDownloadSizes } from '@/lib/downloads/download-state';
 import { formatBytes, formatCount } from '@/lib/format';
 
+import { RemoveAllDialog } from './remove-all-dialog';
+
 const THUMBNAIL_WIDTH = 64;
 
 export function DownloadsScreen() {
@@ -25,6 +28,7 @@ export function DownloadsScreen() {
     (first, second) => second.downloadSizeBytes - first.downloadSizeBytes,
   );
   const [foundCount, setFoundCount] = useState<number | null>(null);
+  const [isRemovingAll, setIsRemovingAll] = useState(false);
   const check = useAction(async () => setFoundCount(await downloads.verifyFiles()));
   const damagedCount = versions.filter(({ isDamaged }) => isDamaged).length;
 
@@ -32,6 +36,11 @@ export function DownloadsScreen() {
     <StackScreen
       title="Downloads"
       subtitle={`${formatCount(versions.length, 'item')} · ${formatBytes(sumDownloadSizes(versions))}`}
+      trailing={
+        versions.length > 0 && (
+          <Button variant="plain" label="Remove all" onPress={() => setIsRemovingAll(true)} />
+        )
+      }
       onBack={navigateBack}
       primaryAction={
         versions.length > 0
@@ -67,6 +76,7 @@ export function DownloadsScreen() {
           />
         }
       />
+      <RemoveAllDialog isVisible={isRemovingAll} onClose={() => setIsRemovingAll(false)} />
     </StackScreen>
   );
 }

@@ -1,7 +1,8 @@
 import { useStore } from 'zustand';
 
-import { MetricsRow } from '@/components/metrics/metrics-row';
+import { SettingsRow } from '@/components/admin/settings-row';
 import { EraseClientRow } from '@/components/erasure/erase-client-row';
+import { MetricsRow } from '@/components/metrics/metrics-row';
 import { SalesforceRow } from '@/components/salesforce/salesforce-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { SectionHeader } from '@/components/ui/section-header';
@@ -16,8 +17,11 @@ export function OrganisationGroup() {
     <>
       <SectionHeader title="Organisation" />
       <RowGroup>
+        <SettingsRow icon="users" title="Users and teams" href="/people" />
         <MetricsRow />
         <SalesforceRow />
+        <SettingsRow icon="briefcase" title="Name and time zone" href="/organisation" />
+        <SettingsRow icon="list" title="Audit log" href="/audit-log" />
         <EraseClientRow />
       </RowGroup>
     </>

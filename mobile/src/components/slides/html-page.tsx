@@ -11,12 +11,14 @@ import { renderMessageScript } from '@deckroam/player';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { presentColors } from '@/constants/theme';
 import { usePresentation } from '@/hooks/use-catalogue';
 import { useServices } from '@/hooks/use-services';
 import { useWorkspace } from '@/hooks/use-workspace';
 import type { SourcedPackage } from '@/lib/packages/package-directory';
+import { isAppVisible } from '@/lib/user-context';
 import type { WebViewHandle } from '@/services/web-view';
 
 import { applySlideMessage } from './apply-slide-message';
@@ -43,16 +45,17 @@ export function HtmlPage({
   onLoadError,
   onTerminate,
 }: HtmlPageProps) {
-  const { WebView, lifecycle } = useServices();
-  const { packages } = useWorkspace().downloads;
+  const { WebView } = useServices();
+  const { downloads, context } = useWorkspace();
+  const { packages } = downloads;
   const runtime = useSlideRuntime();
   const fields = usePresentation(slide.content.source.id)?.personalFields;
   const viewRef = useRef<WebViewHandle>(null);
   const [hostPath, setHostPath] = useState<string | null>(null);
   // A link to another page of the package makes the slide ready again.
   const [readyCount, setReadyCount] = useState(0);
-  const [isForeground, setIsForeground] = useState(true);
-  const isActive = isCurrent && isForeground && !runtime.isCovered;
+  const isVisible = useStore(context.lifecycle, isAppVisible);
+  const isActive = isCurrent && isVisible && !runtime.isCovered;
   const hasEntered = useRef(false);
 
   function getSharedState(): SharedSlideState {
@@ -87,7 +90,6 @@ export function HtmlPage({
   });
 
   useEffect(() => openHostPage(), []);
-  useEffect(() => lifecycle.subscribe(setIsForeground), [lifecycle]);
   useEffect(() => {
     if (readyCount > 0) sendActivity();
   }, [isActive, readyCount]);

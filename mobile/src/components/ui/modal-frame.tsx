@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
@@ -7,6 +7,8 @@ import { borderWidths, getCornerStyle, motion, sizes, spacing } from '@/constant
 import { useLayoutMetrics } from '@/hooks/use-layout-metrics';
 import { useModalTransition } from '@/hooks/use-modal-transition';
 import { useTheme } from '@/hooks/use-theme';
+
+import { Coverable, CoverContext } from './coverable';
 
 export interface ModalProps {
   isVisible: boolean;
@@ -32,6 +34,7 @@ export function ModalFrame({
   children,
 }: ModalFrameProps) {
   const isSheet = kind === 'sheet';
+  const isCovered = use(CoverContext) !== null;
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
   const { sideInset, topInset, bottomInset } = useLayoutMetrics(
@@ -58,47 +61,49 @@ export function ModalFrame({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={label}
-      onRequestClose={onClose}
+      onRequestClose={() => isCovered || onClose()}
     >
-      <View onAccessibilityEscape={onClose} style={styles.fill}>
-        <Animated.View
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
-        >
-          <Pressable
-            role="button"
-            aria-label="Dismiss"
-            onPress={() => onClose()}
-            style={styles.scrimTarget}
-          />
-        </Animated.View>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={spacing.sm - bottomInset}
-          style={styles.passThrough}
-        >
-          <View
-            style={[
-              styles.passThrough,
-              {
-                justifyContent: isSheet ? 'flex-end' : 'center',
-                paddingHorizontal: sideInset,
-                paddingTop: topInset + spacing.sm,
-                paddingBottom: bottomInset,
-              },
-            ]}
+      <Coverable>
+        <View onAccessibilityEscape={onClose} style={styles.fill}>
+          <Animated.View
+            style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
           >
-            <Animated.View
+            <Pressable
+              role="button"
+              aria-label="Dismiss"
+              onPress={() => onClose()}
+              style={styles.scrimTarget}
+            />
+          </Animated.View>
+          <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={spacing.sm - bottomInset}
+            style={styles.passThrough}
+          >
+            <View
               style={[
-                styles.panel,
-                { backgroundColor: colors.elevated, borderColor: colors.border },
-                panelStyle,
+                styles.passThrough,
+                {
+                  justifyContent: isSheet ? 'flex-end' : 'center',
+                  paddingHorizontal: sideInset,
+                  paddingTop: topInset + spacing.sm,
+                  paddingBottom: bottomInset,
+                },
               ]}
             >
-              {children}
-            </Animated.View>
-          </View>
-        </KeyboardAvoidingView>
-      </View>
+              <Animated.View
+                style={[
+                  styles.panel,
+                  { backgroundColor: colors.elevated, borderColor: colors.border },
+                  panelStyle,
+                ]}
+              >
+                {children}
+              </Animated.View>
+            </View>
+          </KeyboardAvoidingView>
+        </View>
+      </Coverable>
       {/* Absorbs a second tap during the exit animation. */}
       {!isVisible && (
         <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} />

@@ -54,6 +54,8 @@ export function Thumbnail({
         <Image
           source={{ uri }}
           recyclingKey={recyclingKey ?? uri}
+          // A disk cache would keep a copy after the user's files are deleted.
+          cachePolicy="memory"
           contentFit="contain"
           accessible={label !== undefined}
           accessibilityLabel={label ?? ''}

@@ -84,11 +84,13 @@ export class DownloadManager {
     await this.reconcile();
   }
 
-  /** Removes the item's files, and stops it downloading by itself. */
-  async remove(itemId: string): Promise<void> {
-    await this.choices.set(itemId, false);
-    this.requestedItemIds.delete(itemId);
-    await this.installed.delete(itemId);
+  /** Removes the items' files, and stops them downloading by themselves. */
+  async remove(...itemIds: string[]): Promise<void> {
+    for (const itemId of itemIds) {
+      await this.choices.set(itemId, false);
+      this.requestedItemIds.delete(itemId);
+      await this.installed.delete(itemId);
+    }
     await this.reconcile();
   }
 

@@ -7,7 +7,7 @@ import { planMeeting } from '@/lib/personalisation/meeting-plan';
 import type { PersonalisationStore } from '@/lib/personalisation/personalisation-store';
 import { StoredValue } from '@/lib/storage/stored-value';
 import type { WriteQueue } from '@/lib/sync/write-queue';
-import type { UserContext } from '@/lib/user-context';
+import { isAppVisible, type UserContext } from '@/lib/user-context';
 
 import { CaptureLog } from './capture-log';
 import { CaptureStorage } from './capture-storage';
@@ -114,12 +114,13 @@ export class SessionRecorder {
     };
   }
 
-  /** Counts foreground time towards the current slide, until the returned function is called. */
+  /** Counts visible time towards the current slide, until the returned function is called. */
   startTiming(): () => void {
-    this.resumeTiming();
-    const unsubscribe = this.context.services.lifecycle.subscribe((isForeground) =>
-      isForeground ? this.resumeTiming() : this.pauseTiming(),
-    );
+    const { lifecycle } = this.context;
+    const updateTiming = () =>
+      isAppVisible(lifecycle.getState()) ? this.resumeTiming() : this.pauseTiming();
+    updateTiming();
+    const unsubscribe = lifecycle.subscribe(updateTiming);
     return () => {
       unsubscribe();
       this.pauseTiming();

@@ -15,4 +15,11 @@ export const nativeAppLifecycle: AppLifecycle = {
     });
     return () => subscription.remove();
   },
+
+  subscribeToActivity(listener) {
+    const subscription = AppState.addEventListener('change', (state) =>
+      listener(state === 'active'),
+    );
+    return () => subscription.remove();
+  },
 };

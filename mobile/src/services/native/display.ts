@@ -1,7 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { NavigationBar } from 'expo-navigation-bar';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
-import { Dimensions, Platform } from 'react-native';
+import { Appearance, Dimensions, Platform } from 'react-native';
 
 import type { Display } from '../device';
 
@@ -25,6 +25,9 @@ function setNavigationBarHidden(isHidden: boolean): void {
 }
 
 export const nativeDisplay: Display = {
+  setAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+
   async enterPresentMode() {
     setNavigationBarHidden(true);
     await Promise.all([activateKeepAwakeAsync(KEEP_AWAKE_TAG), allowRotation()]);

@@ -2,12 +2,14 @@ import { DAY_MS } from '@deckroam/domain';
 import { describe, expect, test } from 'vitest';
 
 import {
+  advanceTime,
   recordSession,
   runBackgroundWork,
   runSync,
   signInRep,
   startSession,
 } from '@/lib/__tests__/fixtures';
+import { SYNC_INTERVAL_MS } from '@/lib/sync/sync-scheduler';
 
 import { addUser } from '../../../../test-support/builders';
 import { launchApp } from '../../../../test-support/test-app';
@@ -97,6 +99,54 @@ describe('offline expiry', () => {
     device.clockOffsetMs = 11 * DAY_MS;
 
     expect((await launchAndGetState(device)).reason).toBe('offline-too-long');
+  });
+
+  test('is not extended by setting the clock back before each launch', async () => {
+    const { device } = await signInRep();
+    device.setConnected(false);
+    const reasons = [];
+
+    for (let day = 1; day <= 31; day++) {
+      device.clockOffsetMs -= 60_000;
+      reasons.push((await launchAndGetState(device)).reason);
+    }
+
+    expect(reasons).toContain('offline-too-long');
+  });
+
+  test('counts monotonic time when the wall clock hides it', async () => {
+    const { device, accountManager } = await signInRep();
+    device.setConnected(false);
+    device.setForeground(false);
+    await advanceTime(31 * DAY_MS);
+    device.clockOffsetMs = -31 * DAY_MS;
+
+    device.setForeground(true);
+    await runBackgroundWork();
+
+    expect(accountManager.store.getState().reason).toBe('offline-too-long');
+  });
+
+  test('applies to an app that stays in the foreground', async () => {
+    const { device, accountManager } = await signInRep();
+    device.setConnected(false);
+    device.clockOffsetMs = 30 * DAY_MS;
+
+    await advanceTime(SYNC_INTERVAL_MS);
+
+    expect(accountManager.store.getState().reason).toBe('offline-too-long');
+  });
+
+  test('does not interrupt an open Session', async () => {
+    const { device, workspace, accountManager } = await signInRep();
+    startSession(workspace);
+    workspace.recorder.open();
+    device.setConnected(false);
+    device.clockOffsetMs = 31 * DAY_MS;
+
+    await runSync(workspace);
+
+    expect(accountManager.store.getState().status).toBe('unlocked');
   });
 
   test('applies to a running app when it returns to the foreground', async () => {
@@ -190,6 +240,16 @@ describe('sign-out', () => {
     expect(workspace.downloads.installed.listValues()).toEqual([]);
     expect(workspace.queue.items.listValues()).toEqual([]);
     expect(workspace.recorder.session.get()).toBeNull();
+  });
+
+  test('stores the data of a user only in their namespace', async () => {
+    const { device, rep } = await signOutWithUnsentWork();
+
+    const sharedEntries = [...device.keyValueEntries, ...device.files].filter(
+      ([key]) => !key.startsWith(`users/${rep.id}/`),
+    );
+
+    expect(sharedEntries.join()).not.toContain(rep.id);
   });
 
   test('keeps the queue and the running Session for the same user', async () => {

@@ -17,3 +17,13 @@ test('reports a move to the background and back', () => {
 test('reports nothing for a system prompt', () => {
   expect(recordReports(['inactive', 'active'])).toEqual([]);
 });
+
+test('reports the app switcher as inactive', () => {
+  const reports = [];
+  nativeAppLifecycle.subscribeToActivity((isActive) => reports.push(isActive));
+  const [, emitState] = AppState.addEventListener.mock.lastCall;
+
+  for (const state of ['inactive', 'background', 'active']) emitState(state);
+
+  expect(reports).toEqual([false, false, true]);
+});

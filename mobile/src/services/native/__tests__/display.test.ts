@@ -1,7 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { NavigationBar } from 'expo-navigation-bar';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
-import { Dimensions, Platform } from 'react-native';
+import { Appearance, Dimensions, Platform } from 'react-native';
 
 import { nativeDisplay } from '../display';
 
@@ -48,4 +48,15 @@ test.each([
   await nativeDisplay.exitPresentMode();
 
   expect(lockAsync).toHaveBeenCalledWith(OrientationLock[lock]);
+});
+
+test.each([
+  ['system', 'unspecified'],
+  ['dark', 'dark'],
+])('sets the appearance %s as the colour scheme %s', (appearance, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockImplementation(() => {});
+
+  nativeDisplay.setAppearance(appearance);
+
+  expect(setColorScheme).toHaveBeenCalledWith(expectedScheme);
 });

@@ -1,0 +1,7 @@
+import type { Role } from '@deckroam/domain';
+
+export const ROLE_LABELS: Record<Role, string> = {
+  rep: 'Sales rep',
+  manager: 'Content manager',
+  admin: 'Administrator',
+};
