@@ -22,6 +22,7 @@ import { EmailList } from '@/lib/email/email-list';
 import { CacheEraser } from '@/lib/erasure/cache-eraser';
 import { DocumentManager } from '@/lib/library/document-manager';
 import { PersonalisationStore } from '@/lib/personalisation/personalisation-store';
+import { ReportStore } from '@/lib/reports/report-store';
 import { PageIndex } from '@/lib/search/page-index';
 import { SessionRecorder } from '@/lib/sessions/session-recorder';
 import { StoredValue } from '@/lib/storage/stored-value';
@@ -53,6 +54,7 @@ export class Workspace {
   readonly queryCache: QueryCache;
   readonly sessions: RecordList<'sessions'>;
   readonly emails: EmailList;
+  readonly reports: ReportStore;
   readonly crmContacts: CrmContactStore;
   readonly crmLogs: CrmLogTracker;
   readonly catalogue: Catalogue;
@@ -95,6 +97,7 @@ export class Workspace {
     this.queryCache = new QueryCache(context);
     this.sessions = new RecordList(context, this.queryCache, ['sessions'], createSessionsQuery);
     this.emails = new EmailList(context, this.queryCache);
+    this.reports = new ReportStore(context, this.queryCache);
     this.crmContacts = new CrmContactStore(context);
     this.crmLogs = new CrmLogTracker(context, this.sessions);
     this.cacheEraser = new CacheEraser(this);
@@ -156,6 +159,7 @@ export class Workspace {
       this.uploads.jobs.load(),
       this.queryCache.load(),
       this.emails.unseenFailureIds.load(),
+      this.reports.load().catch(logFailure),
       this.crmContacts.stored.load(),
       this.crmLogs.requests.load(),
       this.cacheEraser.appliedRevision.load(),
@@ -215,6 +219,7 @@ export class Workspace {
     await this.previews.retainItems(new Set());
     await this.crmContacts.clear();
     await this.crmLogs.clear();
+    await this.reports.clear();
     await this.queryCache.clear();
     await this.chat.clear();
   }
@@ -281,6 +286,7 @@ export class Workspace {
       case 'create':
         if (operation.collection === 'sessions') {
           await this.sessions.addCreatedRecord({ ...operation.record, syncState: 'synced' });
+          this.reports.noteUploadedSession();
         } else if (operation.collection === 'crmLogRequests') {
           await this.crmLogs.addCreatedRequest(operation.record);
         } else if (operation.collection === 'emailSends') {

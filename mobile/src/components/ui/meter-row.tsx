@@ -8,6 +8,7 @@ import { ProgressBar } from './progress-bar';
 
 interface MeterRowProps {
   title: string;
+  subtitle?: string;
   value: string;
   /** Length of the bar, from 0 to 1. */
   fraction: number;
@@ -15,7 +16,7 @@ interface MeterRowProps {
 }
 
 /** A row of a horizontal bar chart, such as the time on one slide. */
-export function MeterRow({ title, value, fraction, leading }: MeterRowProps) {
+export function MeterRow({ title, subtitle, value, fraction, leading }: MeterRowProps) {
   return (
     <View accessible style={styles.row}>
       {leading}
@@ -31,6 +32,11 @@ export function MeterRow({ title, value, fraction, leading }: MeterRowProps) {
         <View aria-hidden>
           <ProgressBar label={title} progress={fraction} />
         </View>
+        {subtitle ? (
+          <AppText variant="caption" color="textMuted" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        ) : null}
       </View>
     </View>
   );

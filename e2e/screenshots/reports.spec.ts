@@ -1,0 +1,107 @@
+import type { Page } from '@playwright/test';
+
+import { captureScreen, getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
+import { failNextCall } from '../support/callable-routes';
+import { expect, test } from '../support/fixtures';
+
+const CHART_LABEL = /^Meetings per (day|week)\./;
+
+function getText(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true }).first();
+}
+
+async function captureAfterText(page: Page, text: string | RegExp, name: string): Promise<void> {
+  await expect(getText(page, text)).toBeVisible();
+  await captureScreen(page, `reports-${name}`);
+}
+
+async function captureSection(page: Page, title: string, name: string): Promise<void> {
+  await getText(page, title).evaluate((element) => element.scrollIntoView());
+  await captureScreen(page, `reports-${name}`);
+}
+
+async function openReports(page: Page, email: string): Promise<void> {
+  await signIn(page, email);
+  await openTab(page, 'Reports');
+}
+
+async function choosePreset(page: Page, preset: string): Promise<void> {
+  await getButton(page, /^Dates:/).click();
+  await getButton(page, preset).click();
+  await expect(getButton(page, 'Show these dates')).toBeHidden();
+}
+
+test('a manager’s report and its lists', async ({ page }) => {
+  test.slow();
+  await openReports(page, 'manager@example.com');
+  await captureAfterText(page, /^Peak/, 'manager');
+  await captureSection(page, 'Average time per slide', 'slides');
+  await captureSection(page, 'Outcomes by presentation', 'outcomes');
+  await getButton(page, /^See all \d+: Average time per slide/).click();
+  await captureScreen(page, 'reports-all-slides');
+  await getButton(page, 'Back').click();
+  await getButton(page, /^[^,]+, [\d,]+$/)
+    .first()
+    .click();
+  await captureAfterText(page, 'Different answers', 'answer');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Export').click();
+  await captureAfterText(page, 'Export CSV', 'export');
+  await page.route(/deckroam-call$/, () => {});
+  await getButton(page, /^Meetings and answers/).click();
+  await captureAfterText(page, /^Preparing/, 'exporting');
+  await getButton(page, 'Close').click();
+  await choosePreset(page, 'Today');
+  await captureScreen(page, 'reports-loading');
+});
+
+test('an administrator’s filters and ranges', async ({ page }) => {
+  test.slow();
+  await openReports(page, 'admin@example.com');
+  await getButton(page, /^Dates:/).click();
+  await getButton(page, /^From,/).click();
+  await captureAfterText(page, 'Or choose dates', 'dates');
+  await getButton(page, 'Close').click();
+  for (const dayCount of [7, 90, 365]) {
+    await choosePreset(page, `Last ${dayCount} days`);
+    await captureAfterText(page, /^Peak/, `${dayCount}-days`);
+  }
+  await getButton(page, /^Presentation:/).click();
+  await captureAfterText(page, 'All presentations', 'filter');
+  await page.getByRole('radio').nth(1).click();
+  await captureAfterText(page, /^Updated/, 'filtered');
+  await getButton(page, 'Clear filters').click();
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await captureAfterText(page, /^Peak/, 'tablet');
+});
+
+test('a rep’s report, online and offline', async ({ page }) => {
+  await openReports(page, 'rep@example.com');
+  await expect(page.getByLabel(CHART_LABEL)).toBeVisible();
+  await captureScreen(page, 'reports-rep');
+  await setDeviceState(page, { isAirplaneMode: true });
+  await captureAfterText(page, 'This is a saved report', 'offline');
+  await getButton(page, 'Export').click();
+  await captureAfterText(page, 'Needs a connection', 'export-offline');
+  await getButton(page, 'Close').click();
+  await choosePreset(page, 'Last 7 days');
+  await captureAfterText(page, 'Your last report is saved', 'offline-filter');
+});
+
+for (const role of ['admin', 'manager', 'rep']) {
+  test(`the empty organisation’s ${role}`, async ({ page }) => {
+    await openReports(page, `empty-${role}@example.com`);
+    await captureAfterText(page, 'Nothing to report yet', `empty-${role}`);
+  });
+}
+
+test('an error, and a filter with no results', async ({ page, organisation }) => {
+  await failNextCall(page, 'getReport');
+  await signIn(page, organisation.manager.email);
+  await expect(getText(page, /^Synced/)).toBeVisible();
+  await openTab(page, 'Reports');
+  await captureAfterText(page, 'This report hasn’t loaded', 'error');
+  await getButton(page, 'Retry').click();
+  await choosePreset(page, 'Last month');
+  await captureAfterText(page, 'Nothing matches', 'no-results');
+});
