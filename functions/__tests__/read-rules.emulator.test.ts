@@ -1,10 +1,13 @@
 import {
   createActiveUsersQuery,
+  createAuditEventsQuery,
   createDocumentsQuery,
   createDraftsQuery,
+  createEmailSendsQuery,
   createPresentationsQuery,
   createSessionsQuery,
   createTeamsQuery,
+  createUsersQuery,
   createVersionsQuery,
   LIMITS,
 } from '@deckroam/domain';
@@ -41,11 +44,17 @@ const RECORDS = [
   ['signInCodes/a', { orgId: 'org' }, []],
   ['signInRequests/a', { orgId: 'org' }, []],
   ['signInClients/a', { orgId: 'org' }, []],
+  ['auditEvents/a', { orgId: 'org', createdAt: 1 }, ['admin']],
+  ['invitationEmails/a', { orgId: 'org' }, []],
+  ['cleanupJobs/a', { orgId: 'org' }, []],
   ['userEmails/a', { orgId: 'org' }, []],
   ['crmConnections/org', { orgId: 'org' }, []],
   ['crmAuthorisations/org', { orgId: 'org', userId: 'admin' }, []],
   ['conversionJobs/a', { orgId: 'org' }, []],
   ['convertedUploads/a', { orgId: 'org' }, []],
+  ['reportPages/a', { orgId: 'org' }, []],
+  ['reportLocations/a', { orgId: 'org' }, []],
+  ['reportRebuilds/org', { orgId: 'org' }, []],
 ];
 
 let rules;
@@ -85,7 +94,9 @@ describe.each([
   createDraftsQuery,
   createPresentationsQuery,
   createSessionsQuery,
+  createEmailSendsQuery,
   createTeamsQuery,
+  createUsersQuery,
 ])('$name', (createQuery) => {
   test('passes for every member of the organisation and nobody else', async () => {
     const allowedNames = await rules.listAllowedCallers((client, name) =>
@@ -137,3 +148,9 @@ test.each(['none', 'archived'])(
     expect(await rules.listAllowedCallers((client) => client.queryIds(query))).toEqual(MANAGERS);
   },
 );
+
+test('only an administrator of the organisation lists its audit events', async () => {
+  const query = createAuditEventsQuery(USERS.admin);
+
+  expect(await rules.listAllowedCallers((client) => client.queryIds(query))).toEqual(['admin']);
+});

@@ -33,6 +33,9 @@ describe.each([
   'crmAuthorisations',
   'conversionJobs',
   'convertedUploads',
+  'reportPages',
+  'reportLocations',
+  'reportRebuilds',
 ])('no client', (collection) => {
   const record = { orgId: 'org', createdBy: 'owner' };
 
@@ -69,6 +72,8 @@ describe('users', () => {
     { teamIds: ['team'] },
     { orgId: 'other' },
     { email: 'a@example.com' },
+    { invitedAt: 1 },
+    { deactivatedAt: 1 },
     { displayName: ' ' },
     { displayName: 1 },
   ])('an administrator cannot give their own record %j', async (change) => {
@@ -76,6 +81,21 @@ describe('users', () => {
 
     expect(await rules.isAllowed('admin', update)).toBe(false);
   });
+});
+
+test.each([{ role: 'admin' }, { teamIds: ['other'] }])(
+  'a rep cannot give their own record %j',
+  async (change) => {
+    expect(await rules.isAllowed('rep', (client) => client.update('users/rep', change))).toBe(
+      false,
+    );
+  },
+);
+
+test('nobody writes an audit event', async () => {
+  const write = (client, name) => client.set('auditEvents/a', { orgId: 'org', actorId: name });
+
+  expect(await rules.listAllowedCallers(write)).toEqual([]);
 });
 
 describe('documents', () => {

@@ -1,11 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import {
-  type DocumentData,
-  type DocumentSnapshot,
-  FieldValue,
-  type Firestore,
-} from 'firebase-admin/firestore';
+import { type DocumentData, FieldValue, type Firestore } from 'firebase-admin/firestore';
 
 import {
   type FactLocation,
@@ -19,20 +14,20 @@ import { PageChanges } from './page-changes';
 import type { ServerContext } from '../server-context';
 
 /** Replaces the fact at `oldLocation` with that of `record`, and returns the new location. */
-async function replaceFact(
+export async function replaceFact(
   changes: PageChanges,
   collection: SourceCollection,
-  record: DocumentSnapshot,
-  oldLocation: FactLocation | undefined,
+  record: { id: string; data: DocumentData | undefined },
+  oldLocation?: FactLocation,
 ): Promise<FactLocation | null> {
   if (oldLocation) {
     changes.setFact(oldLocation.page, record.id, FieldValue.delete(), -oldLocation.sizeBytes);
   }
-  const fact = createFact(collection, record.data());
-  if (!fact) return null;
+  const fact = createFact(collection, record.data);
+  if (!record.data || !fact) return null;
 
   const [time, userId] = fact;
-  const group = getPageGroup(record.get('orgId'), userId, time);
+  const group = getPageGroup(record.data.orgId, userId, time);
   const json = JSON.stringify(fact);
   const sizeBytes = measureFactBytes(record.id, json);
   const fitsOldLocation =
@@ -61,7 +56,8 @@ export function syncFacts(
     const changes = new PageChanges(firestore, collection);
     for (const [index, record] of records.entries()) {
       const oldLocation = oldLocations[index]?.data();
-      const location = await replaceFact(changes, collection, record, oldLocation);
+      const source = { id: record.id, data: record.data() };
+      const location = await replaceFact(changes, collection, source, oldLocation);
       const reference = getLocationReference(firestore, collection, record.id);
       if (location) transaction.set(reference, location);
       else if (oldLocation) transaction.delete(reference);
