@@ -20,7 +20,8 @@ export const crmLogRequestSchema = z.object({
   id: idSchema,
   orgId: idSchema,
   userId: idSchema,
-  contactId: crmContactIdSchema,
+  /** The empty string once erased. */
+  contactId: crmContactIdSchema.or(z.literal('')),
   contactName: z.string(),
   /** The IANA zone of the phone, which gives the Task its date. */
   timeZone: z.string(),
@@ -33,6 +34,8 @@ export const crmLogRequestSchema = z.object({
   /** Salesforce's own words, such as the message of a validation rule. */
   errorDetail: z.string().nullable(),
   taskId: z.string().nullable(),
+  /** Set by the server when it has redacted the client's data. */
+  erasedAt: timestampSchema.optional(),
 });
 export type CrmLogRequest = z.infer<typeof crmLogRequestSchema>;
 

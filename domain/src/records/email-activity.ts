@@ -30,5 +30,7 @@ export const emailActivitySchema = z.object({
   answers: z.array(captureSchema.extend(itemIndexShape)),
   /** The newest `LIMITS.activityEventCount` events, oldest first. */
   events: z.array(activityEventSchema),
+  /** Set by the server when it has redacted the client's data. */
+  erasedAt: timestampSchema.optional(),
 });
 export type EmailActivity = z.infer<typeof emailActivitySchema>;

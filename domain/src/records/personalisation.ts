@@ -26,5 +26,7 @@ export const personalisationSchema = z.object({
   values: z.record(z.string(), z.string()),
   skippedSlideIds: z.array(idSchema),
   createdAt: timestampSchema,
+  /** Set by the server when it has redacted the client's data. */
+  erasedAt: timestampSchema.optional(),
 });
 export type Personalisation = z.infer<typeof personalisationSchema>;

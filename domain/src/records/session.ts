@@ -41,6 +41,8 @@ export const sessionSchema = z.object({
   crmLogged: z.boolean(),
   /** `local` in the write queue; always `synced` in Firestore. */
   syncState: z.enum(['local', 'synced']),
+  /** Set by the server when it has redacted the client's data. */
+  erasedAt: timestampSchema.optional(),
 });
 export type Session = z.infer<typeof sessionSchema>;
 

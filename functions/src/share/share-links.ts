@@ -16,6 +16,8 @@ const shareLinkSchema = z.object({
   orgId: idSchema,
   /** The title and manifest of each of the send's `items` when it was sent, in the same order. */
   items: z.array(z.object({ title: z.string(), manifest: mediaFileSchema })),
+  /** The `hashAddress` of the recipient once the send is erased, so that they can unsubscribe. */
+  recipientHash: z.string().optional(),
 });
 
 /** The content that the server approved for the EmailSend of the same id. */

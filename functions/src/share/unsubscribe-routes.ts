@@ -1,6 +1,6 @@
 import { Router } from 'express';
 
-import { getSuppressionReference } from '../email/suppressions';
+import { getSuppressionReference, getSuppressions } from '../email/suppressions';
 import type { ServerContext } from '../server-context';
 import { SHARE_PATH } from './require-share';
 import { findApprovedLink, verifyToken } from './resolve-share';
@@ -14,8 +14,12 @@ async function findSubscription(context: ServerContext, sendId: string, token: s
   if (!verifiedSend || verifiedSend.previewExpiresAt !== null) return undefined;
   const { send } = verifiedSend;
   const approvedLink = await findApprovedLink(context, send);
-  const suppression = getSuppressionReference(context.firestore, send.orgId, send.to);
-  return approvedLink && { send, organisation: approvedLink.organisation, suppression };
+  if (!approvedLink) return undefined;
+  const { recipientHash } = approvedLink.link;
+  const suppression = recipientHash
+    ? getSuppressions(context.firestore).doc(recipientHash)
+    : getSuppressionReference(context.firestore, send.orgId, send.to);
+  return { send, organisation: approvedLink.organisation, suppression };
 }
 
 type Subscription = NonNullable<Awaited<ReturnType<typeof findSubscription>>>;

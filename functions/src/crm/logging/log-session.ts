@@ -11,8 +11,10 @@ import {
 import { recordFailure, recordLogged } from './record-outcome';
 import { createTask, findOwnerId, findTaskId, getClosedStatus } from './salesforce-tasks';
 import { createTaskContent } from './task-content';
+import { redactIfErased } from '../../erasure/redact-late-records';
 import type { ServerContext } from '../../server-context';
 import { getRecord } from '../../store/records';
+import { getSalesforceSession } from '../connection/sessions';
 import { SalesforceError } from '../salesforce-client';
 import { consumeUserQuota } from '../user-quota';
 
@@ -66,6 +68,8 @@ async function findOrCreateTask(context: ServerContext, attempt: Attempt): Promi
     throw new AppError('internal', `attempt ${job.attemptCount - 1} did not finish`);
   }
   const { content, repEmail } = await readTaskContent(context, request);
+  // Throws without a usable connection, so that waiting for reconnection consumes no quota.
+  await getSalesforceSession(context, request.orgId);
   await consumeUserQuota(context, request.userId);
 
   const lookupTime = context.getTime();
@@ -85,6 +89,7 @@ async function findOrCreateTask(context: ServerContext, attempt: Attempt): Promi
 
 /** Makes the next attempt at a CrmLogRequest, if one is due. The caller retries when this rejects. */
 export async function logSessionToCrm(context: ServerContext, sessionId: string): Promise<void> {
+  await redactIfErased(context, 'sessions', sessionId);
   const attempt = await beginAttempt(context, sessionId);
   if (!attempt) return;
   try {

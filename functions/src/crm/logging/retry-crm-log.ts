@@ -1,6 +1,7 @@
 import {
   AppError,
   type CallableOutput,
+  isErased,
   type ParsedInput,
   QUEUED_CRM_LOG_STATE,
   type User,
@@ -24,6 +25,7 @@ function requeueRequest(context: ServerContext, caller: User, { sessionId, conta
       throw new AppError('not-owner', `user ${caller.id} does not own request ${sessionId}`);
     }
     if (request.status === 'logged') return;
+    if (isErased(request)) throw new AppError('client-erased', `request ${sessionId} is redacted`);
 
     const isContactChanged = contact !== undefined && contact.id !== request.contactId;
     if (isContactChanged && job.taskSentAt !== null) {

@@ -1,6 +1,7 @@
 import { AppError } from '@deckroam/domain';
 import { logger } from 'firebase-functions';
 
+import { redactIfErased } from '../../erasure/redact-late-records';
 import { retainMedia } from '../../media/collection/deletion-marks';
 import type { ServerContext } from '../../server-context';
 import { MailError } from '../mailer';
@@ -41,6 +42,7 @@ function handlePreparationError(
 /** Makes the next attempt at an EmailSend, if one is due. The caller retries when this rejects. */
 export async function deliverEmail(context: ServerContext, sendId: string): Promise<void> {
   const { firestore, getTime } = context;
+  await redactIfErased(context, 'emailSends', sendId);
   const [send, delivery] = await Promise.all([
     firestore.collection('emailSends').doc(sendId).get(),
     getDeliveries(firestore).doc(sendId).get(),
@@ -57,7 +59,9 @@ export async function deliverEmail(context: ServerContext, sendId: string): Prom
     await context.mailer.send({ ...attempt.email, deliveryId: attempt.deliveryId });
   } catch (error) {
     if (!(error instanceof MailError)) throw error;
-    logger.warn(`Sending email ${sendId} failed (${error.failure}): ${error.message}`);
+    // The server's reply can quote the recipient, so only the send holds it.
+    const reason = error.response === null ? error.message : 'see errorDetail';
+    logger.warn(`Sending email ${sendId} failed (${error.failure}): ${reason}`);
     return recordFailure(context, sendId, attempt.attemptCount, error);
   }
   await recordAcceptance(context, sendId);

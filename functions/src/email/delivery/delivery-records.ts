@@ -4,6 +4,7 @@ import {
   countSchema,
   type EmailSend,
   type ErrorCode,
+  isErased,
   timestampSchema,
   truncateText,
 } from '@deckroam/domain';
@@ -79,7 +80,9 @@ export async function readAttemptedSend(
   return {
     send,
     delivery,
-    updateSend: (fields: Partial<EmailSend>) => transaction.update(sendReference, fields),
+    // The mail server's words can quote the recipient.
+    updateSend: (fields: Partial<EmailSend>) =>
+      transaction.update(sendReference, isErased(send) ? { ...fields, errorDetail: null } : fields),
     updateDelivery: (fields: Pick<Delivery, 'state' | 'dueAt'>) =>
       transaction.update(deliveryReference, fields),
     appendEvent: (type: 'delivered' | 'bounced', at: number) =>

@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import type { ServerContext } from '../../server-context';
 import { getShareUrls } from '../../share/share-links';
 import { getRecord } from '../../store/records';
-import { getSuppressionReference } from '../suppressions';
+import { isSuppressed } from '../suppressions';
 import { approveItem } from './approve-item';
 import { renderCover } from './render-cover';
 import { createShareEmail, getCoverWidth } from './share-email';
@@ -15,15 +15,15 @@ const COVER_CONCURRENCY = 2;
 /** Rejects with an `AppError` when `send` is not allowed. */
 export async function prepareEmail(context: ServerContext, send: EmailSend) {
   const { firestore } = context;
-  const [sender, organisation, suppression] = await Promise.all([
+  const [sender, organisation, isUnsubscribed] = await Promise.all([
     getRecord(firestore, 'users', send.userId),
     getRecord(firestore, 'organisations', send.orgId),
-    getSuppressionReference(firestore, send.orgId, send.to).get(),
+    isSuppressed(context, send.orgId, send.to),
   ]);
   if (!organisation || !sender?.active || sender.orgId !== send.orgId) {
     throw new AppError('account-deactivated', `user ${send.userId} is not an active member`);
   }
-  if (suppression.exists) throw new AppError('email-unsubscribed', 'the recipient is suppressed');
+  if (isUnsubscribed) throw new AppError('email-unsubscribed', 'the recipient is suppressed');
   if (send.linkRevokedAt !== null) throw new AppError('cancelled', 'the link was revoked');
 
   const items = await Promise.all(

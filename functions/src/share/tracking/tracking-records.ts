@@ -61,6 +61,8 @@ async function attemptUpdate(
     readSnapshot('emailSends'),
     readSnapshot('emailActivities'),
   ]);
+  // An erasure after this read changes the activity, which fails the precondition below.
+  if (activity.get('erasedAt') !== undefined) return;
   const change = computeChange({
     send: emailSendSchema.parse(send.data()),
     activity: emailActivitySchema.parse(activity.data()),

@@ -1,7 +1,8 @@
-import type { EmailSend } from '@deckroam/domain';
+import { type EmailSend, isErased } from '@deckroam/domain';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { ERASED_LABEL } from '@/components/erasure/describe-erasure';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -14,16 +15,17 @@ import { describeProblem, EMAIL_STATUSES } from './describe-email';
 
 export function EmailRow({ send, currentTime }: { send: EmailSend; currentTime: number }) {
   const { label, tone, icon } = EMAIL_STATUSES[send.status];
-  const recipient = send.toName || send.to;
+  const recipient = isErased(send) ? ERASED_LABEL : send.toName || send.to;
+  const subject = isErased(send) ? send.items.map(({ title }) => title).join(', ') : send.subject;
   const opens = send.opens > 0 ? formatCount(send.opens, 'open') : undefined;
-  const problem = describeProblem(send);
+  const problem = isErased(send) ? undefined : describeProblem(send);
   const time = formatDayAndTime(send.createdAt, currentTime);
   const details = send.linkRevokedAt === null ? time : `${time} · Link revoked`;
 
   return (
     <AppPressable
       role="button"
-      label={getRowLabel(recipient, send.subject, details, label, opens, problem)}
+      label={getRowLabel(recipient, subject, details, label, opens, problem)}
       onPress={() => router.push(`/emails/${send.id}`)}
       style={styles.row}
     >
@@ -31,7 +33,7 @@ export function EmailRow({ send, currentTime }: { send: EmailSend; currentTime: 
       <View style={styles.text}>
         <AppText numberOfLines={1}>{recipient}</AppText>
         <AppText variant="caption" color="textMuted" numberOfLines={2}>
-          {send.subject}
+          {subject}
         </AppText>
         <View style={styles.details}>
           <AppText variant="caption" color="textMuted">

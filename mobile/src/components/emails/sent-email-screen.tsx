@@ -1,7 +1,8 @@
-import type { EmailSend } from '@deckroam/domain';
+import { type EmailSend, isErased } from '@deckroam/domain';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 
+import { ErasedEmail } from '@/components/erasure/erased-email';
 import { navigateBack } from '@/components/navigation/navigate-back';
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
 import { openComposer } from '@/components/send-email/open-composer';
@@ -24,7 +25,7 @@ export function SentEmailScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { sends, query } = useEmailSends();
   const send = sends.find((candidate) => candidate.id === id);
-  if (send) return <SentEmail send={send} />;
+  if (send) return isErased(send) ? <ErasedEmail send={send} /> : <SentEmail send={send} />;
   if (query.isPending) {
     return (
       <StackScreen title="Sent email" onBack={navigateBack}>

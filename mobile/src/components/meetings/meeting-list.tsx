@@ -1,3 +1,4 @@
+import { isErased } from '@deckroam/domain';
 import { type ReactNode, useState } from 'react';
 
 import { PagedList } from '@/components/content/paged-list';
@@ -15,7 +16,7 @@ export function MeetingList({ header }: { header: ReactNode }) {
   const currentTime = useCurrentTime();
   const isCrmConnected = useIsCrmConnected();
   const [isFiltered, setIsFiltered] = useState(false);
-  const unlogged = sessions.filter(({ crmLogged }) => !crmLogged);
+  const unlogged = sessions.filter((session) => !session.crmLogged && !isErased(session));
   const filter = {
     isActive: isFiltered,
     controls: (

@@ -1,8 +1,9 @@
-import { calculateDurationMs, type Session } from '@deckroam/domain';
+import { calculateDurationMs, isErased, type Session } from '@deckroam/domain';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { CRM_LOG_LABELS } from '@/components/crm/crm-log-labels';
+import { formatMeetingClient } from '@/components/erasure/describe-erasure';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -11,7 +12,6 @@ import { StatusLabel } from '@/components/ui/status-label';
 import { spacing } from '@/constants/theme';
 import { useCrmLogState, useIsCrmConnected } from '@/hooks/use-crm';
 import { formatDayAndTime, formatDuration } from '@/lib/format';
-import { formatClient } from '@/lib/personalisation/clients';
 
 import { OUTCOMES } from './outcomes';
 import { SYNC_STATUS_LABELS, useSessionSyncStatus } from './use-session-sync-status';
@@ -21,8 +21,9 @@ export function MeetingRow({ session, currentTime }: { session: Session; current
   const outcomeLabel = session.outcome === 'none' ? undefined : outcome.label;
   const syncStatus = SYNC_STATUS_LABELS[useSessionSyncStatus(session)];
   const crmLogState = useCrmLogState(session);
-  const crmStatus = useIsCrmConnected() ? CRM_LOG_LABELS[crmLogState.status] : undefined;
-  const client = formatClient(session);
+  const hasCrmStatus = useIsCrmConnected() && !isErased(session);
+  const crmStatus = hasCrmStatus ? CRM_LOG_LABELS[crmLogState.status] : undefined;
+  const client = formatMeetingClient(session);
   const startedAt = formatDayAndTime(session.startedAt, currentTime);
   const times = `${startedAt} · ${formatDuration(calculateDurationMs(session))}`;
 

@@ -1,9 +1,12 @@
-import { calculateDurationMs, type Session } from '@deckroam/domain';
+import { calculateDurationMs, isErased, type Session } from '@deckroam/domain';
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CrmLogSection } from '@/components/crm/crm-log-section';
 import { MeetingFollowUps } from '@/components/emails/meeting-follow-ups';
+import { formatMeetingClient } from '@/components/erasure/describe-erasure';
+import { MeetingMenu } from '@/components/erasure/meeting-menu';
 import { navigateBack } from '@/components/navigation/navigate-back';
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
 import { openComposer } from '@/components/send-email/open-composer';
@@ -11,6 +14,7 @@ import { SlideThumbnail } from '@/components/slides/slide-thumbnail';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { MeterRow } from '@/components/ui/meter-row';
+import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { RowGroup, RowGroupItem } from '@/components/ui/row-group';
 import { ScreenList } from '@/components/ui/screen-list';
@@ -26,7 +30,6 @@ import { useManifest } from '@/hooks/use-media';
 import { useSessions } from '@/hooks/use-sessions';
 import { getItemId, getPresentationContent } from '@/lib/content/content-item';
 import { formatDayAndTime, formatDuration } from '@/lib/format';
-import { formatClient } from '@/lib/personalisation/clients';
 
 import { OUTCOMES } from './outcomes';
 import { SessionSyncBadge } from './session-sync-badge';
@@ -70,27 +73,37 @@ function MeetingSummary({ session }: { session: Session }) {
   const longestMs = views[0]?.ms || 1;
   // Without a connection there is nothing to do in this section, so it goes last.
   const isCrmConnected = useIsCrmConnected();
-  const crmSection = <CrmLogSection session={session} />;
+  const hasClientData = !isErased(session);
+  const crmSection = hasClientData && <CrmLogSection session={session} />;
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const followUpAction = {
+    label: 'Send follow-up',
+    icon: 'send',
+    onPress: () => openComposer({ sessionId: session.id }),
+  } as const;
 
   return (
     <StackScreen
       title="Meeting summary"
-      subtitle={[session.clientCompany || formatClient(session), startedAt]
+      subtitle={[session.clientCompany || formatMeetingClient(session), startedAt]
         .filter(Boolean)
         .join(' · ')}
       trailing={<SessionSyncBadge session={session} />}
       onBack={navigateBack}
-      primaryAction={{
-        label: 'Send follow-up',
-        icon: 'send',
-        onPress: () => openComposer({ sessionId: session.id }),
-      }}
+      primaryAction={hasClientData ? followUpAction : undefined}
+      onMore={hasClientData ? () => setIsMenuVisible(true) : undefined}
     >
       <ScreenList
         data={views}
         keyExtractor={(view) => view.slideId}
         header={
           <>
+            {!hasClientData && (
+              <Notice
+                icon="user-x"
+                message="The client’s details, answers and notes were erased. The meeting still counts in reports."
+              />
+            )}
             <StatTiles
               stats={[
                 { label: 'Duration', value: formatDuration(calculateDurationMs(session)) },
@@ -106,7 +119,7 @@ function MeetingSummary({ session }: { session: Session }) {
             </Card>
             {isCrmConnected && crmSection}
             <MeetingFollowUps sessionId={session.id} />
-            {session.captures.length > 0 && (
+            {hasClientData && session.captures.length > 0 && (
               <>
                 <SectionHeader title="Answers" />
                 <RowGroup>
@@ -147,6 +160,11 @@ function MeetingSummary({ session }: { session: Session }) {
             />
           </RowGroupItem>
         )}
+      />
+      <MeetingMenu
+        session={session}
+        isVisible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
       />
     </StackScreen>
   );

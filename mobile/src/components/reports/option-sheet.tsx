@@ -26,9 +26,27 @@ interface OptionSheetProps extends ModalProps {
   name: FilterName;
 }
 
-export function OptionSheet({ name, options, query, ...modalProps }: OptionSheetProps) {
+interface OptionPickerProps extends OptionSheetProps {
+  selectedId: string | undefined;
+  onSelect: (option: FilterOption | null) => void;
+}
+
+/** Sets one filter of the report. */
+export function OptionSheet(props: OptionSheetProps) {
   const { reports } = useWorkspace();
-  const selectedId = useReportView().selection[name]?.id;
+  const selectedId = useReportView().selection[props.name]?.id;
+  const onSelect = (option: FilterOption | null) => reports.select({ [props.name]: option });
+  return <OptionPicker {...props} selectedId={selectedId} onSelect={onSelect} />;
+}
+
+export function OptionPicker({
+  name,
+  options,
+  query,
+  selectedId,
+  onSelect,
+  ...modalProps
+}: OptionPickerProps) {
   const { title, pluralNoun } = FILTER_LABELS[name];
   const [searchText, setSearchText] = useState('');
   const sortedOptions = [...(options ?? [])].sort((a, b) => a.label.localeCompare(b.label));
@@ -36,7 +54,7 @@ export function OptionSheet({ name, options, query, ...modalProps }: OptionSheet
   const matches = searchOptions(searchText);
 
   function selectOption(option: FilterOption | null) {
-    reports.select({ [name]: option });
+    onSelect(option);
     modalProps.onClose();
   }
 

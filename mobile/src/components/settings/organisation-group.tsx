@@ -1,7 +1,6 @@
 import { useStore } from 'zustand';
 
 import { SettingsRow } from '@/components/admin/settings-row';
-import { EraseClientRow } from '@/components/erasure/erase-client-row';
 import { MetricsRow } from '@/components/metrics/metrics-row';
 import { SalesforceRow } from '@/components/salesforce/salesforce-row';
 import { RowGroup } from '@/components/ui/row-group';
@@ -22,7 +21,7 @@ export function OrganisationGroup() {
         <SalesforceRow />
         <SettingsRow icon="briefcase" title="Name and time zone" href="/organisation" />
         <SettingsRow icon="list" title="Audit log" href="/audit-log" />
-        <EraseClientRow />
+        <SettingsRow icon="user-x" title="Erase client data" href="/erasure" />
       </RowGroup>
     </>
   );

@@ -1,4 +1,4 @@
-import { type CrmLogRequest, QUEUED_CRM_LOG_STATE } from '@deckroam/domain';
+import { type CrmLogRequest, isErased, QUEUED_CRM_LOG_STATE } from '@deckroam/domain';
 
 import { keepSubscribed } from '@/lib/backend/keep-subscribed';
 import type { RecordList } from '@/lib/backend/record-list';
@@ -65,6 +65,15 @@ export class CrmLogTracker {
     if (request?.isUnseenFailure) await this.saveRequest(request, false);
   }
 
+  /** Drops the logged requests, and reads the others again. */
+  async reload(): Promise<void> {
+    await this.requests.set(this.requests.get().filter(({ status }) => status !== 'logged'));
+    for (const { id } of this.requests.get()) {
+      const request = await this.context.backend.getRecord('crmLogRequests', id);
+      if (request) await this.applyServerState(request);
+    }
+  }
+
   clear(): Promise<void> {
     return this.requests.set([]);
   }
@@ -72,7 +81,7 @@ export class CrmLogTracker {
   private async applyServerState(request: CrmLogRequest): Promise<void> {
     const previous = this.findRequest(request.id);
     const isUnseen = previous?.status !== 'failed' || previous.isUnseenFailure;
-    await this.saveRequest(request, request.status === 'failed' && isUnseen);
+    await this.saveRequest(request, request.status === 'failed' && isUnseen && !isErased(request));
     const session = this.sessions.listRecords().find(({ id }) => id === request.id);
     if (request.status === 'logged' && session?.crmLogged === false) {
       await this.sessions.updateRecord(session.id, { crmLogged: true });

@@ -4,7 +4,7 @@ import { type QueryClient, queryOptions } from '@tanstack/react-query';
 import { keepSubscribed } from '@/lib/backend/keep-subscribed';
 import type { UserContext } from '@/lib/user-context';
 
-const ACTIVITY_QUERY_SCOPE = 'emailActivities';
+export const ACTIVITY_QUERY_SCOPE = 'emailActivities';
 
 /** The number of sends whose activity stays readable offline. */
 export const CACHED_ACTIVITY_COUNT = 50;

@@ -1,4 +1,4 @@
-import { createEmailSendsQuery, type EmailSend } from '@deckroam/domain';
+import { createEmailSendsQuery, type EmailSend, isErased } from '@deckroam/domain';
 
 import { logFailure } from '@/lib/async/log-failure';
 import type { QueryCache } from '@/lib/backend/query-cache';
@@ -67,7 +67,7 @@ export class EmailList extends RecordList<'emailSends'> {
     const hasJustFailed = (sendId: string) =>
       previousSends.some((previous) => previous.id === sendId && !isUndelivered(previous));
     const unseenIds = sends
-      .filter(isUndelivered)
+      .filter((send) => isUndelivered(send) && !isErased(send))
       .map(({ id }) => id)
       .filter((id) => previousIds.includes(id) || hasJustFailed(id));
     if (unseenIds.join() !== previousIds.join()) await this.unseenFailureIds.set(unseenIds);

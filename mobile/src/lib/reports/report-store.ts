@@ -16,7 +16,7 @@ import type { UserContext } from '@/lib/user-context';
 import { deleteExports } from './export-report';
 import { createFilter, DEFAULT_SELECTION, type ReportSelection } from './report-selection';
 
-const QUERY_KEY = [UNPERSISTED_QUERY_SCOPE, 'reports'];
+export const REPORTS_QUERY_KEY = [UNPERSISTED_QUERY_SCOPE, 'reports'];
 const QUERY_TIMES = { staleTime: 60_000, gcTime: 5 * 60_000 };
 
 /** A trigger adds a Session to the aggregates shortly after its upload. */
@@ -70,7 +70,7 @@ export class ReportStore {
 
   async clear(): Promise<void> {
     const saving = this.lastReport.set(null);
-    this.queryCache.client.removeQueries({ queryKey: QUERY_KEY });
+    this.queryCache.client.removeQueries({ queryKey: REPORTS_QUERY_KEY });
     this.view.setState(this.createDefaultView());
     await Promise.all([saving, deleteExports(this.context)]);
   }
@@ -88,10 +88,10 @@ export class ReportStore {
   /** Marks the reports as stale, and again when the server should have counted the Session. */
   noteUploadedSession(): void {
     const { client } = this.queryCache;
-    void client.invalidateQueries({ queryKey: QUERY_KEY, refetchType: 'none' });
+    void client.invalidateQueries({ queryKey: REPORTS_QUERY_KEY, refetchType: 'none' });
     clearTimeout(this.aggregationTimer);
     this.aggregationTimer = setTimeout(
-      () => void client.invalidateQueries({ queryKey: QUERY_KEY }),
+      () => void client.invalidateQueries({ queryKey: REPORTS_QUERY_KEY }),
       AGGREGATION_DELAY_MS,
     );
   }
@@ -112,7 +112,7 @@ export class ReportStore {
     };
     return queryOptions({
       ...QUERY_TIMES,
-      queryKey: [...QUERY_KEY, scope, selection],
+      queryKey: [...REPORTS_QUERY_KEY, scope, selection],
       queryFn: async (): Promise<LoadedReport> => {
         const filter = createFilter(selection, this.getToday());
         const report = await backend.call('getReport', { filter });
@@ -127,7 +127,7 @@ export class ReportStore {
   createAnswerOptions({ scope, filter }: LoadedReport, key: string) {
     return infiniteQueryOptions({
       ...QUERY_TIMES,
-      queryKey: [...QUERY_KEY, scope, filter, key],
+      queryKey: [...REPORTS_QUERY_KEY, scope, filter, key],
       queryFn: ({ pageParam }) =>
         this.context.backend.call('listAnswerValues', { filter, key, cursor: pageParam }),
       initialPageParam: null as number | null,

@@ -1,0 +1,1 @@
+export { EraseClientScreen as default } from '@/components/erasure/erase-client-screen';

@@ -1,0 +1,1 @@
+export { FindMeetingScreen as default } from '@/components/erasure/find-meeting-screen';
