@@ -203,6 +203,17 @@ describe('retries', () => {
     });
   });
 
+  test('without consuming quota while reconnection is needed', async () => {
+    const quota = scenario.server.context.firestore.doc(`crmQuotas/${scenario.rep.id}`);
+    scenario.salesforce.revokeGrants();
+    await scenario.runTrigger();
+    const expectedQuota = (await quota.get()).data();
+
+    await scenario.sweepAfter(RECONNECTION_POLL_MS);
+
+    expect((await quota.get()).data()).toEqual(expectedQuota);
+  });
+
   test('after reconnection', async () => {
     scenario.salesforce.revokeGrants();
     await scenario.runTrigger();
