@@ -36,7 +36,7 @@ async function startSeededBackend(basePort: number, dataDirectory: string): Prom
   const backend = await startBackend({ basePort, dataDirectory, logPath });
   if (!backend.hasImportedData) {
     console.log('Creating the sample data…');
-    await seedBackend(backend.context);
+    await seedBackend(backend);
     await backend.exportData();
   }
   // Registered only now, so that an interrupted start never saves partial data.

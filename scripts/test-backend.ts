@@ -10,6 +10,5 @@ export async function startTestBackend(basePort: number): Promise<void> {
   const logPath = await createLogFile(TEST_RESULTS_DIRECTORY, `backend-${basePort}`);
   console.log(`Starting a backend on base port ${basePort} (log: ${logPath})`);
   const dataDirectory = await createTemporaryDirectory();
-  const { context } = await startBackend({ basePort, dataDirectory, logPath });
-  await seedBackend(context);
+  await seedBackend(await startBackend({ basePort, dataDirectory, logPath }));
 }

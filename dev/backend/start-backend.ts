@@ -20,6 +20,7 @@ import { waitUntil } from '../wait-until';
 import { connectToBackend } from './connect-to-backend';
 import { startEmulators } from './emulators';
 import { MEDIA_URL_SECRET } from './local-services';
+import { runWithoutTriggers } from './triggers';
 import { warmUpFunctions } from './warm-up';
 
 /** The Functions emulator does not run scheduled functions, so a timer calls their handlers. */
@@ -93,5 +94,11 @@ export async function startBackend({ basePort, dataDirectory, logPath }: Backend
 
   const context = await connectToBackend(ports);
   startScheduler(context);
-  return { context, ...emulators };
+  return {
+    context,
+    ...emulators,
+    runWithoutTriggers: (operation: () => Promise<void>) => runWithoutTriggers(ports, operation),
+  };
 }
+
+export type Backend = Awaited<ReturnType<typeof startBackend>>;

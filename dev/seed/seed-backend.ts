@@ -1,6 +1,5 @@
 import type { Presentation } from '@deckroam/domain';
 import { assignDocument } from '@deckroam/functions/documents/assign-document';
-import type { ServerContext } from '@deckroam/functions/server-context';
 
 import { seedAdministration } from './administration';
 import { importDeck, publishDeck } from './content';
@@ -15,9 +14,11 @@ import { seedDemoConversations } from './demo-conversations';
 import { DEMO_EMAILS } from './demo-emails';
 import { seedDevices } from './devices';
 import { seedEmail } from './emails';
+import { seedHistory } from './history';
 import { DEMO_ORGANISATION, EMPTY_ORGANISATION, seedOrganisation } from './organisations';
 import { publishSavingsReview } from './savings-review';
 import { seedSession, type SessionSeed } from './sessions';
+import type { Backend } from '../backend/start-backend';
 import { connectOrganisation } from '../salesforce/connect-organisation';
 
 /** In order of publication, so the last is the newest. The Sessions are the first rep's. */
@@ -103,7 +104,7 @@ const PRESENTATIONS: { deck: Deck; teamNames: string[]; sessions?: SessionSeed[]
 const HANDOUTS = [PRICE_GUIDE, RETAIL_CASE_STUDY];
 
 /** Creates the empty organisation, and the demo organisation with its content and activity. */
-export async function seedBackend(context: ServerContext): Promise<void> {
+export async function seedBackend({ context, runWithoutTriggers }: Backend): Promise<void> {
   await seedOrganisation(context, EMPTY_ORGANISATION);
   const organisation = await seedOrganisation(context, DEMO_ORGANISATION);
   const { admin, manager, rep, team, teams } = organisation;
@@ -137,4 +138,5 @@ export async function seedBackend(context: ServerContext): Promise<void> {
   }
   await seedDevices(context, organisation.members);
   await seedDemoConversations(context, organisation, presentations);
+  await runWithoutTriggers(() => seedHistory(context, organisation, presentations));
 }

@@ -25,12 +25,22 @@ export interface SessionSeed {
   notes: string;
   /** The time on each slide that was viewed, from the first. */
   dwellSeconds: number[];
+  answers?: { key: string; value: string }[];
 }
 
 export async function seedSession(
   context: ServerContext,
   { user, presentation, deck }: { user: User; presentation: Presentation; deck: Deck },
-  { client = UNKNOWN_CLIENT, crm, daysAgo, startHour, outcome, notes, dwellSeconds }: SessionSeed,
+  {
+    client = UNKNOWN_CLIENT,
+    crm,
+    daysAgo,
+    startHour,
+    outcome,
+    notes,
+    dwellSeconds,
+    answers = [],
+  }: SessionSeed,
 ): Promise<void> {
   const slideViews = presentation.slides.slice(0, dwellSeconds.length).map((slide, index) => ({
     slideId: slide.id,
@@ -57,7 +67,7 @@ export async function seedSession(
     notes,
     slideViews,
     lastSlideId: slideViews.at(-1)?.slideId,
-    captures: [],
+    captures: answers.map((answer) => ({ ...answer, at: startedAt })),
     crmLogged: false,
     syncState: 'synced',
   });
