@@ -28,7 +28,9 @@ test('a rep’s phone syncs and appears', async ({ page, browser, server, organi
   await repContext.close();
 
   await signIn(page, organisation.admin.email);
+  await expect.poll(() => organisation.listRecords('userActivities')).toHaveLength(3);
   await openMetrics(page);
+  await expect(page.getByLabel('Active, 7 days: 3')).toBeVisible();
   await expect(page.getByText('Phone out of space')).toBeVisible();
   await captureScreen(page, 'metrics');
 

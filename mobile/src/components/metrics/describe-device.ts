@@ -19,7 +19,7 @@ export const FAILURE_REASONS: Record<
   storage: {
     icon: 'hard-drive',
     title: 'Phone out of space',
-    advice: 'The phone is full. Ask them to free some space.',
+    advice: 'The phone is full. Ask them to free space.',
   },
   access: {
     icon: 'lock',

@@ -23,7 +23,7 @@ export function DeviceRow({ device, time }: { device: Device; time: number }) {
   const subtitle = `${describeModel(device)}\n${describeDeviceSync(device, time)}`;
   const status = describeDeviceStatus(device, time);
   const failureCount = listRecentFailures(device, time).length;
-  const failures = failureCount > 0 ? formatCount(failureCount, 'problem') : undefined;
+  const failures = failureCount > 0 ? formatCount(failureCount, 'failure') : undefined;
 
   return (
     <AppPressable

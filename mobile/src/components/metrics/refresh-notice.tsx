@@ -8,7 +8,7 @@ export function RefreshNotice({ error, onRetry }: { error: Error; onRetry: () =>
   const errorCode = getErrorCode(error);
   const action = { label: 'Retry', onPress: () => void onRetry() };
   return isOutage(errorCode) ? (
-    <Notice icon="wifi-off" message="You’re offline. This may be out of date." action={action} />
+    <Notice icon="wifi-off" message="Offline. This may be out of date." action={action} />
   ) : (
     <Notice
       tone="warning"

@@ -15,7 +15,7 @@ test('explains the failure of a rep’s phone to the administrator', async () =>
   killApp(device);
 
   await pressButton('With failures');
-  await pressButton(/Not ready, 1 problem$/);
+  await pressButton(/Not ready, 1 failure$/);
 
   expect(await screen.findByText('A download failed')).toBeOnTheScreen();
   expect(screen.getByText(/check the store’s settings/)).toBeOnTheScreen();
