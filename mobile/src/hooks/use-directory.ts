@@ -1,15 +1,14 @@
 import { createActiveUsersQuery, createTeamsQuery } from '@deckroam/domain';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
+import { DIRECTORY_QUERY_KEY, TEAMS_QUERY_KEY } from '@/lib/admin/directory-cache';
 import type { UserContext } from '@/lib/user-context';
 
 import { useUser, useWorkspace } from './use-workspace';
 
-export const DIRECTORY_QUERY_KEY = ['users'];
-
 export function createUserOptions(backend: UserContext['backend'], userId: string) {
   return queryOptions({
-    queryKey: ['users', userId],
+    queryKey: [...DIRECTORY_QUERY_KEY, userId],
     queryFn: () => backend.getRecord('users', userId),
   });
 }
@@ -18,7 +17,7 @@ export function useTeams() {
   const { backend } = useWorkspace().context;
   const user = useUser();
   return useQuery({
-    queryKey: ['teams'],
+    queryKey: TEAMS_QUERY_KEY,
     queryFn: () => backend.queryAllRecords(createTeamsQuery(user)),
   });
 }

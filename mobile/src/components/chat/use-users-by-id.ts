@@ -1,8 +1,9 @@
 import type { User } from '@deckroam/domain';
 import { useQueries, useQueryClient } from '@tanstack/react-query';
 
-import { createUserOptions, DIRECTORY_QUERY_KEY } from '@/hooks/use-directory';
+import { createUserOptions } from '@/hooks/use-directory';
 import { useWorkspace } from '@/hooks/use-workspace';
+import { DIRECTORY_QUERY_KEY } from '@/lib/admin/directory-cache';
 
 export type UsersById = ReadonlyMap<string, User>;
 

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { useTransferActions } from '@/components/admin/transfer/use-transfer-actions';
 import { createShareAction } from '@/components/chat/share-action';
 import { useReplaceFile } from '@/components/replace/use-replace-file';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
@@ -23,6 +24,7 @@ export function DocumentMenu({ document, ...modalProps }: DocumentMenuProps) {
   const isConnected = useIsConnected();
   const [openModal, setOpenModal] = useState<'rename' | 'move' | 'delete' | null>(null);
   const replaceFile = useReplaceFile(document);
+  const transferActions = useTransferActions('document', document.id);
   const closeModal = () => setOpenModal(null);
   const getOwnerReason = (verb: string) => (isOwner ? undefined : `Only its owner can ${verb} it.`);
 
@@ -50,6 +52,7 @@ export function DocumentMenu({ document, ...modalProps }: DocumentMenuProps) {
       icon: 'users',
       onPress: () => router.push(`/documents/${document.id}/assign`),
     },
+    ...transferActions,
     createShareAction({ kind: 'document', id: document.id }),
     {
       label: 'Delete',

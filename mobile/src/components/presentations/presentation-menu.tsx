@@ -2,6 +2,7 @@ import { canManageContent, getUserMessage } from '@deckroam/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { useTransferActions } from '@/components/admin/transfer/use-transfer-actions';
 import { createShareAction } from '@/components/chat/share-action';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { Dialog } from '@/components/ui/dialog';
@@ -70,6 +71,7 @@ export function PresentationMenu({ presentation, ...modalProps }: PresentationMe
   const isConnected = useIsConnected();
   const { id, status, createdBy } = presentation;
   const managerActions = useManagerActions(presentation);
+  const transferActions = useTransferActions('presentation', id);
   const downloadAction = useDownloadAction(id);
   const [isConfirmingArchive, setIsConfirmingArchive] = useState(false);
 
@@ -93,6 +95,7 @@ export function PresentationMenu({ presentation, ...modalProps }: PresentationMe
         label="Presentation options"
         actions={[
           ...managerActions,
+          ...transferActions,
           {
             label: 'Rehearse',
             icon: 'repeat',

@@ -1,0 +1,1 @@
+export { TransferContentScreen as default } from '@/components/admin/transfer/transfer-content-screen';

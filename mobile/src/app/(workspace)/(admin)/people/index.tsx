@@ -1,0 +1,1 @@
+export { UsersAndTeamsScreen as default } from '@/components/admin/users-and-teams-screen';

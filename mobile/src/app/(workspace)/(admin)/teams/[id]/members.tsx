@@ -1,0 +1,1 @@
+export { TeamMembersScreen as default } from '@/components/admin/teams/team-members-screen';

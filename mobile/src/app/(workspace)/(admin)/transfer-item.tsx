@@ -1,0 +1,1 @@
+export { TransferItemScreen as default } from '@/components/admin/transfer/transfer-item-screen';
