@@ -119,6 +119,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    marginBottom: spacing.sm,
   },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
   barLabel: { flex: 1, textAlign: 'center' },
