@@ -1,4 +1,3 @@
-import { nameSchema } from '@deckroam/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useStore } from 'zustand';
@@ -83,7 +82,6 @@ export function AccountScreen() {
         title="Your name"
         label="Full name"
         name={user.displayName}
-        nameSchema={nameSchema}
         onSave={saveName}
         isVisible={isRenaming}
         onClose={() => setIsRenaming(false)}
