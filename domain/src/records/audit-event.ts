@@ -51,7 +51,7 @@ export const auditEventSchema = z.object({
   actorName: z.string(),
   action: auditActionSchema,
   target: auditTargetSchema,
-  /** A short line for administrators, such as "Rep to Manager", or the empty string. */
+  /** A short line for administrators, such as "Version 2", or the empty string. */
   detail: z.string(),
   /** The user whom `detail` names, so that deleting their account can clear it. */
   detailUserId: idSchema.optional(),

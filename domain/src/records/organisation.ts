@@ -21,8 +21,8 @@ export const roleSchema = z.enum(['rep', 'manager', 'admin']);
 export type Role = z.infer<typeof roleSchema>;
 
 export const ROLE_NAMES: Record<Role, string> = {
-  rep: 'Rep',
-  manager: 'Manager',
+  rep: 'Sales rep',
+  manager: 'Content manager',
   admin: 'Administrator',
 };
 

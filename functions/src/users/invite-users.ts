@@ -14,9 +14,9 @@ import { createUserTarget, recordAuditEvent } from '../audit/record-audit-event'
 import type { ServerContext } from '../server-context';
 import { newUserSchema, writeNewUser } from './create-user';
 import { queueInvitationEmail, readInvitationQuota } from './invitation-records';
-import { readTeams } from '../teams/team-records';
 import { getUserEmailReference } from './user-emails';
 import { getUserReference, runAsAdministrator } from './user-transactions';
+import { readTeams } from '../teams/team-records';
 
 /** Returns the result that `email` has if the quota allows it. */
 async function checkAddress(

@@ -4,8 +4,8 @@ import { AppError, canManageContent, getUserStatus, type User } from '@deckroam/
 import type { DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../server-context';
-import { incrementContentRevision } from '../store/records';
 import { readMember } from './user-transactions';
+import { incrementContentRevision } from '../store/records';
 
 export const OWNER_FIELDS = {
   documents: 'createdBy',

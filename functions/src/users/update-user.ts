@@ -2,13 +2,13 @@ import { type CallableOutput, type ParsedInput, ROLE_NAMES, type User } from '@d
 
 import { createUserTarget, recordAuditEvent } from '../audit/record-audit-event';
 import type { ServerContext } from '../server-context';
-import { readTeams } from '../teams/team-records';
 import {
   assertNotLastAdministrator,
   getUserReference,
   readMember,
   runAsAdministrator,
 } from './user-transactions';
+import { readTeams } from '../teams/team-records';
 
 function hasSameIds(first: string[], second: string[]): boolean {
   return first.length === second.length && first.every((id) => second.includes(id));
