@@ -37,9 +37,9 @@ import { COLLECTION_FUNCTION_TIMEOUT_SECONDS } from './media/collection/deletion
 import { numberMessages } from './messages/number-messages';
 import { reconcileTeam, reconcileUserTeams } from './messages/team-conversations';
 import { deleteUserDevices } from './metrics/delete-user-devices';
+import { runCleanupJob } from './organisations/cleanup-jobs';
 import { continueRebuild } from './reports/rebuild-reports';
 import { aggregateRecord } from './reports/sync-facts';
-import { runCleanupJob } from './organisations/cleanup-jobs';
 import { createServerContext, type ServerContext } from './server-context';
 import type { ServerServices } from './server-services';
 import { sendViewNotification } from './share/tracking/view-notification';
