@@ -8,17 +8,20 @@ export type CsvRow = CsvCell[];
 const BYTE_ORDER_MARK = '\ufeff';
 const LINE_BREAK = '\r\n';
 
-/** The library's default pattern misses a formula that contains a line break. */
-const FORMULA_PREFIX = /^\s*[=+\-@]|^[\t\r]/;
+/**
+ * A formula, or digits that a spreadsheet would shorten or round, such as a phone number. The
+ * library's default pattern misses a formula that contains a line break.
+ */
+const UNSAFE_TEXT = /^\s*[=+\-@]|^[\t\r]|^0\d+$|^\d{16,}$/;
 
 /** At most 15 digits, and no leading zero: a spreadsheet would change any other number. */
 const EXACT_NUMBER = /^-?(?=(\d\.?){1,15}$)(0|[1-9]\d*)(\.\d+)?$/;
 
-/** Text that a spreadsheet would evaluate as a formula gets an apostrophe in front. */
+/** Text that a spreadsheet would evaluate or change gets an apostrophe in front. */
 export function formatCsv(rows: CsvRow[]): string {
   const text = Papa.unparse(rows, {
     newline: LINE_BREAK,
-    escapeFormulae: FORMULA_PREFIX,
+    escapeFormulae: UNSAFE_TEXT,
     // Quotes also keep a semicolon in its cell where Excel splits on semicolons.
     quotes: (cell) => typeof cell === 'string',
   });

@@ -25,25 +25,29 @@ test('writes a byte order mark, CRLF and doubled quotes', () => {
   ).toBe('\ufeff"Café ""Été""","a\nb"\r\n-2.5,\r\n');
 });
 
-test.each(['=1+1', '+1', '-1+1', '@SUM(A1)', '\t1', '\r1', ' =1+1', '=1+1\nnext line'])(
-  'keeps %j as text',
-  (text) => {
-    expect(formatCsv([[text]])).toBe(`\ufeff"'${text}"\r\n`);
-  },
-);
+test.each([
+  '=1+1',
+  '+1',
+  '-1+1',
+  '@SUM(A1)',
+  '\t1',
+  '\r1',
+  ' =1+1',
+  '=1+1\nnext line',
+  '007',
+  '1234567890123456',
+])('keeps %j as text', (text) => {
+  expect(formatCsv([[text]])).toBe(`\ufeff"'${text}"\r\n`);
+});
 
-test('every cell reads back unchanged, but for the apostrophe before a formula', () => {
-  const escapeFormula = (text: string) =>
-    /^[\t\r]/.test(text) || /^[=+\-@]/.test(text.trimStart()) ? `'${text}` : text;
+test('every cell reads back unchanged, but for the apostrophe before unsafe text', () => {
+  const escapeText = (text: string) =>
+    /^([\t\r]|0\d+$)/.test(text) || /^[=+\-@]/.test(text.trimStart()) ? `'${text}` : text;
 
   fc.assert(
     fc.property(rowsArbitrary, (rows) => {
       expect(parseCsv(formatCsv(rows))).toEqual(
-        rows.map(([first, number, last]) => [
-          escapeFormula(first),
-          `${number}`,
-          escapeFormula(last),
-        ]),
+        rows.map(([first, number, last]) => [escapeText(first), `${number}`, escapeText(last)]),
       );
     }),
     { seed: 1, numRuns: 500 },
