@@ -46,7 +46,7 @@ function MeetingMatchRow({ meeting, onPress }: { meeting: ListedMeeting; onPress
     return <Row leading={leading} title={title} titleColor="textMuted" subtitle={subtitle} />;
   }
   const leading = <IconTile icon="calendar" />;
-  return <Row leading={leading} title={title} subtitle={subtitle} onPress={onPress} />;
+  return <Row leading={leading} title={title} subtitle={subtitle} hasChevron onPress={onPress} />;
 }
 
 export function FindMeetingScreen() {
