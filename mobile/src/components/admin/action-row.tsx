@@ -10,7 +10,7 @@ interface ActionRowProps {
   value?: string;
   hasChevron?: boolean;
   isDestructive?: boolean;
-  /** Disables the row, and replaces `subtitle`. */
+  /** Disables the row, and replaces `subtitle` and `value`. */
   disabledReason?: string;
   onPress: () => void;
 }
@@ -25,7 +25,7 @@ export function ActionRow({ icon, isDestructive, disabledReason, ...rowProps }: 
         title={rowProps.title}
         titleColor="textMuted"
         subtitle={disabledReason ?? rowProps.subtitle}
-        value={rowProps.value}
+        value={disabledReason ? undefined : rowProps.value}
       />
     );
   }

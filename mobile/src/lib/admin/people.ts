@@ -36,7 +36,8 @@ export function listPeople(users: User[], teams: Team[]): Person[] {
     users.map((user) => {
       const teamNames = user.teamIds.flatMap((teamId) => teamNamesById.get(teamId) ?? []);
       const terms = [user.displayName, user.email, ROLE_LABELS[user.role], ...teamNames];
-      const searchText = foldText(terms.join(' '));
+      // A new line sorts before a space, so a name precedes the longer names that start with it.
+      const searchText = terms.map(foldText).join('\n');
       return { ...user, status: getUserStatus(user), teamNames, searchText };
     }),
   );

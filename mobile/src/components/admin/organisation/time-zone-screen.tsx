@@ -51,9 +51,7 @@ export function TimeZoneScreen() {
         renderRow={({ id, title, description }) => (
           <RadioRow
             title={title}
-            subtitle={
-              id === deviceTimeZone ? `This phone’s time zone · ${description}` : description
-            }
+            subtitle={id === deviceTimeZone ? 'This phone’s time zone' : description}
             subtitleTone={id === deviceTimeZone ? 'accent' : 'neutral'}
             isChecked={id === timeZone}
             onChange={() => setTimeZone(id)}

@@ -43,7 +43,7 @@ function TeamDetails({ team, members }: { team: Team; members: Person[] }) {
   return (
     <StackScreen
       title={team.name}
-      subtitle={`${formatPeopleCount(members.length)} · ${content ?? 'Nothing'} assigned`}
+      subtitle={`${formatPeopleCount(members.length)} · ${content ?? 'Nothing assigned'}`}
       onBack={navigateBack}
       onMore={() => setOpenModal('menu')}
       primaryAction={{
