@@ -67,29 +67,32 @@ export function DayChart({ days, onOpenList }: Pick<Report, 'days'> & { onOpenLi
               : `Peak ${formatTotal(peakCount)}`}
           </AppText>
         </View>
-        <BarChart
-          data={bars.map((bar) => ({
-            value: bar.sessionCount,
-            frontColor: getBarColor(bar),
-            onPress: () => setSelectedDay(bar === selectedBar ? undefined : bar.toDay),
-          }))}
-          width={width}
-          height={CHART_HEIGHT}
-          maxValue={Math.max(peakCount, 1)}
-          minHeight={EMPTY_BAR_HEIGHT}
-          barWidth={barWidth}
-          barBorderRadius={barRadius}
-          spacing={pitch - barWidth}
-          initialSpacing={(pitch - barWidth) / 2}
-          endSpacing={0}
-          hideAxesAndRules
-          hideYAxisText
-          yAxisLabelWidth={0}
-          yAxisThickness={0}
-          xAxisThickness={0}
-          xAxisLabelsHeight={0}
-          disableScroll
-        />
+        {/* Centres each bar over its label. */}
+        <View style={{ paddingLeft: (pitch - barWidth) / 2 }}>
+          <BarChart
+            data={bars.map((bar) => ({
+              value: bar.sessionCount,
+              frontColor: getBarColor(bar),
+              onPress: () => setSelectedDay(bar === selectedBar ? undefined : bar.toDay),
+            }))}
+            width={width - (pitch - barWidth) / 2}
+            height={CHART_HEIGHT}
+            maxValue={Math.max(peakCount, 1)}
+            minHeight={EMPTY_BAR_HEIGHT}
+            barWidth={barWidth}
+            barBorderRadius={barRadius}
+            spacing={pitch - barWidth}
+            initialSpacing={0}
+            endSpacing={0}
+            hideAxesAndRules
+            hideYAxisText
+            yAxisLabelWidth={0}
+            yAxisThickness={0}
+            xAxisThickness={0}
+            xAxisLabelsHeight={0}
+            disableScroll
+          />
+        </View>
         <View style={styles.axis}>
           {listAxisLabels(bars, isWeekly).map((label) => (
             <AppText
