@@ -60,7 +60,7 @@ export const emailSendSchema = z.object({
   errorCode: errorCodeSchema.nullable().catch('internal'),
   /** The mail server's own words. */
   errorDetail: z.string().nullable(),
-  /** When the mail server accepted the message. */
+  /** When the mail server accepted the message or refused its recipient. Reports count by it. */
   sentAt: timestampSchema.nullable(),
   opens: countSchema,
   firstOpenedAt: timestampSchema.nullable(),

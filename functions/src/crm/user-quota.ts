@@ -1,7 +1,8 @@
-import { AppError, countSchema, DAY_MS } from '@deckroam/domain';
+import { AppError, countSchema } from '@deckroam/domain';
 import { z } from 'zod';
 
 import type { ServerContext } from '../server-context';
+import { getDailyCount } from '../store/daily-count';
 import { createConverter } from '../store/records';
 
 /** An operation is a search or an attempt to log, and makes at most five API requests. */
@@ -23,13 +24,14 @@ export async function consumeUserQuota(context: ServerContext, userId: string): 
     .collection('crmQuotas')
     .withConverter(createConverter(quotaSchema.parse))
     .doc(userId);
-  const minute = Math.floor(getTime() / 60_000);
-  const day = Math.floor(getTime() / DAY_MS);
+  const time = getTime();
+  const minute = Math.floor(time / 60_000);
 
   await firestore.runTransaction(async (transaction) => {
     const quota = (await transaction.get(reference)).data();
     const minuteCount = (quota?.minute === minute ? quota.minuteCount : 0) + 1;
-    const dayCount = (quota?.day === day ? quota.dayCount : 0) + 1;
+    const { day, count } = getDailyCount(quota, 'dayCount', time);
+    const dayCount = count + 1;
     if (minuteCount > OPERATIONS_PER_MINUTE || dayCount > OPERATIONS_PER_DAY) {
       throw new AppError('crm-user-limit', `minuteCount is ${minuteCount}, dayCount ${dayCount}`);
     }

@@ -6,7 +6,10 @@ import type { ServerContext } from '../server-context';
 import { getUserEmailReference } from './user-emails';
 import { assertNotLastAdministrator, getUserReference, recheckCaller } from './user-transactions';
 
-/** Keeps an anonymous user record, to which Sessions, emails and content still refer. */
+/**
+ * Keeps an anonymous user record, to which Sessions, emails and content still refer. The Auth
+ * account, which holds no name or address, lets the user's other phones read `deletedAt` from it.
+ */
 export function deleteAccount(
   context: ServerContext,
   caller: User,
@@ -20,6 +23,7 @@ export function deleteAccount(
       ...previous,
       email: '',
       displayName: DELETED_USER_NAME,
+      teamIds: [],
       active: false,
       deletedAt: context.getTime(),
     };

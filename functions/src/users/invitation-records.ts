@@ -1,8 +1,9 @@
-import { countSchema, DAY_MS, idSchema, LIMITS, type User } from '@deckroam/domain';
+import { countSchema, idSchema, LIMITS, type User } from '@deckroam/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import type { ServerContext } from '../server-context';
+import { getDailyCount } from '../store/daily-count';
 import { createConverter } from '../store/records';
 
 const invitationEmailSchema = z.object({ userId: idSchema, inviterId: idSchema });
@@ -38,8 +39,7 @@ export async function readInvitationQuota(
     .withConverter(createConverter(quotaSchema.parse))
     .doc(orgId);
   const quota = (await transaction.get(reference)).data();
-  const day = Math.floor(getTime() / DAY_MS);
-  const usedCount = quota?.day === day ? quota.invitationCount : 0;
+  const { day, count: usedCount } = getDailyCount(quota, 'invitationCount', getTime());
   return {
     remainingCount: LIMITS.invitationsPerDay - usedCount,
     consume(count: number): void {

@@ -59,11 +59,12 @@ export function inviteUsers(
     );
 
     // An unavailable address uses the quota too, which limits probing for other users' addresses.
-    const counted = results.filter(
+    const quotaConsumingResults = results.filter(
       ({ status }) => status === 'invited' || status === 'unavailable',
     );
-    for (const result of counted.slice(quota.remainingCount)) result.status = 'limit-reached';
-    quota.consume(Math.min(counted.length, quota.remainingCount));
+    for (const result of quotaConsumingResults.slice(quota.remainingCount))
+      result.status = 'limit-reached';
+    quota.consume(Math.min(quotaConsumingResults.length, quota.remainingCount));
 
     const teamIds = teams.map(({ id }) => id);
     for (const { email } of results.filter(({ status }) => status === 'invited')) {

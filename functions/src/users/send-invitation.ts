@@ -1,13 +1,11 @@
-import { DAY_MS, getUserStatus } from '@deckroam/domain';
+import { getUserStatus } from '@deckroam/domain';
 import * as logger from 'firebase-functions/logger';
 
-import { MailError } from '../email/mailer';
+import { shouldRetryMail } from '../email/should-retry-mail';
 import type { ServerContext } from '../server-context';
 import { createInvitationEmail } from './invitation-email';
 import { getInvitationEmails } from './invitation-records';
 import { getRecord } from '../store/records';
-
-const RETRY_PERIOD_MS = DAY_MS;
 
 /**
  * Emails a user who is still invited. Rejects when the trigger should be retried. The record is
@@ -28,8 +26,7 @@ export async function sendInvitation(context: ServerContext, emailId: string): P
     try {
       await mailer.send(createInvitationEmail(user, inviter, organisation));
     } catch (error) {
-      const isTemporary = error instanceof MailError && error.failure === 'temporary';
-      if (isTemporary && context.getTime() < (user.invitedAt ?? 0) + RETRY_PERIOD_MS) throw error;
+      if (shouldRetryMail(error, user.invitedAt ?? 0, context.getTime())) throw error;
       logger.error(`Sending the invitation of user ${user.id} failed`, error);
     }
   }

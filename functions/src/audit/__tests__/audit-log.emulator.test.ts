@@ -1,3 +1,4 @@
+import { INVITATION_RESEND_INTERVAL_MS } from '@deckroam/domain';
 import { beforeEach, expect, test } from 'vitest';
 
 import { inviteUser, listAuditEvents } from '../../../test-support/administration';
@@ -29,6 +30,16 @@ const CALLS = [
     () => ({ emails: [createEmail()], role: 'rep', teamIds: [] }),
   ],
   [
+    'invitation-resent',
+    'admin',
+    'resendInvitation',
+    async () => {
+      const { id } = await inviteUser(server);
+      server.clock.now += INVITATION_RESEND_INTERVAL_MS;
+      return { userId: id };
+    },
+  ],
+  [
     'invitation-cancelled',
     'admin',
     'cancelInvitation',
@@ -46,6 +57,16 @@ const CALLS = [
     'admin',
     'setUserActive',
     () => ({ userId: server.manager.id, active: false }),
+  ],
+  [
+    'user-reactivated',
+    'admin',
+    'setUserActive',
+    async () => {
+      const userId = server.manager.id;
+      await server.call(server.admin, 'setUserActive', { userId, active: false });
+      return { userId, active: true };
+    },
   ],
   ['team-created', 'admin', 'saveTeam', () => ({ teamId: createId(server.admin), name: 'North' })],
   [
@@ -105,6 +126,16 @@ const CALLS = [
     'manager',
     'setPresentationStatus',
     async () => ({ ...(await createPresentationKey()), status: 'archived' }),
+  ],
+  [
+    'presentation-unarchived',
+    'manager',
+    'setPresentationStatus',
+    async () => {
+      const key = await createPresentationKey();
+      await server.call(server.manager, 'setPresentationStatus', { ...key, status: 'archived' });
+      return { ...key, status: 'published' };
+    },
   ],
   [
     'presentation-assigned',

@@ -20,6 +20,8 @@ export async function applyNotice(
     if (records.send.status === 'opened') return;
     records.updateSend({
       status: classification,
+      // `sentAt` is null when the attempt's outcome was unknown.
+      sentAt: records.send.sentAt ?? getTime(),
       ...(classification === 'bounced'
         ? createErrorFields('email-bounced', diagnostic)
         : createErrorFields(null)),

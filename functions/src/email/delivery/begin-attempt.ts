@@ -12,6 +12,7 @@ import {
 } from './delivery-records';
 import type { ServerContext } from '../../server-context';
 import { getShareLinks } from '../../share/share-links';
+import { getDailyCount } from '../../store/daily-count';
 import { getCollection } from '../../store/records';
 
 export const ATTEMPT_LEASE_MS = 5 * 60_000;
@@ -23,8 +24,7 @@ async function consumeQuota(
 ): Promise<void> {
   const reference = getQuotas(firestore).doc(userId);
   const quota = (await transaction.get(reference)).data();
-  const day = Math.floor(getTime() / DAY_MS);
-  const sendCount = quota?.day === day ? quota.sendCount : 0;
+  const { day, count: sendCount } = getDailyCount(quota, 'sendCount', getTime());
   if (sendCount >= LIMITS.emailsPerDay) {
     throw new AppError('email-daily-limit', `user ${userId} has sent ${sendCount} emails today`);
   }

@@ -112,7 +112,11 @@ export function recordFailure(
       updateSend(createErrorFields('email-delayed', response));
     } else if (failure === 'bounced') {
       updateDelivery({ state: 'bounced', dueAt: null });
-      updateSend({ status: 'bounced', ...createErrorFields('email-bounced', response) });
+      updateSend({
+        status: 'bounced',
+        sentAt: getTime(),
+        ...createErrorFields('email-bounced', response),
+      });
       appendEvent('bounced', getTime());
     } else {
       updateDelivery(FINISHED);

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { getVersionId } from '@deckroam/domain';
 import { beforeEach, expect, test } from 'vitest';
 
+import { listAuditEvents } from '../../../test-support/administration';
 import { completeTestUpload, createPublishInput, createSlide } from '../../../test-support/content';
 import { createId, createTestServer, matchFailure } from '../../../test-support/test-server';
 import { loadManifest } from '../../media/manifests';
@@ -103,6 +104,19 @@ test('publishes nothing when no slide changed', async () => {
   await uploadPages('edited photo closing appendix', document.id);
 
   expect(await updatePresentation()).toEqual(published);
+});
+
+test('records one audit event for a repeated update', async () => {
+  const requestId = randomUUID();
+  await uploadPages('cover edited closing', document.id);
+
+  await updatePresentation({ requestId });
+  await updatePresentation({ requestId });
+
+  const events = await listAuditEvents(server);
+  expect(events.filter(({ action }) => action === 'presentation-updated')).toMatchObject([
+    { actorId: server.manager.id, target: { kind: 'presentation', id: published.id } },
+  ]);
 });
 
 test('publishes once when repeated', async () => {

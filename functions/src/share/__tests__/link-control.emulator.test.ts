@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, test, vi } from 'vitest';
 
+import { listAuditEvents } from '../../../test-support/administration';
 import { createShareScenario, requestAsBrowser } from '../../../test-support/share-scenario';
 import { createSentEmail } from '../../../test-support/shares';
 import { createTestServer, matchFailure } from '../../../test-support/test-server';
@@ -106,12 +107,34 @@ test('an unexpected error gets the error page', async () => {
 });
 
 describe('revokeEmailLink', () => {
+  const listRevocationEvents = async (server) =>
+    (await listAuditEvents(server)).filter(({ action }) => action === 'link-revoked');
+
   test.each(['manager', 'admin'])('stops the link for the %s', async (callerName) => {
     const { server, send, urls } = await createShareScenario();
 
     await server.call(server[callerName], 'revokeEmailLink', { sendId: send.id });
 
     await expectNotice(urls.viewer, 410, 'turned off');
+  });
+
+  test('records one audit event when an administrator repeats it', async () => {
+    const { server, send } = await createShareScenario();
+
+    await server.call(server.admin, 'revokeEmailLink', { sendId: send.id });
+    await server.call(server.admin, 'revokeEmailLink', { sendId: send.id });
+
+    expect(await listRevocationEvents(server)).toMatchObject([
+      { actorId: server.admin.id, target: { kind: 'link', id: send.id, name: '' } },
+    ]);
+  });
+
+  test('records no audit event for the link’s owner', async () => {
+    const { server, send } = await createShareScenario();
+
+    await server.call(server.manager, 'revokeEmailLink', { sendId: send.id });
+
+    expect(await listRevocationEvents(server)).toEqual([]);
   });
 
   test('keeps the first time when it is repeated', async () => {

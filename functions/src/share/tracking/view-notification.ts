@@ -1,4 +1,4 @@
-import { DAY_MS, type EmailSend, timestampSchema, type User } from '@deckroam/domain';
+import { type EmailSend, timestampSchema, type User } from '@deckroam/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
@@ -9,11 +9,10 @@ import {
   renderHeading,
   renderParagraph,
 } from '../../email/email-layout';
-import { type Email, MailError } from '../../email/mailer';
+import type { Email } from '../../email/mailer';
+import { shouldRetryMail } from '../../email/should-retry-mail';
 import type { ServerContext } from '../../server-context';
 import { createConverter, getRecord } from '../../store/records';
-
-const RETRY_PERIOD_MS = DAY_MS;
 
 const notificationSchema = z.object({
   viewedAt: timestampSchema,
@@ -73,8 +72,7 @@ export async function sendViewNotification(context: ServerContext, sendId: strin
   try {
     if (send && sender?.active) await mailer.send(createViewEmail(send, sender));
   } catch (error) {
-    const isTemporary = error instanceof MailError && error.failure === 'temporary';
-    if (isTemporary && context.getTime() - notification.viewedAt < RETRY_PERIOD_MS) {
+    if (shouldRetryMail(error, notification.viewedAt, context.getTime())) {
       await reference.update({ isClaimed: false });
       throw error;
     }

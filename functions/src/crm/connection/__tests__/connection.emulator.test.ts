@@ -7,6 +7,7 @@ import {
 } from '@deckroam/dev/salesforce/demo-app';
 import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 
+import { listAuditEvents } from '../../../../test-support/administration';
 import { serveWebApp } from '../../../../test-support/shares';
 import { startTestSalesforce } from '../../../../test-support/test-salesforce';
 import { createTestServer, matchFailure } from '../../../../test-support/test-server';
@@ -86,6 +87,14 @@ test('marks the organisation as connected', async () => {
     crmConnected: true,
     crmInstanceUrl: DEMO_INSTANCE_URL,
   });
+});
+
+test('records the connection in the audit log', async () => {
+  await connect();
+
+  expect(await listAuditEvents(server)).toMatchObject([
+    { action: 'crm-connected', actorId: server.admin.id, detail: new URL(DEMO_INSTANCE_URL).host },
+  ]);
 });
 
 test('stores no secret or token as plain text', async () => {

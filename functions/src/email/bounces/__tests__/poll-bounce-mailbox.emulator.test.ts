@@ -65,6 +65,22 @@ test('a delivery notice resolves an unknown outcome', async () => {
   expect(await fixture.getSend(sendId)).toMatchObject({ status: 'delivered', errorCode: null });
 });
 
+test.each(['delivered', 'failed'])('a %s notice sets a missing sentAt', async (action) => {
+  await fixture.updateRecord('emailSends', sendId, { status: 'failed', sentAt: null });
+
+  await pollNotices([action]);
+
+  expect(await fixture.getSend(sendId)).toMatchObject({ sentAt: fixture.clock.now });
+});
+
+test('a notice keeps an existing sentAt', async () => {
+  await fixture.updateRecord('emailSends', sendId, { sentAt: 1 });
+
+  await pollNotices(['delivered']);
+
+  expect(await fixture.getSend(sendId)).toMatchObject({ sentAt: 1 });
+});
+
 test('a repeated notice adds one event', async () => {
   await pollNotices(['delivered', 'delivered']);
 

@@ -103,6 +103,12 @@ test.each([
   expect(sendMail).toHaveBeenCalledOnce();
 });
 
+test('a refused recipient sets sentAt, so that reports count the bounce', async () => {
+  sendMail.mockRejectedValueOnce(createFailure('bounced'));
+
+  expect(await fixture.deliverSend()).toMatchObject({ sentAt: fixture.clock.now });
+});
+
 test('errorDetail is the truncated reply', async () => {
   sendMail.mockRejectedValueOnce(createFailure('refused', 'x'.repeat(5_000)));
 
