@@ -1,7 +1,7 @@
+import { warmUpFunctions } from './warm-up';
 import { getOrigin } from '../http-server';
 import type { Ports } from '../ports';
 import { CommandError } from '../process/command';
-import { warmUpFunctions } from './warm-up';
 
 async function switchTriggers(ports: Ports, action: 'enable' | 'disable'): Promise<void> {
   const url = `${getOrigin(ports.hub)}/functions/${action}BackgroundTriggers`;

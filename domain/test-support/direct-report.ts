@@ -46,11 +46,11 @@ export function selectRecords(records: ReportRecords, filter: ReportFilter) {
   const matchesUser = (id: string) =>
     (!filter.userId || filter.userId === id) &&
     (!filter.teamId ||
-      records.users.some((user) => user.id === id && user.teamIds.includes(filter.teamId!)));
+      records.users.some((user) => user.id === id && user.teamIds.includes(filter.teamId ?? '')));
   const matchesPresentation = (id: string) =>
     (!filter.presentationId || filter.presentationId === id) &&
     (!filter.tag ||
-      records.presentations.some((item) => item.id === id && item.tags.includes(filter.tag!)));
+      records.presentations.some((item) => item.id === id && item.tags.includes(filter.tag ?? '')));
 
   const sessions = records.sessions
     .filter((session) => matchesUser(session.userId) && matchesTime(session.startedAt))
@@ -64,7 +64,7 @@ export function selectRecords(records: ReportRecords, filter: ReportFilter) {
         (!filter.presentationId && !filter.tag) ||
         listPresentationIds(send).some(matchesPresentation),
     )
-    .sort((first, second) => second.sentAt! - first.sentAt!);
+    .sort((first, second) => (second.sentAt ?? 0) - (first.sentAt ?? 0));
   return { sessions, sends, matchesPresentation };
 }
 
@@ -99,7 +99,7 @@ function calculateSlides(sessions: Session[], presentationId: string, presentati
       presentationId,
       presentationTitle,
       slideId,
-      title: views[0]!.title,
+      title: views[0]?.title ?? '',
       sessionCount: viewers.length,
       totalMs: views.reduce((total, view) => total + view.ms, 0),
       stopCount: viewers.filter((session) => session.lastSlideId === slideId).length,
