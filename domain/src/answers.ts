@@ -62,6 +62,13 @@ export function formatNumberAnswer(value: string, localeSeparator: DecimalSepara
   return /^-?\d+(\.\d+)?$/.test(value) ? formatNumber(Number(value), localeSeparator) : value;
 }
 
+/** Writes `unit` where English does: "-£5", "5%" and "5 kWh". */
+function addUnit(numberText: string, unit: string): string {
+  const isCurrencySymbol = /^[A-Z]{0,2}[£$€¥₹]$/.test(unit);
+  if (isCurrencySymbol) return numberText.replace(/\d/, (digit) => unit + digit);
+  return unit === '' || unit === '%' ? numberText + unit : `${numberText} ${unit}`;
+}
+
 /** Returns the line under a number field: the allowed range, or how `value` was understood. */
 export function describeNumberAnswer(
   question: NumberQuestion,
@@ -69,7 +76,7 @@ export function describeNumberAnswer(
   localeSeparator: DecimalSeparator,
 ): string {
   if (value !== '') {
-    return `Saved as ${formatNumberAnswer(value, localeSeparator)} ${question.unit}`.trim();
+    return `Saved as ${addUnit(formatNumberAnswer(value, localeSeparator), question.unit)}`;
   }
   const range = describeRange(question, localeSeparator);
   return range && `Any number ${range}`;

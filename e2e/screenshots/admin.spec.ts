@@ -1,5 +1,6 @@
 import { getDialogButton, openAdminScreen, openPerson } from '../support/admin-driver';
-import { captureScreen, getButton, setDeviceState, signIn } from '../support/app-driver';
+import { getButton, setDeviceState, signIn } from '../support/app-driver';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 
 test('people and teams of the seed', async ({ page }) => {

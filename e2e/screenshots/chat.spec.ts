@@ -6,7 +6,8 @@ import {
 import { LIMITS } from '@deckroam/domain';
 import { getCollection } from '@deckroam/functions/store/records';
 
-import { captureScreen, getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
+import { getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
+import { captureScreen } from '../support/capture-screen';
 import {
   getMessageField,
   getVisibleText,

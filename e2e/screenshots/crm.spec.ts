@@ -1,7 +1,8 @@
 import { getCollection } from '@deckroam/functions/store/records';
 
-import { captureScreen, closeSummary, getButton, setDeviceState } from '../support/app-driver';
+import { closeSummary, getButton, setDeviceState } from '../support/app-driver';
 import { failNextCall } from '../support/callable-routes';
+import { captureScreen } from '../support/capture-screen';
 import {
   openContactSearch,
   openPersonalise,

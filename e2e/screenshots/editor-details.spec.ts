@@ -4,7 +4,8 @@ import { PRICE_GUIDE } from '@deckroam/dev/seed/decks/price-guide';
 import { LIMITS } from '@deckroam/domain';
 import { getCollection } from '@deckroam/functions/store/records';
 
-import { captureScreen, getButton, restartApp, signIn } from '../support/app-driver';
+import { getButton, restartApp, signIn } from '../support/app-driver';
+import { captureScreen } from '../support/capture-screen';
 import { dragSlide } from '../support/editor-driver';
 import { expect, test } from '../support/fixtures';
 

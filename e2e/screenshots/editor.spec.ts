@@ -4,14 +4,9 @@ import { PRICE_GUIDE } from '@deckroam/dev/seed/decks/price-guide';
 import { getCollection, incrementContentRevision } from '@deckroam/functions/store/records';
 import type { Page } from '@playwright/test';
 
-import {
-  captureScreen,
-  getButton,
-  restartApp,
-  setDeviceState,
-  signIn,
-} from '../support/app-driver';
+import { getButton, restartApp, setDeviceState, signIn } from '../support/app-driver';
 import { failNextCall } from '../support/callable-routes';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 
 /** Waits for the first thumbnails, and allows time for the rest. */

@@ -4,7 +4,8 @@ import { seedEmail } from '@deckroam/dev/seed/emails';
 import { getCollection } from '@deckroam/functions/store/records';
 import type { Page } from '@playwright/test';
 
-import { captureScreen, getButton, setDeviceState, signIn } from '../support/app-driver';
+import { getButton, setDeviceState, signIn } from '../support/app-driver';
+import { captureScreen } from '../support/capture-screen';
 import { openSentEmails, sendEmail } from '../support/email-driver';
 import { expect, test } from '../support/fixtures';
 

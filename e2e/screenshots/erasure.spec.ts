@@ -6,8 +6,9 @@ import type { ServerContext } from '@deckroam/functions/server-context';
 import type { Page } from '@playwright/test';
 
 import { createSession } from '../../functions/test-support/session-builder';
-import { captureScreen, getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
+import { getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
 import { failNextCall } from '../support/callable-routes';
+import { captureScreen } from '../support/capture-screen';
 import { openSentEmails } from '../support/email-driver';
 import { expect, test } from '../support/fixtures';
 

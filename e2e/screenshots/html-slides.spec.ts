@@ -2,13 +2,8 @@ import { publishSavingsReview } from '@deckroam/dev/seed/savings-review';
 import { DAY_MS } from '@deckroam/domain';
 import { getCollection } from '@deckroam/functions/store/records';
 
-import {
-  captureScreen,
-  getButton,
-  restartApp,
-  setDeviceState,
-  signIn,
-} from '../support/app-driver';
+import { getButton, restartApp, setDeviceState, signIn } from '../support/app-driver';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { presentCalculator } from '../support/html-slide-driver';
 

@@ -3,7 +3,8 @@ import type { ServerContext } from '@deckroam/functions/server-context';
 import { getCollection } from '@deckroam/functions/store/records';
 import type { Page, Route } from '@playwright/test';
 
-import { captureScreen, getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
+import { getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { ports } from '../support/ports';
 import { createPdfFile } from '../support/sample-deck';

@@ -1,8 +1,9 @@
 import { seedDevices } from '@deckroam/dev/seed/devices';
 import type { Page } from '@playwright/test';
 
-import { captureScreen, getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
+import { getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
 import { failNextCall } from '../support/callable-routes';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 
 async function openMetrics(page: Page): Promise<void> {

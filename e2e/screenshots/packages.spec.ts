@@ -1,4 +1,5 @@
-import { captureScreen, getButton, signIn } from '../support/app-driver';
+import { getButton, signIn } from '../support/app-driver';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { chooseFile, createZipFile } from '../support/upload-driver';
 

@@ -1,4 +1,5 @@
-import { captureScreen, closeSummary, endPresenting, getButton } from '../support/app-driver';
+import { closeSummary, endPresenting, getButton } from '../support/app-driver';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { openPersonalPresentation, pickContact } from '../support/personalise-driver';
 

@@ -1,10 +1,5 @@
-import {
-  captureScreen,
-  getButton,
-  showTools,
-  signIn,
-  startPresenting,
-} from '../support/app-driver';
+import { getButton, showTools, signIn, startPresenting } from '../support/app-driver';
+import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/fixtures';
 
 test('presenter tools', async ({ page }) => {

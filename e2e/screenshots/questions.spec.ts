@@ -7,7 +7,8 @@ import {
 import { BATTERY_STORAGE } from '@deckroam/dev/seed/decks/battery-storage';
 import { COMMERCIAL_SOLAR } from '@deckroam/dev/seed/decks/commercial-solar';
 
-import { captureScreen, getButton, restartApp, signIn, swipeSlide } from '../support/app-driver';
+import { getButton, restartApp, signIn, swipeSlide } from '../support/app-driver';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { createZipFile } from '../support/upload-driver';
 

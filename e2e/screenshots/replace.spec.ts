@@ -1,7 +1,8 @@
 import type { Page, Route } from '@playwright/test';
 
-import { captureScreen, getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
+import { getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
 import { failNextCall } from '../support/callable-routes';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import {
   createRevisedFile,

@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
+import { getDialogButton, openAdminScreen } from '../support/admin-driver';
+import { getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
 import { failNextCall } from '../support/callable-routes';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 
+const DAY_MS = 86_400_000;
 const CHART_LABEL = /^Meetings per (day|week)\./;
 
 function getText(page: Page, text: string | RegExp) {
@@ -32,7 +35,6 @@ async function choosePreset(page: Page, preset: string): Promise<void> {
 }
 
 test('a manager’s report and its lists', async ({ page }) => {
-  test.slow();
   await openReports(page, 'manager@example.com');
   await captureAfterText(page, /^Peak/, 'manager');
   await captureSection(page, 'Average time per slide', 'slides');
@@ -56,7 +58,6 @@ test('a manager’s report and its lists', async ({ page }) => {
 });
 
 test('an administrator’s filters and ranges', async ({ page }) => {
-  test.slow();
   await openReports(page, 'admin@example.com');
   await getButton(page, /^Dates:/).click();
   await getButton(page, /^From,/).click();
@@ -70,9 +71,26 @@ test('an administrator’s filters and ranges', async ({ page }) => {
   await captureAfterText(page, 'All presentations', 'filter');
   await page.getByRole('radio').nth(1).click();
   await captureAfterText(page, /^Updated/, 'filtered');
-  await getButton(page, 'Clear filters').click();
-  await page.setViewportSize({ width: 1024, height: 768 });
-  await captureAfterText(page, /^Peak/, 'tablet');
+});
+
+test('a custom range', async ({ page }) => {
+  await openReports(page, 'manager@example.com');
+  await getButton(page, /^Dates:/).click();
+  await getButton(page, /^From,/).click();
+  const fromDay = new Date(Date.now() - 17 * DAY_MS).toISOString().slice(0, 10);
+  await page.getByLabel('Date', { exact: true }).fill(fromDay);
+  await getButton(page, 'Show these dates').click();
+  await expect(getButton(page, /^Dates: \d/)).toBeVisible();
+  await captureAfterText(page, /^Peak/, 'custom-range');
+});
+
+test('rebuilding the reports', async ({ page, organisation }) => {
+  await signIn(page, organisation.admin.email);
+  await openAdminScreen(page, 'Name and time zone');
+  await getButton(page, /^Rebuild reports/).click();
+  await captureAfterText(page, 'Rebuild reports?', 'rebuild');
+  await getDialogButton(page, 'Rebuild').click();
+  await captureAfterText(page, 'Rebuilding reports', 'rebuilding');
 });
 
 test('a rep’s report, online and offline', async ({ page }) => {

@@ -1,7 +1,8 @@
 import { BLOCKED_CLIENT_ID } from '@deckroam/dev/salesforce/demo-app';
 import { requestSalesforce } from '@deckroam/functions/crm/salesforce-client';
 
-import { captureScreen, getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
+import { getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import {
   connectSalesforce,

@@ -1,4 +1,5 @@
-import { captureScreen, getButton, openTab, signIn } from '../support/app-driver';
+import { getButton, openTab, signIn } from '../support/app-driver';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 
 test('search and downloads', async ({ page }) => {

@@ -1,14 +1,8 @@
 import { seedEmail } from '@deckroam/dev/seed/emails';
 import { assignPresentation } from '@deckroam/functions/presentations/assign-presentation';
 
-import {
-  captureScreen,
-  endPresenting,
-  getButton,
-  openTab,
-  restartApp,
-  signIn,
-} from '../support/app-driver';
+import { endPresenting, getButton, openTab, restartApp, signIn } from '../support/app-driver';
+import { captureScreen } from '../support/capture-screen';
 import { fillEmail, getComposerField, sendEmail } from '../support/email-driver';
 import { expect, test } from '../support/fixtures';
 import { openPersonalPresentation, pickContact } from '../support/personalise-driver';

@@ -1,4 +1,5 @@
-import { captureScreen, getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
+import { getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
+import { captureScreen } from '../support/capture-screen';
 import {
   deactivateUser,
   exceedLockTimeout,
@@ -74,7 +75,7 @@ test('the lock over an open sheet', async ({ page, organisation }) => {
   await openTab(page, 'Settings');
   await getButton(page, /^Appearance/).click();
   await setForeground(page, false);
-  await saveScreenshot(page, 'lock-app-switcher');
+  await saveScreenshot(page, 'phone/lock-app-switcher-light');
 
   await exceedLockTimeout(page);
   await getButton(page, 'Cancel').click();

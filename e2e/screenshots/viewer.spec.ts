@@ -5,8 +5,9 @@ import { getEmailPreviewUrl } from '@deckroam/functions/share/link-callables';
 import type { Page } from '@playwright/test';
 import { PDFDocument } from 'pdf-lib';
 
-import { captureScreen, getButton } from '../support/app-driver';
-import { expect, test as baseTest } from '../support/fixtures';
+import { getButton } from '../support/app-driver';
+import { captureScreen } from '../support/capture-screen';
+import { expect, saveScreenshot, test as baseTest } from '../support/fixtures';
 import {
   CLIENT_USER_AGENT,
   createEmailItem,
@@ -109,7 +110,7 @@ test.describe(() => {
 
     const pageWithoutScript = await browser.newPage({ javaScriptEnabled: false });
     await pageWithoutScript.goto(share.urls.viewer);
-    await captureScreen(pageWithoutScript, 'viewer-no-script');
+    await saveScreenshot(pageWithoutScript, 'custom/viewer-no-script');
     await pageWithoutScript.close();
   });
 });

@@ -1,6 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 
-import { saveScreenshot } from './fixtures';
 import { readSignInCode } from './sign-in-code';
 
 /** The switches of the preview's simulated device. */
@@ -14,8 +13,6 @@ interface DeviceState {
 type PreviewWindow = Window &
   typeof globalThis & { deckroamPreview: { setDeviceState(state: Partial<DeviceState>): void } };
 
-/** Longer than every transition in the app. */
-const TRANSITION_MS = 400;
 const TOUCH_INTERVAL_SECONDS = 0.016;
 
 export function getButton(page: Page, name: string | RegExp) {
@@ -122,13 +119,4 @@ export async function closeSummary(page: Page): Promise<void> {
   // The screen before the summary has a Back button too.
   await expect(getButton(page, 'Send follow-up')).toBeVisible();
   await getButton(page, 'Back').click();
-}
-
-/** Writes `screenshots/<name>-light.png` and `screenshots/<name>-dark.png`. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(TRANSITION_MS);
-    await saveScreenshot(page, `${name}-${colorScheme}`);
-  }
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { readNumberAnswer } from '../answers';
+import { describeNumberAnswer, readNumberAnswer } from '../answers';
 import { formatNumber, normaliseNumber } from '../typed-numbers';
 
 test.each([
@@ -70,4 +70,14 @@ test.each(['9', '5001'])('the answer %s is outside the range, and has no value',
 
 test('a blank answer is not an error', () => {
   expect(readNumberAnswer(question, '  ', '.')).toEqual({ value: '' });
+});
+
+test.each([
+  ['£', '5000', 'Saved as £5,000'],
+  ['US$', '-5', 'Saved as -US$5'],
+  ['%', '12.5', 'Saved as 12.5%'],
+  ['kWh', '5000', 'Saved as 5,000 kWh'],
+  ['', '7', 'Saved as 7'],
+])('the unit %j is written in its usual position', (unit, value, expected) => {
+  expect(describeNumberAnswer({ ...question, unit }, value, '.')).toBe(expected);
 });

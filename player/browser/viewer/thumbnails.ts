@@ -32,7 +32,9 @@ export function createThumbnails(onSelect: (slideIndex: number) => void) {
       observer.observe(image);
       page.append(image, ...slide.textBoxes.map(createTextBox));
     } else {
-      page.append(createElement('span', { class: 'prompt' }, slide.title));
+      page.append(
+        createElement('span', { class: 'prompt' }, createElement('span', {}, slide.title)),
+      );
     }
     const number = createElement('small', {}, String(slideIndex + 1));
     const label = `${slideIndex + 1}. ${slide.title}`;

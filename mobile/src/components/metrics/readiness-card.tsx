@@ -1,9 +1,9 @@
 import type { SystemMetrics } from '@deckroam/domain';
 import { StyleSheet, View } from 'react-native';
 
-import { StackedBar } from '@/components/reports/stacked-bar';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
+import { StackedBar } from '@/components/ui/stacked-bar';
 import { StatusLabel } from '@/components/ui/status-label';
 import { spacing } from '@/constants/theme';
 import { formatCount } from '@/lib/format';

@@ -11,11 +11,10 @@ import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { ROW_PADDING } from '@/components/ui/row-content';
+import { StackedBar } from '@/components/ui/stacked-bar';
 import { spacing, tones } from '@/constants/theme';
 import { formatCount } from '@/lib/format';
 import { formatPercent, formatTotal } from '@/lib/reports/figures';
-
-import { StackedBar } from './stacked-bar';
 
 interface OutcomeRowProps {
   name: string;

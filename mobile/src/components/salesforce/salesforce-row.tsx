@@ -14,9 +14,8 @@ export function SalesforceRow() {
     <Row
       leading={<IconTile icon="cloud" />}
       title="Salesforce"
-      subtitle={status?.label}
-      subtitleTone={status?.tone}
-      hasChevron
+      badge={status}
+      hasChevron={!status}
       onPress={() => router.push('/salesforce')}
     />
   );

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Tone } from '@/constants/theme';
+
 import { AppPressable } from './app-pressable';
 import { AppText } from './app-text';
+import { Badge } from './badge';
 import { Icon } from './icon';
 import { getRowLabel, ROW_PADDING, RowContent, type RowContentProps } from './row-content';
 
@@ -10,6 +13,7 @@ interface RowProps extends RowContentProps {
   value?: string;
   /** Emphasises `value` over the title, for a result such as an answer. */
   isValueStrong?: boolean;
+  badge?: { label: string; tone: Tone };
   hasChevron?: boolean;
   /** Rendered outside the row's pressable, so that it can be a control of its own. */
   trailing?: ReactNode;
@@ -19,6 +23,7 @@ interface RowProps extends RowContentProps {
 export function Row({
   value,
   isValueStrong,
+  badge,
   hasChevron,
   trailing,
   onPress,
@@ -36,6 +41,7 @@ export function Row({
           {value}
         </AppText>
       ) : null}
+      {badge && <Badge label={badge.label} tone={badge.tone} />}
       {hasChevron && <Icon name="chevron-right" size={18} color="textMuted" />}
     </RowContent>
   );
@@ -45,7 +51,7 @@ export function Row({
       {onPress ? (
         <AppPressable
           role="button"
-          label={getRowLabel(contentProps.title, contentProps.subtitle, value)}
+          label={getRowLabel(contentProps.title, contentProps.subtitle, value, badge?.label)}
           onPress={() => onPress()}
           style={styles.main}
         >

@@ -197,3 +197,10 @@ main {
   line-height: 1.25;
   overflow-wrap: anywhere;
 }
+
+.prompt > span {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 3;
+}

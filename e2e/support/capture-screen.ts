@@ -1,0 +1,75 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page, test, type ViewportSize } from '@playwright/test';
+
+import { saveScreenshot } from './fixtures';
+
+/** Longer than every transition in the app. */
+const TRANSITION_MS = 400;
+const RELAYOUT_MS = 250;
+const CAPTURE_TIMEOUT_MS = 30_000;
+const COLOR_SCHEMES = ['dark', 'light'] as const;
+const PHONE = { width: 390, height: 844 };
+/** Ends with `PHONE`, at which the test continues. */
+const SIZES = {
+  small: { width: 360, height: 740 },
+  tablet: { width: 820, height: 1180 },
+  phone: PHONE,
+};
+
+/** Findings that only react-native-web's markup causes, for props that are right on a phone. */
+const WEB_ARTEFACTS = [
+  // iOS and Android announce a selected button, and React Native has no aria-pressed.
+  /^aria-allowed-attr:.*not allowed: aria-selected="\w+" <button/s,
+];
+
+/** Whether `SCREENSHOT_VARIANTS`, such as `small,tablet,light`, has this size or colour scheme. */
+function isVariantSelected(variant: string): boolean {
+  return process.env.SCREENSHOT_VARIANTS?.split(',').includes(variant) ?? true;
+}
+
+async function resizePage(page: Page, viewport: ViewportSize): Promise<void> {
+  if (page.viewportSize()?.width === viewport.width) return;
+  await page.setViewportSize(viewport);
+  await page.waitForTimeout(RELAYOUT_MS);
+}
+
+async function saveSizes(page: Page, name: string, colorScheme: string): Promise<void> {
+  for (const [size, viewport] of Object.entries(SIZES)) {
+    if (!isVariantSelected(size)) continue;
+    await resizePage(page, viewport);
+    await saveScreenshot(page, `${size}/${name}-${colorScheme}`);
+  }
+  await resizePage(page, PHONE);
+}
+
+async function expectAccessible(page: Page, name: string): Promise<void> {
+  const { violations } = await new AxeBuilder({ page })
+    // Frames hold uploaded slides, whose markup is their author's.
+    .setLegacyMode()
+    .options({ iframes: false, resultTypes: ['violations'] })
+    .analyze();
+  const findings = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`),
+    )
+    .filter((finding) => !WEB_ARTEFACTS.some((pattern) => pattern.test(finding)));
+  expect.soft(findings, `Serious accessibility findings on ${name}`).toEqual([]);
+}
+
+/**
+ * Checks the page with axe, and writes `screenshots/<size>/<name>-<light|dark>.png` for the sizes
+ * `phone`, `small` and `tablet`. A page at any other viewport, such as landscape, keeps it and is
+ * written to `screenshots/custom/`.
+ */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  test.setTimeout(test.info().timeout + CAPTURE_TIMEOUT_MS);
+  const isPhone = page.viewportSize()?.width === PHONE.width;
+  for (const colorScheme of COLOR_SCHEMES.filter(isVariantSelected)) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(TRANSITION_MS);
+    if (isPhone) await saveSizes(page, name, colorScheme);
+    else await saveScreenshot(page, `custom/${name}-${colorScheme}`);
+  }
+  await expectAccessible(page, name);
+}
