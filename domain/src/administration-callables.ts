@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
-import { countSchema, createTextSchema, idSchema, timeZoneSchema } from './fields';
+import { countSchema, createTextSchema, emptySchema, idSchema, timeZoneSchema } from './fields';
 import { latePersonalisationSchema, lateSessionSchema } from './late-records';
 import { LIMITS } from './limits';
 import { organisationSchema, roleSchema, teamSchema, userSchema } from './records/organisation';
 
-const emptySchema = z.object({});
 const userKeySchema = z.object({ userId: idSchema });
 const userOutputSchema = z.object({ user: userSchema });
 const teamIdsSchema = z.array(idSchema).max(LIMITS.teamsPerUser);

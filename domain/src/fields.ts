@@ -53,3 +53,6 @@ export const timeZoneSchema = z
   .string()
   .regex(/^[A-Z][\w+/-]{1,63}$/, 'Choose a time zone.')
   .refine(isTimeZone, 'Choose a time zone.');
+
+/** The input or output of a callable that has no fields. */
+export const emptySchema = z.object({});

@@ -14,6 +14,7 @@ export * from './html-packages';
 export * from './limits';
 export * from './manifests';
 export * from './media';
+export type { MediaRequest } from './media-callables';
 export * from './package-archive';
 export * from './page-paths';
 export * from './presentation-updates';
