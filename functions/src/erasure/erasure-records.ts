@@ -53,7 +53,11 @@ export function queryByAddress(
 }
 
 /** A record that was stored by `time` predates it, whatever the phone's clock said. */
-export function isDatedBy(record: DocumentSnapshot, source: AddressSource, time: number): boolean {
+export function isCreatedAtOrBefore(
+  record: DocumentSnapshot,
+  source: AddressSource,
+  time: number,
+): boolean {
   return record.get(source.timeField) <= time || Number(record.createTime?.toMillis()) <= time;
 }
 
@@ -67,7 +71,7 @@ export async function hasErasedAddress(
   if (!source || !address) return false;
   const erasureId = hashAddress(context, record.get('orgId'), address);
   const erasure = (await getErasures(context.firestore).doc(erasureId).get()).data();
-  return erasure !== undefined && isDatedBy(record, source, erasure.requestedAt);
+  return erasure !== undefined && isCreatedAtOrBefore(record, source, erasure.requestedAt);
 }
 
 /** Makes the organisation's phones drop their copies of client data on their next sync. */

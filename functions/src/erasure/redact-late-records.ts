@@ -26,11 +26,11 @@ export async function redactIfErased(
     { readOnly: true },
   );
   // A Personalisation can predate an erasure that its meeting follows, and that meeting is kept.
-  const causes = records.filter(({ ref }) => ref.parent.id !== 'personalisations');
-  const results = await Promise.all(
-    causes.map((record) => isRedacted(record) || hasErasedAddress(context, record)),
+  const candidateRecords = records.filter(({ ref }) => ref.parent.id !== 'personalisations');
+  const erasureMatches = await Promise.all(
+    candidateRecords.map((record) => isRedacted(record) || hasErasedAddress(context, record)),
   );
-  if (results.includes(true)) await redactRecords(context, reference);
+  if (erasureMatches.includes(true)) await redactRecords(context, reference);
 }
 
 export async function redactPersonalisationIfErased(

@@ -6,7 +6,7 @@ import {
   getErasureJobs,
   getErasures,
   incrementErasureRevision,
-  isDatedBy,
+  isCreatedAtOrBefore,
   queryByAddress,
 } from './erasure-records';
 import { countRecords } from './linked-records';
@@ -52,7 +52,7 @@ export async function runErasureJob(context: ServerContext, erasureId: string): 
     .limit(JOB_PAGE_SIZE);
   const { docs } = await (job.afterId === null ? query : query.startAfter(job.afterId)).get();
   for (const record of docs) {
-    if (isDatedBy(record, source, requestedAt))
+    if (isCreatedAtOrBefore(record, source, requestedAt))
       await redactAndCount(context, erasureId, record.ref);
   }
 

@@ -8,11 +8,11 @@ import {
   reportSessionSchema,
   type User,
 } from '@deckroam/domain';
-import { type DocumentData, FieldPath, type Firestore } from 'firebase-admin/firestore';
+import { type DocumentData, FieldPath, type Firestore, type Query } from 'firebase-admin/firestore';
 
 import { createFact, type SourceCollection } from './facts';
 import { parseAnswers, parseEmailItems, parseSlideViews } from './record-content';
-import { getTimeBounds, matchesRecord, resolveScope } from './report-scope';
+import { getTimeBounds, matchesRecord, type ReportScope, resolveScope } from './report-scope';
 import type { ServerContext } from '../server-context';
 
 const TIME_FIELDS = { sessions: 'startedAt', emailSends: 'sentAt' } as const;
@@ -23,6 +23,26 @@ const SCANNED_RECORD_COUNT = 250;
 /** A page ends with the record that exceeds this, well within a callable's response limit. */
 const PAGE_BYTES = 4 * 2 ** 20;
 
+/** Firestore's limit for the values of `in` and `array-contains-any`, over a whole query. */
+const DISJUNCTION_LIMIT = 30;
+
+/** Filters by the scope's users or else its presentations, if they fit `DISJUNCTION_LIMIT`. */
+function narrowQuery(
+  query: Query,
+  collection: SourceCollection,
+  { users, presentations }: ReportScope,
+): Query {
+  if (users.ids && users.ids.size <= DISJUNCTION_LIMIT) {
+    return query.where('userId', 'in', [...users.ids]);
+  }
+  if (presentations.ids && presentations.ids.size <= DISJUNCTION_LIMIT) {
+    return collection === 'sessions'
+      ? query.where('presentationId', 'in', [...presentations.ids])
+      : query.where('itemIds', 'array-contains-any', [...presentations.ids]);
+  }
+  return query;
+}
+
 /** Returns one page of the records that the report counts, each with `repName`. */
 async function listRecords(
   firestore: Firestore,
@@ -31,6 +51,10 @@ async function listRecords(
   { filter, cursor }: ParsedInput<'listReportSessions'>,
 ): Promise<{ records: DocumentData[]; nextCursor: RecordCursor | null }> {
   const scope = await resolveScope(firestore, caller, filter);
+  if (scope.users.ids?.size === 0 || scope.presentations.ids?.size === 0) {
+    return { records: [], nextCursor: null };
+  }
+
   const timeField = TIME_FIELDS[collection];
   const { startTime, endTime } = getTimeBounds(filter);
   let query = firestore
@@ -41,16 +65,17 @@ async function listRecords(
     .orderBy(timeField, 'desc')
     .orderBy(FieldPath.documentId(), 'desc')
     .limit(SCANNED_RECORD_COUNT);
-  if (scope.users.ids?.size === 1) query = query.where('userId', '==', [...scope.users.ids][0]);
+  query = narrowQuery(query, collection, scope);
   if (cursor) query = query.startAfter(cursor.time, cursor.id);
 
-  const isCounted = (record: DocumentData) => {
-    const fact = createFact(collection, record);
-    if (!fact) return false;
-    const [time, userId, presentationIds] = fact;
+  const isCounted = (id: string, record: DocumentData) => {
+    const summary = createFact(collection, id, record)?.summary;
+    if (!summary) return false;
+    const presentationIds =
+      'presentationIds' in summary ? summary.presentationIds : [summary.presentationId];
     return (
-      isDayInRange(scope.getDay(time), filter) &&
-      matchesRecord(scope, userId, [presentationIds].flat())
+      isDayInRange(scope.getDay(summary.time), filter) &&
+      matchesRecord(scope, summary.userId, presentationIds)
     );
   };
 
@@ -59,7 +84,7 @@ async function listRecords(
   let nextCursor: RecordCursor | null = null;
   for (const [index, document] of (await query.get()).docs.entries()) {
     const record = document.data();
-    if (isCounted(record)) {
+    if (isCounted(document.id, record)) {
       records.push(record);
       sizeBytes += Buffer.byteLength(JSON.stringify(record));
     }

@@ -1,17 +1,19 @@
-import type { CallableOutput, User } from '@deckroam/domain';
+import { AppError, type CallableOutput, type User } from '@deckroam/domain';
 import {
   type CollectionReference,
   FieldPath,
-  FieldValue,
   type Firestore,
   type Transaction,
 } from 'firebase-admin/firestore';
 
 import { getLocationReference, getPageId, getPages, measureFactBytes } from './fact-pages';
 import { SOURCE_COLLECTIONS, type SourceCollection } from './facts';
+import { encodeFacts, listFacts, type PageContent } from './page-content';
 import { syncFacts } from './sync-facts';
+import { recordAuditEvent } from '../audit/record-audit-event';
 import { assertAdministrator } from '../auth/authorisation';
 import type { ServerContext } from '../server-context';
+import { getRecord } from '../store/records';
 
 /** The collections that a rebuild passes through. 50 facts fit a transaction's 10 MiB. */
 const PHASES = {
@@ -34,11 +36,16 @@ function getRebuildReference(firestore: Firestore, orgId: string) {
 
 /** A rebuild that exists resumes from its cursor. */
 export async function rebuildReports(
-  { firestore, getTime }: ServerContext,
+  context: ServerContext,
   caller: User,
 ): Promise<CallableOutput<'rebuildReports'>> {
   assertAdministrator(caller);
-  const reference = getRebuildReference(firestore, caller.orgId);
+  const { firestore, getTime } = context;
+  const { orgId } = caller;
+  const organisation = await getRecord(firestore, 'organisations', orgId);
+  if (!organisation) throw new AppError('not-found', `organisation ${orgId} does not exist`);
+
+  const reference = getRebuildReference(firestore, orgId);
   await firestore.runTransaction(async (transaction) => {
     const rebuild = (await transaction.get(reference)).data();
     transaction.set(reference, {
@@ -46,6 +53,9 @@ export async function rebuildReports(
       cursor: rebuild?.cursor ?? null,
       updatedAt: getTime(),
     });
+    if (rebuild) return;
+    const target = { kind: 'organisation', id: orgId, name: organisation.name } as const;
+    recordAuditEvent(context, transaction, { actor: caller, action: 'reports-rebuilt', target });
   });
   return {};
 }
@@ -78,18 +88,17 @@ function prunePage(firestore: Firestore, pageId: string): Promise<void> {
   const reference = getPages(firestore).doc(pageId);
   return firestore.runTransaction(async (transaction) => {
     const page = await transaction.get(reference);
-    const deletions: Record<string, FieldValue> = {};
+    const content: PageContent = {};
     let sizeBytes = 0;
     for (const collection of SOURCE_COLLECTIONS) {
-      const facts: Record<string, string> = page.get(collection) ?? {};
-      const source = { pageId, collection };
-      const liveIds = await findLiveIds(firestore, transaction, source, Object.keys(facts));
-      for (const [recordId, json] of Object.entries(facts)) {
-        if (liveIds.has(recordId)) sizeBytes += measureFactBytes(recordId, json);
-        else deletions[`${collection}.${recordId}`] = FieldValue.delete();
-      }
+      const facts = listFacts(page.data() ?? {}, collection);
+      const recordIds = facts.map(({ details }) => details.id);
+      const liveIds = await findLiveIds(firestore, transaction, { pageId, collection }, recordIds);
+      const liveFacts = facts.filter(({ details }) => liveIds.has(details.id));
+      content[collection] = encodeFacts(liveFacts);
+      for (const fact of liveFacts) sizeBytes += measureFactBytes(fact);
     }
-    transaction.update(reference, { ...deletions, sizeBytes });
+    transaction.update(reference, { ...content, sizeBytes });
   });
 }
 

@@ -30,14 +30,15 @@ class Selection {
     this.ids = id ? new Set([id]) : null;
   }
 
-  /** Keeps only the documents whose array `field` contains `value`. */
+  /** Keeps only the documents whose array `field` contains `value`, and of users only the active. */
   async restrictTo(field: string, value: string | null | undefined): Promise<void> {
     if (!value) return;
     const nameField = NAME_FIELDS[this.collection];
-    const query: Query = this.firestore
+    let query: Query = this.firestore
       .collection(this.collection)
       .where('orgId', '==', this.orgId)
       .where(field, 'array-contains', value);
+    if (this.collection === 'users') query = query.where('active', '==', true);
     const { docs } = await query.select(nameField).get();
     for (const document of docs) this.names.set(document.id, document.get(nameField));
     this.ids = new Set(docs.map(({ id }) => id).filter((id) => this.includes(id)));

@@ -87,6 +87,7 @@ const CALLS = [
     }),
   ],
   ['organisation-updated', 'admin', 'updateOrganisation', () => ({ name: 'Renamed' })],
+  ['reports-rebuilt', 'admin', 'rebuildReports', () => ({})],
   [
     'item-transferred',
     'admin',

@@ -1,9 +1,10 @@
 import { callables, REPORT_LIMITS } from '@deckroam/domain';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { createReportFixture, createSend, JULY } from '../../../test-support/reports';
 import { createSession } from '../../../test-support/session-builder';
 import { matchFailure } from '../../../test-support/test-server';
+import { listFacts } from '../page-content';
 import { syncFacts } from '../sync-facts';
 
 let fixture;
@@ -80,6 +81,18 @@ test('gives a rep only their own records, whatever they ask for', async () => {
     { userId: rep.id },
   ]);
   expect((await fixture.call(rep, 'listReportEmails', input)).emails).toEqual([]);
+});
+
+test('leaves a deactivated user out of their team’s figures', async () => {
+  const teamId = await fixture.addTeam();
+  const member = await fixture.addUser({ role: 'rep', teamIds: [teamId] });
+  const formerMember = await fixture.addUser({ role: 'rep', teamIds: [teamId] });
+  await fixture.addSession({}, member);
+  await fixture.addSession({}, formerMember);
+
+  await fixture.call(fixture.admin, 'setUserActive', { userId: formerMember.id, active: false });
+
+  expect((await fixture.getReport({ teamId })).reps).toMatchObject([{ id: member.id }]);
 });
 
 test('reports nothing of another organisation', async () => {
@@ -167,7 +180,10 @@ test('keeps the key but no hash of a redacted value', async () => {
   await fixture.saveRecord('sessions', { ...session, ...createAnswer('') });
 
   const [page] = await fixture.listPages();
-  expect(JSON.parse(page.get('sessions')[session.id]).at(-1)).toEqual([['budget', null]]);
+  expect(listFacts(page.data(), 'sessions')).toMatchObject([
+    { details: { answerKeys: ['budget'], valueHashes: [null] } },
+  ]);
+  expect(page.get('sessions.pending')).toBeUndefined();
 });
 
 test('pages answer values, the most frequent first', async () => {
@@ -195,6 +211,68 @@ test('exports each Session once across pages, when their times are equal', async
   const sessions = [...firstPage.sessions, ...secondPage.sessions];
   expect(sessions.map(({ id }) => id).sort()).toEqual(ids.sort());
   expect(secondPage.nextCursor).toBeNull();
+});
+
+describe('a filtered export', () => {
+  const listSessions = (filter) =>
+    fixture.call(fixture.manager, 'listReportSessions', { filter: { ...JULY, ...filter } });
+
+  // Unless the query skips them, these records fill the first page.
+  const addNewerSessions = () => addSessions(250, () => ({ startedAt: Date.parse('2026-07-20') }));
+
+  async function addTeamWithSession(memberCount) {
+    const teamId = await fixture.addTeam();
+    const members = await Promise.all(
+      Array.from({ length: memberCount }, () =>
+        fixture.addUser({ role: 'rep', teamIds: [teamId] }),
+      ),
+    );
+    return { teamId, sessionId: (await fixture.addSession({}, members[0])).id };
+  }
+
+  test('reads only the Sessions of its presentation', async () => {
+    await addNewerSessions();
+    const { id } = await fixture.addSession({ presentationId: 'selected' });
+
+    const page = await listSessions({ presentationId: 'selected' });
+
+    expect(page).toMatchObject({ sessions: [{ id }], nextCursor: null });
+  });
+
+  test('reads only the Sessions of its team', async () => {
+    await addNewerSessions();
+    const { teamId, sessionId } = await addTeamWithSession(2);
+
+    const page = await listSessions({ teamId });
+
+    expect(page).toMatchObject({ sessions: [{ id: sessionId }], nextCursor: null });
+  });
+
+  test('reads no Session for a tag that no presentation has', async () => {
+    await addNewerSessions();
+
+    expect(await listSessions({ tag: 'unused' })).toEqual({ sessions: [], nextCursor: null });
+  });
+
+  test('filters by a team that exceeds the disjunction limit', async () => {
+    await fixture.addSession();
+    const { teamId, sessionId } = await addTeamWithSession(31);
+
+    expect((await listSessions({ teamId })).sessions).toMatchObject([{ id: sessionId }]);
+  });
+
+  test('lists the emails that hold its presentation', async () => {
+    await fixture.saveRecord('emailSends', createSend(fixture.rep, ['a']));
+    await fixture.saveRecord(
+      'emailSends',
+      createSend(fixture.rep, ['a', 'b'], { subject: 'Both' }),
+    );
+    const filter = { ...JULY, presentationId: 'b' };
+
+    const { emails } = await fixture.call(fixture.manager, 'listReportEmails', { filter });
+
+    expect(emails).toMatchObject([{ subject: 'Both' }]);
+  });
 });
 
 test('exports an email with the name of its rep and without its tracking token', async () => {

@@ -30,12 +30,12 @@ const PRESET_NAMES = Object.keys(RANGE_PRESETS) as RangePreset[];
 
 const EARLIEST_DATE = parseISO('2020-01-01');
 
-const ENDS = [
+const RANGE_BOUNDS = [
   { name: 'fromDay', title: 'From' },
   { name: 'toDay', title: 'To' },
 ] as const;
 
-function describeProblem(range: DayRange): string | undefined {
+function getRangeError(range: DayRange): string | undefined {
   const dayCount = countDays(range);
   if (dayCount < 1) return 'The first day must not be after the last.';
   if (dayCount > REPORT_LIMITS.dayCount) return `Choose up to ${REPORT_LIMITS.dayCount} days.`;
@@ -64,7 +64,7 @@ export function RangeSheet(modalProps: ModalProps) {
       footer={
         <Button
           label="Show these dates"
-          disabledReason={describeProblem(range)}
+          disabledReason={getRangeError(range)}
           onPress={() => selectRange(range)}
         />
       }
@@ -81,7 +81,7 @@ export function RangeSheet(modalProps: ModalProps) {
       </View>
       <SectionHeader title="Or choose dates" />
       <RowGroup>
-        {ENDS.map(({ name, title }) => (
+        {RANGE_BOUNDS.map(({ name, title }) => (
           <Row
             key={name}
             leading={<IconTile icon="calendar" />}

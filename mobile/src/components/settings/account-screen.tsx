@@ -1,3 +1,4 @@
+import { ROLE_NAMES } from '@deckroam/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useStore } from 'zustand';
@@ -15,7 +16,6 @@ import { StackScreen } from '@/components/ui/stack-screen';
 import { useTeams } from '@/hooks/use-directory';
 import { useUser, useWorkspace } from '@/hooks/use-workspace';
 import { renameUser } from '@/lib/account/rename-user';
-import { ROLE_LABELS } from '@/lib/admin/roles';
 import { formatCount } from '@/lib/format';
 
 /** Falls back to the number of teams until every name has been read. */
@@ -58,11 +58,7 @@ export function AccountScreen() {
             title="Organisation"
             subtitle={organisation.name}
           />
-          <Row
-            leading={<IconTile icon="shield" />}
-            title="Role"
-            subtitle={ROLE_LABELS[user.role]}
-          />
+          <Row leading={<IconTile icon="shield" />} title="Role" subtitle={ROLE_NAMES[user.role]} />
           <Row leading={<IconTile icon="users" />} title="Teams" subtitle={teamNames} />
         </RowGroup>
         <AppText variant="caption" color="textMuted" isCentered>

@@ -1,3 +1,4 @@
+import { ROLE_NAMES } from '@deckroam/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
@@ -12,7 +13,6 @@ import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { useServices } from '@/hooks/use-services';
 import { useUser } from '@/hooks/use-workspace';
-import { ROLE_LABELS } from '@/lib/admin/roles';
 
 import { OrganisationGroup } from './organisation-group';
 import { EmailGroup, PhoneGroup } from './preference-groups';
@@ -29,7 +29,7 @@ export function SettingsScreen() {
           <Row
             leading={<Avatar name={user.displayName} />}
             title={user.displayName}
-            subtitle={`${user.email} · ${ROLE_LABELS[user.role]}`}
+            subtitle={`${user.email} · ${ROLE_NAMES[user.role]}`}
             hasChevron
             onPress={() => router.push('/account')}
           />

@@ -3,14 +3,13 @@ import {
   canManageContent,
   foldText,
   getUserStatus,
+  ROLE_NAMES,
   type Team,
   type User,
   type UserStatus,
 } from '@deckroam/domain';
 
 import { formatCount } from '@/lib/format';
-
-import { ROLE_LABELS } from './roles';
 
 export interface Person extends User {
   status: UserStatus;
@@ -35,7 +34,7 @@ export function listPeople(users: User[], teams: Team[]): Person[] {
   return sortBySearchText(
     users.map((user) => {
       const teamNames = user.teamIds.flatMap((teamId) => teamNamesById.get(teamId) ?? []);
-      const terms = [user.displayName, user.email, ROLE_LABELS[user.role], ...teamNames];
+      const terms = [user.displayName, user.email, ROLE_NAMES[user.role], ...teamNames];
       // A new line sorts before a space, so a name precedes the longer names that start with it.
       const searchText = terms.map(foldText).join('\n');
       return { ...user, status: getUserStatus(user), teamNames, searchText };

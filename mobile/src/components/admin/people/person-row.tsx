@@ -1,4 +1,4 @@
-import type { UserStatus } from '@deckroam/domain';
+import { ROLE_NAMES, type UserStatus } from '@deckroam/domain';
 import { router } from 'expo-router';
 
 import { Avatar } from '@/components/ui/avatar';
@@ -6,7 +6,6 @@ import { Badge } from '@/components/ui/badge';
 import { Row } from '@/components/ui/row';
 import type { StatusLabelProps } from '@/components/ui/status-label';
 import type { Person } from '@/lib/admin/people';
-import { ROLE_LABELS } from '@/lib/admin/roles';
 
 export const STATUS_BADGES: Record<UserStatus, StatusLabelProps> = {
   active: { label: 'Active', tone: 'success', icon: 'check' },
@@ -17,7 +16,7 @@ export const STATUS_BADGES: Record<UserStatus, StatusLabelProps> = {
 
 export function PersonRow({ person }: { person: Person }) {
   const isActive = person.status === 'active';
-  const role = [ROLE_LABELS[person.role], person.teamNames.join(', ')].filter(Boolean).join(' · ');
+  const role = [ROLE_NAMES[person.role], person.teamNames.join(', ')].filter(Boolean).join(' · ');
   return (
     <Row
       leading={<Avatar name={person.displayName} />}

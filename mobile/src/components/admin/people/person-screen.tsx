@@ -1,3 +1,4 @@
+import { ROLE_NAMES } from '@deckroam/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 
@@ -9,7 +10,6 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useAdministration } from '@/hooks/use-administration';
 import { isLastAdministrator, type Person } from '@/lib/admin/people';
-import { ROLE_LABELS } from '@/lib/admin/roles';
 import { logFailure } from '@/lib/async/log-failure';
 
 import { ActionRow } from '../action-row';
@@ -58,7 +58,7 @@ function PersonDetails({ person, people }: { person: Person; people: Person[] })
               <ActionRow
                 icon="shield"
                 title="Role"
-                value={ROLE_LABELS[person.role]}
+                value={ROLE_NAMES[person.role]}
                 hasChevron
                 disabledReason={lockReason}
                 onPress={() => setOpenSheet('role')}

@@ -1,8 +1,7 @@
-import { type Role, roleSchema } from '@deckroam/domain';
+import { type Role, ROLE_NAMES, roleSchema } from '@deckroam/domain';
 
 import { RadioRow } from '@/components/ui/radio-row';
 import { RowGroup } from '@/components/ui/row-group';
-import { ROLE_LABELS } from '@/lib/admin/roles';
 
 const ROLE_DESCRIPTIONS: Record<Role, string> = {
   rep: 'Presents and emails what is assigned to them, and sees their own reports.',
@@ -16,7 +15,7 @@ export function RolePicker({ value, onChange }: { value: Role; onChange: (role: 
       {roleSchema.options.map((role) => (
         <RadioRow
           key={role}
-          title={ROLE_LABELS[role]}
+          title={ROLE_NAMES[role]}
           subtitle={ROLE_DESCRIPTIONS[role]}
           isChecked={role === value}
           onChange={() => onChange(role)}

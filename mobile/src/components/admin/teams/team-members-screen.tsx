@@ -41,14 +41,14 @@ function MemberPicker({ team, people }: { team: Team; people: Person[] }) {
   const [choices, setChoices] = useState<Record<string, boolean>>({});
 
   const isMember = (person: Person) => person.teamIds.includes(team.id);
-  const isChosen = (person: Person) => choices[person.id] ?? isMember(person);
-  const changed = people.filter((person) => isChosen(person) !== isMember(person));
+  const isSelected = (person: Person) => choices[person.id] ?? isMember(person);
+  const changedPeople = people.filter((person) => isSelected(person) !== isMember(person));
 
   const save = useAction(async () => {
     await administration.setTeamMembers({
       teamId: team.id,
-      addedUserIds: changed.filter(isChosen).map(({ id }) => id),
-      removedUserIds: changed.filter(isMember).map(({ id }) => id),
+      addedUserIds: changedPeople.filter(isSelected).map(({ id }) => id),
+      removedUserIds: changedPeople.filter(isMember).map(({ id }) => id),
     });
     showToast({ message: 'Members saved' });
     if (navigation.isFocused()) navigateBack();
@@ -62,14 +62,14 @@ function MemberPicker({ team, people }: { team: Team; people: Person[] }) {
         <Badge
           icon="users"
           tone="accent"
-          label={formatPeopleCount(people.filter(isChosen).length)}
+          label={formatPeopleCount(people.filter(isSelected).length)}
         />
       }
       onBack={navigateBack}
       primaryAction={{
         label: save.errorCode ? 'Retry' : 'Save',
         isLoading: save.isPending,
-        isDisabled: changed.length === 0 && !save.isPending,
+        isDisabled: changedPeople.length === 0 && !save.isPending,
         disabledReason: offlineReason,
         onPress: save.run,
       }}
@@ -86,14 +86,14 @@ function MemberPicker({ team, people }: { team: Team; people: Person[] }) {
             leading={<Avatar name={person.displayName} />}
             title={person.displayName}
             subtitle={person.email}
-            isChecked={isChosen(person)}
+            isChecked={isSelected(person)}
             isDisabled={save.isPending}
             onChange={(isChecked) => setChoices({ ...choices, [person.id]: isChecked })}
           />
         )}
       />
       <UnsavedChangesGuard
-        hasUnsavedChanges={changed.length > 0 && !save.isPending}
+        hasUnsavedChanges={changedPeople.length > 0 && !save.isPending}
         message="Your changes to this team haven’t been saved."
       />
     </StackScreen>

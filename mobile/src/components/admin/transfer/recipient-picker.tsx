@@ -1,4 +1,4 @@
-import { getUserMessage } from '@deckroam/domain';
+import { getUserMessage, ROLE_NAMES } from '@deckroam/domain';
 import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 
@@ -11,7 +11,6 @@ import { RadioRow } from '@/components/ui/radio-row';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useAction } from '@/hooks/use-action';
 import type { Person } from '@/lib/admin/people';
-import { ROLE_LABELS } from '@/lib/admin/roles';
 import { showToast } from '@/store/toast-store';
 
 import { SearchableList } from '../searchable-list';
@@ -64,7 +63,7 @@ export function RecipientPicker({
           <RadioRow
             leading={<Avatar name={person.displayName} />}
             title={person.displayName}
-            subtitle={`${ROLE_LABELS[person.role]} · ${person.email}`}
+            subtitle={`${ROLE_NAMES[person.role]} · ${person.email}`}
             isChecked={person.id === recipient?.id}
             isDisabled={transfer.isPending}
             onChange={() => setRecipient(person)}
