@@ -15,6 +15,7 @@ const USER_MESSAGES = {
   'permission-denied': 'You don’t have permission to do this. Ask your administrator.',
   'stale-token': 'Your role has changed. Try again.',
   'account-deactivated': 'Your account has been deactivated. Ask your administrator.',
+  'account-deleted': 'Your account has been deleted.',
   'not-owner': 'Only the owner can change this.',
   'sign-in-code-invalid': 'That code is wrong or has expired. Check it, or send a new one.',
   'sign-in-guess-limit': 'Too many wrong codes. Send a new code to try again.',
@@ -32,6 +33,7 @@ const USER_MESSAGES = {
   'transfer-recipient-role':
     'Only a manager or an administrator can own presentations and documents.',
   'late-upload-expired': 'Your account can no longer upload meetings. Ask your administrator.',
+  'report-too-large': 'These dates cover too many meetings for one report. Choose fewer days.',
   'export-too-large': 'This is too much for one file. Choose fewer days or add a filter.',
   'file-empty': 'This file is empty.',
   'file-too-large': `This file is larger than the ${LIMITS.fileSizeBytes / 2 ** 20} MB limit.`,

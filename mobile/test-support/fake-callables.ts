@@ -1,9 +1,11 @@
 import {
   AppError,
+  assertUserActive,
   type CallableName,
   type CallableOutput,
   callables,
   canManageContent,
+  canSignIn,
   discardUpload,
   getVersionId,
   listManifestFiles,
@@ -50,7 +52,7 @@ type Handler<Name extends CallableName> = (
 function identifyUser(server: FakeServer, claims: TokenClaims | null): User {
   const user = claims && server.getRecord('users', claims.userId);
   if (!user) throw new AppError('unauthenticated', 'the request has no valid token');
-  if (!user.active) throw new AppError('account-deactivated', `user ${user.id} is not active`);
+  assertUserActive(user);
   return user;
 }
 
@@ -102,7 +104,7 @@ const handlers: { [Name in CallableName]: Handler<Name> } = {
 
   verifySignInCode(server, { email, code }) {
     const user = server.listRecords('users').find((candidate) => candidate.email === email);
-    if (!user?.active || server.signInCodes.get(email) !== code) {
+    if (!user || !canSignIn(user, Date.now()) || server.signInCodes.get(email) !== code) {
       throw new AppError('sign-in-code-invalid', 'code is wrong or used');
     }
     server.signInCodes.delete(email);

@@ -9,8 +9,8 @@ import type { Services } from '@/services/services';
 import type { FakeDevice } from './fake-device';
 import { SIGN_IN_CODE } from './fake-server';
 
-// A workspace's signal has more `abort` listeners than the 10 at which Node reports a leak.
-setMaxListeners(30);
+// Each request adds an `abort` listener to its workspace's signal, and Node reports a leak at 10.
+setMaxListeners(100);
 
 export interface LaunchedApp {
   device: FakeDevice;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { AppError } from '../errors';
 import { countSchema, idSchema, timestampSchema } from '../fields';
 import { LATE_UPLOAD_PERIOD_MS } from '../limits';
 
@@ -53,6 +54,11 @@ export function getUserStatus(user: User): UserStatus {
   return user.invitedAt === null ? 'active' : 'invited';
 }
 
+export function assertUserActive({ id, active, deletedAt }: User): void {
+  if (deletedAt !== null) throw new AppError('account-deleted', `user ${id} is deleted`);
+  if (!active) throw new AppError('account-deactivated', `user ${id} is not active`);
+}
+
 export const teamSchema = z.object({ id: idSchema, orgId: idSchema, name: z.string() });
 export type Team = z.infer<typeof teamSchema>;
 
@@ -70,4 +76,9 @@ export function canUploadLateRecords(user: User, now: number): boolean {
   if (user.active) return true;
   if (user.deletedAt !== null || user.deactivatedAt === null) return false;
   return now <= user.deactivatedAt + LATE_UPLOAD_PERIOD_MS;
+}
+
+/** Includes a deactivated user whose phone can hold records, and needs a token to upload them. */
+export function canSignIn(user: User, now: number): boolean {
+  return user.active || (user.invitedAt === null && canUploadLateRecords(user, now));
 }

@@ -1,4 +1,4 @@
-import { AppError, type User } from '@deckroam/domain';
+import { AppError, assertUserActive, type User } from '@deckroam/domain';
 
 import type { ServerContext } from '../server-context';
 import { getRecord } from '../store/records';
@@ -29,7 +29,7 @@ export async function identifyUser(
   claims: TokenClaims | undefined,
 ): Promise<User> {
   const user = await identifyTokenHolder(context, claims);
-  if (!user.active) throw new AppError('account-deactivated', `user ${user.id} is not active`);
+  assertUserActive(user);
   return user;
 }
 

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { SIGN_IN_CODE_LENGTH } from '@deckroam/domain';
+import { canSignIn, SIGN_IN_CODE_LENGTH } from '@deckroam/domain';
 import * as logger from 'firebase-functions/logger';
 
 import { createSignInEmail } from '../email/sign-in-email';
@@ -43,14 +43,14 @@ function storeCodeHash(
   });
 }
 
-/** Generates the code of a request, and emails it if the address is an active user's. */
+/** Generates the code of a request, and emails it if the address's user can sign in. */
 export async function sendSignInCode(context: ServerContext, requestId: string): Promise<void> {
   const code = generateCode();
   const email = await storeCodeHash(context, requestId, code);
   if (email === null) return;
 
   const user = await findUserByEmail(context.firestore, email);
-  if (!user?.active) return;
+  if (!user || !canSignIn(user, context.getTime())) return;
   try {
     await context.mailer.send(createSignInEmail(email, code));
   } catch (error) {

@@ -1,6 +1,6 @@
 import { timingSafeEqual } from 'node:crypto';
 
-import { AppError, type CallableOutput, type ParsedInput } from '@deckroam/domain';
+import { AppError, type CallableOutput, canSignIn, type ParsedInput } from '@deckroam/domain';
 
 import type { ServerContext } from '../server-context';
 import { issueCredentials } from './issue-credentials';
@@ -54,7 +54,7 @@ export async function verifySignInCode(
   const isCorrect = await consumeCode(context, email, code);
   let user = isCorrect ? await findUserByEmail(context.firestore, email) : undefined;
   if (user && user.invitedAt !== null) user = await acceptInvitation(context, user.id);
-  if (!user?.active) {
+  if (!user || !canSignIn(user, context.getTime())) {
     throw new AppError('sign-in-code-invalid', 'code is wrong, used or expired');
   }
   return issueCredentials(context, user);

@@ -1,5 +1,4 @@
 import { DELETED_USER_NAME, idSchema } from '@deckroam/domain';
-import { FirebaseAuthError } from 'firebase-admin/auth';
 import {
   type DocumentData,
   FieldValue,
@@ -73,14 +72,6 @@ async function removeAssignee(
   }
 }
 
-async function deleteAuthAccount({ auth }: ServerContext, userId: string): Promise<void> {
-  try {
-    await auth.deleteUser(userId);
-  } catch (error) {
-    if (!(error instanceof FirebaseAuthError && error.code === 'auth/user-not-found')) throw error;
-  }
-}
-
 async function redactAuditEvents({ firestore }: ServerContext, userId: string): Promise<void> {
   const events = firestore.collection('auditEvents');
   for (const [idField, nameField] of [
@@ -110,9 +101,6 @@ export async function runCleanupJob(context: ServerContext, jobId: string): Prom
   } else {
     await removeAssignee(context, 'assignedUserIds', job);
   }
-  if (job.kind === 'account') {
-    await deleteAuthAccount(context, job.id);
-    await redactAuditEvents(context, job.id);
-  }
+  if (job.kind === 'account') await redactAuditEvents(context, job.id);
   await reference.delete();
 }

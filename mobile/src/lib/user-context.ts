@@ -39,11 +39,20 @@ export function createUserContext(
   services: Services,
   { user, organisation }: Profile,
   signal: AbortSignal,
+  /** Called when a request reveals a new role, a deactivation or a deletion. */
+  onAccountChange?: () => void,
 ): UserContext {
+  const profile = createStore(() => ({ user, organisation }));
   return {
     services,
-    backend: new UserBackend(services.backend, user.id, signal),
-    profile: createStore(() => ({ user, organisation })),
+    backend: new UserBackend(services.backend, user.id, signal, {
+      onTokenExchanged: (currentProfile) => {
+        profile.setState(currentProfile);
+        onAccountChange?.();
+      },
+      onAccountInactive: () => onAccountChange?.(),
+    }),
+    profile,
     network: createStore<NetworkState>(() => ({ isConnected: true, isMetered: true })),
     lifecycle: createStore<LifecycleState>(() => ({ isForeground: true, isLocked: false })),
     signal,

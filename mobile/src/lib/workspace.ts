@@ -1,11 +1,10 @@
-import { AppError, createSessionsQuery, type ErrorCode, type Manifest } from '@deckroam/domain';
+import { createSessionsQuery, type Manifest } from '@deckroam/domain';
 
-import type { SignOutReason } from '@/lib/account/account';
 import { DEFAULT_PREFERENCES, type Preferences } from '@/lib/account/preferences';
 import { logFailure } from '@/lib/async/log-failure';
 import { QueryCache } from '@/lib/backend/query-cache';
 import { RecordList } from '@/lib/backend/record-list';
-import { isOutage } from '@/lib/backend/user-backend';
+import { isAccountInactive } from '@/lib/backend/user-backend';
 import { Chat } from '@/lib/chat/chat';
 import { Catalogue } from '@/lib/content/catalogue';
 import { selectVisiblePresentations } from '@/lib/content/catalogue-records';
@@ -26,7 +25,9 @@ import { ReportStore } from '@/lib/reports/report-store';
 import { PageIndex } from '@/lib/search/page-index';
 import { SessionRecorder } from '@/lib/sessions/session-recorder';
 import { StoredValue } from '@/lib/storage/stored-value';
-import { isChatOperation, type WriteOperation } from '@/lib/sync/queue-item';
+import { applySentOperation } from '@/lib/sync/apply-sent-operation';
+import { isChatOperation } from '@/lib/sync/queue-item';
+import { type AccessListener, SyncPass } from '@/lib/sync/sync-pass';
 import { FIRST_RETRY_DELAY_MS, SyncScheduler } from '@/lib/sync/sync-scheduler';
 import { WriteQueue } from '@/lib/sync/write-queue';
 import { UploadManager } from '@/lib/uploads/upload-manager';
@@ -34,19 +35,10 @@ import { watchConversions } from '@/lib/uploads/watch-conversions';
 import { createUserContext, type Profile, type UserContext } from '@/lib/user-context';
 import type { Services } from '@/services/services';
 
-export const TRANSFER_RETRY_DELAY_MS = 60_000;
-
 /** Keeps the check for missing files from competing with the first screen. */
 export const FILE_CHECK_DELAY_MS = 3_000;
 
-/** What each sync pass learnt about the user's right to use the app. */
-export interface AccessListener {
-  onVerified(profile: Profile): Promise<void>;
-  onUnverified(): void;
-  onRevoked(reason: SignOutReason): void;
-}
-
-/** One signed-in user's data on this phone, and the sync pass that keeps it current. */
+/** One signed-in user's data on this phone: creates, loads, starts and closes its stores. */
 export class Workspace {
   readonly context: UserContext;
   readonly preferences: StoredValue<Preferences>;
@@ -71,16 +63,14 @@ export class Workspace {
   readonly documents: DocumentManager;
   readonly fetcher: MediaFetcher;
   readonly deviceReporter: DeviceReporter;
-  private readonly cacheEraser: CacheEraser;
-  private readonly expiry: ExpiryMonitor;
+  readonly cacheEraser: CacheEraser;
+  readonly expiry: ExpiryMonitor;
   private readonly controller = new AbortController();
 
-  constructor(
-    services: Services,
-    profile: Profile,
-    private readonly accessListener: AccessListener,
-  ) {
-    const context = createUserContext(services, profile, this.controller.signal);
+  constructor(services: Services, profile: Profile, accessListener: AccessListener) {
+    const context = createUserContext(services, profile, this.controller.signal, () =>
+      this.syncAccountChange(),
+    );
     const { keyValueStore } = services;
     const requestSync = () => void this.scheduler.requestSync();
     this.context = context;
@@ -105,13 +95,10 @@ export class Workspace {
     this.queue = new WriteQueue(context, {
       onPending: (operation) =>
         isChatOperation(operation) ? void this.sendChatItems() : requestSync(),
-      onSent: (operation) => this.applySentOperation(operation),
+      onSent: (operation) => applySentOperation(this, operation),
     });
     this.chat = new Chat(context, this.queue);
-    this.scheduler = new SyncScheduler(context, {
-      runPass: () => this.runSyncPass(),
-      onFailure: (errorCode) => this.reportSyncFailure(errorCode),
-    });
+    this.scheduler = new SyncScheduler(context, new SyncPass(this, accessListener));
     this.personalisations = new PersonalisationStore(context, this.queue);
     this.recorder = new SessionRecorder(context, this.queue, this.personalisations, requestSync);
     this.fetcher = new MediaFetcher(context);
@@ -130,7 +117,7 @@ export class Workspace {
     });
     this.expiry = new ExpiryMonitor(context, this.catalogue, () => {
       void this.downloads.reconcile();
-      this.previews.retainItems(this.listItemIds()).catch(logFailure);
+      this.prunePreviews().catch(logFailure);
     });
     this.uploads = new UploadManager(context, this.catalogue, this.queue);
     this.documents = new DocumentManager(
@@ -212,7 +199,7 @@ export class Workspace {
     return directory.readManifest(content.manifest);
   }
 
-  /** Deletes the organisation's content, and keeps the write queue and the running Session. */
+  /** Deletes the organisation's content and client details, and keeps the write queue and the running Session. */
   async deleteContent(): Promise<void> {
     await this.catalogue.clear();
     await this.downloads.deleteAll();
@@ -222,6 +209,19 @@ export class Workspace {
     await this.reports.clear();
     await this.queryCache.clear();
     await this.chat.clear();
+    await this.personalisations.prepared.clear();
+    await this.uploads.deleteAll();
+  }
+
+  /** Deletes the previews of content that the user can no longer see. */
+  prunePreviews(): Promise<void> {
+    return this.previews.retainItems(this.listItemIds());
+  }
+
+  private syncAccountChange(): void {
+    // Otherwise each pass that is refused would request the next one.
+    if (isAccountInactive(this.scheduler.store.getState().errorCode)) return;
+    void this.scheduler.requestSync();
   }
 
   /** Sends without a sync pass, and leaves whatever stays pending to the next one. */
@@ -229,83 +229,6 @@ export class Workspace {
     if (!this.context.network.getState().isConnected) return;
     await this.queue.flushChat().catch(logFailure);
     if (this.queue.hasPendingItems()) this.scheduler.scheduleSync(FIRST_RETRY_DELAY_MS);
-  }
-
-  /** Uploads the queue, then pulls. File transfers continue afterwards, and never delay a pass. */
-  private async runSyncPass(): Promise<boolean> {
-    const { network, services } = this.context;
-    if (!network.getState().isConnected) throw new AppError('unavailable', 'isConnected is false');
-    await this.queue.flush();
-    const profile = await this.readProfile();
-    try {
-      await this.cacheEraser.applyRevision(profile.organisation);
-      await this.catalogue.pull(profile);
-      await this.expiry.verifyTime();
-    } finally {
-      // Also when a full disk stops the catalogue being saved: this frees space, or asks for it.
-      this.transferFiles().catch(logFailure);
-    }
-    await this.lastSyncedAt.set(services.clock.getTime());
-
-    void this.sessions.prefetch();
-    void this.emails.prefetch();
-    this.chat.threads.requestUpdate();
-    this.previews.retainItems(this.listItemIds()).catch(logFailure);
-    void this.queryCache.refetchOutdatedQueries();
-    return !this.queue.hasPendingItems();
-  }
-
-  private async transferFiles(): Promise<void> {
-    await Promise.all([this.downloads.reconcile(), this.uploads.resume()]);
-    const transfers = [...this.downloads.listFailures(), ...this.uploads.jobs.listValues()];
-    // `not-found` means that a newer version was published during a download.
-    if (transfers.some(({ errorCode }) => isOutage(errorCode) || errorCode === 'not-found')) {
-      this.scheduler.scheduleSync(TRANSFER_RETRY_DELAY_MS);
-    }
-  }
-
-  private async readProfile(): Promise<Profile> {
-    const { backend } = this.context;
-    const user = await backend.verifyUser();
-    const organisation = await backend.getRecord('organisations', user.orgId);
-    if (!organisation) throw new AppError('not-found', `organisation ${user.orgId} does not exist`);
-    const profile = { user, organisation };
-    this.context.profile.setState(profile);
-    await this.accessListener.onVerified(profile);
-    return profile;
-  }
-
-  private reportSyncFailure(errorCode: ErrorCode): void {
-    if (errorCode === 'account-deactivated') this.accessListener.onRevoked('deactivated');
-    else if (errorCode === 'unauthenticated') this.accessListener.onRevoked('token-invalid');
-    else this.accessListener.onUnverified();
-  }
-
-  private async applySentOperation(operation: WriteOperation): Promise<void> {
-    switch (operation.type) {
-      case 'create':
-        if (operation.collection === 'sessions') {
-          await this.sessions.addCreatedRecord({ ...operation.record, syncState: 'synced' });
-          this.reports.noteUploadedSession();
-        } else if (operation.collection === 'crmLogRequests') {
-          await this.crmLogs.addCreatedRequest(operation.record);
-        } else if (operation.collection === 'emailSends') {
-          await this.emails.addCreatedRecord(operation.record);
-        }
-        return;
-      case 'message':
-        return this.chat.addSentMessage(operation.record);
-      case 'set':
-        return this.catalogue.saveDraft(operation.record);
-      case 'update':
-        return this.catalogue.updateDocument(operation.recordId, operation.fields);
-      case 'delete':
-        return this.catalogue.deleteDraft(operation.recordId);
-      case 'call':
-        if (operation.name === 'retryCrmLog') {
-          await this.crmLogs.markRetried(operation.input.sessionId);
-        }
-    }
   }
 
   private listItemIds(): Set<string> {

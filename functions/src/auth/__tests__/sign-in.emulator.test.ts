@@ -1,4 +1,8 @@
-import { SIGN_IN_CODE_LIFETIME_MS, SIGN_IN_RESEND_INTERVAL_MS } from '@deckroam/domain';
+import {
+  LATE_UPLOAD_PERIOD_MS,
+  SIGN_IN_CODE_LIFETIME_MS,
+  SIGN_IN_RESEND_INTERVAL_MS,
+} from '@deckroam/domain';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { createEmail, createTestServer, matchFailure } from '../../../test-support/test-server';
@@ -27,6 +31,17 @@ async function requestCode() {
   await server.call(null, 'requestSignInCode', { email });
   for (const requestId of await listRequestIds()) await sendSignInCode(server.context, requestId);
   return server.mailer.sentEmails.at(-1)?.subject.slice(0, 6);
+}
+
+/** Deactivates the manager `elapsedMs` ago, and returns their address. */
+async function deactivateManager(elapsedMs, fields = {}) {
+  const deactivatedAt = server.clock.now - elapsedMs;
+  await server.updateRecord('users', server.manager.id, {
+    active: false,
+    deactivatedAt,
+    ...fields,
+  });
+  return server.manager.email;
 }
 
 function verifyCode(code) {
@@ -101,9 +116,10 @@ describe('a code', () => {
     await expect(verifyCode(code)).rejects.toMatchObject(matchFailure('sign-in-code-invalid'));
   });
 
-  test('stops working when its user is deactivated', async () => {
+  test('stops working when the late upload period of its user ends', async () => {
+    await deactivateManager(LATE_UPLOAD_PERIOD_MS);
     const code = await requestCode();
-    await server.updateRecord('users', server.manager.id, { active: false });
+    server.clock.now += 1;
 
     await expect(verifyCode(code)).rejects.toMatchObject(matchFailure('sign-in-code-invalid'));
   });
@@ -166,10 +182,44 @@ describe('a request', () => {
   });
 });
 
+describe('the token of a deactivated user', () => {
+  async function signInAfterDeactivation() {
+    await deactivateManager(0);
+    const { customToken } = await verifyCode(await requestCode());
+    const { uid, claims } = JSON.parse(Buffer.from(customToken.split('.')[1], 'base64url'));
+    return { id: uid, ...claims };
+  }
+
+  test('uploads late records', async () => {
+    const input = { sessions: [], personalisations: [] };
+
+    expect(await server.call(await signInAfterDeactivation(), 'uploadLateSessions', input)).toEqual(
+      {},
+    );
+  });
+
+  // The callable and rules tests refuse these claims everywhere else.
+  test('has only the claims of any other token', async () => {
+    const { id, orgId, role } = server.manager;
+
+    expect(await signInAfterDeactivation()).toEqual({ id, orgId, role });
+  });
+
+  test('cannot be exchanged', async () => {
+    const caller = await signInAfterDeactivation();
+
+    expect(await getFailureCode(server.call(caller, 'exchangeToken', {}))).toBe(
+      'account-deactivated',
+    );
+  });
+});
+
 describe.each([
   ['an active', async () => server.manager.email, 1],
   ['an unknown', async () => createEmail(), 0],
-  ['a deactivated', async () => (await server.addUser({ role: 'rep', active: false })).email, 0],
+  ['a recently deactivated', () => deactivateManager(0), 1],
+  ['an expired deactivated', () => deactivateManager(LATE_UPLOAD_PERIOD_MS + 1), 0],
+  ['an invited and deactivated', () => deactivateManager(0, { invitedAt: 1 }), 0],
 ])('%s address', (_kind, getEmail, expectedEmailCount) => {
   beforeEach(async () => {
     email = await getEmail();

@@ -86,7 +86,11 @@ test.each(SIGNED_IN_NAMES)('%s refuses a call without a token', async (name) => 
 });
 
 test.each(ACTIVE_USER_NAMES)('%s refuses a deactivated user', async (name) => {
-  const user = await server.addUser({ role: 'manager', active: false });
+  const user = await server.addUser({
+    role: 'manager',
+    active: false,
+    deactivatedAt: server.clock.now,
+  });
 
   await expect(server.call(user, name, INPUTS[name])).rejects.toMatchObject(
     matchFailure('account-deactivated'),

@@ -16,7 +16,10 @@ import { ResendCode } from './resend-code';
 export function CodeStep({ email, onBack }: { email: string; onBack: () => void }) {
   const accountManager = useAccountManager();
   const [code, setCode] = useState('');
-  const signIn = useAction((enteredCode: string) => accountManager.signIn(email, enteredCode));
+  const signIn = useAction(async (enteredCode: string) => {
+    // The email step shows the deactivation and the progress of the late upload.
+    if ((await accountManager.signIn(email, enteredCode)) === 'deactivated') onBack();
+  });
   useHardwareBack(onBack);
 
   function changeCode(nextCode: string): void {

@@ -50,7 +50,10 @@ export function LockScreen({ unlock, hasPasscode }: LockScreenProps) {
               Use your face, fingerprint or passcode to open Deckroam as {name}. No signal needed.
             </>
           ) : (
-            <>This phone has no passcode, so you need an emailed code to carry on as {name}.</>
+            <>
+              This phone has no passcode, so you need an emailed code to carry on as {name}. Set one
+              to open Deckroam offline.
+            </>
           )}
         </AccountIntro>
         {errorCode && <Notice tone="danger" message={getUserMessage(errorCode)} />}

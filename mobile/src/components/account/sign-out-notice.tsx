@@ -10,8 +10,6 @@ import { formatCount } from '@/lib/format';
 const SIGN_OUT_MESSAGES: Record<SignOutReason, string> = {
   'offline-too-long':
     'You’ve been offline for 30 days, so you need to sign in again. Your meetings are safe.',
-  'no-passcode':
-    'This phone has no passcode, so you need to sign in each time. Set one to open Deckroam offline.',
   'token-invalid': 'You need to sign in again. Your meetings are safe.',
   deactivated: getUserMessage('account-deactivated'),
   deleted: 'Your account has been deleted, and your data has been removed from this phone.',

@@ -1,9 +1,7 @@
-import { type CallableOutput, type ErrorCode, getErrorCode } from '@deckroam/domain';
+import { type ErrorCode, getErrorCode } from '@deckroam/domain';
 import { createStore } from 'zustand/vanilla';
 
 import { logFailure } from '@/lib/async/log-failure';
-import { throwIfCancelled } from '@/lib/async/run-transfer';
-import { withTimeout } from '@/lib/async/with-timeout';
 import { isOutage } from '@/lib/backend/user-backend';
 import { StoredValue } from '@/lib/storage/stored-value';
 import type { Profile } from '@/lib/user-context';
@@ -16,6 +14,7 @@ import {
   measureOfflineTime,
   type SignOutReason,
 } from './account';
+import { CodeAuthenticator } from './code-authenticator';
 import { readClock } from './elapsed-time';
 import { eraseUserData } from './erase-user-data';
 import { LateUpload } from './late-upload';
@@ -32,17 +31,18 @@ export type AccessState =
     }
   | { status: 'locked' | 'unlocked'; workspace: Workspace };
 
-type Credentials = CallableOutput<'verifySignInCode'>;
-
 /** Decides who may use the app: sign-in, the offline lock, expiry, sign-out and deletion. */
 export class AccountManager {
   readonly store = createStore<AccessState>(() => ({ status: 'loading' }));
   private readonly account: StoredValue<Account | null>;
-  /** A code is single-use, so Retry reuses its result, even one that arrived after the timeout. */
-  private acceptedCode: { email: string; code: string; credentials: Credentials } | null = null;
+  private readonly authenticator: CodeAuthenticator;
 
   constructor(private readonly services: Services) {
     this.account = new StoredValue<Account | null>(services.keyValueStore, 'account', null);
+    this.authenticator = new CodeAuthenticator(services.backend, () => {
+      // A late upload depends on the token that is about to be replaced.
+      if (!this.getWorkspace()) this.close();
+    });
   }
 
   /** Opens the stored account without any network request. */
@@ -54,11 +54,8 @@ export class AccountManager {
 
       const workspace = await this.loadWorkspace(account);
       if (account.status === 'deactivated') return await this.deactivate(workspace, account);
-      const { isLockEnabled } = workspace.preferences.get();
-      if (isLockEnabled && !(await this.services.deviceLock.isEnrolled())) {
-        return this.showSignIn('no-passcode', account.user.email);
-      }
       if (this.isExpired()) return await this.signOut('offline-too-long');
+      const { isLockEnabled } = workspace.preferences.get();
       this.openWorkspace(workspace, isLockEnabled ? 'locked' : 'unlocked');
     } catch (error) {
       logFailure(error);
@@ -72,35 +69,32 @@ export class AccountManager {
     const workspace = this.getWorkspace();
     if (await deviceLock.isEnrolled()) {
       if (!(await deviceLock.authenticate())) return 'refused';
-    } else if (!workspace?.recorder.isOpen) {
+    } else if (workspace?.recorder.isOpen) {
       // A meeting continues, because it may have no connection to sign in with.
+      this.lockAfterMeeting(workspace);
+    } else {
       return 'no-passcode';
     }
     if (workspace && workspace === this.getWorkspace()) this.showWorkspace(workspace, 'unlocked');
     return 'unlocked';
   }
 
-  async requestCode(email: string): Promise<void> {
-    await withTimeout(
-      this.services.backend.call('requestSignInCode', { email }),
-      'requestSignInCode',
-    );
+  requestCode(email: string): Promise<void> {
+    return this.authenticator.requestCode(email);
   }
 
-  async signIn(email: string, code: string): Promise<void> {
-    const controller = new AbortController();
-    const { user, organisation } = await withTimeout(
-      this.authenticate(email, code, controller.signal),
-      'signIn',
-    ).finally(() => controller.abort());
-    const account = this.createAccount({ user, organisation });
+  /** A deactivated user stays signed out: their token serves only the late upload. */
+  async signIn(email: string, code: string): Promise<Account['status']> {
+    const account = this.createAccount(await this.authenticator.authenticate(email, code));
     const lockedWorkspace = this.getWorkspace();
-    const isUnlocking = lockedWorkspace?.context.profile.getState().user.id === user.id;
+    const isUnlocking = lockedWorkspace?.context.profile.getState().user.id === account.user.id;
     const workspace = isUnlocking ? lockedWorkspace : await this.loadWorkspace(account);
     await this.account.set(account);
-    this.acceptedCode = null;
-    if (isUnlocking) this.showWorkspace(workspace, 'unlocked');
+    this.authenticator.clearAcceptedCode();
+    if (account.status === 'deactivated') await this.deactivate(workspace, account);
+    else if (isUnlocking) this.showWorkspace(workspace, 'unlocked');
     else this.openWorkspace(workspace, 'unlocked');
+    return account.status;
   }
 
   /** Keeps the user's queue and running Session for their next sign-in. */
@@ -121,9 +115,9 @@ export class AccountManager {
       await workspace.context.backend.call('deleteAccount', {});
     } catch (error) {
       // After an outage, the next sync pass shows whether the account still exists.
-      const isUnanswered = isOutage(getErrorCode(error));
+      const isOutcomeUnknown = isOutage(getErrorCode(error));
       if (!workspace.context.signal.aborted) {
-        await this.setAccountStatus(isUnanswered ? 'deletion-requested' : previousStatus);
+        await this.setAccountStatus(isOutcomeUnknown ? 'deletion-requested' : previousStatus);
       }
       void workspace.scheduler.requestSync();
       throw error;
@@ -145,7 +139,8 @@ export class AccountManager {
 
   private createAccount(profile: Profile): Account {
     const measuredAt = readClock(this.services.clock);
-    return { ...profile, status: 'active', offlineMs: 0, measuredAt };
+    const status = profile.user.active ? 'active' : 'deactivated';
+    return { ...profile, status, offlineMs: 0, measuredAt };
   }
 
   private async setAccountStatus(status: Account['status']): Promise<void> {
@@ -156,25 +151,6 @@ export class AccountManager {
   private async removeAccount(): Promise<void> {
     this.services.backend.signOut().catch(logFailure);
     await this.account.set(null).catch(logFailure);
-  }
-
-  private async authenticate(
-    email: string,
-    code: string,
-    signal: AbortSignal,
-  ): Promise<Credentials> {
-    const { backend } = this.services;
-    if (this.acceptedCode?.email !== email || this.acceptedCode.code !== code) {
-      const credentials = await backend.call('verifySignInCode', { email, code });
-      this.acceptedCode = { email, code, credentials };
-    }
-    // After the timeout, the token could replace that of a user who has signed in since.
-    throwIfCancelled(signal);
-    const { credentials } = this.acceptedCode;
-    // A late upload depends on the token that is about to be replaced.
-    if (!this.getWorkspace()) this.close();
-    await backend.signIn(credentials.customToken);
-    return credentials;
   }
 
   private async loadWorkspace(account: Account): Promise<Workspace> {
@@ -199,6 +175,15 @@ export class AccountManager {
     workspace.start();
   }
 
+  private lockAfterMeeting(workspace: Workspace): void {
+    const unsubscribe = workspace.recorder.screens.subscribe(({ openCount }) => {
+      if (openCount > 0) return;
+      unsubscribe();
+      this.showWorkspace(workspace, 'locked');
+    });
+    workspace.context.signal.addEventListener('abort', unsubscribe);
+  }
+
   private showWorkspace(workspace: Workspace, status: 'locked' | 'unlocked'): void {
     workspace.context.lifecycle.setState({ isLocked: status === 'locked' });
     this.store.setState({ status, workspace }, true);
@@ -216,7 +201,8 @@ export class AccountManager {
   private async revokeAccess(workspace: Workspace, reason: SignOutReason): Promise<void> {
     const account = this.account.get();
     if (!account || workspace.recorder.isOpen) return;
-    if (account.status === 'deletion-requested' && reason !== 'offline-too-long') {
+    const isDeletionRequested = account.status === 'deletion-requested';
+    if (reason === 'deleted' || (isDeletionRequested && reason !== 'offline-too-long')) {
       await this.eraseAccount(workspace);
     } else if (reason === 'deactivated') {
       await this.deactivate(workspace, account);

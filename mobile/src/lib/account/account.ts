@@ -27,5 +27,4 @@ export function hasOfflineAccessExpired(account: Account): boolean {
   return account.offlineMs > MAXIMUM_OFFLINE_MS;
 }
 
-export type SignOutReason =
-  'offline-too-long' | 'no-passcode' | 'token-invalid' | 'deactivated' | 'deleted';
+export type SignOutReason = 'offline-too-long' | 'token-invalid' | 'deactivated' | 'deleted';

@@ -15,7 +15,10 @@ export async function runTransfer(
 ): Promise<void> {
   throwIfCancelled(signal);
   const controller = new AbortController();
-  const abort = () => controller.abort();
+  const abort = () => {
+    clearTimeout(timer);
+    controller.abort();
+  };
   let timer = setTimeout(abort, STALL_TIMEOUT_MS);
   signal.addEventListener('abort', abort);
   try {

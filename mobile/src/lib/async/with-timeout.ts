@@ -2,22 +2,35 @@ import { AppError } from '@deckroam/domain';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
-/** Rejects with `timeout` after `timeoutMs`. The operation itself continues and can still commit. */
+interface TimeoutOptions {
+  timeoutMs?: number;
+  signal?: AbortSignal;
+}
+
+/**
+ * Rejects with `timeout` after `timeoutMs`, or with `cancelled` once `signal` is aborted. The
+ * operation itself continues and can still commit.
+ */
 export async function withTimeout<Result>(
   operation: Promise<Result>,
   operationName: string,
-  timeoutMs = REQUEST_TIMEOUT_MS,
+  { timeoutMs = REQUEST_TIMEOUT_MS, signal }: TimeoutOptions = {},
 ): Promise<Result> {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<never>((_, reject) => {
+  let cancel = () => {};
+  const interruption = new Promise<never>((_, reject) => {
+    cancel = () => reject(new AppError('cancelled', `the signal of ${operationName} is aborted`));
     timer = setTimeout(
       () => reject(new AppError('timeout', `${operationName} exceeded timeoutMs ${timeoutMs}`)),
       timeoutMs,
     );
   });
+  if (signal?.aborted) cancel();
+  signal?.addEventListener('abort', cancel);
   try {
-    return await Promise.race([operation, timeout]);
+    return await Promise.race([operation, interruption]);
   } finally {
     clearTimeout(timer);
+    signal?.removeEventListener('abort', cancel);
   }
 }

@@ -65,7 +65,10 @@ export class QueryCache {
       if (hasNewData && event.query.queryKey[0] !== UNPERSISTED_QUERY_SCOPE)
         this.save().catch(logFailure);
     });
-    this.context.signal.addEventListener('abort', unsubscribe);
+    this.context.signal.addEventListener('abort', () => {
+      unsubscribe();
+      this.stopQueries();
+    });
   }
 
   /** Refetches the visible queries that failed or were invalidated. */
@@ -79,5 +82,14 @@ export class QueryCache {
   async clear(): Promise<void> {
     this.client.clear();
     await this.save();
+  }
+
+  /** Clears the garbage collection timers, and keeps the data for a save that is under way. */
+  private stopQueries(): void {
+    for (const query of this.client.getQueryCache().getAll()) {
+      // With a finite `gcTime`, each screen that unmounts afterwards would start a timer.
+      query.setOptions({ ...query.options, gcTime: Infinity });
+      query.destroy();
+    }
   }
 }

@@ -1,5 +1,6 @@
 import {
   AppError,
+  assertUserActive,
   type CallableInput,
   type CallableName,
   type CallableOutput,
@@ -14,6 +15,7 @@ import {
 
 import { throwIfCancelled } from '@/lib/async/run-transfer';
 import { withTimeout } from '@/lib/async/with-timeout';
+import type { Profile } from '@/lib/user-context';
 import type { Backend, TokenClaims } from '@/services/backend';
 
 const PAGE_SIZE = 200;
@@ -26,6 +28,18 @@ export function isOutage(code: ErrorCode | null): boolean {
   return code === 'unavailable' || code === 'timeout';
 }
 
+/** The user's account is deactivated or deleted. */
+export function isAccountInactive(code: ErrorCode | null): boolean {
+  return code === 'account-deactivated' || code === 'account-deleted';
+}
+
+/** Changes to the user's account that a request reveals. */
+export interface UserBackendListener {
+  /** Called before a call that had a stale token is repeated. */
+  onTokenExchanged(profile: Profile): void;
+  onAccountInactive(): void;
+}
+
 /**
  * The backend as one user. Every request has a timeout, and none is sent or answered once
  * `signal` is aborted or another user has signed in.
@@ -35,6 +49,7 @@ export class UserBackend {
     private readonly backend: Backend,
     private readonly userId: string,
     private readonly signal: AbortSignal,
+    private readonly listener: UserBackendListener,
   ) {}
 
   async call<Name extends CallableName>(
@@ -46,7 +61,9 @@ export class UserBackend {
     try {
       return await sendCall();
     } catch (error) {
-      if (getErrorCode(error) !== 'stale-token') throw error;
+      const errorCode = getErrorCode(error);
+      if (isAccountInactive(errorCode)) this.listener.onAccountInactive();
+      if (errorCode !== 'stale-token') throw error;
       await this.exchangeToken();
       return sendCall();
     }
@@ -103,23 +120,22 @@ export class UserBackend {
       // The rules always allow this read, so the whole backend is refusing requests.
       throw new AppError('unavailable', `reading user ${this.userId} was denied`, { cause: error });
     });
-    if (!user?.active) {
-      throw new AppError('account-deactivated', `user ${this.userId} is inactive or deleted`);
-    }
+    if (!user) throw new AppError('account-deactivated', `user ${this.userId} does not exist`);
+    assertUserActive(user);
     if ((await this.getClaims()).role !== user.role) await this.exchangeToken();
     return user;
   }
 
   private async exchangeToken(): Promise<void> {
-    const { customToken } = await this.send('exchangeToken', () =>
+    const { customToken, ...profile } = await this.send('exchangeToken', () =>
       this.backend.call('exchangeToken', {}),
     );
     await this.send('signIn', () => this.backend.signIn(customToken));
+    this.listener.onTokenExchanged(profile);
   }
 
   private async getClaims(): Promise<TokenClaims> {
-    const claims = await withTimeout(this.backend.getClaims(), 'getClaims');
-    throwIfCancelled(this.signal);
+    const claims = await this.runRequest('getClaims', () => this.backend.getClaims());
     // Auth drops its stored user after any error answer at start-up, so this is not a refusal.
     if (!claims) throw new AppError('token-missing', `no token exists for userId ${this.userId}`);
     if (claims.userId !== this.userId) {
@@ -151,8 +167,18 @@ export class UserBackend {
     timeoutMs?: number,
   ): Promise<Result> {
     await this.getClaims();
-    const result = await withTimeout(request(), operationName, timeoutMs);
-    throwIfCancelled(this.signal);
+    return this.runRequest(operationName, request, timeoutMs);
+  }
+
+  private async runRequest<Result>(
+    operationName: string,
+    request: () => Promise<Result>,
+    timeoutMs?: number,
+  ): Promise<Result> {
+    const { signal } = this;
+    throwIfCancelled(signal);
+    const result = await withTimeout(request(), operationName, { timeoutMs, signal });
+    throwIfCancelled(signal);
     return result;
   }
 }

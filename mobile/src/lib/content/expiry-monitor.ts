@@ -63,7 +63,7 @@ export class ExpiryMonitor {
     const delaysMs = presentations.flatMap(({ expiresAt }) =>
       expiresAt !== null && expiresAt > time ? [expiresAt - time] : [],
     );
-    if (delaysMs.length === 0) return;
+    if (delaysMs.length === 0 || this.context.signal.aborted) return;
     this.timer = setTimeout(() => this.updateStatuses(), Math.min(...delaysMs, MAX_CHECK_DELAY_MS));
   }
 }

@@ -87,9 +87,8 @@ export class DeviceReporter {
   /** Call while the token is still valid. Never rejects: an unreported device expires by itself. */
   async reportSignOut(): Promise<void> {
     this.isSigningOut = true;
-    await withTimeout(this.requestReport(), 'reportSignOut', SIGN_OUT_REPORT_TIMEOUT_MS).catch(
-      logFailure,
-    );
+    const options = { timeoutMs: SIGN_OUT_REPORT_TIMEOUT_MS };
+    await withTimeout(this.requestReport(), 'reportSignOut', options).catch(logFailure);
   }
 
   private getPhoneTime(): number {

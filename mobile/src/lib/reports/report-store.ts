@@ -86,10 +86,11 @@ export class ReportStore {
   }
 
   /** Marks the reports as stale, and again when the server should have counted the Session. */
-  noteUploadedSession(): void {
+  invalidateReports(): void {
     const { client } = this.queryCache;
     void client.invalidateQueries({ queryKey: REPORTS_QUERY_KEY, refetchType: 'none' });
     clearTimeout(this.aggregationTimer);
+    if (this.context.signal.aborted) return;
     this.aggregationTimer = setTimeout(
       () => void client.invalidateQueries({ queryKey: REPORTS_QUERY_KEY }),
       AGGREGATION_DELAY_MS,

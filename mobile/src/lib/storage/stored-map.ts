@@ -39,6 +39,10 @@ export class StoredMap<Value> {
     return this.update(id, () => undefined);
   }
 
+  async clear(): Promise<void> {
+    for (const id of this.store.getState().keys()) await this.delete(id);
+  }
+
   /** Applies `change` after every earlier write. A result of undefined deletes the entry. */
   update(id: string, change: (current: Value | undefined) => Value | undefined): Promise<void> {
     return this.runExclusively(async () => {

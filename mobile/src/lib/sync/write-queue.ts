@@ -19,6 +19,7 @@ const ACCOUNT_ERROR_CODES: ErrorCode[] = [
   'unauthenticated',
   'token-missing',
   'account-deactivated',
+  'account-deleted',
   'cancelled',
 ];
 

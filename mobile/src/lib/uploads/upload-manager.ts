@@ -98,6 +98,12 @@ export class UploadManager {
     await this.runJobs();
   }
 
+  /** Deletes every job and file from the phone. The workspace must be closed. */
+  async deleteAll(): Promise<void> {
+    await this.jobs.clear();
+    await this.context.services.files.delete(this.context.getPath('uploads'));
+  }
+
   private async runWaitingJobs(): Promise<void> {
     const jobs = this.jobs.listValues().sort((first, second) => first.createdAt - second.createdAt);
     for (const { documentId } of jobs) {

@@ -26,6 +26,18 @@ test('signs in once the last digit is entered', async () => {
   expect(await screen.findByText('No presentations assigned yet')).toBeOnTheScreen();
 });
 
+test('tells a deactivated user why they cannot continue after entering their code', async () => {
+  const { device, rep } = createPhone();
+  device.server.updateRecord('users', rep.id, { active: false, deactivatedAt: Date.now() });
+  renderApp(device.startProcess());
+  await submitEmail(rep.email);
+
+  fireEvent.changeText(await screen.findByLabelText('Sign-in code'), SIGN_IN_CODE);
+
+  expect(await screen.findByText(/Your account has been deactivated/)).toBeOnTheScreen();
+  expect(screen.queryByRole('tab')).toBeNull();
+});
+
 test('shows an invalid address beside the field', async () => {
   renderApp(createPhone().device.startProcess());
 

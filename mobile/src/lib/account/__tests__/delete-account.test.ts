@@ -51,3 +51,28 @@ test('keeps the data when the token expires after a refused deletion', async () 
   expect(accountManager.store.getState().reason).toBe('token-invalid');
   expect(listStoredFiles()).not.toEqual([]);
 });
+
+async function deleteAccountOnOtherPhone() {
+  const app = await signInRep();
+  app.server.updateRecord('users', app.rep.id, { active: false, deletedAt: Date.now() });
+  return app;
+}
+
+test('erases the data of an account that was deleted on another phone', async () => {
+  const { device, rep, accountManager, workspace } = await deleteAccountOnOtherPhone();
+
+  await runSync(workspace);
+
+  expect(accountManager.store.getState().reason).toBe('deleted');
+  expect(listUserEntries(device, rep)).toEqual([]);
+});
+
+test('erases the data when a queued call is the first to learn of the deletion', async () => {
+  const { device, rep, workspace } = await deleteAccountOnOtherPhone();
+  const operation = { type: 'call', name: 'retryCrmLog', input: { sessionId: 'a' } };
+
+  await workspace.queue.add({ id: 'a', title: 'Retry', operation });
+  await runBackgroundWork();
+
+  expect(listUserEntries(device, rep)).toEqual([]);
+});

@@ -146,3 +146,54 @@ test('leaves the token of a user who signs in during the upload', async () => {
 
   expect(device.claims.userId).toBe(nextUser.id);
 });
+
+test('deletes the prepared Personalisations', async () => {
+  const { device, workspace, presentation, reconnect } = await deactivateOfflineRep();
+  const personalisation = workspace.personalisations.createBlank(presentation.id);
+  await workspace.personalisations.prepared.set(personalisation.id, personalisation);
+
+  await reconnect();
+
+  expect([...device.keyValueEntries].join()).not.toContain(personalisation.id);
+});
+
+test('deletes the unfinished uploads and their files', async () => {
+  const { device, workspace, reconnect } = await deactivateOfflineRep();
+  const file = device.addPickedFile('deck.pdf', 100);
+  await workspace.uploads.start({ file, title: 'Deck', folder: '' });
+  await runBackgroundWork();
+
+  await reconnect();
+
+  expect([...device.keyValueEntries.keys(), ...device.files.keys()].join()).not.toContain(
+    '/uploads/',
+  );
+});
+
+/** Also returns each status that the app had from the sign-in onwards. */
+async function signInAfterDeactivation() {
+  const app = await deactivateOfflineRep();
+  const { accountManager, rep } = app;
+  await accountManager.signOut();
+  await app.reconnect();
+  const statuses = new Set();
+  accountManager.store.subscribe(({ status }) => statuses.add(status));
+  await accountManager.requestCode(rep.email);
+  await accountManager.signIn(rep.email, SIGN_IN_CODE);
+  await runBackgroundWork();
+  return { ...app, statuses };
+}
+
+test('uploads the Session and deletes the downloads of a user who was signed out', async () => {
+  const { server, sessionId, listStoredFiles } = await signInAfterDeactivation();
+
+  expect(server.listRecords('sessions')).toMatchObject([{ id: sessionId }]);
+  expect(listStoredFiles()).toEqual([]);
+});
+
+test('never opens the workspace for a deactivated user who signs in', async () => {
+  const { statuses, device } = await signInAfterDeactivation();
+
+  expect([...statuses]).toEqual(['signed-out']);
+  expect(device.claims).toBeNull();
+});

@@ -98,3 +98,38 @@ test('resumes an open Session when the device has no passcode', async () => {
 
   expect(accountManager.store.getState().status).toBe('unlocked');
 });
+
+async function resumeSessionWithoutPasscode() {
+  const app = await lockWithoutPasscode();
+  startSession(app.workspace);
+  const closeSlides = app.workspace.recorder.open();
+  await app.accountManager.unlock();
+  return { ...app, closeSlides };
+}
+
+test('stays unlocked without a passcode until the resumed Session is saved', async () => {
+  const { accountManager, workspace, closeSlides } = await resumeSessionWithoutPasscode();
+
+  workspace.recorder.open();
+  closeSlides();
+  await workspace.recorder.finish();
+
+  expect(accountManager.store.getState().status).toBe('unlocked');
+});
+
+test('locks again without a passcode when the last screen of the Session closes', async () => {
+  const { accountManager, closeSlides } = await resumeSessionWithoutPasscode();
+
+  closeSlides();
+
+  expect(accountManager.store.getState().status).toBe('locked');
+});
+
+test('stays signed out when the screen of a resumed Session closes afterwards', async () => {
+  const { accountManager, closeSlides } = await resumeSessionWithoutPasscode();
+  await accountManager.signOut();
+
+  closeSlides();
+
+  expect(accountManager.store.getState().status).toBe('signed-out');
+});

@@ -47,11 +47,22 @@ describe('launch', () => {
     expect((await launchAndGetState(device)).status).toBe('unlocked');
   });
 
-  test('requires sign-in when the device has no passcode', async () => {
-    const { device } = await signInRep();
+  test('stays locked when the device has no passcode', async () => {
+    const { device, restart } = await signInRep();
     device.isLockEnrolled = false;
 
-    expect((await launchAndGetState(device)).reason).toBe('no-passcode');
+    const { accountManager } = await restart();
+
+    expect(accountManager.store.getState().status).toBe('locked');
+  });
+
+  test('learns of a deactivation when the device has no passcode', async () => {
+    const { device, server, rep, listStoredFiles } = await signInRep();
+    device.isLockEnrolled = false;
+    server.updateRecord('users', rep.id, { active: false });
+
+    expect((await launchAndGetState(device)).reason).toBe('deactivated');
+    expect(listStoredFiles()).toEqual([]);
   });
 
   test('reports data from a newer schema, and leaves it unchanged', async () => {
@@ -183,6 +194,28 @@ describe('revocation', () => {
 
     expect(accountManager.store.getState().reason).toBe('deactivated');
     expect(listStoredFiles()).toEqual([]);
+  });
+
+  test('follows a call that is refused between sync passes', async () => {
+    const { server, rep, workspace, accountManager } = await signInRep();
+    server.updateRecord('users', rep.id, { active: false });
+
+    workspace.context.backend.call('getMediaUrls', { requests: [] }).catch(() => {});
+    await runBackgroundWork();
+
+    expect(accountManager.store.getState().reason).toBe('deactivated');
+  });
+
+  test('does not repeat a refused call continuously during a Session', async () => {
+    const { server, rep, workspace, faults } = await signInRep();
+    workspace.recorder.open();
+    server.updateRecord('users', rep.id, { active: false });
+    const operation = { type: 'call', name: 'retryCrmLog', input: { sessionId: 'a' } };
+
+    await workspace.queue.add({ id: 'a', title: 'Retry', operation });
+    await runBackgroundWork();
+
+    expect(faults.countOperations('backend.call retryCrmLog')).toBe(2);
   });
 
   test('waits until the screen of a running Session closes', async () => {
