@@ -1,22 +1,17 @@
 import { createHash } from 'node:crypto';
 
 import { DAY_MS } from '@deckroam/domain';
-import type {
-  CollectionReference,
-  Firestore,
-  Query,
-  QueryDocumentSnapshot,
-} from 'firebase-admin/firestore';
+import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
-import type { FactByCollection, SourceCollection } from './facts';
+import type { Fact, SourceCollection } from './facts';
 
 /** A 30-day report reads 62 days of each shard. Changing this needs a rebuild. */
-const SHARD_COUNT = 8;
+const SHARD_COUNT = 4;
 
 /**
- * A page takes no new fact from this size. The other half of Firestore's 1 MiB is for concurrent
- * writers, which do not see each other. If they exceed it, the commit fails and its retry sees a
- * full page.
+ * A page takes no new fact once its facts have this size as JSON. The rest of Firestore's 1 MiB is
+ * for the blocks that pending facts replace, and for concurrent writers, which do not see each
+ * other. If they exceed it, the commit fails and its retry sees a full page.
  */
 export const FULL_PAGE_BYTES = 512 * 1024;
 
@@ -28,7 +23,7 @@ export interface PageGroup {
   utcDay: number;
 }
 
-/** A page has these fields, `sizeBytes`, and for each source collection JSON facts by record id. */
+/** A page has these fields, `sizeBytes` and those of `PageContent`. */
 export interface PageKey extends PageGroup {
   index: number;
 }
@@ -56,6 +51,11 @@ function getShard(userId: string): number {
   return createHash('sha256').update(userId).digest().readUInt32BE() % SHARD_COUNT;
 }
 
+/** Returns the shards that hold the facts of `userIds`. Null selects every user. */
+export function listShards(userIds: ReadonlySet<string> | null): number[] {
+  return [...(userIds ? new Set([...userIds].map(getShard)) : Array(SHARD_COUNT).keys())];
+}
+
 export function getPageGroup(orgId: string, userId: string, time: number): PageGroup {
   return { orgId, shard: getShard(userId), utcDay: Math.floor(time / DAY_MS) };
 }
@@ -68,46 +68,7 @@ export function getPageId(page: PageKey): string {
   return `${getGroupId(page)}_${page.index}`;
 }
 
-/** Firestore counts one more byte for each of the two strings. */
-export function measureFactBytes(recordId: string, json: string): number {
-  return Buffer.byteLength(recordId) + Buffer.byteLength(json) + 2;
-}
-
-export function queryShard(firestore: Firestore, orgId: string, shard: number): Query {
-  return getPages(firestore).where('orgId', '==', orgId).where('shard', '==', shard);
-}
-
-export function listFacts<Collection extends SourceCollection>(
-  page: QueryDocumentSnapshot,
-  collection: Collection,
-): [recordId: string, fact: FactByCollection[Collection]][] {
-  const facts: Record<string, string> = page.get(collection) ?? {};
-  return Object.entries(facts).map(([recordId, json]) => [recordId, JSON.parse(json)]);
-}
-
-interface PageSelection {
-  orgId: string;
-  /** Null selects every user. */
-  userIds: ReadonlySet<string> | null;
-  startTime: number;
-  /** Exclusive. */
-  endTime: number;
-}
-
-/** Streams the pages that can hold a selected fact, so that memory does not grow with the range. */
-export async function scanPages(
-  firestore: Firestore,
-  { orgId, userIds, startTime, endTime }: PageSelection,
-  visitPage: (page: QueryDocumentSnapshot) => void,
-): Promise<void> {
-  const shards = userIds ? new Set([...userIds].map(getShard)) : Array(SHARD_COUNT).keys();
-  await Promise.all(
-    [...shards].map(async (shard) => {
-      const pages = queryShard(firestore, orgId, shard)
-        .where('utcDay', '>=', Math.floor(startTime / DAY_MS))
-        .where('utcDay', '<', Math.ceil(endTime / DAY_MS))
-        .stream() as AsyncIterable<unknown> as AsyncIterable<QueryDocumentSnapshot>;
-      for await (const page of pages) visitPage(page);
-    }),
-  );
+/** Returns the size of a pending fact. Firestore counts one more byte for each string. */
+export function measureFactBytes(fact: Fact): number {
+  return Buffer.byteLength(fact.details.id) + Buffer.byteLength(JSON.stringify(fact)) + 2;
 }

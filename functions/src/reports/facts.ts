@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import {
+  calculateDurationMs,
   idSchema,
   type Outcome,
   outcomeSchema,
@@ -14,22 +15,33 @@ import { z } from 'zod';
 import { listPresentationIds, parseAnswers, parseSlideViews } from './record-content';
 
 /** What a Session contributes to a report. It holds no slide title and no answer value. */
-export type SessionFact = [
-  startedAt: number,
-  userId: string,
-  presentationId: string,
-  outcome: Outcome,
-  lastSlideHash: string,
-  views: [slideHash: string, ms: number][],
-  answers: [key: string, valueHash: string | null][],
-];
+export interface SessionFact {
+  /** All that the totals need. */
+  summary: {
+    time: number;
+    userId: string;
+    presentationId: string;
+    outcome: Outcome;
+    durationMs: number;
+  };
+  details: {
+    id: string;
+    lastSlideHash: string;
+    slideHashes: string[];
+    /** One for each of `slideHashes`. */
+    dwellsMs: number[];
+    answerKeys: string[];
+    /** One for each of `answerKeys`. Null for a blank value. */
+    valueHashes: (string | null)[];
+  };
+}
 
-export type SendFact = [
-  sentAt: number,
-  userId: string,
-  presentationIds: string[],
-  status: SentStatus,
-];
+export interface SendFact {
+  summary: { time: number; userId: string; presentationIds: string[]; status: SentStatus };
+  details: { id: string };
+}
+
+export type Fact = SessionFact | SendFact;
 
 export interface FactByCollection {
   sessions: SessionFact;
@@ -62,33 +74,40 @@ export function hashText(text: string): string {
   return createHash('sha256').update(text).digest('base64url').slice(0, 10);
 }
 
-function createSessionFact(data: DocumentData): SessionFact | null {
+function createSessionFact(id: string, data: DocumentData): SessionFact | null {
   const session = sessionFieldsSchema.safeParse(data).data;
   if (!session) return null;
-  return [
-    session.startedAt,
-    session.userId,
-    session.presentationId,
-    session.outcome,
-    hashText(session.lastSlideId),
-    [...parseSlideViews(data.slideViews)].map(([slideId, { ms }]) => [hashText(slideId), ms]),
-    [...parseAnswers(data.captures)].map(([key, value]) => [
-      key,
-      value.trim() === '' ? null : hashText(value),
-    ]),
-  ];
+  const { startedAt, userId, presentationId, outcome, lastSlideId } = session;
+  const slideViews = [...parseSlideViews(data.slideViews).values()];
+  const durationMs = calculateDurationMs({ slideViews });
+  const answers = parseAnswers(data.captures);
+  return {
+    summary: { time: startedAt, userId, presentationId, outcome, durationMs },
+    details: {
+      id,
+      lastSlideHash: hashText(lastSlideId),
+      slideHashes: slideViews.map(({ slideId }) => hashText(slideId)),
+      dwellsMs: slideViews.map(({ ms }) => ms),
+      answerKeys: [...answers.keys()],
+      valueHashes: [...answers.values()].map((value) => (value.trim() ? hashText(value) : null)),
+    },
+  };
 }
 
-function createSendFact(data: DocumentData): SendFact | null {
+function createSendFact(id: string, data: DocumentData): SendFact | null {
   const send = sendFieldsSchema.safeParse(data).data;
-  return send ? [send.sentAt, send.userId, listPresentationIds(data.items), send.status] : null;
+  if (!send) return null;
+  const { sentAt, userId, status } = send;
+  const presentationIds = listPresentationIds(data.items);
+  return { summary: { time: sentAt, userId, presentationIds, status }, details: { id } };
 }
 
 /** Returns null for a record that no report counts: deleted, unsent or invalid. */
 export function createFact(
   collection: SourceCollection,
+  id: string,
   data: DocumentData | undefined,
-): SessionFact | SendFact | null {
+): Fact | null {
   if (!data) return null;
-  return collection === 'sessions' ? createSessionFact(data) : createSendFact(data);
+  return collection === 'sessions' ? createSessionFact(id, data) : createSendFact(id, data);
 }

@@ -1,5 +1,6 @@
 import {
   calculateAverageDwellMs,
+  type DayRange,
   getPreviousRange,
   LIMITS,
   listDays,
@@ -10,13 +11,15 @@ import {
   type ReportTotals,
   type User,
 } from '@deckroam/domain';
+import type { Firestore } from 'firebase-admin/firestore';
 
-import { listFacts, scanPages } from './fact-pages';
 import { hashText } from './facts';
+import type { PageContent } from './page-content';
 import { parseSlideViews } from './record-content';
 import { getTimeBounds, type ReportScope, resolveScope } from './report-scope';
 import { ReportTally, type SlideTally } from './report-tally';
 import { readSampleField } from './sample-sessions';
+import { assertScanWithinLimit, scanPages } from './scan-pages';
 import type { ServerContext } from '../server-context';
 
 /** Returns the `limit` rows with the highest score. Ties are ordered by `getKey`. */
@@ -73,22 +76,32 @@ function describeSlides(
   });
 }
 
+/** Reads only the summaries of the pages that precede `range`. */
+async function tallyPages(
+  firestore: Firestore,
+  scope: ReportScope,
+  range: DayRange,
+): Promise<ReportTally> {
+  const { startTime: rangeStartTime, endTime } = getTimeBounds(range);
+  const { startTime } = getTimeBounds(getPreviousRange(range));
+  await assertScanWithinLimit(firestore, scope, { startTime, endTime });
+  const scans = [
+    { startTime: rangeStartTime, endTime, includesDetails: true },
+    { startTime, endTime: rangeStartTime, includesDetails: false },
+  ];
+  const tally = new ReportTally(scope, range);
+  const addPage = (content: PageContent) => tally.addPage(content);
+  await Promise.all(scans.map((scan) => scanPages(firestore, scope, scan, addPage)));
+  return tally;
+}
+
 export async function getReport(
   { firestore, getTime }: ServerContext,
   caller: User,
   { filter }: ParsedInput<'getReport'>,
 ): Promise<Report> {
   const scope = await resolveScope(firestore, caller, filter);
-  const tally = new ReportTally(scope, filter);
-  const bounds = getTimeBounds({ fromDay: getPreviousRange(filter).fromDay, toDay: filter.toDay });
-  await scanPages(
-    firestore,
-    { orgId: scope.orgId, userIds: scope.users.ids, ...bounds },
-    (page) => {
-      for (const [id, fact] of listFacts(page, 'sessions')) tally.addSession(id, fact);
-      for (const [, fact] of listFacts(page, 'emailSends')) tally.addSend(fact);
-    },
-  );
+  const tally = await tallyPages(firestore, scope, filter);
 
   const allSlides = tally.listSlides();
   const slideLimit = filter.presentationId ? LIMITS.slideCount : REPORT_LIMITS.slideCount;

@@ -7,8 +7,8 @@ import {
 } from '@deckroam/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { listFacts, scanPages } from './fact-pages';
-import { hashText } from './facts';
+import { hashText, type SessionFact } from './facts';
+import { readBlock } from './page-content';
 import { parseAnswers } from './record-content';
 import { getTimeBounds, matchesRecord, type ReportScope, resolveScope } from './report-scope';
 import {
@@ -17,6 +17,7 @@ import {
   type Sample,
   selectLatestSample,
 } from './sample-sessions';
+import { assertScanWithinLimit, scanPages } from './scan-pages';
 import type { ServerContext } from '../server-context';
 
 interface ValueTally {
@@ -31,14 +32,16 @@ async function tallyValues(
   { filter, key }: ParsedInput<'listAnswerValues'>,
 ): Promise<ValueTally[]> {
   const tallies = new Map<string, ValueTally>();
-  const selection = { orgId: scope.orgId, userIds: scope.users.ids, ...getTimeBounds(filter) };
-  await scanPages(firestore, selection, (page) => {
-    for (const [sessionId, fact] of listFacts(page, 'sessions')) {
-      const [startedAt, userId, presentationId, , , , answers] = fact;
-      const valueHash = new Map(answers).get(key);
+  const bounds = getTimeBounds(filter);
+  await assertScanWithinLimit(firestore, scope, bounds);
+  await scanPages(firestore, scope, { ...bounds, includesDetails: true }, (content) => {
+    const summaries = readBlock(content, 'sessions', 'summary');
+    for (const [index, details] of readBlock(content, 'sessions', 'details').entries()) {
+      const { time, userId, presentationId } = summaries[index] as SessionFact['summary'];
+      const valueHash = details.valueHashes[details.answerKeys.indexOf(key)];
       if (!valueHash || !matchesRecord(scope, userId, [presentationId])) continue;
-      if (!isDayInRange(scope.getDay(startedAt), filter)) continue;
-      const sample = { sessionId, startedAt };
+      if (!isDayInRange(scope.getDay(time), filter)) continue;
+      const sample = { sessionId: details.id, startedAt: time };
       const tally = tallies.get(valueHash) ?? { valueHash, sample, sessionCount: 0 };
       tally.sample = selectLatestSample(tally.sample, sample);
       tally.sessionCount++;

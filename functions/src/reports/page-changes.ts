@@ -7,13 +7,13 @@ import {
   getPages,
   type PageGroup,
   type PageKey,
-  queryShard,
 } from './fact-pages';
-import type { SourceCollection } from './facts';
+import type { Fact, SourceCollection } from './facts';
+import { compactPage } from './page-content';
 
 interface PageChange {
   page: PageKey;
-  facts: Record<string, string | FieldValue>;
+  pending: Record<string, string | null>;
   addedBytes: number;
 }
 
@@ -38,29 +38,37 @@ export class PageChanges {
     }
   }
 
-  /** The last call for a page and `recordId` decides the stored value. */
-  setFact(page: PageKey, recordId: string, value: string | FieldValue, addedBytes: number): void {
-    const change = this.changes.get(getPageId(page)) ?? { page, facts: {}, addedBytes: 0 };
-    change.facts[recordId] = value;
+  /** The last call for a page and `recordId` decides the stored value. Null deletes the fact. */
+  setFact(page: PageKey, recordId: string, fact: Fact | null, addedBytes: number): void {
+    const change = this.changes.get(getPageId(page)) ?? { page, pending: {}, addedBytes: 0 };
+    change.pending[recordId] = fact && JSON.stringify(fact);
     change.addedBytes += addedBytes;
     this.changes.set(getPageId(page), change);
   }
 
   write(transaction: Transaction): void {
-    for (const [pageId, { page, facts, addedBytes }] of this.changes) {
+    for (const [pageId, { page, pending, addedBytes }] of this.changes) {
       transaction.set(
         getPages(this.firestore).doc(pageId),
-        { ...page, [this.collection]: facts, sizeBytes: FieldValue.increment(addedBytes) },
+        { ...page, [this.collection]: { pending }, sizeBytes: FieldValue.increment(addedBytes) },
         { merge: true },
       );
     }
+  }
+
+  /** Call it after the transaction has committed. */
+  async compactPages(): Promise<void> {
+    const pages = getPages(this.firestore);
+    await Promise.all([...this.changes.keys()].map((pageId) => compactPage(pages.doc(pageId))));
   }
 
   /** Reads outside the transaction: a lock on a page would make all of its writers contend. */
   private async getStoredSizes(group: PageGroup): Promise<Map<number, number>> {
     const cachedSizes = this.storedSizes.get(getGroupId(group));
     if (cachedSizes) return cachedSizes;
-    const { docs } = await queryShard(this.firestore, group.orgId, group.shard)
+    const { docs } = await getPages(this.firestore)
+      .where('orgId', '==', group.orgId)
+      .where('shard', '==', group.shard)
       .where('utcDay', '==', group.utcDay)
       .select('index', 'sizeBytes')
       .get();

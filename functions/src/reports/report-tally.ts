@@ -1,6 +1,7 @@
 import { type DayRange, getPreviousRange, isDayInRange, type ReportTotals } from '@deckroam/domain';
 
 import type { SendFact, SessionFact } from './facts';
+import { type PageContent, readBlock } from './page-content';
 import { matchesRecord, type ReportScope } from './report-scope';
 import { type Sample, selectLatestSample } from './sample-sessions';
 
@@ -53,23 +54,42 @@ export class ReportTally {
     this.previousRange = getPreviousRange(range);
   }
 
-  addSession(sessionId: string, fact: SessionFact): void {
-    const [startedAt, userId, presentationId, outcome, lastSlideHash, views, answers] = fact;
+  /** `content` needs its Sessions' details only if it has Sessions in `range`. */
+  addPage(content: PageContent): void {
+    const details = readBlock(content, 'sessions', 'details');
+    readBlock(content, 'sessions', 'summary').forEach((summary, index) => {
+      this.addSession(summary, details[index]);
+    });
+    for (const summary of readBlock(content, 'emailSends', 'summary')) this.addSend(summary);
+  }
+
+  listSlides(): SlideTally[] {
+    return [...this.slides.values()].flatMap((slides) => [...slides.values()]);
+  }
+
+  private addSession(summary: SessionFact['summary'], details?: SessionFact['details']): void {
+    const { time, userId, presentationId, outcome, durationMs } = summary;
     if (!matchesRecord(this.scope, userId, [presentationId])) return;
-    const day = this.scope.getDay(startedAt);
-    const durationMs = views.reduce((total, [, ms]) => total + ms, 0);
+    const day = this.scope.getDay(time);
     for (const totals of this.listAffectedTotals(day, userId, [presentationId])) {
       totals.sessionCount++;
       totals.durationMs += durationMs;
       totals.outcomes[outcome]++;
     }
-    if (!isDayInRange(day, this.range)) return;
+    if (!details || !isDayInRange(day, this.range)) return;
 
     incrementCount(this.sessionCountsByDay, day);
-    for (const [key] of answers) incrementCount(this.sessionCountsByKey, key);
-    const sample = { sessionId, startedAt };
+    for (const key of details.answerKeys) incrementCount(this.sessionCountsByKey, key);
+    this.addSlideViews(summary, details);
+  }
+
+  private addSlideViews(
+    { time, presentationId }: SessionFact['summary'],
+    { id, slideHashes, dwellsMs, lastSlideHash }: SessionFact['details'],
+  ): void {
+    const sample = { sessionId: id, startedAt: time };
     const slides = getOrCreate(this.slides, presentationId, () => new Map<string, SlideTally>());
-    for (const [slideHash, ms] of views) {
+    slideHashes.forEach((slideHash, index) => {
       const slide = getOrCreate(slides, slideHash, () => ({
         presentationId,
         slideHash,
@@ -80,20 +100,16 @@ export class ReportTally {
       }));
       slide.sample = selectLatestSample(slide.sample, sample);
       slide.sessionCount++;
-      slide.totalMs += ms;
+      slide.totalMs += dwellsMs[index] as number;
       if (slideHash === lastSlideHash) slide.stopCount++;
-    }
+    });
   }
 
-  addSend([sentAt, userId, presentationIds, status]: SendFact): void {
+  private addSend({ time, userId, presentationIds, status }: SendFact['summary']): void {
     if (!matchesRecord(this.scope, userId, presentationIds)) return;
-    const day = this.scope.getDay(sentAt);
+    const day = this.scope.getDay(time);
     const selectedIds = presentationIds.filter((id) => this.scope.presentations.includes(id));
     for (const totals of this.listAffectedTotals(day, userId, selectedIds)) totals.emails[status]++;
-  }
-
-  listSlides(): SlideTally[] {
-    return [...this.slides.values()].flatMap((slides) => [...slides.values()]);
   }
 
   private listAffectedTotals(day: string, userId: string, presentationIds: string[]) {

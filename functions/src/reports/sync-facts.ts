@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { type DocumentData, FieldValue, type Firestore } from 'firebase-admin/firestore';
+import type { DocumentData, Firestore } from 'firebase-admin/firestore';
 
 import {
   type FactLocation,
@@ -21,21 +21,20 @@ export async function replaceFact(
   oldLocation?: FactLocation,
 ): Promise<FactLocation | null> {
   if (oldLocation) {
-    changes.setFact(oldLocation.page, record.id, FieldValue.delete(), -oldLocation.sizeBytes);
+    changes.setFact(oldLocation.page, record.id, null, -oldLocation.sizeBytes);
   }
-  const fact = createFact(collection, record.data);
+  const fact = createFact(collection, record.id, record.data);
   if (!record.data || !fact) return null;
 
-  const [time, userId] = fact;
+  const { time, userId } = fact.summary;
   const group = getPageGroup(record.data.orgId, userId, time);
-  const json = JSON.stringify(fact);
-  const sizeBytes = measureFactBytes(record.id, json);
+  const sizeBytes = measureFactBytes(fact);
   const fitsOldLocation =
     oldLocation &&
     getGroupId(oldLocation.page) === getGroupId(group) &&
     sizeBytes <= oldLocation.sizeBytes;
   const page = fitsOldLocation ? oldLocation.page : await changes.findOpenPage(group);
-  changes.setFact(page, record.id, json, sizeBytes);
+  changes.setFact(page, record.id, fact, sizeBytes);
   return { page, sizeBytes };
 }
 
@@ -43,14 +42,14 @@ export async function replaceFact(
  * Makes the stored facts of `recordIds` match the records as they are now. The transaction locks
  * each record and its location but reads no page, so only calls for the same record contend.
  */
-export function syncFacts(
+export async function syncFacts(
   firestore: Firestore,
   collection: SourceCollection,
   recordIds: string[],
 ): Promise<void> {
   const recordReferences = recordIds.map((id) => firestore.collection(collection).doc(id));
   const locationReferences = recordIds.map((id) => getLocationReference(firestore, collection, id));
-  return firestore.runTransaction(async (transaction) => {
+  const committedChanges = await firestore.runTransaction(async (transaction) => {
     const records = await transaction.getAll(...recordReferences);
     const oldLocations = await transaction.getAll(...locationReferences);
     const changes = new PageChanges(firestore, collection);
@@ -63,7 +62,9 @@ export function syncFacts(
       else if (oldLocation) transaction.delete(reference);
     }
     changes.write(transaction);
+    return changes;
   });
+  await committedChanges.compactPages();
 }
 
 /** Handles a write trigger. `before` and `after` decide only whether the write affects reports. */
@@ -73,6 +74,7 @@ export async function aggregateRecord(
   recordId: string,
   { before, after }: { before?: DocumentData; after?: DocumentData },
 ): Promise<void> {
-  if (isDeepStrictEqual(createFact(collection, before), createFact(collection, after))) return;
+  const [oldFact, newFact] = [before, after].map((data) => createFact(collection, recordId, data));
+  if (isDeepStrictEqual(oldFact, newFact)) return;
   await syncFacts(firestore, collection, [recordId]);
 }

@@ -3,7 +3,9 @@ import { beforeEach, expect, test } from 'vitest';
 import { createErasureScenario } from '../../../test-support/erasure-scenario';
 import { createSession } from '../../../test-support/session-builder';
 import { createTestServer, matchFailure } from '../../../test-support/test-server';
+import { getPages } from '../../reports/fact-pages';
 import { hashText } from '../../reports/facts';
+import { readBlock } from '../../reports/page-content';
 import { syncFacts } from '../../reports/sync-facts';
 import { recordViewerEvents } from '../../share/tracking/record-viewer-events';
 import { JOB_PAGE_SIZE } from '../run-erasure-job';
@@ -58,11 +60,16 @@ test('leaves no personal value in any document', async () => {
 test('removes the hash of an answer from the report aggregates', async () => {
   const { aggregate } = await addLinkedRecords();
   const answerHash = hashText(`Answer ${scenario.marker}`);
-  expect(await scenario.findCollectionsWith(answerHash)).toHaveLength(1);
+  const listCompactedHashes = async () =>
+    (await getPages(scenario.context.firestore).get()).docs
+      .flatMap((page) => readBlock(page.data(), 'sessions', 'details'))
+      .flatMap(({ valueHashes }) => valueHashes);
+  expect(await listCompactedHashes()).toContain(answerHash);
 
   await scenario.eraseAddress();
   await aggregate();
 
+  expect(await listCompactedHashes()).not.toContain(answerHash);
   expect(await scenario.findCollectionsWith(answerHash)).toEqual([]);
 });
 

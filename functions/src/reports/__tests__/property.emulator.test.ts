@@ -134,7 +134,7 @@ function normaliseReport({ generatedAt, days, ...report }) {
   return { days, ...Object.fromEntries(fields) };
 }
 
-test.each(TRANSITIONS)(
+test.concurrent.each(TRANSITIONS)(
   'reports equal a direct calculation under repeated and unordered triggers in $timeZone',
   async ({ timeZone, day }) => {
     const property = fc.asyncProperty(
@@ -154,7 +154,7 @@ test.each(TRANSITIONS)(
           tag: item.tag,
         }));
 
-        for (const filter of [{ fromDay: day, toDay: shiftDay(day, 2) }, ...filters]) {
+        const assertReport = async (filter) => {
           const report = reportSchema.parse(await fixture.getReport(filter));
           const input = { filter, key: 'budget' };
           const { values } = await fixture.call(fixture.manager, 'listAnswerValues', input);
@@ -165,7 +165,10 @@ test.each(TRANSITIONS)(
           expect(new Set(values)).toEqual(
             new Set(calculateDirectAnswerValues(records, filter, 'budget')),
           );
-        }
+        };
+        await Promise.all(
+          [{ fromDay: day, toDay: shiftDay(day, 2) }, ...filters].map(assertReport),
+        );
       },
     );
 
