@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import type { User } from '@deckroam/domain';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, getMockContext, renderRouter, screen } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -13,6 +13,10 @@ import type { FakeDevice } from './fake-device';
 import { killApp, signInAs, syncWorkspace } from './test-app';
 
 const ROUTES_DIRECTORY = path.join(__dirname, '../src/app');
+
+// Loads the app before the first test, whose timeout a cold transform cache would otherwise use up.
+const routeContext = getMockContext(ROUTES_DIRECTORY);
+for (const routePath of routeContext.keys()) routeContext(routePath);
 
 /** Renders the whole app, with real timers. */
 export function renderApp(services: Services, initialUrl = '/') {

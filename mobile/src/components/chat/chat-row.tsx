@@ -1,5 +1,6 @@
 import { collapseWhitespace, LIMITS, truncateText } from '@deckroam/domain';
-import { format, isSameDay } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
 import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/components/ui/app-pressable';

@@ -1,4 +1,6 @@
-import { endOfMonth, endOfQuarter, endOfYear } from 'date-fns';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { endOfQuarter } from 'date-fns/endOfQuarter';
+import { endOfYear } from 'date-fns/endOfYear';
 import { useState } from 'react';
 
 import { AppText } from '@/components/ui/app-text';

@@ -1,4 +1,4 @@
-import { endOfDay } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
 import { useState } from 'react';
 
 import { OptionPicker } from '@/components/reports/option-sheet';

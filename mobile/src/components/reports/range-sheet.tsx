@@ -1,5 +1,5 @@
 import { countDays, type DayRange, REPORT_LIMITS } from '@deckroam/domain';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,5 +1,6 @@
 import { calculateAverageDwellMs, type Report, type ReportGroup } from '@deckroam/domain';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 

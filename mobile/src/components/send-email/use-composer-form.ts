@@ -1,6 +1,6 @@
 import { type Client, DEFAULT_LINK_LIFETIME_DAYS, UNKNOWN_CLIENT } from '@deckroam/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { type Control, useFieldArray, useForm, useFormState, useWatch } from 'react-hook-form';
 
 import type { ChosenClient } from '@/components/personalise/client-picker';
@@ -65,7 +65,7 @@ export function useComposerForm(draft: ComposerDraft) {
   }, [subject, body, isSubmitted, getValues, setValue]);
 
   // The answers are the draft's client's, so each other recipient starts without them.
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (isDraftRecipient(draft.client, client, recipientText)) return;
     for (const index of getValues('items').keys())
       setValue(`items.${index}.includesCaptures`, false);

@@ -1,4 +1,5 @@
-import { isSameDay, minutesToMilliseconds } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import type { ChatMessage } from './outbox';
 

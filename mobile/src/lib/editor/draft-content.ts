@@ -10,7 +10,7 @@ import {
   type PageDraftSlide,
   truncateText,
 } from '@deckroam/domain';
-import { endOfDay } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
 
 export const tagSchema = createTextSchema(LIMITS.tagLength).min(1, 'Enter a tag.');
 

@@ -1,14 +1,12 @@
 import type { DayRange } from '@deckroam/domain';
-import {
-  endOfMonth,
-  format,
-  isSameYear,
-  parseISO,
-  startOfMonth,
-  startOfQuarter,
-  subDays,
-  subMonths,
-} from 'date-fns';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfQuarter } from 'date-fns/startOfQuarter';
+import { subDays } from 'date-fns/subDays';
+import { subMonths } from 'date-fns/subMonths';
 
 /** Each takes the organisation's current day, as a local date. */
 export const RANGE_PRESETS = {

@@ -1,5 +1,6 @@
 import type { AuditEvent, AuditTarget } from '@deckroam/domain';
-import { format, isSameDay } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
 import { StyleSheet, View } from 'react-native';
 
 import { navigateBack } from '@/components/navigation/navigate-back';
