@@ -110,7 +110,7 @@ test('reloads an open report once an uploaded meeting can have been counted', as
   );
   vi.useFakeTimers();
 
-  workspace.reports.noteUploadedSession();
+  workspace.reports.invalidateReports();
   server.setRecord('sessions', createSession(manager));
   await vi.advanceTimersByTimeAsync(AGGREGATION_DELAY_MS);
 
