@@ -85,7 +85,8 @@ test('saves at once on going to the background', async () => {
 
   await act(async () => device.setForeground(false));
 
-  expect(screen.getByText('Saved')).toBeOnTheScreen();
+  // The app switcher's cover hides the screen.
+  expect(screen.getByText('Saved', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test('discards a new draft that is left empty', async () => {
