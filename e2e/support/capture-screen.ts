@@ -20,6 +20,8 @@ const SIZES = {
 const WEB_ARTEFACTS = [
   // iOS and Android announce a selected button, and React Native has no aria-pressed.
   /^aria-allowed-attr:.*not allowed: aria-selected="\w+" <button/s,
+  // A native scroll view needs no focusable child: screen readers and keyboards scroll it.
+  /^scrollable-region-focusable:.*<div class="css-/s,
 ];
 
 /** Whether `SCREENSHOT_VARIANTS`, such as `small,tablet,light`, has this size or colour scheme. */

@@ -57,14 +57,16 @@ export function OutcomeRow({ name, totals, onPress }: OutcomeRowProps) {
         <AppText variant="caption" color="textMuted" style={styles.details}>
           {details}
         </AppText>
-        {segments.map(({ label, count, icon, tone }) => (
-          <View key={label} style={styles.count}>
-            <Icon name={icon} size={14} color={tones[tone].color} />
-            <AppText variant="caption" color="textMuted" isTabular>
-              {formatTotal(count)}
-            </AppText>
-          </View>
-        ))}
+        <View style={styles.line}>
+          {segments.map(({ label, count, icon, tone }) => (
+            <View key={label} style={styles.count}>
+              <Icon name={icon} size={14} color={tones[tone].color} />
+              <AppText variant="caption" color="textMuted" isTabular>
+                {formatTotal(count)}
+              </AppText>
+            </View>
+          ))}
+        </View>
       </View>
     </AppPressable>
   );
@@ -77,7 +79,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   line: { flexDirection: 'row', columnGap: spacing.sm },
-  wrapped: { flexWrap: 'wrap' },
+  wrapped: { flexWrap: 'wrap', rowGap: spacing.xxs },
   fill: { flex: 1 },
   details: { flexGrow: 1 },
   count: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
