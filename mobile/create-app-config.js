@@ -1,3 +1,5 @@
+const { privacyManifest } = require('./privacy-manifest');
+
 const APPLICATION_ID = 'com.deckroam.app';
 const FACE_ID_PERMISSION = 'Deckroam uses Face ID to unlock your presentations.';
 const CONTACTS_PERMISSION =
@@ -23,6 +25,7 @@ function createAppConfig(appDirectory) {
       bundleIdentifier: APPLICATION_ID,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
+      privacyManifests: privacyManifest,
     },
     android: {
       package: APPLICATION_ID,
@@ -39,10 +42,21 @@ function createAppConfig(appDirectory) {
         'android.permission.WRITE_CONTACTS',
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+        'android.permission.ACCESS_WIFI_STATE',
+        'android.permission.WAKE_LOCK',
       ],
     },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
+      [
+        'expo-build-properties',
+        {
+          // An app built with the iOS 27 SDK stops at launch without the scene lifecycle.
+          ios: { enableSceneSupport: true },
+          // react-native-pdf's PDFium and React Native each ship this library, and an APK holds one.
+          android: { packagingOptions: { pickFirst: ['**/libc++_shared.so'] } },
+        },
+      ],
       ['expo-contacts', { contactsPermission: CONTACTS_PERMISSION }],
       ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
       // Its backup rules also cover device-to-device transfer, which allowBackup does not.
@@ -58,8 +72,8 @@ function createAppConfig(appDirectory) {
         },
       ],
       [`${appDirectory}/plugins/with-async-storage-size`, { sizeMegabytes: 100 }],
+      `${appDirectory}/plugins/with-backup-exclusion`,
       `${appDirectory}/plugins/with-hidden-recents-preview`,
-      `${appDirectory}/plugins/with-pdf-packaging`,
     ],
     experiments: { reactCompiler: true },
   };

@@ -72,7 +72,7 @@ export function ActionSheet({ label, actions, isVisible, onClose }: ActionSheetP
       onClose={onClose}
       onClosed={runChosenAction}
     >
-      <ScrollView contentContainerStyle={styles.list}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
         {actions.map((action) => (
           <ActionRow key={action.label} {...action} onPress={() => chooseAction(action)} />
         ))}

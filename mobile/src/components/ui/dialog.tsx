@@ -29,7 +29,7 @@ export function Dialog({
 }: DialogProps) {
   return (
     <ModalFrame kind="dialog" label={title} {...modalProps}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <AppText role="heading" variant="title">
           {title}
         </AppText>

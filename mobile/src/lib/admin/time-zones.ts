@@ -1,4 +1,4 @@
-import { foldText } from '@deckroam/domain';
+import { foldText, timeZoneSchema } from '@deckroam/domain';
 import { type RawTimeZone, rawTimeZones } from '@vvo/tzdb';
 
 export interface TimeZoneOption {
@@ -38,11 +38,16 @@ function createOption(id: string, zone: RawTimeZone): TimeZoneOption {
   };
 }
 
+function findZone(id: string): RawTimeZone | undefined {
+  return (
+    rawTimeZones.find(({ name }) => name === id) ??
+    rawTimeZones.find(({ group }) => group.includes(id))
+  );
+}
+
 /** Also describes an alias, such as `Asia/Calcutta`, which phones still report. */
 export function getTimeZoneOption(id: string): TimeZoneOption {
-  const zone =
-    rawTimeZones.find(({ name }) => name === id) ??
-    rawTimeZones.find(({ group }) => group.includes(id));
+  const zone = findZone(id);
   if (zone) return createOption(id, zone);
   return id === UTC_OPTION.id
     ? UTC_OPTION
@@ -55,6 +60,15 @@ export function listTimeZones(pinnedIds: string[]): TimeZoneOption[] {
     .filter(({ id }) => !pinnedIds.includes(id))
     .sort((first, second) => (first.title < second.title ? -1 : 1));
   return [...[...new Set(pinnedIds)].map(getTimeZoneOption), ...others];
+}
+
+/**
+ * Returns `id`, or an equivalent zone if this phone's `Intl` rejects it. Hermes uses the system's
+ * time zone data, which on an older phone has `Europe/Kiev` but not `Europe/Kyiv`.
+ */
+export function findSupportedTimeZone(id: string): string {
+  const candidateIds = [id, ...(findZone(id)?.group ?? [])];
+  return candidateIds.find((candidateId) => timeZoneSchema.safeParse(candidateId).success) ?? id;
 }
 
 export function getDeviceTimeZone(): string {

@@ -1,13 +1,16 @@
 import { createDayFormatter, type ReportEmail, type ReportSession } from '@deckroam/domain';
 
+import { findSupportedTimeZone } from '@/lib/admin/time-zones';
+
 import { createAnswerCell, type CsvRow } from './csv';
 import { getRepName } from './figures';
 
 /** Returns a formatter to `yyyy-MM-dd HH:mm`, which a spreadsheet reads as a date in any locale. */
 export function createTimeFormatter(timeZone: string): (time: number) => string {
-  const formatDay = createDayFormatter(timeZone);
+  const supportedTimeZone = findSupportedTimeZone(timeZone);
+  const formatDay = createDayFormatter(supportedTimeZone);
   const clockFormat = new Intl.DateTimeFormat('en-GB', {
-    timeZone,
+    timeZone: supportedTimeZone,
     hour: '2-digit',
     minute: '2-digit',
     hour12: false,

@@ -7,6 +7,7 @@ import {
 import { hashKey, infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
+import { findSupportedTimeZone } from '@/lib/admin/time-zones';
 import { logFailure } from '@/lib/async/log-failure';
 import { type QueryCache, UNPERSISTED_QUERY_SCOPE } from '@/lib/backend/query-cache';
 import { createFileTextStorage } from '@/lib/storage/file-text-storage';
@@ -99,7 +100,8 @@ export class ReportStore {
 
   /** Returns the current day in the organisation's time zone. */
   getToday(): string {
-    const formatDay = createDayFormatter(this.context.profile.getState().organisation.timeZone);
+    const { timeZone } = this.context.profile.getState().organisation;
+    const formatDay = createDayFormatter(findSupportedTimeZone(timeZone));
     return formatDay(this.context.services.clock.getTime());
   }
 
