@@ -7,7 +7,7 @@ import {
 } from '@deckroam/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { hashText, type SessionFact } from './facts';
+import { hashText } from './facts';
 import { readBlock } from './page-content';
 import { parseAnswers } from './record-content';
 import { getTimeBounds, matchesRecord, type ReportScope, resolveScope } from './report-scope';
@@ -35,13 +35,14 @@ async function tallyValues(
   const bounds = getTimeBounds(filter);
   await assertScanWithinLimit(firestore, scope, bounds);
   await scanPages(firestore, scope, { ...bounds, includesDetails: true }, (content) => {
-    const summaries = readBlock(content, 'sessions', 'summary');
-    for (const [index, details] of readBlock(content, 'sessions', 'details').entries()) {
-      const { time, userId, presentationId } = summaries[index] as SessionFact['summary'];
-      const valueHash = details.valueHashes[details.answerKeys.indexOf(key)];
-      if (!valueHash || !matchesRecord(scope, userId, [presentationId])) continue;
-      if (!isDayInRange(scope.getDay(time), filter)) continue;
-      const sample = { sessionId: details.id, startedAt: time };
+    const { rowCount, columns } = readBlock(content, 'sessions', 'summary');
+    const details = readBlock(content, 'sessions', 'details').columns;
+    for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
+      const valueHash = details.valueHashes(rowIndex)[details.answerKeys(rowIndex).indexOf(key)];
+      const presentationIds = [columns.presentationId(rowIndex)];
+      if (!valueHash || !matchesRecord(scope, columns.userId(rowIndex), presentationIds)) continue;
+      const sample = { sessionId: details.id(rowIndex), startedAt: columns.time(rowIndex) };
+      if (!isDayInRange(scope.getDay(sample.startedAt), filter)) continue;
       const tally = tallies.get(valueHash) ?? { valueHash, sample, sessionCount: 0 };
       tally.sample = selectLatestSample(tally.sample, sample);
       tally.sessionCount++;

@@ -1,6 +1,6 @@
 import { type DocumentData, type DocumentReference, GrpcStatus } from 'firebase-admin/firestore';
 
-import { decodeBlock, encodeBlock } from './column-block';
+import { type Block, decodeBlock, encodeBlock, listRows } from './column-block';
 import {
   type Fact,
   type FactByCollection,
@@ -22,21 +22,22 @@ export function hasPendingFacts(content: PageContent): boolean {
   return SOURCE_COLLECTIONS.some((collection) => content[collection]?.pending);
 }
 
-/** Ignores pending facts. Returns no rows for a block that the query did not select. */
-export function readBlock<Collection extends SourceCollection, Block extends keyof Fact>(
+const EMPTY_BLOCK = encodeBlock([]);
+
+/** Ignores pending facts. A block that the query did not select has no rows. */
+export function readBlock<Collection extends SourceCollection, Name extends keyof Fact>(
   content: PageContent,
   collection: Collection,
-  blockName: Block,
-) {
-  const block = content[collection]?.[blockName];
-  return (block ? decodeBlock(block) : []) as FactByCollection[Collection][Block][];
+  blockName: Name,
+): Block<FactByCollection[Collection][Name]> {
+  return decodeBlock(content[collection]?.[blockName] ?? EMPTY_BLOCK);
 }
 
 /** Returns the facts of the blocks with the pending changes applied. */
 export function listFacts(content: PageContent, collection: SourceCollection): Fact[] {
-  const summaries = readBlock(content, collection, 'summary');
+  const summaries = listRows<Fact['summary']>(readBlock(content, collection, 'summary'));
   const facts = new Map(
-    readBlock(content, collection, 'details').map((details, index) => [
+    listRows<Fact['details']>(readBlock(content, collection, 'details')).map((details, index) => [
       details.id,
       { summary: summaries[index], details } as Fact,
     ]),

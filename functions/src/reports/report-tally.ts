@@ -1,5 +1,6 @@
 import { type DayRange, getPreviousRange, isDayInRange, type ReportTotals } from '@deckroam/domain';
 
+import type { Block } from './column-block';
 import type { SendFact, SessionFact } from './facts';
 import { type PageContent, readBlock } from './page-content';
 import { matchesRecord, type ReportScope } from './report-scope';
@@ -56,38 +57,57 @@ export class ReportTally {
 
   /** `content` needs its Sessions' details only if it has Sessions in `range`. */
   addPage(content: PageContent): void {
-    const details = readBlock(content, 'sessions', 'details');
-    readBlock(content, 'sessions', 'summary').forEach((summary, index) => {
-      this.addSession(summary, details[index]);
-    });
-    for (const summary of readBlock(content, 'emailSends', 'summary')) this.addSend(summary);
+    this.addSessions(
+      readBlock(content, 'sessions', 'summary'),
+      readBlock(content, 'sessions', 'details'),
+    );
+    this.addSends(readBlock(content, 'emailSends', 'summary'));
   }
 
   listSlides(): SlideTally[] {
     return [...this.slides.values()].flatMap((slides) => [...slides.values()]);
   }
 
-  private addSession(summary: SessionFact['summary'], details?: SessionFact['details']): void {
-    const { time, userId, presentationId, outcome, durationMs } = summary;
-    if (!matchesRecord(this.scope, userId, [presentationId])) return;
-    const day = this.scope.getDay(time);
-    for (const totals of this.listAffectedTotals(day, userId, [presentationId])) {
-      totals.sessionCount++;
-      totals.durationMs += durationMs;
-      totals.outcomes[outcome]++;
-    }
-    if (!details || !isDayInRange(day, this.range)) return;
+  private addSessions(
+    { rowCount, columns }: Block<SessionFact['summary']>,
+    { columns: details }: Block<SessionFact['details']>,
+  ): void {
+    for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
+      const userId = columns.userId(rowIndex);
+      const presentationId = columns.presentationId(rowIndex);
+      if (!matchesRecord(this.scope, userId, [presentationId])) continue;
+      const startedAt = columns.time(rowIndex);
+      const day = this.scope.getDay(startedAt);
+      for (const totals of this.listAffectedTotals(day, userId, [presentationId])) {
+        totals.sessionCount++;
+        totals.durationMs += columns.durationMs(rowIndex);
+        totals.outcomes[columns.outcome(rowIndex)]++;
+      }
+      if (!isDayInRange(day, this.range)) continue;
 
-    incrementCount(this.sessionCountsByDay, day);
-    for (const key of details.answerKeys) incrementCount(this.sessionCountsByKey, key);
-    this.addSlideViews(summary, details);
+      incrementCount(this.sessionCountsByDay, day);
+      for (const key of details.answerKeys(rowIndex)) incrementCount(this.sessionCountsByKey, key);
+      this.addSlideViews(
+        presentationId,
+        { sessionId: details.id(rowIndex), startedAt },
+        {
+          slideHashes: details.slideHashes(rowIndex),
+          dwellsMs: details.dwellsMs(rowIndex),
+          lastSlideHash: details.lastSlideHash(rowIndex),
+        },
+      );
+    }
   }
 
   private addSlideViews(
-    { time, presentationId }: SessionFact['summary'],
-    { id, slideHashes, dwellsMs, lastSlideHash }: SessionFact['details'],
+    presentationId: string,
+    sample: Sample,
+    {
+      slideHashes,
+      dwellsMs,
+      lastSlideHash,
+    }: Pick<SessionFact['details'], 'slideHashes' | 'dwellsMs' | 'lastSlideHash'>,
   ): void {
-    const sample = { sessionId: id, startedAt: time };
     const slides = getOrCreate(this.slides, presentationId, () => new Map<string, SlideTally>());
     slideHashes.forEach((slideHash, index) => {
       const slide = getOrCreate(slides, slideHash, () => ({
@@ -105,11 +125,17 @@ export class ReportTally {
     });
   }
 
-  private addSend({ time, userId, presentationIds, status }: SendFact['summary']): void {
-    if (!matchesRecord(this.scope, userId, presentationIds)) return;
-    const day = this.scope.getDay(time);
-    const selectedIds = presentationIds.filter((id) => this.scope.presentations.includes(id));
-    for (const totals of this.listAffectedTotals(day, userId, selectedIds)) totals.emails[status]++;
+  private addSends({ rowCount, columns }: Block<SendFact['summary']>): void {
+    for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
+      const userId = columns.userId(rowIndex);
+      const presentationIds = columns.presentationIds(rowIndex);
+      if (!matchesRecord(this.scope, userId, presentationIds)) continue;
+      const day = this.scope.getDay(columns.time(rowIndex));
+      const selectedIds = presentationIds.filter((id) => this.scope.presentations.includes(id));
+      for (const totals of this.listAffectedTotals(day, userId, selectedIds)) {
+        totals.emails[columns.status(rowIndex)]++;
+      }
+    }
   }
 
   private listAffectedTotals(day: string, userId: string, presentationIds: string[]) {

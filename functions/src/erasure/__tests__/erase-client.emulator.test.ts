@@ -3,6 +3,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { createErasureScenario } from '../../../test-support/erasure-scenario';
 import { createSession } from '../../../test-support/session-builder';
 import { createTestServer, matchFailure } from '../../../test-support/test-server';
+import { listRows } from '../../reports/column-block';
 import { getPages } from '../../reports/fact-pages';
 import { hashText } from '../../reports/facts';
 import { readBlock } from '../../reports/page-content';
@@ -62,7 +63,7 @@ test('removes the hash of an answer from the report aggregates', async () => {
   const answerHash = hashText(`Answer ${scenario.marker}`);
   const listCompactedHashes = async () =>
     (await getPages(scenario.context.firestore).get()).docs
-      .flatMap((page) => readBlock(page.data(), 'sessions', 'details'))
+      .flatMap((page) => listRows(readBlock(page.data(), 'sessions', 'details')))
       .flatMap(({ valueHashes }) => valueHashes);
   expect(await listCompactedHashes()).toContain(answerHash);
 
