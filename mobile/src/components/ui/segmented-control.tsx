@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     ...getCornerStyle('card'),
     flexDirection: 'row',
     flexWrap: 'wrap',
-    maxWidth: sizes.maxFloatingWidth,
+    maxWidth: sizes.maxContentWidth,
   },
   target: { flexGrow: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   equalWidth: { flexBasis: 0 },
