@@ -3,6 +3,7 @@ import type { ModalProps } from '@/components/ui/modal-frame';
 import { useAccountManager } from '@/hooks/use-access';
 import { useUnsentCount } from '@/hooks/use-unsent-count';
 import { formatCount } from '@/lib/format';
+import { showErrorToast } from '@/store/show-error-toast';
 
 export function SignOutDialog(modalProps: ModalProps) {
   const accountManager = useAccountManager();
@@ -15,7 +16,7 @@ export function SignOutDialog(modalProps: ModalProps) {
       message={`${unsentCount > 0 ? warning : ''}You’ll need a connection to sign back in.`}
       confirmLabel="Sign out"
       isDestructive
-      onConfirm={() => void accountManager.signOut()}
+      onConfirm={() => void accountManager.signOut().catch(showErrorToast)}
       {...modalProps}
     />
   );

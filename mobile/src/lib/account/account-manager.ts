@@ -97,11 +97,17 @@ export class AccountManager {
     return account.status;
   }
 
-  /** Keeps the user's queue and running Session for their next sign-in. */
+  /**
+   * Keeps the user's queue and running Session for their next sign-in. Without a `reason`, rejects
+   * and stays signed in when storage fails, because the next launch would restore the account.
+   */
   async signOut(reason: SignOutReason | null = null): Promise<void> {
     const lastEmail = reason ? (this.account.get()?.user.email ?? '') : '';
     const state = this.store.getState();
-    if (!reason && 'workspace' in state) await state.workspace.deviceReporter.reportSignOut();
+    if (!reason && 'workspace' in state) {
+      await this.clearStoredAccount();
+      await state.workspace.deviceReporter.reportSignOut();
+    }
     this.close();
     await this.removeAccount();
     this.showSignIn(reason, lastEmail);
@@ -148,6 +154,16 @@ export class AccountManager {
     if (account) await this.account.set({ ...account, status });
   }
 
+  private async clearStoredAccount(): Promise<void> {
+    const account = this.account.get();
+    try {
+      await this.account.set(null);
+    } catch (error) {
+      await this.account.set(account).catch(logFailure);
+      throw error;
+    }
+  }
+
   private async removeAccount(): Promise<void> {
     this.services.backend.signOut().catch(logFailure);
     await this.account.set(null).catch(logFailure);
@@ -155,7 +171,10 @@ export class AccountManager {
 
   private async loadWorkspace(account: Account): Promise<Workspace> {
     const workspace: Workspace = new Workspace(this.services, account, {
-      onVerified: (profile) => this.account.set(this.createAccount(profile)),
+      onVerified: async (profile) => {
+        // A pass that ends during sign-out must not store the account again.
+        if (this.account.get()) await this.account.set(this.createAccount(profile));
+      },
       onUnverified: () => {
         if (this.isExpired()) this.revokeAccess(workspace, 'offline-too-long').catch(logFailure);
       },

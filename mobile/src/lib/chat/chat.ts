@@ -147,6 +147,7 @@ export class Chat {
 
   /** Keeps a message in its thread from the moment that it leaves the write queue. */
   async addSentMessage(message: Message): Promise<void> {
+    await this.drafts.deleteSentDraft(message.conversationId, message.id);
     await this.outbox.unnumbered.set(message.id, message);
     this.threads.requestUpdate();
   }

@@ -75,6 +75,13 @@ export class MessageDrafts {
     await this.save(conversationId).catch(logFailure);
   }
 
+  /** Deletes the stored draft of a sent message, if `submit` could not. */
+  deleteSentDraft(conversationId: string, messageId: string): Promise<void> {
+    return this.saved.update(conversationId, (draft) =>
+      draft?.messageId === messageId ? undefined : draft,
+    );
+  }
+
   async retain(isRetained: (conversationId: string) => boolean): Promise<void> {
     const staleIds = [...this.store.getState().keys()].filter((id) => !isRetained(id));
     await Promise.all(staleIds.map((id) => this.update(id, EMPTY_DRAFT)));

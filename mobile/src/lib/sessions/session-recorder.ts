@@ -61,7 +61,7 @@ export class SessionRecorder {
     // A queued Session means that the app was killed between the writes of `finish`.
     if (this.queue.items.get(session.id)) {
       await this.consumePersonalisation(session);
-      await this.clear();
+      await this.clear().catch(logFailure);
     } else {
       this.captures = await this.captureStorage.loadLog(session.id);
     }
@@ -161,6 +161,14 @@ export class SessionRecorder {
     this.pauseTiming();
     await this.clear();
     this.onReleased();
+  }
+
+  /**
+   * Call before a finished Session leaves the write queue. If `finish` could not clear its stored
+   * copy, only the queue item stops the next launch from resuming it.
+   */
+  saveCurrentState(): Promise<void> {
+    return this.session.set(this.session.get());
   }
 
   /** Never rejects: the Session is already saved, and has its own copy of the client. */

@@ -10,6 +10,7 @@ export async function applySentOperation(
   switch (operation.type) {
     case 'create':
       if (operation.collection === 'sessions') {
+        await workspace.recorder.saveCurrentState();
         await workspace.sessions.addCreatedRecord({ ...operation.record, syncState: 'synced' });
         workspace.reports.invalidateReports();
       } else if (operation.collection === 'crmLogRequests') {

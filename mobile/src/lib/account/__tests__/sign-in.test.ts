@@ -116,3 +116,13 @@ test('closes the open workspace when another one replaces it', async () => {
 
   expect(signal.aborted).toBe(true);
 });
+
+test('refuses to sign out while the stored account cannot be cleared', async () => {
+  const { submitCode, accountManager, faults, getStatus } = await requestCode();
+  await submitCode();
+  faults.reject('keyValueStore.setItem account', 'storage-full');
+
+  await expect(accountManager.signOut()).rejects.toMatchObject({ code: 'storage-full' });
+
+  expect(getStatus()).toBe('unlocked');
+});

@@ -280,3 +280,15 @@ test('sending does not wait for a running sync pass', async () => {
 
   expect(listServerTexts()).toEqual(['Hello']);
 });
+
+test('does not restore the draft of a sent message that a full disk left stored', async () => {
+  const { chat, groupId, faults, workspace, restartChat } = await signInToGroup();
+  const keyPrefix = workspace.context.getPath('chat/drafts/');
+  faults.reject(`keyValueStore.removeItem ${keyPrefix}`, 'storage-full', { count: 1 });
+  await sendText(chat, groupId, 'Hello');
+  await runBackgroundWork();
+
+  const restartedChat = await restartChat();
+
+  expect(restartedChat.drafts.get(groupId).text).toBe('');
+});

@@ -137,3 +137,28 @@ test('refuses to replace a running Session', async () => {
 
   expect(() => startSession(workspace)).toThrow('still running');
 });
+
+test('does not resume an uploaded Session that a full disk left stored', async () => {
+  const { workspace, faults, finishSession, restart, stopTiming } = await startPresenting();
+  stopTiming();
+  await runBackgroundWork();
+  const key = workspace.context.getPath('running-session');
+  faults.reject(`keyValueStore.setItem ${key}`, 'storage-full', { count: 1 });
+  await finishSession();
+
+  const restarted = await restart();
+
+  expect(restarted.workspace.recorder.session.get()).toBeNull();
+});
+
+test('opens the workspace while a queued Session cannot be cleared', async () => {
+  const { workspace, device, faults, finishSession, restart } = await startPresenting();
+  device.setConnected(false);
+  const key = workspace.context.getPath('running-session');
+  faults.reject(`keyValueStore.setItem ${key}`, 'storage-full');
+  await finishSession();
+
+  const restarted = await restart();
+
+  expect(restarted.workspace.recorder.session.get()).toBeNull();
+});
