@@ -63,12 +63,7 @@ export class MessageDrafts {
     try {
       await send(draft);
     } catch (error) {
-      const typed = this.get(conversationId);
-      const attachments = [...draft.attachments, ...typed.attachments];
-      await this.update(conversationId, {
-        text: [draft.text, typed.text].filter(Boolean).join('\n'),
-        attachments: [...new Map(attachments.map((item) => [item.id, item])).values()],
-      }).catch(logFailure);
+      await this.restore(conversationId, draft).catch(logFailure);
       throw error;
     }
     // The message is queued, so a failure here must not invite the user to send it again.
@@ -85,6 +80,20 @@ export class MessageDrafts {
   async retain(isRetained: (conversationId: string) => boolean): Promise<void> {
     const staleIds = [...this.store.getState().keys()].filter((id) => !isRetained(id));
     await Promise.all(staleIds.map((id) => this.update(id, EMPTY_DRAFT)));
+  }
+
+  /** An unchanged draft keeps its `messageId`, which its stored copy has even if this save fails. */
+  private restore(conversationId: string, draft: StoredDraft): Promise<void> {
+    const typed = this.store.getState().get(conversationId);
+    if (!typed) {
+      this.show(conversationId, draft);
+      return this.save(conversationId);
+    }
+    const attachments = [...draft.attachments, ...typed.attachments];
+    return this.update(conversationId, {
+      text: [draft.text, typed.text].filter(Boolean).join('\n'),
+      attachments: [...new Map(attachments.map((item) => [item.id, item])).values()],
+    });
   }
 
   private show(conversationId: string, draft: StoredDraft | undefined): void {

@@ -292,3 +292,18 @@ test('does not restore the draft of a sent message that a full disk left stored'
 
   expect(restartedChat.drafts.get(groupId).text).toBe('');
 });
+
+test('the draft does not return after a kill once its second attempt is durable', async () => {
+  const { chat, groupId, faults, restartChat } = await signInToGroup();
+  await chat.drafts.update(groupId, { text: 'Hello' });
+  const removeFault = faults.reject('keyValueStore.setItem', 'storage-full');
+  await expect(chat.sendMessage(groupId)).rejects.toMatchObject({ code: 'storage-full' });
+  removeFault();
+  faults.hang('keyValueStore.removeItem', { count: 1 });
+  void chat.sendMessage(groupId);
+  await runBackgroundWork();
+
+  const restartedChat = await restartChat();
+
+  expect(restartedChat.drafts.get(groupId).text).toBe('');
+});
