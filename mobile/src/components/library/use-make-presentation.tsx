@@ -27,7 +27,6 @@ export function useMakePresentation(document: DocumentSummary) {
   });
   const action: ButtonProps = {
     label: 'Make a presentation',
-    icon: 'monitor',
     isLoading: createDraft.isPending,
     onPress: pageCount > LIMITS.slideCount ? () => setIsDialogVisible(true) : createDraft.run,
   };

@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     flexGrow: 1,
     minHeight: 200,
+    maxHeight: 560,
     padding: spacing.lg,
     borderWidth: borderWidths.hairline,
     borderStyle: 'dashed',
