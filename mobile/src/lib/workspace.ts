@@ -8,7 +8,11 @@ import { isAccountInactive } from '@/lib/backend/user-backend';
 import { Chat } from '@/lib/chat/chat';
 import { Catalogue } from '@/lib/content/catalogue';
 import { selectVisiblePresentations } from '@/lib/content/catalogue-records';
-import { getItemId, listAvailableContent, type VersionReference } from '@/lib/content/content-item';
+import {
+  getItemId,
+  memoiseAvailableContent,
+  type VersionReference,
+} from '@/lib/content/content-item';
 import { ExpiryMonitor } from '@/lib/content/expiry-monitor';
 import { CrmContactStore } from '@/lib/crm/crm-contact-store';
 import { CrmLogTracker } from '@/lib/crm/crm-log-tracker';
@@ -103,6 +107,8 @@ export class Workspace {
     this.recorder = new SessionRecorder(context, this.queue, this.personalisations, requestSync);
     this.fetcher = new MediaFetcher(context);
     this.previews = new PreviewCache(context, this.fetcher);
+    // Each download asks for the list several times.
+    const listAvailableContent = memoiseAvailableContent();
     this.downloads = new DownloadManager(context, this.fetcher, {
       listAvailableContent: () => {
         const catalogue = this.catalogue.state.get();

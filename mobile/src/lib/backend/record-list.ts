@@ -9,6 +9,9 @@ import { QueryWatcher } from './query-watcher';
 
 export const LIST_PAGE_SIZE = 50;
 
+/** Each created record saves the whole list, so an unbounded page makes a long flush quadratic. */
+const MAXIMUM_FIRST_PAGE_SIZE = 2 * LIST_PAGE_SIZE;
+
 type Pages<Item> = InfiniteData<Item[], Item | null>;
 
 /** Splits `records` into at most `maxPageCount` pages, and drops the rest. */
@@ -19,6 +22,14 @@ function createPages<Item>(records: Item[], maxPageCount: number): Pages<Item> {
     pages: offsets.map((offset) => records.slice(offset, offset + LIST_PAGE_SIZE)),
     pageParams: offsets.map((offset) => records[offset - 1] ?? null),
   };
+}
+
+/** Past `MAXIMUM_FIRST_PAGE_SIZE` it drops the oldest records, which the next page reads again. */
+function prependRecord<Item>({ pages, pageParams }: Pages<Item>, record: Item): Pages<Item> {
+  const [firstPage = [], ...laterPages] = pages;
+  return firstPage.length < MAXIMUM_FIRST_PAGE_SIZE
+    ? { pages: [[record, ...firstPage], ...laterPages], pageParams }
+    : createPages([record, ...pages.flat()], pages.length);
 }
 
 /** The result of a newest-first query: paged, readable offline, and live while it is watched. */
@@ -89,13 +100,9 @@ export class RecordList<Name extends CollectionName> {
     // A listed copy came from the server, so it is at least as new.
     if (!this.listRecords().some(({ id }) => id === record.id)) {
       if (this.watcher.isWatched) this.unreportedIds.add(record.id);
-      const { pages, pageParams } = this.getPages() ?? createPages<RecordOf<Name>>([], 1);
-      const [firstPage = [], ...laterPages] = pages;
+      const pages = this.getPages() ?? createPages<RecordOf<Name>>([], 1);
       // The time stays 0 until the server has been read, so that `prefetch` still reads it.
-      this.setPages(
-        { pages: [[record, ...firstPage], ...laterPages], pageParams },
-        this.getUpdateTime(),
-      );
+      this.setPages(prependRecord(pages, record), this.getUpdateTime());
       await this.queryCache.client.invalidateQueries({
         queryKey: this.queryKey,
         refetchType: 'none',

@@ -81,3 +81,14 @@ export function listAvailableContent(records: CatalogueRecords, user: User): Ava
   });
   return [...presentations, ...documents];
 }
+
+/** Returns a `listAvailableContent` that reuses its last result while its arguments are the same. */
+export function memoiseAvailableContent(): typeof listAvailableContent {
+  let cached: { records: CatalogueRecords; user: User; content: AvailableContent[] } | undefined;
+  return (records, user) => {
+    if (cached?.records !== records || cached.user !== user) {
+      cached = { records, user, content: listAvailableContent(records, user) };
+    }
+    return cached.content;
+  };
+}

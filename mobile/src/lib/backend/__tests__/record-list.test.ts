@@ -81,6 +81,14 @@ test('keeps a created record when an older snapshot arrives after it', async () 
   expect(listTimes()).toEqual([1, 0]);
 });
 
+test('keeps only the newest page once created records overflow two pages', async () => {
+  const { list, addRecords, listTimes } = await openList(0);
+
+  for (const record of addRecords(2 * LIST_PAGE_SIZE + 1)) await list.addCreatedRecord(record);
+
+  expect(listTimes()).toEqual(countDown(2 * LIST_PAGE_SIZE, LIST_PAGE_SIZE));
+});
+
 test('a fetch that is older than a snapshot does not undo it', async () => {
   const { list, server, records, faults, loadTwoPages } = await openList(1);
   list.watch();
