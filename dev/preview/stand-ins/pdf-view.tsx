@@ -10,12 +10,13 @@ function createPageCanvas(page: PdfPage, cssWidth: number): HTMLCanvasElement {
   const scale = (cssWidth * devicePixelRatio) / page.getViewport({ scale: 1 }).width;
   const viewport = page.getViewport({ scale });
   const canvas = document.createElement('canvas');
-  Object.assign(canvas, { width: viewport.width, height: viewport.height, role: 'img' });
+  Object.assign(canvas, { width: viewport.width, height: viewport.height });
   Object.assign(canvas.style, { display: 'block', width: '100%', marginBottom: '10px' });
   const observer = new IntersectionObserver(async (entries) => {
     if (!entries.some((entry) => entry.isIntersecting)) return;
     observer.disconnect();
     await page.render({ canvas, viewport }).promise;
+    canvas.role = 'img';
     canvas.ariaLabel = `PDF page ${page.pageNumber}`;
   });
   observer.observe(canvas);
@@ -57,6 +58,7 @@ export function PreviewPdfView(props: PdfViewProps) {
   return (
     <div
       ref={containerRef}
+      tabIndex={0}
       onScroll={(event) => reportPage(event.currentTarget)}
       style={{ flex: '1 1 0', position: 'relative', overflowY: 'auto', backgroundColor }}
     />
