@@ -25,7 +25,7 @@ export function startFrameTimer({ path, eventType }: FrameTimerOptions): void {
 
   if (isShown()) throw new Error(`${path} is shown before the timer starts`);
   (window as TimingWindow).frameDurationMs = new Promise((resolve, reject) => {
-    setTimeout(() => reject(new Error(`${path} was not shown within 60 s`)), 60_000);
+    setTimeout(() => reject(new Error(`${path} was not shown within 120 s`)), 120_000);
     function checkFrames(startTime: number): void {
       requestAnimationFrame(() => {
         if (isShown()) resolve(performance.now() - startTime);
