@@ -92,6 +92,8 @@ export function DayChart({ days, onOpenList }: Pick<Report, 'days'> & { onOpenLi
             xAxisThickness={0}
             xAxisLabelsHeight={0}
             disableScroll
+            // The chart starts a timer of this length, and does not cancel it on unmounting.
+            animationDuration={0}
           />
         </View>
         <View style={styles.axis}>

@@ -16,6 +16,9 @@ beforeEach(() => {
 
 afterEach(() => killApp(device));
 
+// BarChart's 500 ms label animation outlives the chart, and throws after the environment's teardown.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, 1_000)));
+
 test('hides the previous figures while those of a new filter load', async () => {
   await renderSignedIn(device, manager, '/reports');
   await screen.findByLabelText(/^Meetings: 2,/);
