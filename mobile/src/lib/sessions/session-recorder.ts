@@ -182,6 +182,8 @@ export class SessionRecorder {
   }
 
   private resumeTiming(): void {
+    // Checkpoints of a closed workspace would overwrite the Session of the next one.
+    if (this.context.signal.aborted) return;
     this.timing ??= {
       lastReading: this.context.services.clock.getMonotonicTime(),
       timer: setInterval(() => this.recordDwellTime(), CHECKPOINT_INTERVAL_MS),

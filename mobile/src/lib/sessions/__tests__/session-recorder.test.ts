@@ -162,3 +162,14 @@ test('opens the workspace while a queued Session cannot be cleared', async () =>
 
   expect(restarted.workspace.recorder.session.get()).toBeNull();
 });
+
+test('saves no checkpoint after its workspace has closed', async () => {
+  const { workspace, recorder } = await startPresenting();
+  workspace.close();
+  const closedSession = recorder.session.get();
+
+  recorder.startTiming();
+  await advanceTime(CHECKPOINT_INTERVAL_MS);
+
+  expect(recorder.session.get()).toEqual(closedSession);
+});
