@@ -6,6 +6,7 @@ import { saveScreenshot } from './fixtures';
 /** Longer than every transition in the app. */
 const TRANSITION_MS = 400;
 const RELAYOUT_MS = 250;
+const TOAST_MS = 4000;
 const CAPTURE_TIMEOUT_MS = 30_000;
 const COLOR_SCHEMES = ['dark', 'light'] as const;
 const PHONE = { width: 390, height: 844 };
@@ -59,6 +60,17 @@ async function expectAccessible(page: Page, name: string): Promise<void> {
   expect.soft(findings, `Serious accessibility findings on ${name}`).toEqual([]);
 }
 
+/** Keeps toasts on screen for a whole capture: a later timer of `TOAST_MS` or more never fires. */
+export async function keepToastsVisible(page: Page): Promise<void> {
+  await page.evaluate((toastMs) => {
+    const startTimer = window.setTimeout;
+    Object.assign(window, {
+      setTimeout: (handler: TimerHandler, delayMs = 0, ...args: unknown[]) =>
+        delayMs >= toastMs ? 0 : startTimer(handler, delayMs, ...args),
+    });
+  }, TOAST_MS);
+}
+
 /**
  * Checks the page with axe, and writes `screenshots/<size>/<name>-<light|dark>.png` for the sizes
  * `phone`, `small` and `tablet`. A page at any other viewport, such as landscape, keeps it and is
@@ -74,4 +86,10 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     else await saveScreenshot(page, `custom/${name}-${colorScheme}`);
   }
   await expectAccessible(page, name);
+}
+
+/** Waits until `text` is visible, then calls `captureScreen`. */
+export async function captureAfterText(page: Page, text: string | RegExp, name: string) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name);
 }

@@ -1,0 +1,33 @@
+import type { Page, Route } from '@playwright/test';
+
+import { ports } from './ports';
+
+const PERMISSION_DENIED = {
+  status: 403,
+  headers: { 'access-control-allow-origin': '*' },
+  json: { error: { code: 403, status: 'PERMISSION_DENIED', message: 'refused by the test' } },
+};
+
+/** Answers each Firestore write to `collection` with PERMISSION_DENIED. */
+export async function refuseWrites(page: Page, collection: string): Promise<void> {
+  await page.route(/documents:commit/, (route) =>
+    route.request().postData()?.includes(`/documents/${collection}/`)
+      ? route.fulfill(PERMISSION_DENIED)
+      : route.fallback(),
+  );
+}
+
+export function isFirestoreUrl(url: URL): boolean {
+  return url.port === String(ports.firestore);
+}
+
+/** Leaves the matching requests pending. Returns a function that lets them and later ones pass. */
+export async function holdRequests(page: Page, isMatch: (url: URL) => boolean) {
+  const heldRoutes: Route[] = [];
+  let isReleased = false;
+  await page.route(isMatch, (route) => (isReleased ? route.fallback() : heldRoutes.push(route)));
+  return async function releaseRequests(): Promise<void> {
+    isReleased = true;
+    await Promise.all(heldRoutes.map((route) => route.fallback()));
+  };
+}
