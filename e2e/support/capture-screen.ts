@@ -93,3 +93,9 @@ export async function captureAfterText(page: Page, text: string | RegExp, name: 
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   await captureScreen(page, name);
 }
+
+/** Scrolls `text` into view, then calls `captureScreen`. */
+export async function captureAfterScroll(page: Page, text: string | RegExp, name: string) {
+  await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
+  await captureScreen(page, name);
+}

@@ -31,3 +31,20 @@ export async function holdRequests(page: Page, isMatch: (url: URL) => boolean) {
     await Promise.all(heldRoutes.map((route) => route.fallback()));
   };
 }
+
+/**
+ * Drops every listener's connection, and suspends the queries of `collection`. The returned
+ * function drops the connection of those queries, and of later ones.
+ */
+export async function suspendQueries(page: Page, collection: string): Promise<() => void> {
+  let failQueries = () => {};
+  const failure = new Promise<void>((resolve) => (failQueries = resolve));
+  await page.route(/\/Listen\/channel/, (route) => route.abort());
+  await page.route(/:runQuery/, async (route) => {
+    const [{ collectionId }] = route.request().postDataJSON().structuredQuery.from;
+    if (collectionId !== collection) return route.fallback();
+    await failure;
+    await route.abort();
+  });
+  return failQueries;
+}
