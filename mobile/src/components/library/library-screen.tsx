@@ -79,7 +79,7 @@ export function LibraryScreen() {
     <TabScreen
       title="Library"
       trailing={<SyncBadge />}
-      createAction={canUpload && hasItems ? UPLOAD_ACTION : undefined}
+      createAction={canUpload && hasItems && !isSearching ? UPLOAD_ACTION : undefined}
     >
       <DocumentList
         items={results}

@@ -49,13 +49,13 @@ export function MeetingRow({ session, currentTime }: { session: Session; current
             {session.presentationTitle}
           </AppText>
         )}
-        <View style={styles.details}>
-          <AppText variant="caption" color="textMuted">
-            {times}
-          </AppText>
+        <AppText variant="caption" color="textMuted">
+          {times}
+        </AppText>
+        <View style={styles.statuses}>
           <StatusLabel {...syncStatus} />
+          {crmStatus && <StatusLabel {...crmStatus} />}
         </View>
-        {crmStatus && <StatusLabel {...crmStatus} />}
       </View>
     </AppPressable>
   );
@@ -64,10 +64,11 @@ export function MeetingRow({ session, currentTime }: { session: Session; current
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: ROW_PADDING },
   text: { flex: 1 },
-  details: {
+  statuses: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    columnGap: spacing.md,
+    rowGap: spacing.xxs,
+    marginTop: spacing.xs,
   },
 });

@@ -49,7 +49,7 @@ export function EmptyState({ icon, title, message, tone = 'accent', action }: Em
       <AppText role="heading" variant="title" isCentered>
         {title}
       </AppText>
-      <AppText color="textMuted" isCentered>
+      <AppText color="textMuted" isCentered style={styles.message}>
         {message}
       </AppText>
       {action && <Button {...action} style={styles.action} />}
@@ -66,7 +66,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.maxDialogWidth,
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
     paddingTop: 2 * spacing.xxl,
     paddingBottom: spacing.xxl,
   },
@@ -81,5 +80,6 @@ const styles = StyleSheet.create({
   leftCard: { top: 8, left: -20, transform: [{ rotate: '-9deg' }] },
   rightCard: { top: 4, left: 20, transform: [{ rotate: '8deg' }] },
   frontCard: { alignItems: 'center', justifyContent: 'center', boxShadow: shadows.floating },
+  message: { paddingHorizontal: spacing.sm },
   action: { minWidth: 214, maxWidth: '100%', marginTop: spacing.lg },
 });
