@@ -118,6 +118,7 @@ export const sizes = {
   minColumnWidth: 200,
   maxDialogWidth: 360,
   maxFloatingWidth: 520,
+  maxSheetHeight: 840,
   maxContentWidth: 680,
   maxGridWidth: 1080,
 } as const;

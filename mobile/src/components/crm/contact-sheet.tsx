@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ChoiceSheet } from '@/components/personalise/use-choice-sheet';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { RowsSkeleton } from '@/components/ui/rows-skeleton';
 import { SearchField } from '@/components/ui/search-field';
@@ -59,8 +60,12 @@ function ContactSearch({ onChoose }: Pick<ContactSheetProps, 'onChoose'>) {
       return <Notice icon="search" message="Type at least two characters to search Salesforce." />;
     }
     if (lookup.errorCode) return <LookupErrorNotice lookup={lookup} />;
+    const message = `Salesforce found no one for “${query}”. Try a surname or an email.`;
+    if (recentContacts.length > 0) return <Notice message={message} />;
     return (
-      <Notice message={`Salesforce found no one for “${query}”. Try a surname or an email.`} />
+      <View>
+        <EmptyState icon="search" title="No contacts found" message={message} />
+      </View>
     );
   }
 

@@ -94,6 +94,7 @@ export function ModalFrame({
               <Animated.View
                 style={[
                   styles.panel,
+                  isSheet && styles.sheetPanel,
                   { backgroundColor: colors.elevated, borderColor: colors.border },
                   panelStyle,
                 ]}
@@ -121,5 +122,11 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     overflow: 'hidden',
     borderWidth: borderWidths.hairline,
+  },
+  // Larger than the screen's content, whose title and floating bar would show at its corners.
+  sheetPanel: {
+    marginHorizontal: -spacing.sm,
+    marginTop: -spacing.sm,
+    maxHeight: sizes.maxSheetHeight,
   },
 });

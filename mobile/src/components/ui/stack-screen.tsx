@@ -10,6 +10,7 @@ import { Button, type ButtonProps } from './button';
 import { FloatingButton } from './floating-button';
 import { FrostedPanel } from './frosted-panel';
 import { ScreenFrame, type ScreenProps } from './screen-frame';
+import { ScrollFade } from './scroll-fade';
 
 interface StackScreenProps extends ScreenProps {
   onBack?: () => void;
@@ -52,7 +53,14 @@ export function StackScreen({ onBack, primaryAction, onMore, ...screenProps }: S
     </KeyboardStickyView>
   );
 
-  return <ScreenFrame {...screenProps} controlsHeight={barHeight} controls={bar} />;
+  const controls = (
+    <>
+      {disabledReason ? <ScrollFade edge="bottom" height={bottomInset + 2 * barHeight} /> : null}
+      {bar}
+    </>
+  );
+
+  return <ScreenFrame {...screenProps} controlsHeight={barHeight} controls={controls} />;
 }
 
 const styles = StyleSheet.create({
