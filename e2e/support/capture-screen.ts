@@ -10,11 +10,11 @@ const TOAST_MS = 4000;
 const CAPTURE_TIMEOUT_MS = 30_000;
 const COLOR_SCHEMES = ['dark', 'light'] as const;
 const PHONE = { width: 390, height: 844 };
-/** Ends with `PHONE`, at which the test continues. */
+/** The tablet is last, because content that fits its height loses its scroll offset. */
 const SIZES = {
+  phone: PHONE,
   small: { width: 360, height: 740 },
   tablet: { width: 820, height: 1180 },
-  phone: PHONE,
 };
 
 /** Findings that only react-native-web's markup causes, for props that are right on a phone. */
@@ -30,19 +30,22 @@ function isVariantSelected(variant: string): boolean {
   return process.env.SCREENSHOT_VARIANTS?.split(',').includes(variant) ?? true;
 }
 
-async function resizePage(page: Page, viewport: ViewportSize): Promise<void> {
-  if (page.viewportSize()?.width === viewport.width) return;
-  await page.setViewportSize(viewport);
-  await page.waitForTimeout(RELAYOUT_MS);
+async function saveColorSchemes(page: Page, path: string): Promise<void> {
+  for (const colorScheme of COLOR_SCHEMES.filter(isVariantSelected)) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(RELAYOUT_MS);
+    await saveScreenshot(page, `${path}-${colorScheme}`);
+  }
 }
 
-async function saveSizes(page: Page, name: string, colorScheme: string): Promise<void> {
+async function saveSizes(page: Page, name: string): Promise<void> {
   for (const [size, viewport] of Object.entries(SIZES)) {
     if (!isVariantSelected(size)) continue;
-    await resizePage(page, viewport);
-    await saveScreenshot(page, `${size}/${name}-${colorScheme}`);
+    await page.setViewportSize(viewport);
+    await saveColorSchemes(page, `${size}/${name}`);
   }
-  await resizePage(page, PHONE);
+  await page.setViewportSize(PHONE);
+  await page.waitForTimeout(RELAYOUT_MS);
 }
 
 async function expectAccessible(page: Page, name: string): Promise<void> {
@@ -78,13 +81,9 @@ export async function keepToastsVisible(page: Page): Promise<void> {
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   test.setTimeout(test.info().timeout + CAPTURE_TIMEOUT_MS);
-  const isPhone = page.viewportSize()?.width === PHONE.width;
-  for (const colorScheme of COLOR_SCHEMES.filter(isVariantSelected)) {
-    await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(TRANSITION_MS);
-    if (isPhone) await saveSizes(page, name, colorScheme);
-    else await saveScreenshot(page, `custom/${name}-${colorScheme}`);
-  }
+  await page.waitForTimeout(TRANSITION_MS);
+  if (page.viewportSize()?.width === PHONE.width) await saveSizes(page, name);
+  else await saveColorSchemes(page, `custom/${name}`);
   await expectAccessible(page, name);
 }
 
