@@ -18,7 +18,7 @@ import { seedSession, type SessionSeed } from './sessions';
 
 const DAY_COUNT = 60;
 /** The first rep's own seeded meetings stay the newest in each of their lists. */
-const FIRST_REP_QUIET_DAY_COUNT = 13;
+const FIRST_REP_INACTIVE_DAY_COUNT = 13;
 
 const INDUSTRIES = [
   'Bakery',
@@ -123,7 +123,9 @@ export async function seedHistory(
   const presenters = [...members, ...reps];
 
   for (let daysAgo = 1; daysAgo <= DAY_COUNT; daysAgo++) {
-    const users = presenters.filter((user) => user !== rep || daysAgo > FIRST_REP_QUIET_DAY_COUNT);
+    const users = presenters.filter(
+      (user) => user !== rep || daysAgo > FIRST_REP_INACTIVE_DAY_COUNT,
+    );
     const writes: Promise<void>[] = [];
     for (let count = pickMeetingCount(random, context.getTime(), daysAgo); count > 0; count--) {
       const user = random.pickItem(users);

@@ -23,7 +23,7 @@ export function getAnswerKey(question: Question): string {
 }
 
 /** Returns a phrase such as "from 1 to 10", or the empty string when any number is allowed. */
-export function describeRange(
+function describeRange(
   { minimum, maximum }: NumberQuestion,
   localeSeparator: DecimalSeparator,
 ): string {

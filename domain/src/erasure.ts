@@ -8,7 +8,7 @@ export const ERASURE_LIST_LENGTH = 20;
 export const MEETING_PAGE_SIZE = 50;
 
 /** A number of records, by collection. */
-export const erasureCountsSchema = z.object({
+const erasureCountsSchema = z.object({
   sessions: countSchema,
   emailSends: countSchema,
   personalisations: countSchema,

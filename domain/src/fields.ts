@@ -16,7 +16,7 @@ export const emailSchema = z
   .toLowerCase()
   .pipe(z.email('Enter an email address, like name@example.com.').max(254));
 
-export function normaliseSignInCode(text: string): string {
+function normaliseSignInCode(text: string): string {
   return text.normalize('NFKC').replace(/\D/g, '');
 }
 

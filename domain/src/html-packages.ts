@@ -4,7 +4,7 @@ import { countSchema } from './fields';
 import { mediaFileSchema, sha256Schema } from './media';
 
 /** A converted HTML5 package. Its pages are UTF-8, and hold neither a CSP nor the bridge. */
-export const htmlPackageSchema = z.object({
+const htmlPackageSchema = z.object({
   /** `path` is relative to the package's root, `/`-separated, and has no `.` or `..` segment. */
   files: z.array(z.object({ path: z.string(), file: mediaFileSchema })),
   /** The classic scripts that a slide can name as its entry file. */

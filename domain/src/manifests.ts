@@ -6,7 +6,7 @@ import { deduplicateFiles, type MediaFile, mediaFileSchema } from './media';
 import { absentSchema, pageSlideShape, questionSlideShape } from './slide-options';
 
 /** `x`, `y`, `width` and `height` are fractions of the page image, from its top left corner. */
-export const pageLinkSchema = z.object({
+const pageLinkSchema = z.object({
   x: z.number(),
   y: z.number(),
   width: z.number(),
@@ -15,7 +15,7 @@ export const pageLinkSchema = z.object({
 });
 export type PageLink = z.infer<typeof pageLinkSchema>;
 
-export const pageSchema = z.object({
+const pageSchema = z.object({
   /** Unique within the document, and independent of the page's index. */
   id: idSchema,
   image: mediaFileSchema,
@@ -70,7 +70,7 @@ const questionManifestSlideSchema = manifestSlideBaseSchema.extend({
 export type QuestionManifestSlide = z.infer<typeof questionManifestSlideSchema>;
 
 /** Test `slide.page` or `slide.question` to narrow it. */
-export const manifestSlideSchema = z.union([pageManifestSlideSchema, questionManifestSlideSchema]);
+const manifestSlideSchema = z.union([pageManifestSlideSchema, questionManifestSlideSchema]);
 export type ManifestSlide = z.infer<typeof manifestSlideSchema>;
 
 /** The playable content of one published version, stored as a JSON media file. */
@@ -81,7 +81,6 @@ export const presentationManifestSchema = z.object({
   /** The packages that the slides' pages belong to. */
   packages: htmlPackagesSchema.optional(),
 });
-export type PresentationManifest = z.infer<typeof presentationManifestSchema>;
 
 export const manifestSchema = z.discriminatedUnion('kind', [
   documentManifestSchema,

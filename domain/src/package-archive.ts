@@ -52,7 +52,7 @@ export function isOfficeArchive(entries: ZipEntry[]): boolean {
   );
 }
 
-export function assertWithinPackageLimit(
+function assertWithinPackageLimit(
   limitName: 'zipEntryCount' | 'zipUnpackedBytes',
   value: number,
 ): void {

@@ -19,7 +19,7 @@ export const REPORT_LIMITS = {
 } as const;
 
 /** Days are in the organisation's time zone. A record must match every filter that is present. */
-export const reportFilterSchema = z
+const reportFilterSchema = z
   .object({
     fromDay: daySchema,
     toDay: daySchema,

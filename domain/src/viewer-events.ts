@@ -4,7 +4,7 @@ import { countSchema, idSchema } from './fields';
 import { LIMITS } from './limits';
 
 /** The viewer reports reading time at least this often, so no report holds more. */
-export const MAXIMUM_READING_REPORT_MS = 60_000;
+const MAXIMUM_READING_REPORT_MS = 60_000;
 
 const viewerEventSchema = z.discriminatedUnion('type', [
   z.object({

@@ -24,7 +24,7 @@ export function createFakeBackend(device: FakeDevice): Backend {
   const { server, faults } = device;
 
   /** A request carries the token that the device held when it was sent. */
-  function send<Result>(name: string, handle: (claims: TokenClaims | null) => Result) {
+  function sendRequest<Result>(name: string, handle: (claims: TokenClaims | null) => Result) {
     const { claims } = device;
     return faults.run(`backend.${name}`, () => {
       device.assertConnected();
@@ -33,7 +33,7 @@ export function createFakeBackend(device: FakeDevice): Backend {
   }
 
   function sendAuthenticated<Result>(name: string, handle: (claims: TokenClaims) => Result) {
-    return send(name, (claims) => {
+    return sendRequest(name, (claims) => {
       if (!claims) throw new AppError('unauthenticated', 'no user is signed in');
       return handle(claims);
     });
@@ -60,43 +60,44 @@ export function createFakeBackend(device: FakeDevice): Backend {
   }
 
   /** Reports `read` now, on reconnecting, and after each change under `pathPrefix`. */
-  function watch<Value>(
+  function watchValue<Value>(
     pathPrefix: string,
     read: (claims: TokenClaims) => Value,
     onChange: (value: Value) => void,
     onError: (error: Error) => void,
   ) {
-    const report = async () => {
+    const reportValue = async () => {
       await Promise.resolve();
-      if (!device.listeners.has(report) || !device.network.getState().isConnected) return;
+      if (!device.listeners.has(reportValue) || !device.network.getState().isConnected) return;
       try {
         const value = await sendAuthenticated(`watch ${pathPrefix}`, read);
-        if (device.listeners.has(report)) onChange(value);
+        if (device.listeners.has(reportValue)) onChange(value);
       } catch (error) {
-        if (!device.listeners.has(report)) return;
+        if (!device.listeners.has(reportValue)) return;
         unsubscribe();
         onError(error as Error);
       }
     };
     const subscriptions = [
-      server.subscribe((path) => path.startsWith(pathPrefix) && void report()),
-      device.network.subscribe(report),
+      server.subscribe((path) => path.startsWith(pathPrefix) && void reportValue()),
+      device.network.subscribe(reportValue),
     ];
     const unsubscribe = () => {
-      device.listeners.delete(report);
+      device.listeners.delete(reportValue);
       for (const endSubscription of subscriptions) endSubscription();
     };
-    device.listeners.set(report, pathPrefix);
-    void report();
+    device.listeners.set(reportValue, pathPrefix);
+    void reportValue();
     return unsubscribe;
   }
 
   return {
-    signIn: (customToken) => send('signIn', () => void (device.claims = JSON.parse(customToken))),
+    signIn: (customToken) =>
+      sendRequest('signIn', () => void (device.claims = JSON.parse(customToken))),
     signOut: async () => void (device.claims = null),
     getClaims: () => faults.run('backend.getClaims', () => device.claims),
     call: (name, input) =>
-      send(`call ${name}`, (claims) => handleCall(server, claims, name, input)),
+      sendRequest(`call ${name}`, (claims) => handleCall(server, claims, name, input)),
 
     getRecord: (collection, id) =>
       sendAuthenticated(`getRecord ${collection}`, (claims) => {
@@ -138,7 +139,7 @@ export function createFakeBackend(device: FakeDevice): Backend {
       }),
 
     watchRecord: (collection, id, onChange, onError) =>
-      watch(
+      watchValue(
         `${collection}/${id}`,
         (claims) => readRecord(claims, collection, id),
         onChange,
@@ -146,7 +147,7 @@ export function createFakeBackend(device: FakeDevice): Backend {
       ),
 
     watchQuery: (query, limit, onChange, onError) =>
-      watch(
+      watchValue(
         `${query.collection}/`,
         (claims) => readPage(claims, query, { limit }),
         onChange,

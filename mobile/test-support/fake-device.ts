@@ -19,14 +19,14 @@ import { createMemoryKeyValueStore } from './memory-key-value-store';
 
 /** Returns `service` with methods that, after `signal` aborts, have no effect and never settle. */
 function bindToProcess<Service extends object>(service: Service, signal: AbortSignal): Service {
-  const pendingForever = new Promise(() => {});
+  const unsettledPromise = new Promise(() => {});
   const methods = Object.entries(service).map(([name, method]) => [
     name,
     (...parameters: unknown[]) => {
-      if (signal.aborted) return name.startsWith('watch') ? () => {} : pendingForever;
+      if (signal.aborted) return name.startsWith('watch') ? () => {} : unsettledPromise;
       const result = method(...parameters);
       if (!(result instanceof Promise)) return result;
-      return result.finally(() => signal.aborted && pendingForever);
+      return result.finally(() => signal.aborted && unsettledPromise);
     },
   ]);
   return Object.fromEntries(methods);

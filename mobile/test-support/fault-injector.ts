@@ -66,7 +66,7 @@ export class FaultInjector {
 
   run<Result>(name: string, operation: () => Result | Promise<Result>): Promise<Result> {
     this.operationNames.push(name);
-    const execute = async () => operation();
+    const executeOperation = async () => operation();
     for (const fault of this.faults) {
       if (!name.startsWith(fault.prefix) || fault.count === 0) continue;
       if (fault.skipCount > 0) {
@@ -74,9 +74,9 @@ export class FaultInjector {
         continue;
       }
       fault.count -= 1;
-      return fault.intercept(execute, fault.removal);
+      return fault.intercept(executeOperation, fault.removal);
     }
-    return execute();
+    return executeOperation();
   }
 
   private addFault(

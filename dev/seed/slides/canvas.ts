@@ -5,7 +5,7 @@ import PDFDocument from 'pdfkit';
 
 import type { Palette } from './palettes';
 
-export const WIDTH = 960;
+const WIDTH = 960;
 export const HEIGHT = 540;
 export const MARGIN = 64;
 export const CONTENT_WIDTH = WIDTH - 2 * MARGIN;

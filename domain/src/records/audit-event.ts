@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema, timestampSchema } from '../fields';
 
-export const auditActionSchema = z.enum([
+const auditActionSchema = z.enum([
   'user-invited',
   'invitation-resent',
   'invitation-cancelled',
@@ -35,7 +35,7 @@ export const auditActionSchema = z.enum([
 ]);
 export type AuditAction = z.infer<typeof auditActionSchema>;
 
-export const auditTargetSchema = z.object({
+const auditTargetSchema = z.object({
   kind: z.enum(['user', 'team', 'organisation', 'presentation', 'document', 'link', 'session']),
   id: idSchema,
   /** As it was at the time of the event. Empty for a link or a Session, which concern a client. */

@@ -22,7 +22,7 @@ export const conversationSchema = z.object({
 export type Conversation = z.infer<typeof conversationSchema>;
 
 /** Names an item and grants no access to it. */
-export const attachmentSchema = z.object({
+const attachmentSchema = z.object({
   kind: z.enum(['presentation', 'document']),
   id: idSchema,
   title: z.string(),

@@ -6,11 +6,11 @@ import { packageReportSchema } from '../html-packages';
 import { mediaFileSchema, sha256Schema } from '../media';
 import { assignmentSchema } from './assignment';
 
-export const documentKindSchema = z.enum(['pdf', 'ppt', 'html5']);
+const documentKindSchema = z.enum(['pdf', 'ppt', 'html5']);
 export type DocumentKind = z.infer<typeof documentKindSchema>;
 
 /** The result of a document's last successful conversion. */
-export const documentContentSchema = z.object({
+const documentContentSchema = z.object({
   version: z.number().int().positive(),
   manifest: mediaFileSchema,
   cover: mediaFileSchema,
@@ -24,7 +24,7 @@ export const documentContentSchema = z.object({
 export type DocumentContent = z.infer<typeof documentContentSchema>;
 
 /** An upload that has not been converted successfully. */
-export const documentUploadSchema = z.object({
+const documentUploadSchema = z.object({
   id: idSchema,
   fileName: z.string(),
   sizeBytes: countSchema,

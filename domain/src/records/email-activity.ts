@@ -5,7 +5,7 @@ import { captureSchema, slideViewSchema } from './session';
 
 const itemIndexShape = { itemIndex: countSchema };
 
-export const activityEventSchema = z.discriminatedUnion('type', [
+const activityEventSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.enum(['delivered', 'bounced', 'email-opened', 'link-opened', 'unsubscribed']),
     at: timestampSchema,

@@ -67,8 +67,8 @@ export function canManageContent(user: Pick<User, 'role'>): boolean {
 }
 
 export function isSameTeamName(first: string, second: string): boolean {
-  const normalise = (name: string) => name.normalize('NFKC').replace(/\s+/g, ' ').toLowerCase();
-  return normalise(first) === normalise(second);
+  const normaliseName = (name: string) => name.normalize('NFKC').replace(/\s+/g, ' ').toLowerCase();
+  return normaliseName(first) === normaliseName(second);
 }
 
 /** Includes an active user, who can be reactivated while their phone uploads. */

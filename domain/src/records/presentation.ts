@@ -22,7 +22,7 @@ export const personalFieldSchema = z.object({
 });
 export type PersonalField = z.infer<typeof personalFieldSchema>;
 
-export const slideSchema = z.object({
+const slideSchema = z.object({
   id: idSchema,
   /** A question slide has neither `documentId` nor `pageIndex`. */
   documentId: idSchema.optional(),
@@ -52,7 +52,7 @@ const questionDraftSlideSchema = draftSlideBaseSchema.extend(questionSlideShape)
 export type QuestionDraftSlide = z.infer<typeof questionDraftSlideSchema>;
 
 /** Test `slide.question` to narrow it. */
-export const draftSlideSchema = z.union([pageDraftSlideSchema, questionDraftSlideSchema]);
+const draftSlideSchema = z.union([pageDraftSlideSchema, questionDraftSlideSchema]);
 export type DraftSlide = z.infer<typeof draftSlideSchema>;
 
 /** Measures the fields that `LIMITS.notesSizeBytes` covers. */

@@ -18,7 +18,7 @@ export function markup(strings: TemplateStringsArray, ...values: Interpolation[]
 }
 
 /** Escapes `text` and keeps its line breaks. */
-export function renderLines(text: string): Markup {
+function renderLines(text: string): Markup {
   return { source: escapeHtml(text).replace(/\r\n?|\n/g, '<br>') };
 }
 

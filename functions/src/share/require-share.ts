@@ -6,7 +6,7 @@ import { sendNotice } from '../web/send-notice';
 
 export const SHARE_PATH = '/s/:sendId/:token';
 
-export function sendRefusal(response: Response, { refusal, ...origin }: ShareRefusal): void {
+function sendRefusal(response: Response, { refusal, ...origin }: ShareRefusal): void {
   sendNotice(response, { kind: refusal, ...origin });
 }
 

@@ -12,7 +12,7 @@ export function formatPeopleCount(count: number): string {
   return count === 1 ? '1 person' : `${count} people`;
 }
 
-export function formatBytes(sizeBytes: number): string {
+export function formatFileSize(sizeBytes: number): string {
   const kilobytes = Math.ceil(sizeBytes / 1024);
   if (kilobytes < 1000) return `${kilobytes} KB`;
   const megabytes = sizeBytes / 1024 ** 2;

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 const DAY_MS = 24 * 60 * 60_000;
 
 /** Faults that start at a storage, file or network operation. */
-export const OPERATION_FAULTS = [
+const OPERATION_FAULTS = [
   'connection-loss',
   'captive-portal',
   'hung-request',

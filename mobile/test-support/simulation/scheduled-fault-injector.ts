@@ -40,7 +40,7 @@ function sleep(durationMs: number): Promise<void> | undefined {
 export class ScheduledFaultInjector extends FaultInjector {
   private pendingFaults: { name: OperationFault; skipCount: number }[] = [];
   /** The faults that last until `endFaults`. */
-  private readonly lastingFaults = new Set<OperationFault>();
+  private readonly persistentFaults = new Set<OperationFault>();
 
   constructor(
     private readonly device: FakeDevice,
@@ -59,7 +59,7 @@ export class ScheduledFaultInjector extends FaultInjector {
   }
 
   endFaults(): void {
-    this.lastingFaults.clear();
+    this.persistentFaults.clear();
     this.device.setConnected(true);
   }
 
@@ -102,7 +102,7 @@ export class ScheduledFaultInjector extends FaultInjector {
   private startFault(fault: OperationFault | undefined): void {
     const { device } = this;
     if (fault === 'captive-portal' || fault === 'refusal' || fault === 'full-disk') {
-      this.lastingFaults.add(fault);
+      this.persistentFaults.add(fault);
     } else if (fault === 'connection-loss') {
       device.setConnected(false);
     } else if (fault === 'expired-url') {
@@ -113,7 +113,7 @@ export class ScheduledFaultInjector extends FaultInjector {
   }
 
   private isAffectedBy(fault: OperationFault, operationName: string): boolean {
-    return this.lastingFaults.has(fault) && AFFECTED_OPERATIONS[fault].test(operationName);
+    return this.persistentFaults.has(fault) && AFFECTED_OPERATIONS[fault].test(operationName);
   }
 
   private async execute<Result>(

@@ -48,9 +48,9 @@ export function createReadingTimer(getTime: () => number) {
 
     takeEvents(): ReadEvent[] {
       countElapsedTime();
-      const takenEvents = events.map((event) => ({ ...event, ms: Math.round(event.ms) }));
+      const roundedEvents = events.map((event) => ({ ...event, ms: Math.round(event.ms) }));
       events = [];
-      return takenEvents.filter(({ ms }) => ms > 0);
+      return roundedEvents.filter(({ ms }) => ms > 0);
     },
   };
 }

@@ -82,8 +82,8 @@ export function createSlideView(cell: HTMLElement, item: ItemSource, slideIndex:
       if (!shown || isFullImageRequested) return;
       const { slide, image } = shown;
       const displayWidth = page.clientWidth * devicePixelRatio * (visualViewport?.scale ?? 1);
-      const usefulWidth = Math.min(displayWidth, slide.size?.width ?? 0);
-      if (usefulWidth <= image.naturalWidth * UPSCALE_TOLERANCE) return;
+      const requiredWidth = Math.min(displayWidth, slide.size?.width ?? 0);
+      if (requiredWidth <= image.naturalWidth * UPSCALE_TOLERANCE) return;
       isFullImageRequested = true;
       try {
         const fullImage = await loadImage(getImageUrl(slideUrl, 'full'));

@@ -57,7 +57,7 @@ export function createThumbnails(onSelect: (slideIndex: number) => void) {
   }
 
   /** Only the current thumbnail is a tab stop. The arrow keys move between slides. */
-  function revealCurrent(): void {
+  function scrollToCurrentSlide(): void {
     const slideIndex = current?.slideIndex ?? 0;
     markCurrent(buttons, slideIndex);
     buttons.forEach((button, index) => (button.tabIndex = index === slideIndex ? 0 : -1));
@@ -66,31 +66,33 @@ export function createThumbnails(onSelect: (slideIndex: number) => void) {
     button?.scrollIntoView({ block: 'nearest', inline: 'nearest' });
   }
 
-  async function load(): Promise<void> {
+  async function loadThumbnails(): Promise<void> {
     const item = current?.item;
     if (!item || list.hidden) return;
     const summaries = await item.loadSummaries().catch(() => undefined);
     if (item !== current?.item || item === loadedItem) return;
-    if (!summaries) return list.replaceChildren(createFailure('Thumbnails didn’t load.', load));
+    if (!summaries) {
+      return list.replaceChildren(createFailure('Thumbnails didn’t load.', loadThumbnails));
+    }
     loadedItem = item;
     buttons = summaries.map((slide, slideIndex) => createButton(item, slide, slideIndex));
     list.replaceChildren(...buttons);
-    revealCurrent();
+    scrollToCurrentSlide();
   }
 
   return {
-    load,
+    load: loadThumbnails,
 
     setPosition(item: ItemSource, slideIndex: number): void {
       if (item !== current?.item) showPlaceholders(item);
       current = { item, slideIndex };
-      revealCurrent();
+      scrollToCurrentSlide();
     },
 
     setOpen(isOpen: boolean): void {
       list.hidden = !isOpen;
-      revealCurrent();
-      void load();
+      scrollToCurrentSlide();
+      void loadThumbnails();
     },
   };
 }

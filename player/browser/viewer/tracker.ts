@@ -14,14 +14,14 @@ const INTERACTION_EVENTS = ['pointerdown', 'pointermove', 'keydown', 'wheel', 'c
 type AnswerEvent = Extract<ViewerEvent, { type: 'answer' }>;
 type AnswerStatus = DeliveryResult | 'sending' | 'preview';
 
-function isRealInteraction(event: Event): boolean {
+function isUserInteraction(event: Event): boolean {
   // A browser also raises a trusted `pointermove` when the layout changes under a still pointer.
-  const isStill =
+  const hasZeroMovement =
     event instanceof PointerEvent &&
     event.type === 'pointermove' &&
     !event.movementX &&
     !event.movementY;
-  return event.isTrusted && !isStill;
+  return event.isTrusted && !hasZeroMovement;
 }
 
 function createStatusDisplay(senderName: string): (status: AnswerStatus) => void {
@@ -89,8 +89,8 @@ export function startTracker({ viewerUrl, isPreview, senderName }: ViewerData) {
   }
 
   for (const type of INTERACTION_EVENTS) {
-    const listener = (event: Event) => isRealInteraction(event) && recordInteraction();
-    addEventListener(type, listener, { capture: true, passive: true });
+    const handleInteraction = (event: Event) => isUserInteraction(event) && recordInteraction();
+    addEventListener(type, handleInteraction, { capture: true, passive: true });
   }
   timer.setVisible(!document.hidden);
   document.addEventListener('visibilitychange', () => {
@@ -115,5 +115,3 @@ export function startTracker({ viewerUrl, isPreview, senderName }: ViewerData) {
     },
   };
 }
-
-export type Tracker = ReturnType<typeof startTracker>;

@@ -1,11 +1,5 @@
 /** The pages that a client opens from an email. Only the server imports this module. */
-export {
-  type NoticeKind,
-  type NoticeOptions,
-  type NoticeText,
-  renderAppNoticePage,
-  renderNoticePage,
-} from './render-notice-page';
+export { type NoticeText, renderAppNoticePage, renderNoticePage } from './render-notice-page';
 export {
   IMAGE_VARIANTS,
   RELOAD_PARAMETER,

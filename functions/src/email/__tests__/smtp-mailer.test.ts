@@ -14,7 +14,7 @@ const URLS = {
   pixel: 'https://share.example.com/pixel.gif',
   unsubscribe: 'https://share.example.com/unsubscribe',
 };
-const HOSTILE_TEXT = '"><script>x</script>\r\nBcc: other@example.com\r\n\r\n.\r\nEnd';
+const INJECTION_TEXT = '"><script>x</script>\r\nBcc: other@example.com\r\n\r\n.\r\nEnd';
 
 async function startMailer(handlers, options = {}) {
   const smtpServer = new SMTPServer({
@@ -110,7 +110,7 @@ test('the cover is an inline attachment that the HTML refers to', async () => {
 });
 
 test('line breaks in names and the subject add no header or recipient', async () => {
-  const received = await receiveEmail(createTrackedEmail(HOSTILE_TEXT));
+  const received = await receiveEmail(createTrackedEmail(INJECTION_TEXT));
 
   expect(listHeaderNames(received)).toEqual(
     listHeaderNames(await receiveEmail(createTrackedEmail())),
@@ -119,7 +119,7 @@ test('line breaks in names and the subject add no header or recipient', async ()
 });
 
 test('markup in names, titles and the message stays text', async () => {
-  const { html } = await receiveEmail(createTrackedEmail(HOSTILE_TEXT));
+  const { html } = await receiveEmail(createTrackedEmail(INJECTION_TEXT));
 
   expect(html).not.toContain('<script');
   expect(html).toContain('&lt;/script&gt;<br>Bcc: other@example.com<br><br>.<br>End');

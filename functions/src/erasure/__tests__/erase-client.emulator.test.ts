@@ -32,12 +32,12 @@ async function addLinkedRecords() {
   const events = [{ type: 'answer', itemIndex: 0, key: 'Budget', value: `Changed ${marker}` }];
   await recordViewerEvents(context, send.id, { batchId: marker, events });
   await scenario.updateRecord('emailSends', send.id, { errorDetail: `550 ${marker}` });
-  const aggregate = async () => {
+  const aggregateReport = async () => {
     await syncFacts(context.firestore, 'sessions', [session.id]);
     await syncFacts(context.firestore, 'emailSends', [send.id]);
   };
-  await aggregate();
-  return { session, aggregate };
+  await aggregateReport();
+  return { session, aggregateReport };
 }
 
 test('leaves no personal value in any document', async () => {
@@ -59,7 +59,7 @@ test('leaves no personal value in any document', async () => {
 });
 
 test('removes the hash of an answer from the report aggregates', async () => {
-  const { aggregate } = await addLinkedRecords();
+  const { aggregateReport } = await addLinkedRecords();
   const answerHash = hashText(`Answer ${scenario.marker}`);
   const listCompactedHashes = async () =>
     (await getPages(scenario.context.firestore).get()).docs
@@ -68,14 +68,14 @@ test('removes the hash of an answer from the report aggregates', async () => {
   expect(await listCompactedHashes()).toContain(answerHash);
 
   await scenario.eraseAddress();
-  await aggregate();
+  await aggregateReport();
 
   expect(await listCompactedHashes()).not.toContain(answerHash);
   expect(await scenario.findCollectionsWith(answerHash)).toEqual([]);
 });
 
 test('keeps every figure of a report', async () => {
-  const { aggregate } = await addLinkedRecords();
+  const { aggregateReport } = await addLinkedRecords();
   const day = new Date(scenario.clock.now).toISOString().slice(0, 10);
   const getReport = () =>
     scenario.call(scenario.admin, 'getReport', { filter: { fromDay: day, toDay: day } });
@@ -83,7 +83,7 @@ test('keeps every figure of a report', async () => {
   expect(JSON.stringify(report)).toContain('Budget');
 
   await scenario.eraseAddress();
-  await aggregate();
+  await aggregateReport();
 
   expect(await getReport()).toEqual(report);
 });

@@ -29,7 +29,11 @@ async function publishSecondPage(fields = {}) {
     .presentation;
 }
 
-async function restore({ caller = server.manager, version = 1, requestId = randomUUID() } = {}) {
+async function callRestoreVersion({
+  caller = server.manager,
+  version = 1,
+  requestId = randomUUID(),
+} = {}) {
   const input = { presentationId, version, requestId };
   return (await server.call(caller, 'restoreVersion', input)).presentation;
 }
@@ -40,7 +44,7 @@ async function setStatus({ caller = server.manager, status = 'archived' } = {}) 
 }
 
 describe.each([
-  ['restoreVersion', restore],
+  ['restoreVersion', callRestoreVersion],
   ['setPresentationStatus', setStatus],
 ])('%s', (_name, call) => {
   test('refuses a manager who is not the owner', async () => {
@@ -66,11 +70,11 @@ describe('restoreVersion', () => {
     await server.context.firestore.collection('documents').doc(document.id).delete();
 
     const { title, slides, manifest } = firstVersion;
-    expect(await restore()).toMatchObject({ version: 3, title, slides, manifest });
+    expect(await callRestoreVersion()).toMatchObject({ version: 3, title, slides, manifest });
   });
 
   test('names the restored version in the change note', async () => {
-    await restore();
+    await callRestoreVersion();
 
     const record = await server.getRecord('presentationVersions', getVersionId(presentationId, 2));
     expect(record.changeNote).toBe('Restored version 1');
@@ -78,28 +82,30 @@ describe('restoreVersion', () => {
 
   test('publishes one version for a repeated request', async () => {
     const requestId = randomUUID();
-    await restore({ requestId });
+    await callRestoreVersion({ requestId });
 
-    expect((await restore({ requestId })).version).toBe(2);
+    expect((await callRestoreVersion({ requestId })).version).toBe(2);
   });
 
   test('keeps the current expiry', async () => {
     const { expiresAt } = await publishSecondPage({ expiresAt: server.clock.now + 1000 });
 
-    expect((await restore()).expiresAt).toBe(expiresAt);
+    expect((await callRestoreVersion()).expiresAt).toBe(expiresAt);
   });
 
   test('keeps the draft', async () => {
     const draft = server.context.firestore.collection('presentationDrafts').doc(presentationId);
     await draft.set({ title: 'Unpublished' });
 
-    await restore();
+    await callRestoreVersion();
 
     expect((await draft.get()).exists).toBe(true);
   });
 
   test('refuses a version that does not exist', async () => {
-    await expect(restore({ version: 9 })).rejects.toMatchObject(matchFailure('not-found'));
+    await expect(callRestoreVersion({ version: 9 })).rejects.toMatchObject(
+      matchFailure('not-found'),
+    );
   });
 });
 
@@ -121,7 +127,7 @@ describe('setPresentationStatus', () => {
 
   test.each([
     ['publishing', publishSecondPage],
-    ['restoring', restore],
+    ['restoring', callRestoreVersion],
   ])('%s leaves it archived', async (_name, publish) => {
     await setStatus();
 

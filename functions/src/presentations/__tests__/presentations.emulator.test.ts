@@ -23,16 +23,16 @@ function createInput(slides = [createSlide(document.id, 0)]) {
   return createPublishInput(presentationId, slides);
 }
 
-async function publish(input = createInput(), caller = server.manager) {
+async function callPublishPresentation(input = createInput(), caller = server.manager) {
   return (await server.call(caller, 'publishPresentation', input)).presentation;
 }
 
 async function publishSlides(slides) {
-  const { manifest } = await publish(createInput(slides));
+  const { manifest } = await callPublishPresentation(createInput(slides));
   return (await loadManifest(server.context, server.organisation.id, manifest)).slides;
 }
 
-function assign(assignment, caller = server.admin) {
+function callAssignPresentation(assignment, caller = server.admin) {
   const input = { presentationId, assignedTeamIds: [], assignedUserIds: [], ...assignment };
   return server.call(caller, 'assignPresentation', input);
 }
@@ -72,33 +72,33 @@ describe('publishPresentation', () => {
   test('increments the content revision', async () => {
     const revision = await server.getContentRevision();
 
-    await publish();
+    await callPublishPresentation();
 
     expect(await server.getContentRevision()).toBe(revision + 1);
   });
 
   test('leaves the previous version unchanged', async () => {
-    await publish();
+    await callPublishPresentation();
     const versionId = getVersionId(presentationId, 1);
     const expected = await server.getRecord('presentationVersions', versionId);
 
-    const { version } = await publish(createInput([createSlide(document.id, 1)]));
+    const { version } = await callPublishPresentation(createInput([createSlide(document.id, 1)]));
 
     expect(version).toBe(2);
     expect(await server.getRecord('presentationVersions', versionId)).toEqual(expected);
   });
 
   test('keeps the assignment', async () => {
-    await publish();
-    await assign({ assignedUserIds: [server.admin.id] });
+    await callPublishPresentation();
+    await callAssignPresentation({ assignedUserIds: [server.admin.id] });
 
-    expect((await publish()).assignedUserIds).toEqual([server.admin.id]);
+    expect((await callPublishPresentation()).assignedUserIds).toEqual([server.admin.id]);
   });
 
   test('deletes the draft', async () => {
     await getDraftReference().set({});
 
-    await publish();
+    await callPublishPresentation();
 
     expect((await getDraftReference().get()).exists).toBe(false);
   });
@@ -106,25 +106,30 @@ describe('publishPresentation', () => {
   test('publishes one version for concurrent repeats of a request', async () => {
     const input = createInput();
 
-    const presentations = await Promise.all([publish(input), publish(input)]);
+    const presentations = await Promise.all([
+      callPublishPresentation(input),
+      callPublishPresentation(input),
+    ]);
 
     expect(presentations.map(({ version }) => version)).toEqual([1, 1]);
   });
 
   test('keeps a newer version and draft when an old request is repeated', async () => {
     const input = createInput();
-    await publish(input);
-    await publish();
+    await callPublishPresentation(input);
+    await callPublishPresentation();
     await getDraftReference().set({});
 
-    expect((await publish(input)).version).toBe(2);
+    expect((await callPublishPresentation(input)).version).toBe(2);
     expect((await getDraftReference().get()).exists).toBe(true);
   });
 
   test('accepts pages of a colleague’s document', async () => {
     presentationId = createId(server.admin);
 
-    expect((await publish(createInput(), server.admin)).createdBy).toBe(server.admin.id);
+    expect((await callPublishPresentation(createInput(), server.admin)).createdBy).toBe(
+      server.admin.id,
+    );
   });
 
   test('refuses a document that has no content', async () => {
@@ -150,15 +155,15 @@ describe('publishPresentation', () => {
   });
 
   test('refuses an administrator who is not the owner', async () => {
-    await publish();
+    await callPublishPresentation();
 
-    await expect(publish(createInput(), server.admin)).rejects.toMatchObject(
+    await expect(callPublishPresentation(createInput(), server.admin)).rejects.toMatchObject(
       matchFailure('not-owner'),
     );
   });
 
   test('refuses a new id with another user’s prefix', async () => {
-    await expect(publish(createInput(), server.admin)).rejects.toMatchObject(
+    await expect(callPublishPresentation(createInput(), server.admin)).rejects.toMatchObject(
       matchFailure('invalid-input'),
     );
   });
@@ -166,7 +171,7 @@ describe('publishPresentation', () => {
 
 describe('assignPresentation', () => {
   beforeEach(async () => {
-    await publish();
+    await callPublishPresentation();
   });
 
   test('lets a manager who is not the owner assign teams and users', async () => {
@@ -175,7 +180,7 @@ describe('assignPresentation', () => {
       assignedUserIds: [server.admin.id],
     };
 
-    await assign(assignment, await server.addUser({ role: 'manager' }));
+    await callAssignPresentation(assignment, await server.addUser({ role: 'manager' }));
 
     expect(await server.getRecord('presentations', presentationId)).toMatchObject(assignment);
   });
@@ -183,8 +188,8 @@ describe('assignPresentation', () => {
   test('increments the content revision once for a repeated call', async () => {
     const revision = await server.getContentRevision();
 
-    await assign({ assignedUserIds: [server.admin.id] });
-    await assign({ assignedUserIds: [server.admin.id] });
+    await callAssignPresentation({ assignedUserIds: [server.admin.id] });
+    await callAssignPresentation({ assignedUserIds: [server.admin.id] });
 
     expect(await server.getContentRevision()).toBe(revision + 1);
   });
@@ -195,12 +200,16 @@ describe('assignPresentation', () => {
   ])('refuses a %s of another organisation', async (_kind, createAssignment) => {
     const assignment = await createAssignment(await createTestServer());
 
-    await expect(assign(assignment)).rejects.toMatchObject(matchFailure('invalid-input'));
+    await expect(callAssignPresentation(assignment)).rejects.toMatchObject(
+      matchFailure('invalid-input'),
+    );
   });
 
   test('hides the presentation from another organisation', async () => {
     const { admin } = await createTestServer();
 
-    await expect(assign({}, admin)).rejects.toMatchObject(matchFailure('not-found'));
+    await expect(callAssignPresentation({}, admin)).rejects.toMatchObject(
+      matchFailure('not-found'),
+    );
   });
 });

@@ -83,9 +83,9 @@ test('refuses the signature of another send', async () => {
 
 test('refuses the signature of another package of the same item', async () => {
   const slides = [createSlide(shownDocument.id, 0), createSlide(skippedDocument.id, 0)];
-  const wholeShare = await shareSlides(server, slides);
-  const signature = (await getUrl(wholeShare, shownDocument)).split('/').at(-2);
-  const otherUrl = await getUrl(wholeShare, skippedDocument);
+  const unfilteredShare = await shareSlides(server, slides);
+  const signature = (await getUrl(unfilteredShare, shownDocument)).split('/').at(-2);
+  const otherUrl = await getUrl(unfilteredShare, skippedDocument);
 
   expect(await getStatus(otherUrl.replace(/[^/]+\/$/, `${signature}/index.html`))).toBe(404);
 });

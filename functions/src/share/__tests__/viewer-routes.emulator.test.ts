@@ -64,12 +64,12 @@ async function shareDeck({ cover = {}, item = {}, extraSlides = [] } = {}) {
     { record: presentation, skippedSlideIds: ['secret-id'], ...item },
     { record: document },
   ]);
-  const request = (path) => fetch(urls.viewer + path);
-  const getText = async (path) => (await request(path)).text();
-  const getJson = async (path) => (await request(path)).json();
+  const fetchPath = (path) => fetch(urls.viewer + path);
+  const getText = async (path) => (await fetchPath(path)).text();
+  const getJson = async (path) => (await fetchPath(path)).json();
   const getData = async () =>
     JSON.parse(/id="viewer-data">(.*?)<\/script>/.exec(await getText(''))[1]);
-  return { send, presentation, manifest, request, getText, getJson, getData };
+  return { send, presentation, manifest, request: fetchPath, getText, getJson, getData };
 }
 
 async function readAllResponses({ getText }) {

@@ -28,14 +28,14 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
     await accountManager.requestCode(email);
     onCodeSent(email);
   });
-  const submit = () => void form.handleSubmit((values) => request.run(values))();
+  const submitEmail = () => void form.handleSubmit((values) => request.run(values))();
 
   return (
     <StackScreen
       primaryAction={{
         label: isOutage(request.errorCode) ? 'Retry' : 'Email me a code',
         isLoading: request.isPending,
-        onPress: submit,
+        onPress: submitEmail,
       }}
     >
       <ScreenScrollView>
@@ -53,7 +53,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="send"
-          onSubmitEditing={submit}
+          onSubmitEditing={submitEmail}
         />
         {request.errorCode && <Notice tone="danger" message={getUserMessage(request.errorCode)} />}
       </ScreenScrollView>

@@ -7,7 +7,7 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import type { ModalProps } from '@/components/ui/modal-frame';
 import { useAction } from '@/hooks/use-action';
 
-import { SaveSheet } from './save-sheet';
+import { AdminFormSheet } from './admin-form-sheet';
 
 const formSchema = z.object({ name: nameSchema });
 
@@ -29,7 +29,7 @@ export function NameSheet({ label, name, onSave, ...props }: NameSheetProps) {
   );
 
   return (
-    <SaveSheet
+    <AdminFormSheet
       save={save}
       {...props}
       onClosed={() => {
@@ -46,6 +46,6 @@ export function NameSheet({ label, name, onSave, ...props }: NameSheetProps) {
         enterKeyHint="done"
         onSubmitEditing={() => save.run()}
       />
-    </SaveSheet>
+    </AdminFormSheet>
   );
 }

@@ -67,7 +67,7 @@ export function AssignmentPicker({ itemTitle, savedAssignment, onSave }: Assignm
   const hasChanges = !isSameAssignment(assignment, savedAssignment);
   const assignees = teams && users && listAssignees(teams, users, initialAssignment);
   const loadError = teamsError ?? usersError;
-  const refetch = () => Promise.all([refetchTeams(), refetchUsers()]);
+  const refetchAssignees = () => Promise.all([refetchTeams(), refetchUsers()]);
 
   const save = useAction(async () => {
     await onSave(assignment);
@@ -75,7 +75,7 @@ export function AssignmentPicker({ itemTitle, savedAssignment, onSave }: Assignm
     if (navigation.isFocused()) navigateBack();
   });
 
-  function toggle(assignee: Assignee) {
+  function toggleSelection(assignee: Assignee) {
     if (!save.isPending) setEditedAssignment(toggleAssignee(assignment, assignee));
   }
 
@@ -100,8 +100,8 @@ export function AssignmentPicker({ itemTitle, savedAssignment, onSave }: Assignm
         <AssigneeList
           assignees={assignees}
           assignment={assignment}
-          onToggle={toggle}
-          onRefresh={refetch}
+          onToggle={toggleSelection}
+          onRefresh={refetchAssignees}
         />
       ) : (
         <ScreenScrollView>
@@ -109,7 +109,7 @@ export function AssignmentPicker({ itemTitle, savedAssignment, onSave }: Assignm
             <ErrorState
               title="Teams and people didn’t load"
               errorCode={getErrorCode(loadError)}
-              onRetry={refetch}
+              onRetry={refetchAssignees}
             />
           ) : (
             <RowsSkeleton label="Loading teams and people" />

@@ -3,7 +3,7 @@ import { getUserMessage } from '@deckroam/domain';
 import type { StatusLabelProps } from '@/components/ui/status-label';
 import type { ContentVersion } from '@/lib/content/content-item';
 import type { DownloadActivity, InstalledVersion } from '@/lib/downloads/download-state';
-import { formatBytes } from '@/lib/format';
+import { formatFileSize } from '@/lib/format';
 
 /** The short download state of the newest version, for a card or badge. */
 export function describeDownload(
@@ -30,7 +30,7 @@ export function describeDownload(
       return { label, tone: 'danger', icon: 'alert-circle' };
     }
     case undefined: {
-      const label = `Download · ${formatBytes(content.downloadSizeBytes)}`;
+      const label = `Download · ${formatFileSize(content.downloadSizeBytes)}`;
       return { label, tone: 'neutral', icon: 'download' };
     }
   }
@@ -41,5 +41,5 @@ export function describeDownloadFailure(
 ): string {
   return activity.missingBytes === null
     ? getUserMessage(activity.errorCode)
-    : `There isn’t enough space on this phone. Free ${formatBytes(activity.missingBytes)}, then try again.`;
+    : `There isn’t enough space on this phone. Free ${formatFileSize(activity.missingBytes)}, then try again.`;
 }

@@ -11,7 +11,7 @@ import { describeDownloadFailure } from './describe-download';
 export function DownloadNotice({ content }: { content: ContentVersion }) {
   const { downloads } = useWorkspace();
   const activity = useDownloadActivity(content.itemId);
-  const download = () => void downloads.download(content.itemId).catch(showErrorToast);
+  const startDownload = () => void downloads.download(content.itemId).catch(showErrorToast);
 
   switch (activity?.state) {
     case undefined:
@@ -34,7 +34,7 @@ export function DownloadNotice({ content }: { content: ContentVersion }) {
           tone="warning"
           icon="wifi"
           message={`Version ${content.version} is waiting for Wi-Fi.`}
-          action={{ label: 'Download now', onPress: download }}
+          action={{ label: 'Download now', onPress: startDownload }}
         />
       );
     case 'failed':
@@ -42,7 +42,7 @@ export function DownloadNotice({ content }: { content: ContentVersion }) {
         <Notice
           tone="danger"
           message={describeDownloadFailure(activity)}
-          action={{ label: 'Retry', onPress: download }}
+          action={{ label: 'Retry', onPress: startDownload }}
         />
       );
   }

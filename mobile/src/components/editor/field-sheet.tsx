@@ -32,7 +32,7 @@ export function FieldSheet({ field, ...modalProps }: FieldSheetProps) {
   const [initialFields] = useState(fields);
   const key = field?.key ?? createFieldKey(label, initialFields);
 
-  const submit = () =>
+  const submitField = () =>
     void form.handleSubmit((values) => {
       const label = truncateText(values.label, LIMITS.fieldLabelLength);
       editor.edit((content) => saveField(content, { ...values, key, label }));
@@ -42,7 +42,7 @@ export function FieldSheet({ field, ...modalProps }: FieldSheetProps) {
   return (
     <Sheet
       title={field ? 'Edit field' : 'Add a field'}
-      footer={<Button label={field ? 'Save' : 'Add'} onPress={submit} />}
+      footer={<Button label={field ? 'Save' : 'Add'} onPress={submitField} />}
       {...modalProps}
     >
       <FormTextField
@@ -52,7 +52,7 @@ export function FieldSheet({ field, ...modalProps }: FieldSheetProps) {
         placeholder="Client name"
         autoFocus={!field}
         enterKeyHint="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitField}
       />
       <RowGroup>
         <SwitchRow

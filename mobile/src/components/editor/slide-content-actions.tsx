@@ -22,7 +22,7 @@ export function SlideContentActions({ slide, document }: SlideContentActionsProp
   const { page } = useSlidePage(slide, document);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  function getEditAction(): ButtonProps {
+  function getContentAction(): ButtonProps {
     if (slide.question) {
       const onPress = () => router.navigate(`${editorPath}/question?slideId=${slide.id}`);
       return { label: 'Edit question', icon: 'edit-3', onPress };
@@ -36,7 +36,7 @@ export function SlideContentActions({ slide, document }: SlideContentActionsProp
 
   return (
     <View style={styles.actions}>
-      <Button variant="secondary" {...getEditAction()} style={styles.action} />
+      <Button variant="secondary" {...getContentAction()} style={styles.action} />
       <Button
         variant="secondary"
         icon="plus"

@@ -30,7 +30,7 @@ export function TagSheet({ isVisible, onClose }: ModalProps) {
     form.reset();
     onClose();
   }
-  const submit = () => void form.handleSubmit(({ tag }) => chooseTag(tag))();
+  const submitTag = () => void form.handleSubmit(({ tag }) => chooseTag(tag))();
 
   return (
     <Sheet title="Add a tag" isVisible={isVisible} onClose={onClose}>
@@ -47,7 +47,7 @@ export function TagSheet({ isVisible, onClose }: ModalProps) {
             hint="Your team can filter presentations by tag."
             autoFocus
             enterKeyHint="done"
-            onSubmitEditing={submit}
+            onSubmitEditing={submitTag}
           />
           {suggestions.length > 0 && (
             <ChipRow>
@@ -56,7 +56,7 @@ export function TagSheet({ isVisible, onClose }: ModalProps) {
               ))}
             </ChipRow>
           )}
-          <Button label="Add" onPress={submit} />
+          <Button label="Add" onPress={submitTag} />
         </>
       )}
     </Sheet>

@@ -71,7 +71,7 @@ interface TextBoxControlsProps {
   onChange: (box: TextBox) => void;
 }
 
-function ColorPicker({ box, onChange }: TextBoxControlsProps) {
+function TextColorSwatches({ box, onChange }: TextBoxControlsProps) {
   const { colors } = useTheme();
   return (
     <View role="radiogroup" aria-label="Colour" style={styles.swatches}>
@@ -97,7 +97,7 @@ function ColorPicker({ box, onChange }: TextBoxControlsProps) {
 export function TextBoxControls({ box, onChange }: TextBoxControlsProps) {
   return (
     <>
-      <ColorPicker box={box} onChange={onChange} />
+      <TextColorSwatches box={box} onChange={onChange} />
       <SegmentedControl
         label="Alignment"
         options={ALIGNMENTS}

@@ -4,7 +4,7 @@ import { describeUpload } from '@/components/upload/describe-upload';
 import type { DocumentSummary } from '@/lib/content/catalogue-records';
 import { getDocumentContent } from '@/lib/content/content-item';
 import type { DownloadActivity, InstalledVersion } from '@/lib/downloads/download-state';
-import { formatBytes } from '@/lib/format';
+import { formatFileSize } from '@/lib/format';
 import type { PendingState } from '@/lib/library/library-item';
 import type { QueueItem } from '@/lib/sync/queue-item';
 
@@ -39,7 +39,7 @@ export function describeReadyRow(state: ReadyRowState): RowStatus {
   const kindLabel = DOCUMENT_KIND_LABELS[document.kind];
   const content = getDocumentContent(document);
   if (!content || !activity) {
-    return { subtitle: `${kindLabel} · ${formatBytes(document.sizeBytes)}` };
+    return { subtitle: `${kindLabel} · ${formatFileSize(document.sizeBytes)}` };
   }
   const { label, tone } = describeDownload(content, installed, activity);
   if (activity.state === 'downloading' || activity.state === 'queued') {

@@ -24,9 +24,9 @@ function useOfflineToggle(content: ContentVersion) {
   const installed = useInstalledVersion(itemId);
   const activity = useDownloadActivity(itemId);
   const [isConfirming, setIsConfirming] = useState(false);
-  const isKept = Boolean(installed ?? activity);
+  const isOfflineEnabled = Boolean(installed ?? activity);
 
-  function toggle() {
+  function toggleDownload() {
     if (installed) setIsConfirming(true);
     else if (activity) downloads.remove(itemId).catch(showErrorToast);
     else downloads.download(itemId).catch(showErrorToast);
@@ -39,21 +39,26 @@ function useOfflineToggle(content: ContentVersion) {
       onClose={() => setIsConfirming(false)}
     />
   );
-  return { ...describeDownload(content, installed, activity), isKept, toggle, dialog };
+  return {
+    ...describeDownload(content, installed, activity),
+    isOfflineEnabled,
+    toggleDownload,
+    dialog,
+  };
 }
 
 /** The toggle as an icon, for the trailing edge of a row. */
 export function OfflineToggle({ content }: OfflineToggleProps) {
-  const { label, icon, tone, isKept, toggle, dialog } = useOfflineToggle(content);
+  const { label, icon, tone, isOfflineEnabled, toggleDownload, dialog } = useOfflineToggle(content);
   return (
     <>
       <AppPressable
         role="switch"
         label={`Keep ${content.title} offline`}
         accessibilityHint={label}
-        aria-checked={isKept}
+        aria-checked={isOfflineEnabled}
         feedback="highlight"
-        onPress={toggle}
+        onPress={toggleDownload}
         style={styles.button}
       >
         <Icon name={icon} color={tones[tone].color} />
@@ -64,15 +69,15 @@ export function OfflineToggle({ content }: OfflineToggleProps) {
 }
 
 export function OfflineSwitchRow({ content }: OfflineToggleProps) {
-  const { label, icon, tone, isKept, toggle, dialog } = useOfflineToggle(content);
+  const { label, icon, tone, isOfflineEnabled, toggleDownload, dialog } = useOfflineToggle(content);
   return (
     <>
       <SwitchRow
         title="Keep offline"
         subtitle={label}
-        leading={<IconTile icon={icon} tone={isKept ? tone : 'accent'} />}
-        isChecked={isKept}
-        onChange={toggle}
+        leading={<IconTile icon={icon} tone={isOfflineEnabled ? tone : 'accent'} />}
+        isChecked={isOfflineEnabled}
+        onChange={toggleDownload}
       />
       {dialog}
     </>

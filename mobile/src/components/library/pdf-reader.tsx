@@ -9,7 +9,7 @@ import { sizes, spacing } from '@/constants/theme';
 import { useLayoutMetrics } from '@/hooks/use-layout-metrics';
 import { useServices } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
-import { isLinkAllowed } from '@/lib/library/external-link';
+import { isLinkAllowed } from '@/lib/library/link-schemes';
 import type { UrlOpener } from '@/services/device';
 import { showErrorToast } from '@/store/show-error-toast';
 import { showToast } from '@/store/toast-store';

@@ -26,7 +26,7 @@ import { useReadableContent } from '@/hooks/use-library';
 import { useManifest, useMediaUri } from '@/hooks/use-media';
 import { useIsConnected, useUser } from '@/hooks/use-workspace';
 import { getDocumentContent } from '@/lib/content/content-item';
-import { formatBytes, formatCount } from '@/lib/format';
+import { formatFileSize, formatCount } from '@/lib/format';
 import type { ReadyState } from '@/lib/library/library-item';
 
 import { DocumentDetails } from './document-details';
@@ -71,7 +71,7 @@ export function ReadyDocumentScreen({ document, replacement }: ReadyState) {
         details={[
           DOCUMENT_KIND_LABELS[document.kind],
           formatCount(pageIds.length, 'page'),
-          formatBytes(document.sizeBytes),
+          formatFileSize(document.sizeBytes),
           document.folder,
         ]}
         trailing={canManage && <Badge label="Ready" tone="success" icon="check" />}

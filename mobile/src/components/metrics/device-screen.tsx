@@ -16,7 +16,7 @@ import { StatTiles } from '@/components/ui/stat-tiles';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useDisplayName } from '@/hooks/use-directory';
 import { useDevice } from '@/hooks/use-system-metrics';
-import { formatBytes, formatDayAndTime } from '@/lib/format';
+import { formatFileSize, formatDayAndTime } from '@/lib/format';
 
 import {
   describeDeviceStatus,
@@ -80,7 +80,7 @@ function DeviceDetails({ device, notice }: { device: Device; notice: ReactNode }
             value={lastSyncedAt === null ? 'Never' : formatDayAndTime(lastSyncedAt, time)}
           />
           <Row title="Last report" value={formatDayAndTime(device.reportedAt, time)} />
-          <Row title="Downloads" value={formatBytes(device.usedBytes)} />
+          <Row title="Downloads" value={formatFileSize(device.usedBytes)} />
           <Row title="System" value={device.system || 'Unknown'} />
           <Row title="App version" value={device.appVersion || 'Unknown'} />
         </RowGroup>

@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { SectionHeader } from '@/components/ui/section-header';
 import { StatTiles } from '@/components/ui/stat-tiles';
-import { formatBytes, formatCount } from '@/lib/format';
+import { formatFileSize, formatCount } from '@/lib/format';
 
 import { FAILURE_REASONS } from './describe-device';
 import { ReadinessCard } from './readiness-card';
@@ -24,7 +24,7 @@ export function MetricsSummary({ metrics }: { metrics: SystemMetrics }) {
         stats={[
           { label: 'Active, 7 days', value: String(users.weekActiveCount) },
           { label: 'Ready offline', value: deviceCount > 0 ? `${readyPercent}%` : '–' },
-          { label: 'Storage used', value: formatBytes(storage.sizeBytes) },
+          { label: 'Storage used', value: formatFileSize(storage.sizeBytes) },
         ]}
       />
       <ReadinessCard {...devices} />
@@ -36,14 +36,14 @@ export function MetricsSummary({ metrics }: { metrics: SystemMetrics }) {
           leading={<IconTile icon="database" />}
           title="Your content"
           subtitle={`${formatCount(storage.fileCount, 'file')}, including old versions`}
-          value={formatBytes(storage.sizeBytes)}
+          value={formatFileSize(storage.sizeBytes)}
           isValueStrong
         />
         <Row
           leading={<IconTile icon="smartphone" />}
           title="Downloads"
           subtitle={`On ${formatCount(deviceCount, 'device')}`}
-          value={formatBytes(devices.usedBytes)}
+          value={formatFileSize(devices.usedBytes)}
           isValueStrong
         />
       </RowGroup>

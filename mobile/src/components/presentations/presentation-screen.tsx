@@ -17,7 +17,7 @@ import { useUnfinishedSession } from '@/hooks/use-sessions';
 import { useIsConnected, useWorkspace } from '@/hooks/use-workspace';
 import type { PresentationSummary } from '@/lib/content/catalogue-records';
 import { getPresentationContent } from '@/lib/content/content-item';
-import { formatBytes } from '@/lib/format';
+import { formatFileSize } from '@/lib/format';
 import { showErrorToast } from '@/store/show-error-toast';
 
 import { CardGridSkeleton } from './card-grid-skeleton';
@@ -62,7 +62,7 @@ function PresentationDetail({ presentation }: { presentation: PresentationSummar
         onPress: () => meetingStarter?.start(0),
       }
     : {
-        label: `Download · ${formatBytes(content.downloadSizeBytes)}`,
+        label: `Download · ${formatFileSize(content.downloadSizeBytes)}`,
         icon: 'download',
         isLoading: activity?.state === 'downloading' || activity?.state === 'queued',
         disabledReason: isConnected ? undefined : 'Connect to download this presentation.',

@@ -19,12 +19,12 @@ export function useAnswer(question: Question, isActive: boolean): Answer {
   const value = useSyncExternalStore(captures.subscribe, () => captures.getValue(key) ?? '');
   const [isRefused, setIsRefused] = useState(false);
 
-  function save(nextValue: string): void {
+  function saveAnswer(nextValue: string): void {
     if (!isActive || nextValue === (captures.getValue(key) ?? '')) return;
     setIsRefused(!captures.record(key, nextValue));
   }
 
-  return { value, isActive, isRefused, save };
+  return { value, isActive, isRefused, save: saveAnswer };
 }
 
 /** Keeps text as it was typed, until something else changes the answer to another value. */

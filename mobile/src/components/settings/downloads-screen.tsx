@@ -16,7 +16,7 @@ import { useAction } from '@/hooks/use-action';
 import { useInstalledVersions } from '@/hooks/use-download';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { type InstalledVersion, sumDownloadSizes } from '@/lib/downloads/download-state';
-import { formatBytes, formatCount } from '@/lib/format';
+import { formatFileSize, formatCount } from '@/lib/format';
 
 import { RemoveAllDialog } from './remove-all-dialog';
 
@@ -35,7 +35,7 @@ export function DownloadsScreen() {
   return (
     <StackScreen
       title="Downloads"
-      subtitle={`${formatCount(versions.length, 'item')} · ${formatBytes(sumDownloadSizes(versions))}`}
+      subtitle={`${formatCount(versions.length, 'item')} · ${formatFileSize(sumDownloadSizes(versions))}`}
       trailing={
         versions.length > 0 && (
           <Button variant="plain" label="Remove all" onPress={() => setIsRemovingAll(true)} />
@@ -102,7 +102,9 @@ function DownloadRow({ version }: { version: InstalledVersion }) {
         leading={<MediaThumbnail content={version} file={version.cover} width={THUMBNAIL_WIDTH} />}
         title={version.title}
         subtitle={
-          version.isDamaged ? 'Needs repair' : `${kind} · ${formatBytes(version.downloadSizeBytes)}`
+          version.isDamaged
+            ? 'Needs repair'
+            : `${kind} · ${formatFileSize(version.downloadSizeBytes)}`
         }
         subtitleTone={version.isDamaged ? 'danger' : 'neutral'}
         trailing={

@@ -10,7 +10,7 @@ import { useInstalledVersions } from '@/hooks/use-download';
 import { useWorkspace } from '@/hooks/use-workspace';
 import type { Preferences } from '@/lib/account/preferences';
 import { sumDownloadSizes } from '@/lib/downloads/download-state';
-import { formatBytes } from '@/lib/format';
+import { formatFileSize } from '@/lib/format';
 import { showErrorToast } from '@/store/show-error-toast';
 
 import { AppearanceRow } from './appearance-row';
@@ -42,7 +42,7 @@ export function PhoneGroup() {
         <Row
           leading={<IconTile icon="hard-drive" />}
           title="Downloads"
-          value={formatBytes(downloadedBytes)}
+          value={formatFileSize(downloadedBytes)}
           hasChevron
           onPress={() => router.push('/downloads')}
         />

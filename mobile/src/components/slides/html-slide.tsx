@@ -49,15 +49,15 @@ function HtmlPlayer({ slide, html, index, offset }: HtmlSlideProps) {
   const [loadErrorCode, setLoadErrorCode] = useState<ErrorCode | null>(null);
   const errorCode = manifest.error ? getErrorCode(manifest.error) : loadErrorCode;
 
-  function retry(): void {
+  function reloadSlide(): void {
     if (manifest.error) void manifest.refetch();
     setTerminationCount(0);
     setLoadErrorCode(null);
   }
 
-  if (errorCode) return <FailurePanel message={describeError(errorCode)} onRetry={retry} />;
+  if (errorCode) return <FailurePanel message={describeError(errorCode)} onRetry={reloadSlide} />;
   if (terminationCount > MAXIMUM_RELOAD_COUNT) {
-    return <FailurePanel message="This slide has stopped working." onRetry={retry} />;
+    return <FailurePanel message="This slide has stopped working." onRetry={reloadSlide} />;
   }
   if (!htmlPackage) return null;
   return (

@@ -5,10 +5,10 @@ import { Keyboard } from 'react-native';
 import type { Action } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { Sheet } from '@/components/ui/sheet';
-import { isLinkAllowed } from '@/lib/library/external-link';
+import { isLinkAllowed } from '@/lib/library/link-schemes';
 import { findLink, type Point } from '@/lib/slides/geometry';
 
-import { OpenLinkDialog } from './open-link-dialog';
+import { LinkConfirmationDialog } from './link-confirmation-dialog';
 import { getSlideInteraction, type PlayableSlide } from './playable-slide';
 import { PointerLayer } from './pointer-layer';
 import { SlideContent } from './slide-content';
@@ -134,7 +134,7 @@ export function SlideShow({
           {currentSlide?.notes || 'This slide has no notes.'}
         </AppText>
       </Sheet>
-      <OpenLinkDialog url={linkUrl} isVisible={overlay === 'link'} onClose={closeOverlay} />
+      <LinkConfirmationDialog url={linkUrl} isVisible={overlay === 'link'} onClose={closeOverlay} />
     </SlideRuntimeContext>
   );
 }

@@ -14,7 +14,7 @@ import {
   scaleZoom,
   type Size,
 } from '@/lib/slides/geometry';
-import { getSwipeStep, resistOverscroll } from '@/lib/slides/swipe';
+import { getSwipeStep, dampenOverscroll } from '@/lib/slides/swipe';
 
 import type { SlideInteraction } from './playable-slide';
 
@@ -22,7 +22,7 @@ const DRAG_THRESHOLD = 10;
 const SETTLE_TIMING = { duration: motion.sheet.enterMs, easing: Easing.out(Easing.cubic) };
 
 /** A pinch that ends below this scale returns to the whole page, so that swiping works again. */
-const MINIMUM_KEPT_SCALE = 1.1;
+const ZOOM_RESET_THRESHOLD = 1.1;
 
 export interface SlideGestureOptions {
   slideCount: number;
@@ -77,7 +77,7 @@ export function useSlideGestures({
         const { scale, x, y } = zoom.get();
         zoom.set(clampZoom({ scale, x: x + changeX, y: y + changeY }, page, screen));
       } else {
-        position.set(resistOverscroll(dragStartPosition.get() - translationX / width, lastIndex));
+        position.set(dampenOverscroll(dragStartPosition.get() - translationX / width, lastIndex));
       }
     })
     .onEnd(({ translationX, velocityX }, isSuccess) => {
@@ -103,7 +103,7 @@ export function useSlideGestures({
       zoom.set(clampZoom(scaled, page, screen));
     })
     .onEnd(() => {
-      if (zoom.get().scale < MINIMUM_KEPT_SCALE) zoom.set(NO_ZOOM);
+      if (zoom.get().scale < ZOOM_RESET_THRESHOLD) zoom.set(NO_ZOOM);
     });
 
   const tap = Gesture.Tap()

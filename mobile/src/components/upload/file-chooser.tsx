@@ -6,10 +6,10 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { borderWidths, getCornerStyle, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
-import { formatBytes } from '@/lib/format';
+import { formatFileSize } from '@/lib/format';
 
 const LABEL = 'Add PDF, PowerPoint or HTML5 files';
-const HINT = `PDF, PPT, PPTX, PPSX, or a ZIP with index.html\nEach up to ${formatBytes(LIMITS.fileSizeBytes)} and ${LIMITS.pageCount} pages`;
+const HINT = `PDF, PPT, PPTX, PPSX, or a ZIP with index.html\nEach up to ${formatFileSize(LIMITS.fileSizeBytes)} and ${LIMITS.pageCount} pages`;
 
 export function FileChooser({ onChoose }: { onChoose: () => void }) {
   const { colors } = useTheme();

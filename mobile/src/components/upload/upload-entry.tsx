@@ -10,7 +10,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { borderWidths, getCornerStyle, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
-import { formatBytes } from '@/lib/format';
+import { formatFileSize } from '@/lib/format';
 import type { UploadFormValues } from '@/lib/library/upload-form-values';
 import type { PickedFile } from '@/services/device';
 
@@ -68,7 +68,7 @@ export function UploadEntry({ canChooseFolder, isDisabled, onRemove, ...props }:
             {file.name}
           </AppText>
           <AppText variant="caption" color="textMuted">
-            {formatBytes(file.sizeBytes)}
+            {formatFileSize(file.sizeBytes)}
           </AppText>
         </View>
         <IconButton

@@ -13,7 +13,7 @@ import { StackScreen } from '@/components/ui/stack-screen';
 import { useAction } from '@/hooks/use-action';
 import { useSentFraction } from '@/hooks/use-library';
 import { useIsConnected, useUser, useWorkspace } from '@/hooks/use-workspace';
-import { formatBytes } from '@/lib/format';
+import { formatFileSize } from '@/lib/format';
 import type { LibraryItem, PendingState } from '@/lib/library/library-item';
 import { showErrorToast } from '@/store/show-error-toast';
 
@@ -75,7 +75,7 @@ export function UploadStatusScreen({ item, state }: { item: LibraryItem; state: 
         <UploadStatusPanel {...describeUpload(state, sentFraction)} />
         <DocumentHeading
           title={item.title}
-          details={[item.fileName, formatBytes(item.sizeBytes)]}
+          details={[item.fileName, formatFileSize(item.sizeBytes)]}
         />
         <UploadSteps state={state} />
         {isFailed && state.converterMessage ? (

@@ -32,7 +32,8 @@ function VersionHistory({ presentation }: { presentation: PresentationSummary })
   const query = useVersions(presentation.id);
   const records = query.data?.pages.flat() ?? [];
   const [versionToRestore, setVersionToRestore] = useState<number | null>(null);
-  const retry = () => void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch());
+  const retryQuery = () =>
+    void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch());
   const skeleton = <RowsSkeleton label="Loading versions" leadingWidth={THUMBNAIL_WIDTH} />;
 
   return (
@@ -41,7 +42,7 @@ function VersionHistory({ presentation }: { presentation: PresentationSummary })
         <PinnedNotice
           tone="warning"
           message={`Some versions may be missing. ${getUserMessage(getErrorCode(query.error))}`}
-          action={{ label: 'Retry', onPress: retry }}
+          action={{ label: 'Retry', onPress: retryQuery }}
         />
       )}
       <ScreenList

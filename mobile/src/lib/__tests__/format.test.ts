@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
 
-import { formatAge, formatBytes, formatCount, formatDayAndTime, formatDuration } from '../format';
+import {
+  formatAge,
+  formatFileSize,
+  formatCount,
+  formatDayAndTime,
+  formatDuration,
+} from '../format';
 
 const CURRENT_TIME = new Date(2027, 2, 10, 0, 30).getTime();
 
@@ -18,7 +24,7 @@ test.each([
   [200 * 1024 ** 2, '200 MB'],
   [1.5 * 1024 ** 3, '1.5 GB'],
 ])('formats %i bytes as %s', (sizeBytes, expected) => {
-  expect(formatBytes(sizeBytes)).toBe(expected);
+  expect(formatFileSize(sizeBytes)).toBe(expected);
 });
 
 test.each([

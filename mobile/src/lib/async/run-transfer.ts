@@ -15,18 +15,18 @@ export async function runTransfer(
 ): Promise<void> {
   throwIfCancelled(signal);
   const controller = new AbortController();
-  const abort = () => {
+  const abortTransfer = () => {
     clearTimeout(timer);
     controller.abort();
   };
-  let timer = setTimeout(abort, STALL_TIMEOUT_MS);
-  signal.addEventListener('abort', abort);
+  let timer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
+  signal.addEventListener('abort', abortTransfer);
   try {
     await transfer({
       signal: controller.signal,
       onProgress: (transferredBytes) => {
         clearTimeout(timer);
-        timer = setTimeout(abort, STALL_TIMEOUT_MS);
+        timer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
         onProgress(transferredBytes);
       },
     });
@@ -36,6 +36,6 @@ export async function runTransfer(
     throw new AppError('timeout', `transfer made no progress for ${STALL_TIMEOUT_MS} ms`);
   } finally {
     clearTimeout(timer);
-    signal.removeEventListener('abort', abort);
+    signal.removeEventListener('abort', abortTransfer);
   }
 }

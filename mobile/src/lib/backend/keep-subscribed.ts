@@ -51,15 +51,15 @@ export function keepSubscribed<Value>(
   const unsubscribeNetwork = network.subscribe(updateSubscription);
   const unsubscribeLifecycle = lifecycle.subscribe(updateSubscription);
 
-  function stop(): void {
+  function stopSubscription(): void {
     isStopped = true;
     unsubscribeNetwork();
     unsubscribeLifecycle();
-    signal.removeEventListener('abort', stop);
+    signal.removeEventListener('abort', stopSubscription);
     updateSubscription();
   }
 
-  signal.addEventListener('abort', stop);
+  signal.addEventListener('abort', stopSubscription);
   updateSubscription();
-  return stop;
+  return stopSubscription;
 }

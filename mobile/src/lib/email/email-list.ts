@@ -64,12 +64,12 @@ export class EmailList extends RecordList<'emailSends'> {
 
   private async recordFailures(previousSends: EmailSend[], sends: EmailSend[]): Promise<void> {
     const previousIds = this.unseenFailureIds.get();
-    const hasJustFailed = (sendId: string) =>
+    const isNewFailure = (sendId: string) =>
       previousSends.some((previous) => previous.id === sendId && !isUndelivered(previous));
     const unseenIds = sends
       .filter((send) => isUndelivered(send) && !isErased(send))
       .map(({ id }) => id)
-      .filter((id) => previousIds.includes(id) || hasJustFailed(id));
+      .filter((id) => previousIds.includes(id) || isNewFailure(id));
     if (unseenIds.join() !== previousIds.join()) await this.unseenFailureIds.set(unseenIds);
   }
 }

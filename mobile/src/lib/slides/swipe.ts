@@ -13,7 +13,7 @@ export function getSwipeStep(translation: number, velocity: number): number {
 }
 
 /** Slows a drag past the first or last slide. `position` is a fractional slide index. */
-export function resistOverscroll(position: number, lastIndex: number): number {
+export function dampenOverscroll(position: number, lastIndex: number): number {
   'worklet';
   const clamped = Math.min(Math.max(position, 0), lastIndex);
   return clamped + (position - clamped) * OVERSCROLL_RESISTANCE;

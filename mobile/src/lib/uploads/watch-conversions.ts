@@ -19,7 +19,7 @@ export function watchConversions(
     if (document?.status === 'ready') onConverted();
   }
 
-  function subscribe(documentId: string): () => void {
+  function subscribeToDocument(documentId: string): () => void {
     return context.services.backend.watchRecord(
       'documents',
       documentId,
@@ -40,7 +40,8 @@ export function watchConversions(
       unsubscribe();
     }
     for (const documentId of convertingIds) {
-      if (!subscriptions.has(documentId)) subscriptions.set(documentId, subscribe(documentId));
+      if (!subscriptions.has(documentId))
+        subscriptions.set(documentId, subscribeToDocument(documentId));
     }
   }
 

@@ -20,7 +20,7 @@ export function mountQuestionSlide(
   const answerKey = getAnswerKey(question);
   const getValue = () => runtime.getAnswers().find(({ key }) => key === answerKey)?.value ?? '';
 
-  function save(value: string): void {
+  function saveAnswer(value: string): void {
     if (value !== getValue()) runtime.capture(answerKey, value);
   }
 
@@ -34,7 +34,7 @@ export function mountQuestionSlide(
   const controls = createElement(
     'div',
     { class: 'live-column' },
-    ...createAnswerControl(question, { getValue, save }),
+    ...createAnswerControl(question, { getValue, save: saveAnswer }),
   );
   const isLastSlide = runtime.slides.at(-1)?.id === runtime.slideId;
   if (!isLastSlide) controls.append(createNextButton(runtime));

@@ -58,7 +58,7 @@ test("the viewer's script does not include zod", () => {
 test.each(['expired', 'revoked', 'withdrawn', 'unsubscribe', 'unsubscribed'])(
   'markup in a name adds no tag to the %s notice',
   (kind) => {
-    const render = (text) =>
+    const renderWithText = (text) =>
       renderNoticePage({
         kind,
         senderName: text,
@@ -66,6 +66,6 @@ test.each(['expired', 'revoked', 'withdrawn', 'unsubscribe', 'unsubscribed'])(
         organisationName: text,
         formAction: text,
       });
-    expect(listTags(render(MARKUP))).toEqual(listTags(render('Plain')));
+    expect(listTags(renderWithText(MARKUP))).toEqual(listTags(renderWithText('Plain')));
   },
 );

@@ -28,11 +28,11 @@ beforeEach(async () => {
 const beginConnection = (settings = {}) =>
   server.call(server.admin, 'beginCrmConnection', { ...DEMO_APP, ...settings });
 
-const authorise = async (settings = {}, decision = 'allow') =>
+const authoriseApp = async (settings = {}, decision = 'allow') =>
   submitConsent((await beginConnection(settings)).authorisationUrl, decision);
 
 const fetchPage = async (url) => (await fetch(url)).text();
-const connect = async (settings = {}) => fetchPage(await authorise(settings));
+const connectOrganisation = async (settings = {}) => fetchPage(await authoriseApp(settings));
 const getConnection = () => server.call(server.admin, 'getCrmConnection', {});
 const getOrganisation = () => server.getRecord('organisations', orgId);
 
@@ -65,7 +65,7 @@ test('refuses a My Domain that is not a Salesforce host', async () => {
 });
 
 test('describes a connection without its secrets', async () => {
-  await connect();
+  await connectOrganisation();
 
   expect(await getConnection()).toEqual({
     status: 'connected',
@@ -81,7 +81,7 @@ test('describes a connection without its secrets', async () => {
 });
 
 test('marks the organisation as connected', async () => {
-  await connect();
+  await connectOrganisation();
 
   expect(await getOrganisation()).toMatchObject({
     crmConnected: true,
@@ -90,7 +90,7 @@ test('marks the organisation as connected', async () => {
 });
 
 test('records the connection in the audit log', async () => {
-  await connect();
+  await connectOrganisation();
 
   expect(await listAuditEvents(server)).toMatchObject([
     { action: 'crm-connected', actorId: server.admin.id, detail: new URL(DEMO_INSTANCE_URL).host },
@@ -98,7 +98,7 @@ test('records the connection in the audit log', async () => {
 });
 
 test('stores no secret or token as plain text', async () => {
-  await connect();
+  await connectOrganisation();
   await beginConnection();
 
   const connection = await getConnections(server.context).doc(orgId).get();
@@ -112,18 +112,18 @@ test('stores no secret or token as plain text', async () => {
 
 describe('the callback', () => {
   test('links back to the app', async () => {
-    expect(await connect()).toContain('href="deckroam://salesforce"');
+    expect(await connectOrganisation()).toContain('href="deckroam://salesforce"');
   });
 
   test('reports a denial', async () => {
-    expect(await fetchPage(await authorise({}, 'deny'))).toContain('Access wasn’t allowed');
+    expect(await fetchPage(await authoriseApp({}, 'deny'))).toContain('Access wasn’t allowed');
   });
 
   test.each([
     [{ clientSecret: 'wrong' }, 'didn’t accept the key and secret'],
     [{ clientId: BLOCKED_CLIENT_ID }, 'blocked this app'],
   ])('reports %j', async (settings, expected) => {
-    expect(await connect(settings)).toContain(expected);
+    expect(await connectOrganisation(settings)).toContain(expected);
   });
 
   test.each([
@@ -134,26 +134,26 @@ describe('the callback', () => {
   ])('does not connect after the token response %j', async (fault, expected) => {
     salesforce.failNextRequest('/token', fault);
 
-    expect(await connect()).toContain(expected);
+    expect(await connectOrganisation()).toContain(expected);
     expect((await getConnection()).status).toBe('disconnected');
   });
 
   test('accepts a state once', async () => {
-    const url = await authorise();
+    const url = await authoriseApp();
     await fetchPage(url);
 
     expect(await fetchPage(url)).toContain('was used or has expired');
   });
 
   test('refuses an expired state', async () => {
-    const url = await authorise();
+    const url = await authoriseApp();
     server.clock.now += 15 * 60_000;
 
     expect(await fetchPage(url)).toContain('was used or has expired');
   });
 
   test('keeps the flow open after a request with a wrong state', async () => {
-    const url = await authorise();
+    const url = await authoriseApp();
     await fetchPage(`${url.origin}${url.pathname}?state=${orgId}.wrong&code=a`);
 
     expect(await fetchPage(url)).toContain('Salesforce is connected');
@@ -162,7 +162,7 @@ describe('the callback', () => {
   test.each([{ role: 'manager' }, { active: false }])(
     'refuses an initiator with %j',
     async (change) => {
-      const url = await authorise();
+      const url = await authoriseApp();
       await server.updateRecord('users', server.admin.id, change);
 
       expect(await fetchPage(url)).toContain('Only an administrator can connect');
@@ -172,9 +172,9 @@ describe('the callback', () => {
 });
 
 test('keeps a working connection after a failed reconnection', async () => {
-  await connect();
+  await connectOrganisation();
 
-  await connect({ clientSecret: 'wrong' });
+  await connectOrganisation({ clientSecret: 'wrong' });
 
   salesforce.expireSessions();
   const request = { method: 'GET', path: '/query?q=SELECT+Id+FROM+User+WHERE+IsActive+=+true' };
@@ -182,14 +182,14 @@ test('keeps a working connection after a failed reconnection', async () => {
 });
 
 test('revokes the previous grant on reconnection', async () => {
-  await connect();
-  await connect();
+  await connectOrganisation();
+  await connectOrganisation();
 
   expect(salesforce.countGrants()).toBe(1);
 });
 
 test('needs reconnection after the encryption secret changes', async () => {
-  await connect();
+  await connectOrganisation();
   server.context.crmEncryptionSecret = 'another';
 
   expect((await getConnection()).status).toBe('reconnect-needed');
@@ -206,13 +206,13 @@ test('deletes an abandoned flow', async () => {
 
 describe('disconnectCrm', () => {
   beforeEach(async () => {
-    await connect();
+    await connectOrganisation();
   });
 
-  const disconnect = () => server.call(server.admin, 'disconnectCrm', {});
+  const disconnectOrganisation = () => server.call(server.admin, 'disconnectCrm', {});
 
   test('revokes the grant', async () => {
-    await disconnect();
+    await disconnectOrganisation();
 
     expect(salesforce.countGrants()).toBe(0);
   });
@@ -220,16 +220,16 @@ describe('disconnectCrm', () => {
   test('deletes the credentials while Salesforce is down', async () => {
     salesforce.failNextRequest('/revoke', 'maintenance');
 
-    await disconnect();
+    await disconnectOrganisation();
 
     expect((await getConnections(server.context).doc(orgId).get()).exists).toBe(false);
     expect(await getOrganisation()).toMatchObject({ crmConnected: false, crmInstanceUrl: null });
   });
 
   test('voids an unfinished flow', async () => {
-    const url = await authorise();
+    const url = await authoriseApp();
 
-    await disconnect();
+    await disconnectOrganisation();
 
     expect(await fetchPage(url)).toContain('was used or has expired');
   });

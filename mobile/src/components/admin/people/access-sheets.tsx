@@ -8,7 +8,7 @@ import { useAdministration } from '@/hooks/use-administration';
 import { useUser } from '@/hooks/use-workspace';
 import type { Person } from '@/lib/admin/people';
 
-import { SaveSheet } from '../save-sheet';
+import { AdminFormSheet } from '../admin-form-sheet';
 import { RolePicker } from './role-picker';
 import { TeamPicker } from './team-picker';
 
@@ -27,12 +27,12 @@ export function RoleSheet({ person, ...modalProps }: AccessSheetProps) {
   });
 
   return (
-    <SaveSheet title="Role" save={save} {...modalProps} onClosed={() => setEditedRole(null)}>
+    <AdminFormSheet title="Role" save={save} {...modalProps} onClosed={() => setEditedRole(null)}>
       <RolePicker value={role} onChange={setEditedRole} />
       {isSelf && role !== 'admin' && (
         <Notice tone="warning" message="You’ll lose these screens, and can’t undo this yourself." />
       )}
-    </SaveSheet>
+    </AdminFormSheet>
   );
 }
 
@@ -45,8 +45,8 @@ export function TeamsSheet({ person, ...modalProps }: AccessSheetProps) {
   });
 
   return (
-    <SaveSheet title="Teams" save={save} {...modalProps} onClosed={() => setEditedIds(null)}>
+    <AdminFormSheet title="Teams" save={save} {...modalProps} onClosed={() => setEditedIds(null)}>
       <TeamPicker value={editedIds ?? person.teamIds} onChange={setEditedIds} />
-    </SaveSheet>
+    </AdminFormSheet>
   );
 }

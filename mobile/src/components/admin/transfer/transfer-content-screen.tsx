@@ -12,7 +12,7 @@ export function TransferContentScreen() {
   const administration = useAdministration();
   const content = useContentDescription(({ createdBy }) => createdBy === id);
 
-  async function transfer(recipient: Person): Promise<string> {
+  async function transferToRecipient(recipient: Person): Promise<string> {
     const count = await administration.transferContent({ fromUserId: id, toUserId: recipient.id });
     if (count === 0) return 'There was nothing left to transfer';
     return `${formatCount(count, 'item')} transferred to ${recipient.displayName}`;
@@ -33,7 +33,7 @@ export function TransferContentScreen() {
                   : 'The person you choose will own any drafts, and the links sent to clients. Reports don’t change.'
               }
               recipients={listRecipients(people, id, content !== null)}
-              onTransfer={transfer}
+              onTransfer={transferToRecipient}
             />
           )
         );

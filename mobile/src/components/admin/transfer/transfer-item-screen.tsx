@@ -14,7 +14,7 @@ export function TransferItemScreen() {
   const document = useDocuments().find((candidate) => candidate.id === id);
   const item = { presentation, document }[kind];
 
-  async function transfer(recipient: Person): Promise<string> {
+  async function transferToRecipient(recipient: Person): Promise<string> {
     await administration.transferItem({ kind, id, toUserId: recipient.id });
     return `${recipient.displayName} now owns this ${kind}`;
   }
@@ -30,7 +30,7 @@ export function TransferItemScreen() {
             subtitle={item.title}
             explanation={`${ownerName ?? 'Someone else'} owns this ${kind}. Only the manager or administrator you choose will be able to change it.`}
             recipients={listRecipients(people, item.createdBy, true)}
-            onTransfer={transfer}
+            onTransfer={transferToRecipient}
           />
         );
       }}

@@ -24,16 +24,16 @@ async function openSearch() {
   await screen.findByLabelText('Name, company or email');
 }
 
-function search(text) {
+function typeQuery(text) {
   fireEvent.changeText(screen.getByLabelText('Name, company or email'), text);
 }
 
 test('a late response to an earlier search does not replace the newer one', async () => {
   await openSearch();
   const releaseReply = device.faults.delayReply(SEARCH_OPERATION, { count: 1 });
-  search('Buyer');
+  typeQuery('Buyer');
   await waitFor(() => expect(device.faults.countOperations(SEARCH_OPERATION)).toBe(1));
-  search("O'Brien");
+  typeQuery("O'Brien");
   await screen.findByText("Demo O'Brien");
 
   await act(async () => releaseReply());
@@ -45,7 +45,7 @@ test('a late response to an earlier search does not replace the newer one', asyn
 test('a failed search gives the reason, and Retry', async () => {
   await openSearch();
   device.faults.reject(SEARCH_OPERATION, 'crm-limit-reached', { count: 1 });
-  search('Buyer');
+  typeQuery('Buyer');
   await screen.findByText(/reached its Salesforce limit/);
 
   await pressButton('Retry');
@@ -58,7 +58,7 @@ test.each([
   ['Email', 'other@example.com'],
 ])('changing the field %s drops the chosen contact', async (label, text) => {
   await openSearch();
-  search('Buyer');
+  typeQuery('Buyer');
   await pressButton(/^Sample Buyer/);
   await screen.findByText('From Salesforce');
 

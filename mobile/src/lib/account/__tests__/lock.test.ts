@@ -7,7 +7,7 @@ import { LOCK_TIMEOUT_MS } from '../lock-timeout';
 
 const MINUTE_MS = 60_000;
 
-async function spendTimeInBackground(device, durationMs, clockChangeMs = 0) {
+async function advanceTimeInBackground(device, durationMs, clockChangeMs = 0) {
   device.setForeground(false);
   await advanceTime(durationMs);
   device.clockOffsetMs += clockChangeMs;
@@ -20,7 +20,7 @@ test.each([
 ])('is %s after %i ms in the background', async (expectedStatus, durationMs) => {
   const { device, accountManager } = await signInRep();
 
-  await spendTimeInBackground(device, durationMs);
+  await advanceTimeInBackground(device, durationMs);
 
   expect(accountManager.store.getState().status).toBe(expectedStatus);
 });
@@ -28,7 +28,7 @@ test.each([
 test('locks when the clock was set back in the background', async () => {
   const { device, accountManager } = await signInRep();
 
-  await spendTimeInBackground(device, MINUTE_MS, -MINUTE_MS);
+  await advanceTimeInBackground(device, MINUTE_MS, -MINUTE_MS);
 
   expect(accountManager.store.getState().status).toBe('locked');
 });
@@ -36,7 +36,7 @@ test('locks when the clock was set back in the background', async () => {
 test('locks after a deep sleep, in which only the wall clock advances', async () => {
   const { device, accountManager } = await signInRep();
 
-  await spendTimeInBackground(device, 0, LOCK_TIMEOUT_MS);
+  await advanceTimeInBackground(device, 0, LOCK_TIMEOUT_MS);
 
   expect(accountManager.store.getState().status).toBe('locked');
 });
@@ -45,7 +45,7 @@ test('does not lock when the lock is disabled', async () => {
   const { device, accountManager, workspace } = await signInRep();
   await workspace.preferences.set({ ...workspace.preferences.get(), isLockEnabled: false });
 
-  await spendTimeInBackground(device, LOCK_TIMEOUT_MS);
+  await advanceTimeInBackground(device, LOCK_TIMEOUT_MS);
 
   expect(accountManager.store.getState().status).toBe('unlocked');
 });
@@ -56,7 +56,7 @@ test('counts no dwell time while locked', async () => {
   const stopTiming = workspace.recorder.startTiming();
   await advanceTime(2_000);
 
-  await spendTimeInBackground(device, LOCK_TIMEOUT_MS);
+  await advanceTimeInBackground(device, LOCK_TIMEOUT_MS);
   await advanceTime(MINUTE_MS);
   await accountManager.unlock();
   await advanceTime(1_000);
@@ -68,7 +68,7 @@ test('counts no dwell time while locked', async () => {
 async function lockWithoutPasscode() {
   const app = await signInRep();
   app.device.isLockEnrolled = false;
-  await spendTimeInBackground(app.device, LOCK_TIMEOUT_MS);
+  await advanceTimeInBackground(app.device, LOCK_TIMEOUT_MS);
   return app;
 }
 

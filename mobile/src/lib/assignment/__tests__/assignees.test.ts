@@ -8,7 +8,7 @@ import {
   toggleAssignee,
 } from '../assignees';
 
-const NOBODY = { assignedTeamIds: [], assignedUserIds: [] };
+const EMPTY_ASSIGNMENT = { assignedTeamIds: [], assignedUserIds: [] };
 const TEAMS = [
   { id: 'south', name: 'South' },
   { id: 'north', name: 'North' },
@@ -24,13 +24,13 @@ function listIds(assignees) {
 }
 
 test('lists teams before users, with assigned ones first and the rest by name', () => {
-  const assignees = listAssignees(TEAMS, USERS, { ...NOBODY, assignedUserIds: ['rep'] });
+  const assignees = listAssignees(TEAMS, USERS, { ...EMPTY_ASSIGNMENT, assignedUserIds: ['rep'] });
 
   expect(listIds(assignees)).toEqual(['north', 'south', 'rep', 'cafe', 'admin']);
 });
 
 test('counts the members of each team', () => {
-  const teams = listAssignees(TEAMS, USERS, NOBODY).slice(0, 2);
+  const teams = listAssignees(TEAMS, USERS, EMPTY_ASSIGNMENT).slice(0, 2);
 
   expect(teams).toMatchObject([{ memberCount: 2 }, { memberCount: 1 }]);
 });
@@ -40,7 +40,9 @@ test.each([
   ['three@', ['admin']],
   [' nor ', ['north']],
 ])('searching for %j finds %j', (query, expectedIds) => {
-  expect(listIds(searchAssignees(listAssignees(TEAMS, USERS, NOBODY), query))).toEqual(expectedIds);
+  expect(listIds(searchAssignees(listAssignees(TEAMS, USERS, EMPTY_ASSIGNMENT), query))).toEqual(
+    expectedIds,
+  );
 });
 
 test('counts a user once, however they are reached', () => {
@@ -59,8 +61,8 @@ test('toggling a selected assignee removes only that one', () => {
 });
 
 test('the order of ids does not distinguish two assignments', () => {
-  const first = { ...NOBODY, assignedUserIds: ['rep', 'admin'] };
-  const second = { ...NOBODY, assignedUserIds: ['admin', 'rep'] };
+  const first = { ...EMPTY_ASSIGNMENT, assignedUserIds: ['rep', 'admin'] };
+  const second = { ...EMPTY_ASSIGNMENT, assignedUserIds: ['admin', 'rep'] };
 
   expect(isSameAssignment(first, second)).toBe(true);
 });

@@ -19,8 +19,8 @@ async function createDraft() {
     await app.workspace.drafts.save(id, { ...app.content, title });
     await runBackgroundWork();
   };
-  const publish = () => app.workspace.drafts.publish(id, app.content);
-  return { ...app, id, saveTitle, publish };
+  const publishDraft = () => app.workspace.drafts.publish(id, app.content);
+  return { ...app, id, saveTitle, publish: publishDraft };
 }
 
 test('keeps an offline edit across a restart', async () => {

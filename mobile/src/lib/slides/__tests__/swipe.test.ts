@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { getSwipeStep, resistOverscroll } from '../swipe';
+import { getSwipeStep, dampenOverscroll } from '../swipe';
 
 test.each([
   ['a long drag to the left', -0.4, 0, 1],
@@ -13,9 +13,9 @@ test.each([
 });
 
 test('follows the finger between slides', () => {
-  expect(resistOverscroll(1.5, 3)).toBe(1.5);
+  expect(dampenOverscroll(1.5, 3)).toBe(1.5);
 });
 
 test('slows a drag past the last slide', () => {
-  expect(resistOverscroll(4, 3)).toBe(3.25);
+  expect(dampenOverscroll(4, 3)).toBe(3.25);
 });

@@ -9,14 +9,19 @@ import type { AsyncAction } from '@/hooks/use-action';
 
 import { useOfflineReason } from './use-offline-reason';
 
-interface SaveSheetProps extends ModalProps {
+interface AdminFormSheetProps extends ModalProps {
   title: string;
   save: AsyncAction<[]>;
   saveLabel?: string;
   children: ReactNode;
 }
 
-export function SaveSheet({ save, saveLabel = 'Save', children, ...props }: SaveSheetProps) {
+export function AdminFormSheet({
+  save,
+  saveLabel = 'Save',
+  children,
+  ...props
+}: AdminFormSheetProps) {
   const offlineReason = useOfflineReason();
   return (
     <Sheet

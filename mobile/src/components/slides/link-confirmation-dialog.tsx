@@ -4,7 +4,7 @@ import { useServices } from '@/hooks/use-services';
 import { logFailure } from '@/lib/async/log-failure';
 
 /** Confirms, so that a stray tap in front of a client never leaves the presentation. */
-export function OpenLinkDialog({ url, ...modalProps }: ModalProps & { url: string }) {
+export function LinkConfirmationDialog({ url, ...modalProps }: ModalProps & { url: string }) {
   const { urlOpener } = useServices();
   return (
     <Dialog

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { isLinkAllowed } from '../external-link';
+import { isLinkAllowed } from '../link-schemes';
 
 test.each(['https://example.com', 'HTTP://example.com', 'mailto:a@example.com'])(
   'allows %s',
