@@ -30,7 +30,25 @@ function isVariantSelected(variant: string): boolean {
   return process.env.SCREENSHOT_VARIANTS?.split(',').includes(variant) ?? true;
 }
 
+/**
+ * Chromium fires no `change` event on a MediaQueryList whose `matches` was read since the change,
+ * and react-native-web reads it in each render. This makes `matches` read a new list instead.
+ */
+function preserveMediaQueryEvents(): void {
+  const { prototype } = MediaQueryList;
+  const { get: getMatches, configurable } =
+    Object.getOwnPropertyDescriptor(prototype, 'matches') ?? {};
+  if (!configurable) return;
+  Object.defineProperty(prototype, 'matches', {
+    configurable: false,
+    get(this: MediaQueryList) {
+      return getMatches?.call(matchMedia(this.media));
+    },
+  });
+}
+
 async function saveColorSchemes(page: Page, path: string): Promise<void> {
+  await page.evaluate(preserveMediaQueryEvents);
   for (const colorScheme of COLOR_SCHEMES.filter(isVariantSelected)) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(RELAYOUT_MS);
