@@ -1,3 +1,4 @@
+import type { PersonalField } from '@deckroam/domain';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
@@ -13,4 +14,8 @@ export function useDraftEditor(): DraftEditor {
 
 export function useDraftEditorState<Value>(selector: (state: DraftEditorState) => Value): Value {
   return useStore(useDraftEditor().store, selector);
+}
+
+export function useDraftPersonalFields(): PersonalField[] {
+  return useDraftEditorState((state) => state.content.personalFields);
 }

@@ -6,7 +6,6 @@ import { useStore } from 'zustand';
 
 import { createActivityOptions, watchActivity } from '@/lib/email/email-activity';
 import { mergeEmailSends } from '@/lib/email/email-list';
-import type { QueueItem } from '@/lib/sync/queue-item';
 
 import { useWorkspace } from './use-workspace';
 
@@ -21,11 +20,6 @@ export function useEmailSends() {
 
 export function useEmailSend(sendId: string | undefined): EmailSend | undefined {
   return useEmailSends().sends.find(({ id }) => id === sendId);
-}
-
-/** The write queue's item for a send that has not left the phone. */
-export function useQueuedEmail(sendId: string): QueueItem | undefined {
-  return useStore(useWorkspace().queue.items.store, (items) => items.get(sendId));
 }
 
 export function useUnseenFailureIds(): string[] {

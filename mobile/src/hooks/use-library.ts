@@ -4,7 +4,6 @@ import { type ContentVersion, getDocumentContent, getItemId } from '@/lib/conten
 import { type DocumentUsage, listDocumentUsages } from '@/lib/library/document-usages';
 import { listFolders } from '@/lib/library/folders';
 import { type LibraryItem, listLibraryItems } from '@/lib/library/library-item';
-import type { QueueItem } from '@/lib/sync/queue-item';
 
 import { useDocuments, useDrafts, usePresentations } from './use-catalogue';
 import { useInstalledVersion } from './use-download';
@@ -27,11 +26,6 @@ export function useSentFraction(documentId: string): number {
 export function useFolderNames(extraNames: string[] = []): string[] {
   const items = [...useLibraryItems(), ...extraNames.map((folder) => ({ folder }))];
   return listFolders(items).map(({ name }) => name);
-}
-
-/** Returns the document's rename or move that the server has not confirmed. */
-export function useQueuedEdit(documentId: string): QueueItem | undefined {
-  return useStore(useWorkspace().queue.items.store, (items) => items.get(documentId));
 }
 
 export function useDocumentUsages(documentId: string): DocumentUsage[] {

@@ -1,1 +1,1 @@
-export { PresentScreen as default } from '@/components/present/present-screen';
+export { PresentScreen as default } from '@/components/present-mode/present-screen';

@@ -1,9 +1,9 @@
-import { callables, getUserMessage } from '@deckroam/domain';
+import { callables } from '@deckroam/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { Notice } from '@/components/ui/notice';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useAccountManager } from '@/hooks/use-access';
@@ -55,7 +55,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
           enterKeyHint="send"
           onSubmitEditing={submitEmail}
         />
-        {request.errorCode && <Notice tone="danger" message={getUserMessage(request.errorCode)} />}
+        <ErrorNotice errorCode={request.errorCode} />
       </ScreenScrollView>
     </StackScreen>
   );

@@ -1,10 +1,9 @@
-import { getUserMessage } from '@deckroam/domain';
 import { useState } from 'react';
 import { BackHandler, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button, type ButtonProps } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useAccountManager } from '@/hooks/use-access';
@@ -56,7 +55,7 @@ export function LockScreen({ unlock, hasPasscode }: LockScreenProps) {
             </>
           )}
         </AccountIntro>
-        {errorCode && <Notice tone="danger" message={getUserMessage(errorCode)} />}
+        <ErrorNotice errorCode={errorCode} />
         <Button
           variant="plain"
           label={hasPasscode ? 'Sign in with email instead' : 'Sign out'}

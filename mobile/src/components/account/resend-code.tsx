@@ -1,10 +1,10 @@
-import { getUserMessage, SIGN_IN_RESEND_INTERVAL_MS } from '@deckroam/domain';
+import { SIGN_IN_RESEND_INTERVAL_MS } from '@deckroam/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { useAccountManager } from '@/hooks/use-access';
 import { useAction } from '@/hooks/use-action';
 import { useCurrentTime } from '@/hooks/use-current-time';
@@ -39,7 +39,7 @@ export function ResendCode({ email, onSent }: { email: string; onSent: () => voi
         onPress={() => resend.run()}
         style={styles.button}
       />
-      {resend.errorCode && <Notice tone="danger" message={getUserMessage(resend.errorCode)} />}
+      <ErrorNotice errorCode={resend.errorCode} />
     </>
   );
 }

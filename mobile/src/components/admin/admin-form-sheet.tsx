@@ -1,9 +1,8 @@
-import { getUserMessage } from '@deckroam/domain';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import type { ModalProps } from '@/components/ui/modal-frame';
-import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import type { AsyncAction } from '@/hooks/use-action';
 
@@ -28,7 +27,7 @@ export function AdminFormSheet({
       {...props}
       footer={
         <>
-          {save.errorCode && <Notice tone="danger" message={getUserMessage(save.errorCode)} />}
+          <ErrorNotice errorCode={save.errorCode} />
           <Button
             label={saveLabel}
             isLoading={save.isPending}

@@ -1,18 +1,12 @@
-import {
-  type Assignment,
-  assignmentSchema,
-  getErrorCode,
-  getUserMessage,
-  LIMITS,
-} from '@deckroam/domain';
+import { type Assignment, assignmentSchema, getErrorCode, LIMITS } from '@deckroam/domain';
 import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 
 import { navigateBack } from '@/components/navigation/navigate-back';
 import { UnsavedChangesGuard } from '@/components/navigation/unsaved-changes-guard';
 import { Badge } from '@/components/ui/badge';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { ErrorState } from '@/components/ui/error-state';
-import { PinnedNotice } from '@/components/ui/pinned-notice';
 import { RowsSkeleton } from '@/components/ui/rows-skeleton';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { StackScreen } from '@/components/ui/stack-screen';
@@ -95,7 +89,7 @@ export function AssignmentPicker({ itemTitle, savedAssignment, onSave }: Assignm
         }
       }
     >
-      {save.errorCode && <PinnedNotice tone="danger" message={getUserMessage(save.errorCode)} />}
+      <ErrorNotice errorCode={save.errorCode} isPinned />
       {assignees ? (
         <AssigneeList
           assignees={assignees}

@@ -1,9 +1,8 @@
-import { getUserMessage } from '@deckroam/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { navigateBack } from '@/components/navigation/navigate-back';
-import { PinnedNotice } from '@/components/ui/pinned-notice';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useAction } from '@/hooks/use-action';
 import { useConversation } from '@/hooks/use-chat';
@@ -39,7 +38,7 @@ export function AddPeopleScreen() {
         onPress: add.run,
       }}
     >
-      {add.errorCode && <PinnedNotice tone="danger" message={getUserMessage(add.errorCode)} />}
+      <ErrorNotice errorCode={add.errorCode} isPinned />
       <PeoplePicker
         memberIds={conversation.memberIds}
         selectedIds={addedUserIds}

@@ -1,11 +1,11 @@
-import { type Conversation, getUserMessage } from '@deckroam/domain';
+import type { Conversation } from '@deckroam/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { FormTextField } from '@/components/ui/form-text-field';
 import type { ModalProps } from '@/components/ui/modal-frame';
-import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { useAction } from '@/hooks/use-action';
 import { useWorkspace } from '@/hooks/use-workspace';
@@ -28,7 +28,7 @@ export function RenameGroupSheet({ group, ...modalProps }: ModalProps & { group:
       footer={<Button label="Save" isLoading={rename.isPending} onPress={rename.run} />}
       {...modalProps}
     >
-      {rename.errorCode && <Notice tone="danger" message={getUserMessage(rename.errorCode)} />}
+      <ErrorNotice errorCode={rename.errorCode} />
       <FormTextField
         control={form.control}
         name="title"

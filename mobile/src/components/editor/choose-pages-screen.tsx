@@ -21,7 +21,7 @@ import { appendPages } from '@/lib/editor/draft-content';
 import { formatCount } from '@/lib/format';
 import { showToast } from '@/store/toast-store';
 
-import { PageTile } from './page-tile';
+import { SelectablePageTile } from './selectable-page-tile';
 
 const TILE_ASPECT_RATIO = 8 / 7;
 
@@ -118,7 +118,7 @@ export function ChoosePagesScreen() {
             const page = pages?.[index];
             if (!page) return <Skeleton aspectRatio={TILE_ASPECT_RATIO} radius="card" />;
             return (
-              <PageTile
+              <SelectablePageTile
                 content={content}
                 page={page}
                 pageIndex={index}

@@ -2,7 +2,7 @@ import type { DraftSlide } from '@deckroam/domain';
 
 import { SlideThumbnail } from '@/components/slides/slide-thumbnail';
 import type { RadiusToken } from '@/constants/theme';
-import { useDraftEditorState } from '@/hooks/use-draft-editor';
+import { useDraftPersonalFields } from '@/hooks/use-draft-editor';
 import { useSlidePage } from '@/hooks/use-slide-page';
 import type { DocumentSummary } from '@/lib/content/catalogue-records';
 import { getPlaceholderValues } from '@/lib/personalisation/personal-values';
@@ -16,7 +16,7 @@ interface DraftThumbnailProps {
 
 /** Placed text shows the names of its fields. */
 export function DraftThumbnail({ slide, document, ...frameProps }: DraftThumbnailProps) {
-  const fields = useDraftEditorState((state) => state.content.personalFields);
+  const fields = useDraftPersonalFields();
   const slidePage = useSlidePage(slide, document);
   return (
     <SlideThumbnail

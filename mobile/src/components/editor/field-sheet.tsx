@@ -10,7 +10,7 @@ import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { useDraftEditor, useDraftEditorState } from '@/hooks/use-draft-editor';
+import { useDraftEditor, useDraftPersonalFields } from '@/hooks/use-draft-editor';
 import { createFieldFormSchema, createFieldKey, saveField } from '@/lib/editor/personal-fields';
 
 interface FieldSheetProps extends ModalProps {
@@ -20,7 +20,7 @@ interface FieldSheetProps extends ModalProps {
 
 export function FieldSheet({ field, ...modalProps }: FieldSheetProps) {
   const editor = useDraftEditor();
-  const fields = useDraftEditorState((state) => state.content.personalFields);
+  const fields = useDraftPersonalFields();
   const form = useForm({
     resolver: zodResolver(createFieldFormSchema(fields.filter(({ key }) => key !== field?.key))),
     defaultValues: { label: field?.label ?? '', required: field?.required ?? false },

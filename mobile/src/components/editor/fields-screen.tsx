@@ -10,7 +10,7 @@ import { Row } from '@/components/ui/row';
 import { RowGroupItem } from '@/components/ui/row-group';
 import { ScreenList } from '@/components/ui/screen-list';
 import { StackScreen } from '@/components/ui/stack-screen';
-import { useDraftEditor, useDraftEditorState } from '@/hooks/use-draft-editor';
+import { useDraftEditor, useDraftPersonalFields } from '@/hooks/use-draft-editor';
 import { removeField } from '@/lib/editor/personal-fields';
 
 import { FieldSheet } from './field-sheet';
@@ -19,7 +19,7 @@ import { dismissUndoToast, dismissUndoToastOnBlur, showUndoToast } from './undo-
 
 export function FieldsScreen() {
   const editor = useDraftEditor();
-  const fields = useDraftEditorState((state) => state.content.personalFields);
+  const fields = useDraftPersonalFields();
   const [sheet, setSheet] = useState<{ field: PersonalField | null; isVisible: boolean }>();
   useFocusEffect(dismissUndoToastOnBlur);
 

@@ -7,7 +7,11 @@ import type { PlayableSlide } from '@/components/slides/playable-slide';
 import { SlideViewer } from '@/components/slides/slide-viewer';
 import { SlidesError } from '@/components/slides/slides-error';
 import { useDocuments } from '@/hooks/use-catalogue';
-import { useDraftEditor, useDraftEditorState } from '@/hooks/use-draft-editor';
+import {
+  useDraftEditor,
+  useDraftEditorState,
+  useDraftPersonalFields,
+} from '@/hooks/use-draft-editor';
 import { createManifestOptions } from '@/hooks/use-media';
 import { usePublishedVersion } from '@/hooks/use-published-version';
 import { useWorkspace } from '@/hooks/use-workspace';
@@ -19,7 +23,7 @@ export function PreviewScreen() {
   const workspace = useWorkspace();
   const published = usePublishedVersion(useDraftEditor().presentationId);
   const slides = useDraftEditorState((state) => state.content.slides);
-  const personalFields = useDraftEditorState((state) => state.content.personalFields);
+  const personalFields = useDraftPersonalFields();
   const documentIds = new Set(slides.map(({ documentId }) => documentId));
   const contents = useDocuments()
     .filter(({ id }) => documentIds.has(id))

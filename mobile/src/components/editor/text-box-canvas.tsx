@@ -6,7 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { getBoxFrame, TextBoxText } from '@/components/slides/text-box-layer';
 import { borderWidths, getCornerStyle, shadows, sizes, spacing } from '@/constants/theme';
-import { useDraftEditorState } from '@/hooks/use-draft-editor';
+import { useDraftPersonalFields } from '@/hooks/use-draft-editor';
 import { useLayoutMetrics } from '@/hooks/use-layout-metrics';
 import { useMediaUri } from '@/hooks/use-media';
 import { useTheme } from '@/hooks/use-theme';
@@ -74,7 +74,7 @@ interface DraggableBoxProps {
 
 function DraggableBox({ box, pageSize, isSelected, onSelect, onChange }: DraggableBoxProps) {
   const { colors } = useTheme();
-  const fields = useDraftEditorState((state) => state.content.personalFields);
+  const fields = useDraftPersonalFields();
   // The draft changes once, when the drag ends.
   const [draggedBox, setDraggedBox] = useState<TextBox | null>(null);
   const shownBox = draggedBox ?? box;

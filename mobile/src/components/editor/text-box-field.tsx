@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { TextField } from '@/components/ui/text-field';
-import { useDraftEditorState } from '@/hooks/use-draft-editor';
+import { useDraftPersonalFields } from '@/hooks/use-draft-editor';
 import { formatTemplate, getFieldToken, parseTemplate } from '@/lib/editor/text-boxes';
 
 import { FieldSheet } from './field-sheet';
@@ -15,7 +15,7 @@ interface TextBoxFieldProps {
 
 /** Edits a box's text, with a chip that inserts each personal field at the cursor. */
 export function TextBoxField({ template, onChange }: TextBoxFieldProps) {
-  const fields = useDraftEditorState((state) => state.content.personalFields);
+  const fields = useDraftPersonalFields();
   const [selection, setSelection] = useState<{ start: number; end: number }>();
   const [sheet, setSheet] = useState<{ isVisible: boolean }>();
   const text = formatTemplate(template, fields);

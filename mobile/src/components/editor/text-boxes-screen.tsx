@@ -12,7 +12,11 @@ import { Notice } from '@/components/ui/notice';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useDocuments } from '@/hooks/use-catalogue';
-import { useDraftEditor, useDraftEditorState } from '@/hooks/use-draft-editor';
+import {
+  useDraftEditor,
+  useDraftEditorState,
+  useDraftPersonalFields,
+} from '@/hooks/use-draft-editor';
 import { useSlidePage } from '@/hooks/use-slide-page';
 import { updateSlide } from '@/lib/editor/draft-content';
 import { createTextBox, setTextBoxes } from '@/lib/editor/text-boxes';
@@ -37,7 +41,7 @@ export function TextBoxesScreen() {
 /** Each change goes straight into the draft. */
 function TextBoxesEditor({ slide, index }: { slide: PageDraftSlide; index: number }) {
   const editor = useDraftEditor();
-  const fields = useDraftEditorState((state) => state.content.personalFields);
+  const fields = useDraftPersonalFields();
   const document = useDocuments().find(({ id }) => id === slide.documentId);
   const { page, content } = useSlidePage(slide, document);
   const [selectedIndex, setSelectedIndex] = useState(0);

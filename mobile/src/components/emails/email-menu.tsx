@@ -6,7 +6,7 @@ import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { Dialog } from '@/components/ui/dialog';
 import { useAction } from '@/hooks/use-action';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { useQueuedEmail } from '@/hooks/use-email-sends';
+import { useQueueItem } from '@/hooks/use-queue-item';
 import { useIsConnected, useWorkspace } from '@/hooks/use-workspace';
 import { canCancelEmail } from '@/lib/sync/write-queue';
 import { showErrorToast } from '@/store/show-error-toast';
@@ -34,7 +34,7 @@ function useLinkDisabledReason({ linkRevokedAt, linkExpiresAt, status }: EmailSe
 
 export function EmailMenu({ send, isVisible, onClose }: EmailMenuProps) {
   const { context, queue } = useWorkspace();
-  const queueItem = useQueuedEmail(send.id);
+  const queueItem = useQueueItem(send.id);
   const disabledReason = useLinkDisabledReason(send);
   const [dialog, setDialog] = useState<'revoke' | 'cancel' | null>(null);
   const closeDialog = () => setDialog(null);

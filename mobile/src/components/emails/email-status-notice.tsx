@@ -2,7 +2,7 @@ import type { EmailSend } from '@deckroam/domain';
 
 import { Notice } from '@/components/ui/notice';
 import { QuotedReply } from '@/components/ui/quoted-reply';
-import { useQueuedEmail } from '@/hooks/use-email-sends';
+import { useQueueItem } from '@/hooks/use-queue-item';
 import { useIsConnected } from '@/hooks/use-workspace';
 
 import { describeProblem, EMAIL_STATUSES } from './describe-email';
@@ -10,7 +10,7 @@ import { describeProblem, EMAIL_STATUSES } from './describe-email';
 /** Explains a status that needs it, with the mail server's own words if there are any. */
 export function EmailStatusNotice({ send }: { send: EmailSend }) {
   const isConnected = useIsConnected();
-  const isOnPhone = useQueuedEmail(send.id) !== undefined;
+  const isOnPhone = useQueueItem(send.id) !== undefined;
   const problem = describeProblem(send);
 
   if (problem !== undefined) {

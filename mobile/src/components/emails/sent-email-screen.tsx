@@ -10,7 +10,8 @@ import { Badge } from '@/components/ui/badge';
 import { RowsSkeleton } from '@/components/ui/rows-skeleton';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { StackScreen } from '@/components/ui/stack-screen';
-import { useEmailSends, useQueuedEmail, useUnseenFailureIds } from '@/hooks/use-email-sends';
+import { useEmailSends, useUnseenFailureIds } from '@/hooks/use-email-sends';
+import { useQueueItem } from '@/hooks/use-queue-item';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { logFailure } from '@/lib/async/log-failure';
 import { isUndelivered } from '@/lib/email/email-list';
@@ -53,7 +54,7 @@ function useMarkFailureSeen(sendId: string): void {
 }
 
 function SentEmail({ send }: { send: EmailSend }) {
-  const isOnPhone = useQueuedEmail(send.id) !== undefined;
+  const isOnPhone = useQueueItem(send.id) !== undefined;
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const mode = isUndelivered(send) ? 'edit' : 'again';
   useMarkFailureSeen(send.id);

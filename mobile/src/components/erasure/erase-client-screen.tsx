@@ -1,4 +1,3 @@
-import { getUserMessage } from '@deckroam/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
@@ -7,9 +6,9 @@ import { useOfflineReason } from '@/components/admin/use-offline-reason';
 import { navigateBack } from '@/components/navigation/navigate-back';
 import { KEYBOARD_PROPS } from '@/components/personalise/keyboard-props';
 import type { ButtonProps } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { IconTile } from '@/components/ui/icon-tile';
-import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
@@ -55,7 +54,7 @@ export function EraseClientScreen() {
             enterKeyHint="search"
             onSubmitEditing={() => search.run()}
           />
-          {search.errorCode && <Notice tone="danger" message={getUserMessage(search.errorCode)} />}
+          <ErrorNotice errorCode={search.errorCode} />
           {preview ? (
             <ErasureMatches counts={preview.counts} isLowerBound={preview.isLowerBound} />
           ) : (

@@ -6,7 +6,8 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Row } from '@/components/ui/row';
 import { describeUpload } from '@/components/upload/describe-upload';
 import { useDownloadActivity, useInstalledVersion } from '@/hooks/use-download';
-import { useQueuedEdit, useSentFraction } from '@/hooks/use-library';
+import { useSentFraction } from '@/hooks/use-library';
+import { useQueueItem } from '@/hooks/use-queue-item';
 import { useUser, useWorkspace } from '@/hooks/use-workspace';
 import { getDocumentContent, getItemId } from '@/lib/content/content-item';
 import type { LibraryItem, PendingState, ReadyState } from '@/lib/library/library-item';
@@ -34,7 +35,7 @@ function ReadyRow({ document, replacement }: ReadyState) {
   const itemId = getItemId({ kind: 'document', id });
   const installed = useInstalledVersion(itemId);
   const activity = useDownloadActivity(itemId);
-  const queuedEdit = useQueuedEdit(id);
+  const queuedEdit = useQueueItem(id);
   const sentFraction = useSentFraction(id);
   const content = getDocumentContent(document);
   const status = replacement

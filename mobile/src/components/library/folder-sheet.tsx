@@ -1,10 +1,9 @@
-import { getUserMessage } from '@deckroam/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import type { ModalProps } from '@/components/ui/modal-frame';
-import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { FolderField } from '@/components/upload/folder-field';
 import { useAction } from '@/hooks/use-action';
@@ -48,7 +47,7 @@ export function FolderSheet({
       footer={<Button label={confirmLabel} isLoading={save.isPending} onPress={save.run} />}
       {...modalProps}
     >
-      {save.errorCode && <Notice tone="danger" message={getUserMessage(save.errorCode)} />}
+      <ErrorNotice errorCode={save.errorCode} />
       <Controller
         control={form.control}
         name="folder"

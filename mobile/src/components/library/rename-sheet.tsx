@@ -1,11 +1,10 @@
-import { getUserMessage } from '@deckroam/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { FormTextField } from '@/components/ui/form-text-field';
 import type { ModalProps } from '@/components/ui/modal-frame';
-import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { useAction } from '@/hooks/use-action';
 import { useWorkspace } from '@/hooks/use-workspace';
@@ -34,7 +33,7 @@ export function RenameSheet({
       footer={<Button label="Save" isLoading={save.isPending} onPress={save.run} />}
       {...modalProps}
     >
-      {save.errorCode && <Notice tone="danger" message={getUserMessage(save.errorCode)} />}
+      <ErrorNotice errorCode={save.errorCode} />
       <FormTextField
         control={form.control}
         name="title"

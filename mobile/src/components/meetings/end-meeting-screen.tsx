@@ -1,12 +1,11 @@
-import { calculateDurationMs, getUserMessage, LIMITS } from '@deckroam/domain';
+import { calculateDurationMs, LIMITS } from '@deckroam/domain';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { navigateBack } from '@/components/navigation/navigate-back';
-import { NotFoundScreen } from '@/components/navigation/not-found-screen';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
-import { Notice } from '@/components/ui/notice';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { SectionHeader } from '@/components/ui/section-header';
 import { StackScreen } from '@/components/ui/stack-screen';
@@ -17,6 +16,7 @@ import { useWorkspace } from '@/hooks/use-workspace';
 import { formatDuration } from '@/lib/format';
 import type { RunningSession } from '@/lib/sessions/running-session';
 
+import { NoMeetingScreen } from './no-meeting-screen';
 import { OutcomePicker } from './outcome-picker';
 
 export function EndMeetingScreen() {
@@ -26,11 +26,7 @@ export function EndMeetingScreen() {
   useEffect(() => recorder.session.store.subscribe((next) => next && setSession(next)), [recorder]);
   useEffect(() => recorder.open(), [recorder]);
 
-  if (!session) {
-    return (
-      <NotFoundScreen title="No meeting is running" message="Choose a presentation to start one." />
-    );
-  }
+  if (!session) return <NoMeetingScreen />;
   return <MeetingReview session={session} />;
 }
 
@@ -64,7 +60,7 @@ function MeetingReview({ session }: { session: RunningSession }) {
       }}
     >
       <ScreenScrollView>
-        {errorCode && <Notice tone="danger" message={getUserMessage(errorCode)} />}
+        <ErrorNotice errorCode={errorCode} />
         <SectionHeader title="Outcome" />
         <OutcomePicker
           value={session.outcome}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress-bar';
+import { ConverterMessage } from '@/components/upload/converter-message';
 import { describeUpload } from '@/components/upload/describe-upload';
 import { spacing } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
@@ -43,11 +44,7 @@ export function ReplacementPanel({ document, state }: ReplacementPanelProps) {
       {!isFailed && (
         <AppText variant="caption">Everyone keeps the current file until this is ready.</AppText>
       )}
-      {isFailed && state.converterMessage ? (
-        <AppText variant="caption" color="textMuted" selectable>
-          Converter’s message: {state.converterMessage}
-        </AppText>
-      ) : null}
+      {isFailed && <ConverterMessage message={state.converterMessage} />}
       <View style={styles.actions}>
         {isFailed && (
           <>

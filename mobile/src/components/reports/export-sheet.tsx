@@ -1,12 +1,12 @@
-import { type ErrorCode, getErrorCode, getUserMessage, type Report } from '@deckroam/domain';
+import { type ErrorCode, getErrorCode, type Report } from '@deckroam/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import type { ModalProps } from '@/components/ui/modal-frame';
-import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
@@ -140,7 +140,7 @@ export function ExportSheet({
       <AppText variant="label" color="textMuted">
         {describeFilter(loadedReport.selection, loadedReport.filter)}
       </AppText>
-      {errorCode && <Notice tone="danger" message={getUserMessage(errorCode)} />}
+      <ErrorNotice errorCode={errorCode} />
       {runningChoice ? (
         <>
           <RunningExport

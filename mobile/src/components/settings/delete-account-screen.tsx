@@ -1,8 +1,8 @@
-import { getUserMessage } from '@deckroam/domain';
 import { useState } from 'react';
 
 import { navigateBack } from '@/components/navigation/navigate-back';
 import { Dialog } from '@/components/ui/dialog';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
@@ -41,9 +41,7 @@ export function DeleteAccountScreen() {
       }}
     >
       <ScreenScrollView>
-        {deletion.errorCode && (
-          <Notice tone="danger" message={getUserMessage(deletion.errorCode)} />
-        )}
+        <ErrorNotice errorCode={deletion.errorCode} />
         {unsentCount > 0 && <Notice tone="warning" message={unsentWarning} />}
         <SectionHeader title="What is deleted" />
         <RowGroup>

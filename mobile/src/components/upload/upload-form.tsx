@@ -1,4 +1,3 @@
-import { getUserMessage } from '@deckroam/domain';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { Controller } from 'react-hook-form';
@@ -6,8 +5,8 @@ import { Controller } from 'react-hook-form';
 import { navigateBack } from '@/components/navigation/navigate-back';
 import { UnsavedChangesGuard } from '@/components/navigation/unsaved-changes-guard';
 import { Button, type ButtonProps } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
-import { PinnedNotice } from '@/components/ui/pinned-notice';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useFolderNames } from '@/hooks/use-library';
@@ -73,9 +72,7 @@ export function UploadForm({ initialFolder }: { initialFolder: string }) {
       onBack={navigateBack}
       primaryAction={hasFiles ? uploadAction : addAction}
     >
-      {submit.errorCode && (
-        <PinnedNotice tone="danger" message={getUserMessage(submit.errorCode)} />
-      )}
+      <ErrorNotice errorCode={submit.errorCode} isPinned />
       <ScreenScrollView>
         {!isConnected && (
           <Notice

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { DocumentHeading } from '@/components/library/document-heading';
 import { navigateBack } from '@/components/navigation/navigate-back';
 import { useReplaceFile } from '@/components/replace/use-replace-file';
-import { AppText } from '@/components/ui/app-text';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { Notice } from '@/components/ui/notice';
@@ -17,6 +16,7 @@ import { formatFileSize } from '@/lib/format';
 import type { LibraryItem, PendingState } from '@/lib/library/library-item';
 import { showErrorToast } from '@/store/show-error-toast';
 
+import { ConverterMessage } from './converter-message';
 import { describeUpload } from './describe-upload';
 import { UploadStatusPanel } from './upload-status-panel';
 import { UploadSteps } from './upload-steps';
@@ -78,11 +78,7 @@ export function UploadStatusScreen({ item, state }: { item: LibraryItem; state: 
           details={[item.fileName, formatFileSize(item.sizeBytes)]}
         />
         <UploadSteps state={state} />
-        {isFailed && state.converterMessage ? (
-          <AppText variant="caption" color="textMuted" selectable>
-            Converter’s message: {state.converterMessage}
-          </AppText>
-        ) : null}
+        {isFailed && <ConverterMessage message={state.converterMessage} />}
         {state.status === 'converting' && !isConnected && (
           <Notice icon="wifi-off" message="You’re offline. Converting carries on without you." />
         )}

@@ -1,1 +1,1 @@
-export { MessagesScreen as default } from '@/components/messages/messages-screen';
+export { MessagesScreen as default } from '@/components/messages-tab/messages-screen';

@@ -1,9 +1,8 @@
-import { getUserMessage } from '@deckroam/domain';
 import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 
 import { navigateBack } from '@/components/navigation/navigate-back';
-import { PinnedNotice } from '@/components/ui/pinned-notice';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { RadioRow } from '@/components/ui/radio-row';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useAction } from '@/hooks/use-action';
@@ -44,7 +43,7 @@ export function TimeZoneScreen() {
         onPress: save.run,
       }}
     >
-      {save.errorCode && <PinnedNotice tone="danger" message={getUserMessage(save.errorCode)} />}
+      <ErrorNotice errorCode={save.errorCode} isPinned />
       <SearchableList
         items={listTimeZones([savedTimeZone, deviceTimeZone])}
         searchPlaceholder="Search by city or country"

@@ -1,8 +1,8 @@
-import { getUserMessage, INVITATION_RESEND_INTERVAL_MS } from '@deckroam/domain';
+import { INVITATION_RESEND_INTERVAL_MS } from '@deckroam/domain';
 import { useState } from 'react';
 
 import { navigateBack } from '@/components/navigation/navigate-back';
-import { Notice } from '@/components/ui/notice';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { RowGroup } from '@/components/ui/row-group';
 import { SectionHeader } from '@/components/ui/section-header';
 import { useAction } from '@/hooks/use-action';
@@ -33,7 +33,7 @@ export function InvitationActions({ userId, email, invitedAt }: InvitationAction
   return (
     <>
       <SectionHeader title="Invitation" />
-      {resend.errorCode && <Notice tone="danger" message={getUserMessage(resend.errorCode)} />}
+      <ErrorNotice errorCode={resend.errorCode} />
       <RowGroup>
         <ActionRow
           icon="send"

@@ -1,4 +1,4 @@
-import { getUserMessage, type Team } from '@deckroam/domain';
+import type { Team } from '@deckroam/domain';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState } from 'react';
 
@@ -7,7 +7,7 @@ import { UnsavedChangesGuard } from '@/components/navigation/unsaved-changes-gua
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { CheckboxRow } from '@/components/ui/checkbox-row';
-import { PinnedNotice } from '@/components/ui/pinned-notice';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useAction } from '@/hooks/use-action';
 import { useAdministration } from '@/hooks/use-administration';
@@ -74,7 +74,7 @@ function MemberPicker({ team, people }: { team: Team; people: Person[] }) {
         onPress: save.run,
       }}
     >
-      {save.errorCode && <PinnedNotice tone="danger" message={getUserMessage(save.errorCode)} />}
+      <ErrorNotice errorCode={save.errorCode} isPinned />
       <SearchableList
         items={[
           ...people.filter(({ id }) => initialIds.has(id)),

@@ -1,12 +1,12 @@
-import { getUserMessage, ROLE_NAMES } from '@deckroam/domain';
+import { ROLE_NAMES } from '@deckroam/domain';
 import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 
 import { navigateBack } from '@/components/navigation/navigate-back';
 import { Avatar } from '@/components/ui/avatar';
 import { EmptyState } from '@/components/ui/empty-state';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
-import { PinnedNotice } from '@/components/ui/pinned-notice';
 import { RadioRow } from '@/components/ui/radio-row';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useAction } from '@/hooks/use-action';
@@ -52,9 +52,7 @@ export function RecipientPicker({
         onPress: () => recipient && transfer.run(recipient),
       }}
     >
-      {transfer.errorCode && (
-        <PinnedNotice tone="danger" message={getUserMessage(transfer.errorCode)} />
-      )}
+      <ErrorNotice errorCode={transfer.errorCode} isPinned />
       <SearchableList
         items={recipients}
         searchPlaceholder="Search people"

@@ -1,8 +1,8 @@
-import { UNKNOWN_CLIENT } from '@deckroam/domain';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { pressButton, renderSignedIn } from '../../../../test-support/render-app';
 import { createRepScenario } from '../../../../test-support/rep-scenario';
+import { createSession } from '../../../../test-support/report-builders';
 import { killApp } from '../../../../test-support/test-app';
 
 /** One more than a page. */
@@ -16,30 +16,12 @@ async function searchForOldestMeeting() {
   const { server, rep, ...scenario } = createRepScenario();
   device = scenario.device;
   for (let index = 0; index < SESSION_COUNT; index++) {
-    server.setRecord('sessions', {
-      id: `${rep.id}_${index}`,
-      orgId: rep.orgId,
-      userId: rep.id,
-      presentationId: 'presentation',
-      presentationVersion: 1,
-      presentationTitle: 'Pitch',
-      slideCount: 1,
-      skippedSlideIds: [],
-      personalisationId: null,
-      personalValues: {},
-      contactRef: null,
-      ...UNKNOWN_CLIENT,
+    const session = createSession(rep, {
       clientCompany: index === 0 ? 'Café Example' : 'Example Foods',
       startedAt: index,
       endedAt: index,
-      outcome: 'none',
-      notes: '',
-      slideViews: [],
-      lastSlideId: 'slide-1',
-      captures: [],
-      crmLogged: false,
-      syncState: 'synced',
     });
+    server.setRecord('sessions', session);
   }
   await renderSignedIn(device, rep, '/?segment=meetings');
   fireEvent.changeText(await screen.findByLabelText('Search by client'), 'CAFE');

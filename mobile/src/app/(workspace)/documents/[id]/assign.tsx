@@ -1,1 +1,1 @@
-export { AssignDocumentScreen as default } from '@/components/library/assign-document-screen';
+export { AssignDocumentScreen as default } from '@/components/assign/assign-document-screen';

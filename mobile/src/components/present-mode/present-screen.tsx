@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { NotFoundScreen } from '@/components/navigation/not-found-screen';
+import { NoMeetingScreen } from '@/components/meetings/no-meeting-screen';
 import { listPlayableSlides, type PlayableSlide } from '@/components/slides/playable-slide';
 import { SlideShow } from '@/components/slides/slide-show';
 import { SlideStage } from '@/components/slides/slide-stage';
@@ -23,11 +23,7 @@ export function PresentScreen() {
   const [session] = useState(() => recorder.session.get());
   useEffect(() => recorder.open(), [recorder]);
 
-  if (!session) {
-    return (
-      <NotFoundScreen title="No meeting is running" message="Choose a presentation to start one." />
-    );
-  }
+  if (!session) return <NoMeetingScreen />;
   return <MeetingStage session={session} />;
 }
 

@@ -11,7 +11,7 @@ import { borderWidths, getCornerStyle, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import type { ContentVersion } from '@/lib/content/content-item';
 
-interface PageTileProps {
+interface SelectablePageTileProps {
   content: ContentVersion;
   page: Page;
   pageIndex: number;
@@ -21,7 +21,14 @@ interface PageTileProps {
   onPress: () => void;
 }
 
-export function PageTile({ content, page, pageIndex, isChecked, isUsed, onPress }: PageTileProps) {
+export function SelectablePageTile({
+  content,
+  page,
+  pageIndex,
+  isChecked,
+  isUsed,
+  onPress,
+}: SelectablePageTileProps) {
   const { colors } = useTheme();
   const title = `Page ${pageIndex + 1}`;
   const subtitle = isUsed ? 'Already added' : page.title;

@@ -1,10 +1,11 @@
 import { canManageContent } from '@deckroam/domain';
 import { useLocalSearchParams } from 'expo-router';
 
-import { AssignmentPicker } from '@/components/assign/assignment-picker';
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
 import { useDocuments } from '@/hooks/use-catalogue';
 import { useUser, useWorkspace } from '@/hooks/use-workspace';
+
+import { AssignmentPicker } from './assignment-picker';
 
 export function AssignDocumentScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
