@@ -31,16 +31,16 @@ export function createMemoryFileStore(device: FakeDevice): FileStore {
 
   function runTransfer(name: string, signal: AbortSignal, transfer: () => void): Promise<void> {
     return new Promise((resolve, reject) => {
-      const abort = () => reject(new AppError('cancelled', 'signal is aborted'));
-      signal.addEventListener('abort', abort);
+      const rejectAsCancelled = () => reject(new AppError('cancelled', 'signal is aborted'));
+      signal.addEventListener('abort', rejectAsCancelled);
       faults
         .run(name, () => {
-          if (signal.aborted) return abort();
+          if (signal.aborted) return rejectAsCancelled();
           device.assertConnected();
           transfer();
         })
         .then(resolve, reject)
-        .finally(() => signal.removeEventListener('abort', abort));
+        .finally(() => signal.removeEventListener('abort', rejectAsCancelled));
     });
   }
 
@@ -52,6 +52,7 @@ export function createMemoryFileStore(device: FakeDevice): FileStore {
           listPaths(directory).map((path) => path.slice(directory.length + 1).replace(/\/.*/, '')),
         ),
       ]),
+    hasFile: (path) => faults.run(`files.hasFile ${path}`, () => files.has(path)),
     readText: (path) => faults.run(`files.readText ${path}`, () => readFile(path).toString()),
     writeText: (path, text) =>
       faults.run(`files.writeText ${path}`, () => writeFile(path, Buffer.from(text))),

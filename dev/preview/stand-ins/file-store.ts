@@ -72,6 +72,8 @@ export async function loadPreviewFileStore(): Promise<FileStore> {
       return [...new Set(relativePaths.map((path) => path.replace(/\/.*/, '')))];
     },
 
+    hasFile: async (path) => blobs.has(path),
+
     readText: (path) => runStorageOperation(() => getBlob(path).text()),
 
     writeText: (path, text) => runStorageOperation(() => writeBlob(path, new Blob([text]))),

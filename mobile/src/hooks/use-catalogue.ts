@@ -1,13 +1,14 @@
 import type { PresentationDraft } from '@deckroam/domain';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import {
   type DocumentSummary,
   type PresentationSummary,
   selectVisiblePresentations,
 } from '@/lib/content/catalogue-records';
-import { mergeDrafts } from '@/lib/drafts/draft-manager';
-import { applyQueuedEdits } from '@/lib/library/document-edits';
+import { mergeDrafts, selectDraftWrites } from '@/lib/drafts/draft-manager';
+import { applyQueuedEdits, selectQueuedEdits } from '@/lib/library/document-edits';
 
 import { useUser, useWorkspace } from './use-workspace';
 
@@ -31,11 +32,19 @@ export function usePresentation(presentationId: string): PresentationSummary | u
 export function useDocuments(): DocumentSummary[] {
   const { catalogue, queue } = useWorkspace();
   const serverDocuments = useStore(catalogue.state.store, (state) => state.documents);
-  return applyQueuedEdits(serverDocuments, useStore(queue.items.store));
+  const edits = useStore(
+    queue.items.store,
+    useShallow((items) => selectQueuedEdits(items.values())),
+  );
+  return applyQueuedEdits(serverDocuments, edits);
 }
 
 export function useDrafts(): PresentationDraft[] {
   const { catalogue, queue } = useWorkspace();
   const serverDrafts = useStore(catalogue.state.store, (state) => state.drafts);
-  return mergeDrafts(serverDrafts, useStore(queue.items.store).values());
+  const writes = useStore(
+    queue.items.store,
+    useShallow((items) => selectDraftWrites(items.values())),
+  );
+  return mergeDrafts(serverDrafts, writes);
 }

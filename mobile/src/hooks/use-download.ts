@@ -9,7 +9,9 @@ export function useInstalledVersion(itemId: string): InstalledVersion | undefine
 }
 
 export function useDownloadActivity(itemId: string): DownloadActivity | undefined {
-  return useStore(useWorkspace().downloads.activities, (activities) => activities[itemId]);
+  return useStore(useWorkspace().downloads.activities.store, (activities) =>
+    activities.get(itemId),
+  );
 }
 
 export function useInstalledVersions(): InstalledVersion[] {

@@ -107,13 +107,12 @@ export class Workspace {
     this.recorder = new SessionRecorder(context, this.queue, this.personalisations, requestSync);
     this.fetcher = new MediaFetcher(context);
     this.previews = new PreviewCache(context, this.fetcher);
-    // Each download asks for the list several times.
-    const listAvailableContent = memoiseAvailableContent();
+    const indexAvailableContent = memoiseAvailableContent();
     this.downloads = new DownloadManager(context, this.fetcher, {
-      listAvailableContent: () => {
+      getAvailableContent: () => {
         const catalogue = this.catalogue.state.get();
         const { user } = context.profile.getState();
-        return catalogue.pullKey === null ? null : listAvailableContent(catalogue, user);
+        return catalogue.pullKey === null ? null : indexAvailableContent(catalogue, user);
       },
       listPinnedManifests: () => {
         const session = this.recorder.session.get();

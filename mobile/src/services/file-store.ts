@@ -22,6 +22,7 @@ export interface FileStore {
   getUri(path: string): string;
   /** Lists the names of the entries directly in `directory`; none when it does not exist. */
   listNames(directory: string): Promise<string[]>;
+  hasFile(path: string): Promise<boolean>;
   readText(path: string): Promise<string>;
   /** Not atomic: an interrupted write can leave a partial file. */
   writeText(path: string, text: string): Promise<void>;

@@ -19,8 +19,8 @@ export function OfflineReadiness() {
   const isConnected = useIsConnected();
   const lastSync = describeLastSync(useStore(workspace.lastSyncedAt.store), useCurrentTime());
   const installed = useStore(downloads.installed.store);
-  const spaceFailure = useStore(downloads.activities, (activities) =>
-    Object.values(activities)
+  const spaceFailure = useStore(downloads.activities.store, (activities) =>
+    [...activities.values()]
       .filter((activity) => activity.state === 'failed')
       .find((activity) => activity.errorCode === 'storage-full'),
   );
@@ -37,7 +37,7 @@ export function OfflineReadiness() {
       installed.get(itemId)?.version !== version || installed.get(itemId)?.isDamaged,
   );
   const downloadAll = () =>
-    Promise.all(outdated.map(({ itemId }) => downloads.download(itemId))).catch(showErrorToast);
+    downloads.download(...outdated.map(({ itemId }) => itemId)).catch(showErrorToast);
 
   return (
     <>

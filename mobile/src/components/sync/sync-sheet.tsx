@@ -61,10 +61,7 @@ function SyncDetails() {
   const status = useSyncStatus();
   const currentTime = useCurrentTime();
   const items = useUnsentItems();
-  const downloadCount = useStore(
-    useWorkspace().downloads.activities,
-    (activities) => Object.keys(activities).length,
-  );
+  const downloadCount = useStore(useWorkspace().downloads.activities.store, ({ size }) => size);
   const failedItemsFirst = [
     ...items.filter((item) => item.status === 'failed'),
     ...items.filter((item) => item.status === 'pending'),

@@ -68,7 +68,7 @@ export class LateUpload {
     const { recorder } = this.workspace;
     // An interrupted meeting can no longer be resumed, so it ends as it was last saved.
     if (recorder.session.get()) await recorder.finish().catch(logFailure);
-    await this.withholdMessages().catch(logFailure);
+    await this.failQueuedMessages().catch(logFailure);
     // The content is deleted at once, however long the upload takes.
     const results = await Promise.allSettled([this.uploadItems(), this.workspace.deleteContent()]);
     for (const result of results) if (result.status === 'rejected') throw result.reason;
@@ -81,7 +81,7 @@ export class LateUpload {
   }
 
   /** Marks emails and messages as failed, so that a reactivation does not send them unasked. */
-  private async withholdMessages(): Promise<void> {
+  private async failQueuedMessages(): Promise<void> {
     const { items } = this.workspace.queue;
     const messages = items
       .listValues()
@@ -103,7 +103,7 @@ export class LateUpload {
     this.progress.setState({ pendingCount: meetings.length });
     for (const item of items) {
       const isAccepted = await this.uploadItem(item);
-      if (!meetings.includes(item)) continue;
+      if (!isCreateOf('sessions', item.operation)) continue;
       const countName = isAccepted ? 'uploadedCount' : 'refusedCount';
       this.progress.setState((progress) => ({
         pendingCount: progress.pendingCount - 1,

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import {
   type Persister,
   persistQueryClientRestore,
@@ -17,10 +17,19 @@ const STALE_TIME_MS = 5 * 60_000;
 /** The first element of the key of a query whose result is not persisted. */
 export const UNPERSISTED_QUERY_SCOPE = 'unpersisted';
 
+/** Each sent item saves its list, so these scopes have a file of their own. The rest share one. */
+const SEPARATE_SCOPES = ['sessions', 'emailSends'] as const;
+type FileName = (typeof SEPARATE_SCOPES)[number] | 'other';
+
+function getFileName([scope]: QueryKey): FileName | null {
+  if (scope === UNPERSISTED_QUERY_SCOPE) return null;
+  return SEPARATE_SCOPES.find((name) => name === scope) ?? 'other';
+}
+
 /** Unlike the library's storage persisters, it writes without a delay and reports a failure. */
-function createFilePersister({ services, getPath }: UserContext): Persister {
+function createFilePersister({ services, getPath }: UserContext, name: FileName): Persister {
   const storage = createFileTextStorage(services);
-  const key = getPath('query-cache');
+  const key = getPath(`query-cache/${name}`);
   return {
     persistClient: (client) => storage.setItem(key, JSON.stringify(client)),
     restoreClient: async () => {
@@ -31,7 +40,26 @@ function createFilePersister({ services, getPath }: UserContext): Persister {
   };
 }
 
-/** One user's remote lists, kept in a file so that they are readable offline. */
+function createCacheFile(context: UserContext, queryClient: QueryClient, name: FileName) {
+  const options: PersistQueryClientOptions = {
+    queryClient,
+    persister: createFilePersister(context, name),
+    buster: String(SCHEMA_VERSION),
+    maxAge: Infinity,
+    dehydrateOptions: {
+      // A failed refetch sets the status to `error`, but its data is still the best available.
+      shouldDehydrateQuery: ({ queryKey, state }) =>
+        getFileName(queryKey) === name && state.data !== undefined,
+    },
+  };
+  return {
+    name,
+    load: () => persistQueryClientRestore(options),
+    save: coalesceRuns(() => persistQueryClientSave(options)),
+  };
+}
+
+/** One user's remote lists, kept in files so that they are readable offline. */
 export class QueryCache {
   readonly client = new QueryClient({
     defaultOptions: {
@@ -40,35 +68,33 @@ export class QueryCache {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-  /** Resolves once the current data is durable. */
-  readonly save = coalesceRuns(() => persistQueryClientSave(this.options));
-  private readonly options: PersistQueryClientOptions;
+  private readonly files;
 
   constructor(private readonly context: UserContext) {
-    this.options = {
-      queryClient: this.client,
-      persister: createFilePersister(context),
-      buster: String(SCHEMA_VERSION),
-      maxAge: Infinity,
-      dehydrateOptions: {
-        // A failed refetch sets the status to `error`, but its data is still the best available.
-        shouldDehydrateQuery: ({ queryKey, state }) =>
-          queryKey[0] !== UNPERSISTED_QUERY_SCOPE && state.data !== undefined,
-      },
-    };
+    const names: FileName[] = [...SEPARATE_SCOPES, 'other'];
+    this.files = names.map((name) => createCacheFile(context, this.client, name));
   }
 
   async load(): Promise<void> {
-    await persistQueryClientRestore(this.options).catch(logFailure);
+    await Promise.all(this.files.map((file) => file.load().catch(logFailure)));
     const unsubscribe = this.client.getQueryCache().subscribe((event) => {
       const hasNewData = event.type === 'updated' && event.action.type === 'success';
-      if (hasNewData && event.query.queryKey[0] !== UNPERSISTED_QUERY_SCOPE)
-        this.save().catch(logFailure);
+      if (hasNewData) this.saveQuery(event.query.queryKey).catch(logFailure);
     });
     this.context.signal.addEventListener('abort', () => {
       unsubscribe();
       this.stopQueries();
     });
+  }
+
+  /** Resolves once the current data of every query is durable. */
+  async save(): Promise<void> {
+    await Promise.all(this.files.map((file) => file.save()));
+  }
+
+  /** Resolves once the query's current data is durable. */
+  async saveQuery(queryKey: QueryKey): Promise<void> {
+    await this.files.find(({ name }) => name === getFileName(queryKey))?.save();
   }
 
   /** Refetches the visible queries that failed or were invalidated. */

@@ -103,12 +103,13 @@ export class RecordList<Name extends CollectionName> {
       const pages = this.getPages() ?? createPages<RecordOf<Name>>([], 1);
       // The time stays 0 until the server has been read, so that `prefetch` still reads it.
       this.setPages(prependRecord(pages, record), this.getUpdateTime());
-      await this.queryCache.client.invalidateQueries({
+      // Not awaited, so that the save below is the one that `setPages` has requested.
+      void this.queryCache.client.invalidateQueries({
         queryKey: this.queryKey,
         refetchType: 'none',
       });
     }
-    await this.queryCache.save();
+    await this.queryCache.saveQuery(this.queryKey);
   }
 
   /** Keeps the first page live until the returned function is called. Callers share a listener. */

@@ -33,7 +33,7 @@ export class MessageDrafts {
   /** A queued draft means that the app was killed between the writes of `submit`. */
   async load(isQueued: (messageId: string) => boolean): Promise<void> {
     await this.saved.load();
-    this.store.setState(this.saved.store.getState(), true);
+    this.store.setState(new Map(this.saved.listEntries()), true);
     for (const [conversationId, { messageId }] of this.store.getState()) {
       if (isQueued(messageId)) await this.update(conversationId, EMPTY_DRAFT).catch(logFailure);
     }

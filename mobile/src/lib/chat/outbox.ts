@@ -47,7 +47,10 @@ export class Outbox {
     const { services, getPath } = context;
     this.unnumbered = new StoredMap(services.keyValueStore, getPath('chat/unnumbered/'));
     this.unnumbered.store.subscribe(() => this.updateStore());
-    queue.items.store.subscribe(() => this.updateStore());
+    queue.items.store.subscribe(({ changes }) => {
+      const items = changes.map(({ value, previousValue }) => value ?? previousValue);
+      if (items.some((item) => item?.operation.type === 'message')) this.updateStore();
+    });
   }
 
   listMessages(conversationId: string): ChatMessage[] {

@@ -82,13 +82,15 @@ export function listAvailableContent(records: CatalogueRecords, user: User): Ava
   return [...presentations, ...documents];
 }
 
-/** Returns a `listAvailableContent` that reuses its last result while its arguments are the same. */
-export function memoiseAvailableContent(): typeof listAvailableContent {
-  let cached: { records: CatalogueRecords; user: User; content: AvailableContent[] } | undefined;
-  return (records, user) => {
+/** Returns a function that indexes the available content by item id, once for the same arguments. */
+export function memoiseAvailableContent() {
+  let cached:
+    { records: CatalogueRecords; user: User; index: Map<string, AvailableContent> } | undefined;
+  return (records: CatalogueRecords, user: User) => {
     if (cached?.records !== records || cached.user !== user) {
-      cached = { records, user, content: listAvailableContent(records, user) };
+      const contents = listAvailableContent(records, user);
+      cached = { records, user, index: new Map(contents.map((item) => [item.itemId, item])) };
     }
-    return cached.content;
+    return cached.index;
   };
 }

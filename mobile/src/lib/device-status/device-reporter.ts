@@ -60,27 +60,22 @@ export class DeviceReporter {
       void this.requestReport();
     });
 
-    queue.items.store.subscribe((items, previousItems) => {
-      for (const [id, { status, errorCode, operation }] of items) {
-        const previous = previousItems.get(id);
-        if (!errorCode || (previous?.errorCode === errorCode && previous.status === status))
-          continue;
-        this.recordFailure({ source: getFailureSource(operation), errorCode });
+    queue.items.store.subscribe(({ changes }) => {
+      for (const { value: item, previousValue: previous } of changes) {
+        if (!item?.errorCode) continue;
+        if (previous?.errorCode === item.errorCode && previous.status === item.status) continue;
+        this.recordFailure({ source: getFailureSource(item.operation), errorCode: item.errorCode });
         void this.requestReport();
       }
     });
 
-    downloads.activities.subscribe((activities, previousActivities) => {
-      for (const [itemId, activity] of Object.entries(activities)) {
-        if (activity.state !== 'failed' || activity === previousActivities[itemId]) continue;
+    downloads.activities.store.subscribe(({ changes }) => {
+      for (const { value: activity } of changes) {
         // `not-found` means that a newer version was published during the download.
-        if (activity.errorCode === 'not-found') continue;
+        if (activity?.state !== 'failed' || activity.errorCode === 'not-found') continue;
         this.recordFailure({ source: 'download', errorCode: activity.errorCode });
       }
-      const isDownloading = Object.values(activities).some(
-        ({ state }) => state === 'queued' || state === 'downloading',
-      );
-      if (!isDownloading) void this.requestReport();
+      if (!downloads.activities.isDownloading()) void this.requestReport();
     });
   }
 

@@ -1,17 +1,16 @@
-import { getErrorCode, type MediaFile } from '@deckroam/domain';
-import { createStore } from 'zustand/vanilla';
+import type { MediaFile } from '@deckroam/domain';
 
 import { coalesceRuns } from '@/lib/async/coalesce-runs';
 import { logFailure } from '@/lib/async/log-failure';
-import { isOutage } from '@/lib/backend/user-backend';
 import type { AvailableContent } from '@/lib/content/content-item';
 import { PackageStore } from '@/lib/packages/package-store';
 import { StoredMap } from '@/lib/storage/stored-map';
 import type { UserContext } from '@/lib/user-context';
 
-import type { DownloadActivity, InstalledVersion } from './download-state';
+import { DownloadActivities } from './download-activities';
+import type { InstalledVersion, WaitingState } from './download-state';
 import { downloadVersion } from './download-version';
-import { InsufficientSpaceError } from './free-space';
+import { calculateMissingBytes } from './free-space';
 import { MediaDirectory } from './media-directory';
 import type { MediaFetcher } from './media-fetcher';
 
@@ -19,8 +18,11 @@ import type { MediaFetcher } from './media-fetcher';
 const PROGRESS_STEP = 0.02;
 
 export interface DownloadPolicy {
-  /** Null until the catalogue is known, when nothing may be treated as withdrawn. */
-  listAvailableContent(): AvailableContent[] | null;
+  /**
+   * By item id, and the same object until the content changes. Null until the catalogue is known,
+   * when nothing may be treated as withdrawn.
+   */
+  getAvailableContent(): ReadonlyMap<string, AvailableContent> | null;
   /** The manifests of running Sessions, whose files must stay. */
   listPinnedManifests(): MediaFile[];
   allowsMobileData(): boolean;
@@ -29,8 +31,7 @@ export interface DownloadPolicy {
 /** Keeps the installed versions equal to the content that the user should have offline. */
 export class DownloadManager {
   readonly installed: StoredMap<InstalledVersion>;
-  /** By item id. An item that needs no download has no entry. */
-  readonly activities = createStore<Record<string, DownloadActivity>>(() => ({}));
+  readonly activities = new DownloadActivities();
   readonly directory: MediaDirectory;
   readonly packages: PackageStore;
   /** The user's explicit choice to keep an item offline or not, by item id. */
@@ -39,6 +40,7 @@ export class DownloadManager {
   private readonly requestedItemIds = new Set<string>();
   private readonly runReconciliation = coalesceRuns(() => this.reconcileOnce().catch(logFailure));
   private activeDownload: { itemId: string; controller: AbortController } | null = null;
+  private isReconciliationRequested = false;
   private retainedManifestsKey: string | null = null;
 
   constructor(
@@ -66,21 +68,22 @@ export class DownloadManager {
   reconcile(): Promise<void> {
     const active = this.activeDownload;
     const activeContent = active && this.findOutdatedContent(active.itemId);
-    if (!activeContent || this.getWaitingState(activeContent)) active?.controller.abort();
-    this.resetActivities();
+    if (!activeContent || this.getWaitingState(activeContent) !== 'queued') {
+      active?.controller.abort();
+    }
+    this.activities.reset(
+      this.listOutdatedContent().map((content) => [content.itemId, this.getWaitingState(content)]),
+    );
+    this.isReconciliationRequested = true;
     return this.runReconciliation();
   }
 
-  listFailures() {
-    return Object.values(this.activities.getState()).filter(
-      (activity) => activity.state === 'failed',
-    );
-  }
-
-  /** Downloads the item now, on any connection, and keeps it up to date. */
-  async download(itemId: string): Promise<void> {
-    await this.choices.set(itemId, true);
-    if (this.findOutdatedContent(itemId)) this.requestedItemIds.add(itemId);
+  /** Downloads the items now, on any connection, and keeps them up to date. */
+  async download(...itemIds: string[]): Promise<void> {
+    for (const itemId of itemIds) {
+      await this.choices.set(itemId, true);
+      if (this.findOutdatedContent(itemId)) this.requestedItemIds.add(itemId);
+    }
     await this.reconcile();
   }
 
@@ -100,13 +103,13 @@ export class DownloadManager {
     const incomplete = await this.directory.findIncompleteManifests(
       versions.map(({ manifest }) => manifest),
     );
-    for (const version of versions.filter(({ manifest }) => incomplete.includes(manifest))) {
+    for (const version of versions.filter(({ manifest }) => incomplete.has(manifest))) {
       // A version that was replaced during the check lost its files legitimately.
       await this.installed.update(version.itemId, (current) =>
         current === version ? { ...version, isDamaged: true } : current,
       );
     }
-    if (incomplete.length > 0) void this.reconcile();
+    if (incomplete.size > 0) void this.reconcile();
     for (const version of this.installed.listValues().filter(({ isDamaged }) => !isDamaged)) {
       // After a failure, opening a slide lays its package out.
       await this.packages.installPackages(version).catch(logFailure);
@@ -129,56 +132,71 @@ export class DownloadManager {
     await this.deleteUnreferencedFiles(this.policy.listPinnedManifests());
   }
 
-  /** Frees space before each download, so that a removal never waits for the whole queue. */
   private async reconcileOnce(): Promise<void> {
     while (!this.context.signal.aborted) {
+      this.isReconciliationRequested = false;
       await this.uninstallWithdrawnContent();
       await this.collectGarbage();
-      const content = this.findQueuedContent();
-      if (!content) return;
-      await this.install(content);
+      const queuedContent = this.listQueuedContent();
+      if (queuedContent.length === 0) return;
+      await this.installUntilChange(queuedContent);
     }
+  }
+
+  /** Stops early after a change, so that a removal or a request never waits for the whole queue. */
+  private async installUntilChange(queuedContent: AvailableContent[]): Promise<void> {
+    const available = this.policy.getAvailableContent();
+    for (const content of queuedContent) {
+      // A failed check must not leave the queue unattempted: the download reports the failure.
+      await this.freeSpaceIfLow(content).catch(logFailure);
+      const isChanged =
+        this.isReconciliationRequested || this.policy.getAvailableContent() !== available;
+      if (isChanged || this.context.signal.aborted) return;
+      if (this.isQueued(content)) await this.install(content);
+    }
+  }
+
+  /** A collection reads every manifest, so replaced versions otherwise wait for the queue's end. */
+  private async freeSpaceIfLow({ downloadSizeBytes }: AvailableContent): Promise<void> {
+    // An HTML5 package is stored twice.
+    const missingBytes = await calculateMissingBytes(
+      this.context.services.files,
+      2 * downloadSizeBytes,
+    );
+    if (missingBytes > 0) await this.collectGarbage();
+  }
+
+  private isOutdated(content: AvailableContent): boolean {
+    const installed = this.installed.get(content.itemId);
+    const isKept = this.choices.get(content.itemId) ?? (content.isAssigned || !!installed);
+    return isKept && (!installed || installed.isDamaged || installed.version < content.version);
+  }
+
+  private isQueued(content: AvailableContent): boolean {
+    return this.isOutdated(content) && this.activities.get(content.itemId)?.state === 'queued';
   }
 
   private listOutdatedContent(): AvailableContent[] {
-    return (this.policy.listAvailableContent() ?? []).filter((content) => {
-      const installed = this.installed.get(content.itemId);
-      const isKept = this.choices.get(content.itemId) ?? (content.isAssigned || !!installed);
-      return isKept && (!installed || installed.isDamaged || installed.version < content.version);
-    });
+    const available = this.policy.getAvailableContent()?.values() ?? [];
+    return [...available].filter((content) => this.isOutdated(content));
   }
 
   private findOutdatedContent(itemId: string): AvailableContent | undefined {
-    return this.listOutdatedContent().find((content) => content.itemId === itemId);
+    const content = this.policy.getAvailableContent()?.get(itemId);
+    return content && this.isOutdated(content) ? content : undefined;
   }
 
-  private getWaitingState({ itemId }: AvailableContent) {
+  private listQueuedContent(): AvailableContent[] {
+    const queued = this.listOutdatedContent().filter((content) => this.isQueued(content));
+    const requested = queued.filter(({ itemId }) => this.requestedItemIds.has(itemId));
+    return [...new Set([...requested, ...queued])];
+  }
+
+  private getWaitingState({ itemId }: AvailableContent): WaitingState {
     const { isConnected, isMetered } = this.context.network.getState();
     if (!isConnected) return 'waiting-for-connection';
     const allowsMobileData = this.policy.allowsMobileData() || this.requestedItemIds.has(itemId);
-    return isMetered && !allowsMobileData ? 'waiting-for-wifi' : null;
-  }
-
-  private resetActivities(): void {
-    const previous = this.activities.getState();
-    const activities: Record<string, DownloadActivity> = {};
-    for (const content of this.listOutdatedContent()) {
-      const activity = previous[content.itemId];
-      activities[content.itemId] =
-        activity?.state === 'downloading'
-          ? activity
-          : { state: this.getWaitingState(content) ?? 'queued' };
-    }
-    this.activities.setState(activities, true);
-  }
-
-  private findQueuedContent(): AvailableContent | undefined {
-    if (this.context.signal.aborted) return undefined;
-    const activities = this.activities.getState();
-    const queued = this.listOutdatedContent().filter(
-      ({ itemId }) => activities[itemId]?.state === 'queued',
-    );
-    return queued.find(({ itemId }) => this.requestedItemIds.has(itemId)) ?? queued[0];
+    return isMetered && !allowsMobileData ? 'waiting-for-wifi' : 'queued';
   }
 
   private async install({ isAssigned, ...content }: AvailableContent): Promise<void> {
@@ -187,7 +205,7 @@ export class DownloadManager {
     const controller = new AbortController();
     this.activeDownload = { itemId, controller };
     let reportedProgress = 0;
-    this.setActivity(itemId, { state: 'downloading', progress: 0 });
+    this.activities.set(itemId, { state: 'downloading', progress: 0 });
     try {
       await downloadVersion({
         content,
@@ -198,7 +216,7 @@ export class DownloadManager {
         onProgress: (progress) => {
           if (progress - reportedProgress < PROGRESS_STEP || controller.signal.aborted) return;
           reportedProgress = progress;
-          this.setActivity(itemId, { state: 'downloading', progress });
+          this.activities.set(itemId, { state: 'downloading', progress });
         },
       });
       await this.packages.installPackages(content);
@@ -214,7 +232,7 @@ export class DownloadManager {
       this.requeue(itemId);
     } catch (error) {
       if (controller.signal.aborted) this.requeue(itemId);
-      else this.recordFailure(itemId, error);
+      else this.activities.recordFailure(itemId, error);
     } finally {
       this.activeDownload = null;
     }
@@ -222,33 +240,15 @@ export class DownloadManager {
 
   /** Recomputes one item's activity: a newer version may have arrived during its download. */
   private requeue(itemId: string): void {
-    const { [itemId]: _, ...activities } = this.activities.getState();
     const content = this.findOutdatedContent(itemId);
-    if (content) activities[itemId] = { state: this.getWaitingState(content) ?? 'queued' };
-    this.activities.setState(activities, true);
-  }
-
-  private recordFailure(itemId: string, error: unknown): void {
-    const errorCode = getErrorCode(error);
-    const missingBytes = error instanceof InsufficientSpaceError ? error.missingBytes : null;
-    const failure: DownloadActivity = { state: 'failed', errorCode, missingBytes };
-    // In an outage each queued download would only wait for its own timeout.
-    const failedItemIds = Object.entries(this.activities.getState())
-      .filter(([id, { state }]) => id === itemId || (state === 'queued' && isOutage(errorCode)))
-      .map(([id]) => id);
-    this.activities.setState(Object.fromEntries(failedItemIds.map((id) => [id, failure])));
-  }
-
-  private setActivity(itemId: string, activity: DownloadActivity): void {
-    this.activities.setState({ [itemId]: activity });
+    this.activities.set(itemId, content && { state: this.getWaitingState(content) });
   }
 
   private async uninstallWithdrawnContent(): Promise<void> {
-    const available = this.policy.listAvailableContent();
+    const available = this.policy.getAvailableContent();
     if (!available) return;
-    const availableItemIds = new Set(available.map(({ itemId }) => itemId));
     for (const { itemId } of this.installed.listValues()) {
-      if (!availableItemIds.has(itemId) || this.choices.get(itemId) === false) {
+      if (!available.has(itemId) || this.choices.get(itemId) === false) {
         await this.installed.delete(itemId);
       }
     }

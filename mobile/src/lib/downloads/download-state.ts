@@ -11,9 +11,11 @@ export interface InstalledVersion extends ContentVersion {
   isDamaged: boolean;
 }
 
+export type WaitingState = 'queued' | 'waiting-for-connection' | 'waiting-for-wifi';
+
 /** The state of a download that has not finished. */
 export type DownloadActivity =
-  | { state: 'queued' | 'waiting-for-connection' | 'waiting-for-wifi' }
+  | { state: WaitingState }
   | { state: 'downloading'; progress: number }
   | { state: 'failed'; errorCode: ErrorCode; missingBytes: number | null };
 

@@ -6,7 +6,7 @@ import type { FileStore } from '@/services/file-store';
 
 import { assertFreeSpace } from './free-space';
 import type { MediaDirectory } from './media-directory';
-import { getFileName, type MediaFetcher } from './media-fetcher';
+import type { MediaFetcher } from './media-fetcher';
 
 const CONCURRENT_TRANSFER_COUNT = 6;
 
@@ -25,15 +25,13 @@ export interface DownloadJob {
 /** Downloads the files of `job.content` that the directory lacks. Verified files stay on failure. */
 export async function downloadVersion(job: DownloadJob): Promise<void> {
   const { content, directory } = job;
-  const presentNames = await directory.listNames();
-  const isMissing = (file: MediaFile) => !presentNames.has(getFileName(file));
-
-  await downloadFiles({ ...job, onProgress: () => {} }, [content.manifest].filter(isMissing));
+  await downloadMissingFiles({ ...job, onProgress: () => {} }, [content.manifest]);
   const manifest = await directory.readManifest(content.manifest);
-  await downloadFiles(job, listManifestFiles(manifest).filter(isMissing));
+  await downloadMissingFiles(job, listManifestFiles(manifest));
 }
 
-async function downloadFiles(job: DownloadJob, missingFiles: MediaFile[]): Promise<void> {
+async function downloadMissingFiles(job: DownloadJob, files: MediaFile[]): Promise<void> {
+  const missingFiles = await job.directory.findMissingFiles(files);
   if (missingFiles.length === 0) return;
   const totalBytes = sumFileSizes(missingFiles);
   await assertFreeSpace(job.files, totalBytes);
@@ -54,9 +52,7 @@ async function downloadBatch(
   batch: MediaFile[],
   addProgress: (byteCount: number) => void,
 ): Promise<void> {
-  const transfers = await Promise.all(
-    batch.map(async (file) => ({ file, url: await fetcher.getUrl({ source, file }) })),
-  );
+  const transfers = await fetcher.getUrls(source, batch);
   const errors: unknown[] = [];
   await pLimit(CONCURRENT_TRANSFER_COUNT).map(transfers, async ({ file, url }) => {
     if (errors.length > 0) return;

@@ -11,7 +11,12 @@ export class InsufficientSpaceError extends AppError {
   }
 }
 
+/** Resolves to zero or less when `sizeBytes` fits. */
+export async function calculateMissingBytes(files: FileStore, sizeBytes: number): Promise<number> {
+  return sizeBytes + RESERVED_BYTES - (await files.getFreeBytes());
+}
+
 export async function assertFreeSpace(files: FileStore, sizeBytes: number): Promise<void> {
-  const missingBytes = sizeBytes + RESERVED_BYTES - (await files.getFreeBytes());
+  const missingBytes = await calculateMissingBytes(files, sizeBytes);
   if (missingBytes > 0) throw new InsufficientSpaceError(missingBytes);
 }

@@ -29,6 +29,14 @@ export class MediaDirectory {
     return new Set(await this.files.listNames(this.path));
   }
 
+  /** Unlike `listNames`, its cost does not grow with the directory. */
+  async findMissingFiles(files: MediaFile[]): Promise<MediaFile[]> {
+    const isPresent = await Promise.all(
+      files.map((file) => this.files.hasFile(this.getPath(file))),
+    );
+    return files.filter((_, index) => !isPresent[index]);
+  }
+
   async readManifest(file: MediaFile): Promise<Manifest> {
     return manifestSchema.parse(await this.readJson(file));
   }
@@ -45,13 +53,13 @@ export class MediaDirectory {
   }
 
   /** Returns those of `manifests` that are unreadable, or that list an absent file. */
-  async findIncompleteManifests(manifests: MediaFile[]): Promise<MediaFile[]> {
+  async findIncompleteManifests(manifests: MediaFile[]): Promise<Set<MediaFile>> {
     const names = await this.listNames();
-    const incomplete: MediaFile[] = [];
+    const incomplete = new Set<MediaFile>();
     for (const manifest of manifests) {
       const files = await this.listReferencedFiles(manifest);
       const isComplete = files.length > 0 && files.every((file) => names.has(getFileName(file)));
-      if (!isComplete) incomplete.push(manifest);
+      if (!isComplete) incomplete.add(manifest);
     }
     return incomplete;
   }

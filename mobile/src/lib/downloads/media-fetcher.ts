@@ -43,6 +43,10 @@ function groupBySource(files: readonly SourcedFile[]): MediaRequest[] {
   return [...requests.values()];
 }
 
+function createMissingUrlError({ sha256 }: MediaFile): AppError {
+  return new AppError('not-found', `no URL for sha256 ${sha256}`);
+}
+
 /** Fetches media files. A file appears at its path only when it is complete and verified. */
 export class MediaFetcher {
   private readonly urlLoader = new DataLoader<SourcedFile, string>(
@@ -59,6 +63,19 @@ export class MediaFetcher {
   /** Calls made together share one request. */
   getUrl(sourcedFile: SourcedFile): Promise<string> {
     return this.urlLoader.load(sourcedFile);
+  }
+
+  /** Sends one request at once, without the delay in which `getUrl` collects calls. */
+  async getUrls(
+    source: MediaSource,
+    files: MediaFile[],
+  ): Promise<{ file: MediaFile; url: string }[]> {
+    const urls = await this.requestUrls(files.map((file) => ({ source, file })));
+    return files.map((file) => {
+      const url = urls[file.sha256];
+      if (!url) throw createMissingUrlError(file);
+      return { file, url };
+    });
   }
 
   /** Asks for a new URL once if `url` has expired. */
@@ -112,11 +129,12 @@ export class MediaFetcher {
   }
 
   private async signUrls(files: readonly SourcedFile[]): Promise<(string | AppError)[]> {
+    const urls = await this.requestUrls(files);
+    return files.map(({ file }) => urls[file.sha256] ?? createMissingUrlError(file));
+  }
+
+  private async requestUrls(files: readonly SourcedFile[]): Promise<Record<string, string>> {
     const requests = groupBySource(files);
-    const { urls } = await this.context.backend.call('getMediaUrls', { requests });
-    return files.map(
-      ({ file }) =>
-        urls[file.sha256] ?? new AppError('not-found', `no URL for sha256 ${file.sha256}`),
-    );
+    return (await this.context.backend.call('getMediaUrls', { requests })).urls;
   }
 }

@@ -10,6 +10,10 @@ import type { QueueItem } from '@/lib/sync/queue-item';
 import type { WriteQueue } from '@/lib/sync/write-queue';
 import type { UserContext } from '@/lib/user-context';
 
+export function selectDraftWrites(queueItems: Iterable<QueueItem>): QueueItem[] {
+  return [...queueItems].filter(({ operation: { type } }) => type === 'set' || type === 'delete');
+}
+
 /** Applies the queued draft writes to the server's drafts. */
 export function mergeDrafts(
   serverDrafts: PresentationDraft[],

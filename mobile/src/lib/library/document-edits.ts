@@ -16,14 +16,21 @@ export function getQueuedFields(item: QueueItem | undefined) {
   return item?.operation.type === 'update' ? item.operation.fields : undefined;
 }
 
+/** The fields of each queued rename or move, by document id. */
+export function selectQueuedEdits(queueItems: Iterable<QueueItem>) {
+  const edits = new Map<string, Partial<DocumentSummary>>();
+  for (const item of queueItems) {
+    const fields = getQueuedFields(item);
+    if (fields) edits.set(item.id, fields);
+  }
+  return edits;
+}
+
 /** Returns `documents` itself when no edit is queued. */
 export function applyQueuedEdits(
   documents: DocumentSummary[],
-  queueItems: ReadonlyMap<string, QueueItem>,
+  edits: ReturnType<typeof selectQueuedEdits>,
 ): DocumentSummary[] {
-  if (!documents.some(({ id }) => queueItems.has(id))) return documents;
-  return documents.map((document) => ({
-    ...document,
-    ...getQueuedFields(queueItems.get(document.id)),
-  }));
+  if (edits.size === 0) return documents;
+  return documents.map((document) => ({ ...document, ...edits.get(document.id) }));
 }

@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 
 import { assertFreeSpace } from '@/lib/downloads/free-space';
 import type { MediaDirectory } from '@/lib/downloads/media-directory';
-import { getFileName, type MediaFetcher } from '@/lib/downloads/media-fetcher';
+import type { MediaFetcher } from '@/lib/downloads/media-fetcher';
 import type { UserContext } from '@/lib/user-context';
 
 /** Written last, so an interrupted layout is never played. */
@@ -38,7 +38,7 @@ export class PackageDirectory {
   /** Lays the package out unless that is done. Fetches the files that are not on the phone. */
   prepare(htmlPackage: SourcedPackage): Promise<void> {
     return this.runExclusively(async () => {
-      if (!(await this.isMarkedComplete())) await this.layOut(htmlPackage);
+      if (!(await this.isMarkedComplete())) await this.writePackage(htmlPackage);
     });
   }
 
@@ -46,7 +46,7 @@ export class PackageDirectory {
   repair(htmlPackage: SourcedPackage): Promise<void> {
     return this.runExclusively(async () => {
       const isIntact = (await this.isMarkedComplete()) && (await this.hasAllFiles(htmlPackage));
-      if (!isIntact) await this.layOut(htmlPackage);
+      if (!isIntact) await this.writePackage(htmlPackage);
     });
   }
 
@@ -99,7 +99,7 @@ export class PackageDirectory {
     return paths.every((path) => presentPaths.has(path.normalize()));
   }
 
-  private async layOut(htmlPackage: SourcedPackage): Promise<void> {
+  private async writePackage(htmlPackage: SourcedPackage): Promise<void> {
     const { files } = this.context.services;
     await this.deleteFiles();
     await assertFreeSpace(files, sumFileSizes(htmlPackage.files.map(({ file }) => file)));
@@ -111,12 +111,12 @@ export class PackageDirectory {
   /** Starts no file after a failure, and rejects only when the running ones have ended. */
   private async writeFiles({ files, source }: SourcedPackage): Promise<void> {
     const { media, fetcher } = this.sources;
-    const storedNames = await media.listNames();
+    const missingFiles = new Set(await media.findMissingFiles(files.map(({ file }) => file)));
     const entries = await Promise.all(
       files.map(async ({ path, file }) => ({
         file,
         targetPath: this.getFilePath(path),
-        url: storedNames.has(getFileName(file)) ? null : await fetcher.getUrl({ source, file }),
+        url: missingFiles.has(file) ? await fetcher.getUrl({ source, file }) : null,
       })),
     );
     const options = { signal: this.context.signal, onProgress: () => {} };

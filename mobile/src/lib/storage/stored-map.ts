@@ -1,13 +1,14 @@
 import pLimit from 'p-limit';
-import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStore } from '@/services/device';
 
+import { ObservableMap } from './observable-map';
 import { deserialise, serialise } from './stored-format';
 
 /** A map with one storage key for each entry. `store` shows a change only once it is durable. */
 export class StoredMap<Value> {
-  readonly store: StoreApi<ReadonlyMap<string, Value>> = createStore(() => new Map());
+  private readonly entries = new ObservableMap<Value>();
+  readonly store = this.entries.store;
   private readonly runExclusively = pLimit(1);
 
   constructor(
@@ -20,15 +21,19 @@ export class StoredMap<Value> {
     const values = entries.map(
       ([key, text]) => [key.slice(this.keyPrefix.length), deserialise<Value>(text)] as const,
     );
-    this.store.setState(new Map(values), true);
+    this.entries.replaceEntries(new Map(values));
   }
 
   get(id: string): Value | undefined {
-    return this.store.getState().get(id);
+    return this.entries.get(id);
+  }
+
+  listEntries(): [string, Value][] {
+    return this.entries.listEntries();
   }
 
   listValues(): Value[] {
-    return [...this.store.getState().values()];
+    return this.entries.listValues();
   }
 
   set(id: string, value: Value): Promise<void> {
@@ -40,7 +45,7 @@ export class StoredMap<Value> {
   }
 
   async clear(): Promise<void> {
-    for (const id of this.store.getState().keys()) await this.delete(id);
+    for (const [id] of this.listEntries()) await this.delete(id);
   }
 
   /** Applies `change` after every earlier write. A result of undefined deletes the entry. */
@@ -50,15 +55,9 @@ export class StoredMap<Value> {
       const next = change(current);
       if (next === current) return;
 
-      const values = new Map(this.store.getState());
-      if (next === undefined) {
-        await this.keyValueStore.removeItem(this.keyPrefix + id);
-        values.delete(id);
-      } else {
-        await this.keyValueStore.setItem(this.keyPrefix + id, serialise(next));
-        values.set(id, next);
-      }
-      this.store.setState(values, true);
+      if (next === undefined) await this.keyValueStore.removeItem(this.keyPrefix + id);
+      else await this.keyValueStore.setItem(this.keyPrefix + id, serialise(next));
+      this.entries.set(id, next);
     });
   }
 }

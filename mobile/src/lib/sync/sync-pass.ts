@@ -64,7 +64,7 @@ export class SyncPass implements SyncTask {
   private async transferFiles(): Promise<void> {
     const { downloads, uploads, scheduler } = this.workspace;
     await Promise.all([downloads.reconcile(), uploads.resume()]);
-    const transfers = [...downloads.listFailures(), ...uploads.jobs.listValues()];
+    const transfers = [...downloads.activities.listFailures(), ...uploads.jobs.listValues()];
     // `not-found` means that a newer version was published during a download.
     if (transfers.some(({ errorCode }) => isOutage(errorCode) || errorCode === 'not-found')) {
       scheduler.scheduleSync(TRANSFER_RETRY_DELAY_MS);

@@ -41,6 +41,8 @@ export const nativeFileStore: FileStore = {
       return directory.exists ? directory.list().map((entry) => entry.name) : [];
     }),
 
+  hasFile: (path) => runStorageOperation(() => getFile(path).exists),
+
   readText: (path) => runStorageOperation(() => requireFile(getFile(path)).text()),
 
   writeText: (path, text) => runStorageOperation(() => prepareTarget(path).write(text)),

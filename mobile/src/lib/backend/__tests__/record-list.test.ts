@@ -165,3 +165,14 @@ test('listens again after a stale token is refused', async () => {
 
   expect(listTimes()).toEqual([1, 0]);
 });
+
+test('saves a created record with one write, to the file of its list', async () => {
+  const { list, faults, workspace, addRecords } = await openList(1);
+  faults.operationNames.length = 0;
+
+  await list.addCreatedRecord(addRecords(1)[0]);
+
+  expect(faults.operationNames.filter((name) => name.startsWith('files.writeText'))).toEqual([
+    expect.stringContaining(workspace.context.getPath('query-cache/emailSends/')),
+  ]);
+});

@@ -2,11 +2,19 @@ import { describe, expect, test } from 'vitest';
 
 import {
   createScenario,
+  getPresentationItemId,
   runBackgroundWork,
   runSync,
   signInRep,
   startSession,
 } from '@/lib/__tests__/fixtures';
+
+import {
+  addDocument,
+  createDraftContent,
+  publishPresentation,
+} from '../../../../test-support/builders';
+import { RESERVED_BYTES } from '../free-space';
 
 describe('version switch', () => {
   test('keeps version 1 playable until the last file of version 2 arrives', async () => {
@@ -68,6 +76,56 @@ describe('version switch', () => {
     await runSync(workspace);
 
     expect(workspace.downloads.installed.get(itemId).version).toBe(2);
+  });
+});
+
+describe('with several queued downloads', () => {
+  test('starts the requested item next', async () => {
+    const { workspace, faults, addAssignedPresentation } = await signInRep();
+    const itemIds = Array.from({ length: 3 }, () =>
+      getPresentationItemId(addAssignedPresentation()),
+    );
+    const resumeFirstDownload = faults.hang('files.download', { count: 1 });
+    faults.hang('files.download', { skipCount: 6 });
+    await runSync(workspace);
+    const { activities } = workspace.downloads;
+    const [lastItemId] = activities.listEntries().findLast(([id]) => itemIds.includes(id));
+
+    void workspace.downloads.download(lastItemId);
+    await runBackgroundWork();
+    resumeFirstDownload();
+    await runBackgroundWork();
+
+    expect(activities.get(lastItemId).state).toBe('downloading');
+  });
+
+  test('deletes a replaced version before the next download when space is low', async () => {
+    const { workspace, device, faults, server, manager, ...scenario } = await signInRep();
+    const other = scenario.addAssignedPresentation();
+    await runSync(workspace);
+    const previousFiles = scenario.listStoredFiles();
+    scenario.publishNextVersion();
+    const content = createDraftContent([addDocument(server, manager)]);
+    publishPresentation(server, manager, content, other.id);
+    device.freeBytes = RESERVED_BYTES + 1.5 * other.downloadSizeBytes;
+    // A download signs its manifest and then its files, so this suspends the second download.
+    faults.hang('backend.call getMediaUrls', { skipCount: 2 });
+
+    await runSync(workspace);
+
+    expect(scenario.listStoredFiles()).not.toEqual(expect.arrayContaining(previousFiles));
+  });
+
+  test('lists the media directory no more often for more downloads', async () => {
+    const { workspace, faults, addAssignedPresentation } = await signInRep();
+    async function countListings(downloadCount) {
+      for (let index = 0; index < downloadCount; index++) addAssignedPresentation();
+      faults.operationNames.length = 0;
+      await runSync(workspace);
+      return faults.countOperations(`files.listNames ${workspace.downloads.directory.path}`);
+    }
+
+    expect(await countListings(5)).toBe(await countListings(1));
   });
 });
 
@@ -187,7 +245,7 @@ describe('on mobile data', () => {
   test('waits for Wi-Fi', async () => {
     const { workspace, server, itemId } = await signInOnMobileData();
 
-    expect(workspace.downloads.activities.getState()[itemId].state).toBe('waiting-for-wifi');
+    expect(workspace.downloads.activities.get(itemId).state).toBe('waiting-for-wifi');
     expect(server.media.downloadedKeys).toEqual([]);
   });
 
@@ -216,7 +274,7 @@ describe('on mobile data', () => {
     device.setMetered(true);
     await runBackgroundWork();
 
-    expect(workspace.downloads.activities.getState()[itemId].state).toBe('waiting-for-wifi');
+    expect(workspace.downloads.activities.get(itemId).state).toBe('waiting-for-wifi');
   });
 
   test('does not apply a request for the installed version to the next version', async () => {

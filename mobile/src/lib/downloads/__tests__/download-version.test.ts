@@ -18,7 +18,7 @@ test('installs assigned content by itself', async () => {
 
   expect(workspace.downloads.installed.get(itemId).version).toBe(1);
   expect(listStoredFiles()).toEqual(listVersionFiles(presentation));
-  expect(workspace.downloads.activities.getState()).toEqual({});
+  expect(workspace.downloads.activities.listValues()).toEqual([]);
 });
 
 test('downloads only the missing hashes of a new version', async () => {
@@ -47,7 +47,7 @@ test.each([
   const { downloads } = (await signIn()).workspace;
 
   expect(downloads.installed.get(itemId)).toBeUndefined();
-  expect(downloads.activities.getState()[itemId].errorCode).toBe('download-corrupt');
+  expect(downloads.activities.get(itemId).errorCode).toBe('download-corrupt');
   expect(listStoredFiles()).not.toContain(`${imageHash}.webp`);
   expect(listStoredFiles('partial')).toEqual([]);
 });
@@ -94,7 +94,7 @@ test('fails a transfer that makes no progress', async () => {
 
   await advanceTime(STALL_TIMEOUT_MS);
 
-  expect(workspace.downloads.activities.getState()[itemId].errorCode).toBe('timeout');
+  expect(workspace.downloads.activities.get(itemId).errorCode).toBe('timeout');
 });
 
 test('reports the missing bytes instead of using the reserved space', async () => {
@@ -103,7 +103,7 @@ test('reports the missing bytes instead of using the reserved space', async () =
 
   const { workspace } = await signIn();
 
-  expect(workspace.downloads.activities.getState()[itemId]).toEqual({
+  expect(workspace.downloads.activities.get(itemId)).toEqual({
     state: 'failed',
     errorCode: 'storage-full',
     missingBytes: 100,

@@ -2,10 +2,13 @@ import { expect, test } from 'vitest';
 
 import { runBackgroundWork, signInManager } from '@/lib/__tests__/fixtures';
 
-import { applyQueuedEdits } from '../document-edits';
+import { applyQueuedEdits, selectQueuedEdits } from '../document-edits';
 
 function listDocuments({ catalogue, queue }) {
-  return applyQueuedEdits(catalogue.state.get().documents, queue.items.store.getState());
+  return applyQueuedEdits(
+    catalogue.state.get().documents,
+    selectQueuedEdits(queue.items.listValues()),
+  );
 }
 
 test('shows an offline rename after a restart', async () => {

@@ -145,7 +145,9 @@ test('keeps the previous version when the next package can’t be laid out', asy
   await syncWorkspace(workspace);
 
   expect(workspace.downloads.installed.listValues()).toMatchObject([{ version: 1 }]);
-  expect(workspace.downloads.listFailures()).toMatchObject([{ errorCode: 'storage-full' }]);
+  expect(workspace.downloads.activities.listFailures()).toMatchObject([
+    { errorCode: 'storage-full' },
+  ]);
 });
 
 test('fetches a package that is not downloaded', async () => {

@@ -55,6 +55,12 @@ describe('files', () => {
     expect(await files.listNames('user')).toEqual(['b', 'media']);
   });
 
+  test('reports whether a file exists', async () => {
+    await files.writeText('user/a', '');
+
+    expect([await files.hasFile('user/a'), await files.hasFile('user/b')]).toEqual([true, false]);
+  });
+
   test('lists nothing in an absent directory', async () => {
     expect(await files.listNames('absent')).toEqual([]);
   });
