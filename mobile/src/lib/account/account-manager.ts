@@ -20,6 +20,8 @@ import { eraseUserData } from './erase-user-data';
 import { LateUpload } from './late-upload';
 import { watchLockTimeout } from './lock-timeout';
 
+const ACCOUNT_KEY = 'account';
+
 export type AccessState =
   | { status: 'loading' }
   | { status: 'failed'; errorCode: ErrorCode }
@@ -38,7 +40,7 @@ export class AccountManager {
   private readonly authenticator: CodeAuthenticator;
 
   constructor(private readonly services: Services) {
-    this.account = new StoredValue<Account | null>(services.keyValueStore, 'account', null);
+    this.account = new StoredValue<Account | null>(services.keyValueStore, ACCOUNT_KEY, null);
     this.authenticator = new CodeAuthenticator(services.backend, () => {
       // A late upload depends on the token that is about to be replaced.
       if (!this.getWorkspace()) this.close();
@@ -166,7 +168,11 @@ export class AccountManager {
 
   private async removeAccount(): Promise<void> {
     this.services.backend.signOut().catch(logFailure);
-    await this.account.set(null).catch(logFailure);
+    await this.account
+      .set(null)
+      // A full disk refuses a write, but can allow a deletion.
+      .catch(() => this.services.keyValueStore.removeItem(ACCOUNT_KEY))
+      .catch(logFailure);
   }
 
   private async loadWorkspace(account: Account): Promise<Workspace> {

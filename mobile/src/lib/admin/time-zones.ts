@@ -64,11 +64,12 @@ export function listTimeZones(pinnedIds: string[]): TimeZoneOption[] {
 
 /**
  * Returns `id`, or an equivalent zone if this phone's `Intl` rejects it. Hermes uses the system's
- * time zone data, which on an older phone has `Europe/Kiev` but not `Europe/Kyiv`.
+ * time zone data, which on an older phone has `Europe/Kiev` but not `Europe/Kyiv`. Returns
+ * undefined for a zone that is newer than that data.
  */
-export function findSupportedTimeZone(id: string): string {
+export function findSupportedTimeZone(id: string): string | undefined {
   const candidateIds = [id, ...(findZone(id)?.group ?? [])];
-  return candidateIds.find((candidateId) => timeZoneSchema.safeParse(candidateId).success) ?? id;
+  return candidateIds.find((candidateId) => timeZoneSchema.safeParse(candidateId).success);
 }
 
 export function getDeviceTimeZone(): string {

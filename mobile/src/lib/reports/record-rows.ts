@@ -5,17 +5,21 @@ import { findSupportedTimeZone } from '@/lib/admin/time-zones';
 import { createAnswerCell, type CsvRow } from './csv';
 import { getRepName } from './figures';
 
-/** Returns a formatter to `yyyy-MM-dd HH:mm`, which a spreadsheet reads as a date in any locale. */
+/**
+ * Returns a formatter to `yyyy-MM-dd HH:mm`, which a spreadsheet reads as a date in any locale.
+ * If the phone lacks `timeZone`, each time is in UTC, and says so.
+ */
 export function createTimeFormatter(timeZone: string): (time: number) => string {
   const supportedTimeZone = findSupportedTimeZone(timeZone);
-  const formatDay = createDayFormatter(supportedTimeZone);
+  const suffix = supportedTimeZone ? '' : ' UTC';
+  const formatDay = createDayFormatter(supportedTimeZone ?? 'UTC');
   const clockFormat = new Intl.DateTimeFormat('en-GB', {
-    timeZone: supportedTimeZone,
+    timeZone: supportedTimeZone ?? 'UTC',
     hour: '2-digit',
     minute: '2-digit',
     hour12: false,
   });
-  return (time) => `${formatDay(time)} ${clockFormat.format(time)}`;
+  return (time) => `${formatDay(time)} ${clockFormat.format(time)}${suffix}`;
 }
 
 export function convertToSeconds(durationMs: number): number {

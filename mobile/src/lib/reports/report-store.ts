@@ -7,7 +7,7 @@ import {
 import { hashKey, infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
-import { findSupportedTimeZone } from '@/lib/admin/time-zones';
+import { findSupportedTimeZone, getDeviceTimeZone } from '@/lib/admin/time-zones';
 import { logFailure } from '@/lib/async/log-failure';
 import { type QueryCache, UNPERSISTED_QUERY_SCOPE } from '@/lib/backend/query-cache';
 import { createFileTextStorage } from '@/lib/storage/file-text-storage';
@@ -98,10 +98,10 @@ export class ReportStore {
     );
   }
 
-  /** Returns the current day in the organisation's time zone. */
+  /** Returns the current day in the organisation's time zone, or else in the phone's. */
   getToday(): string {
     const { timeZone } = this.context.profile.getState().organisation;
-    const formatDay = createDayFormatter(findSupportedTimeZone(timeZone));
+    const formatDay = createDayFormatter(findSupportedTimeZone(timeZone) ?? getDeviceTimeZone());
     return formatDay(this.context.services.clock.getTime());
   }
 

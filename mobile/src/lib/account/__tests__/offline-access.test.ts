@@ -307,3 +307,12 @@ describe('sign-out', () => {
     expect(await launchAndGetState(device)).toMatchObject({ status: 'signed-out', reason: null });
   });
 });
+
+test('stays signed out after a forced sign-out on a full disk', async () => {
+  const { device, faults, accountManager } = await signInRep();
+  faults.reject('keyValueStore.setItem', 'storage-full');
+
+  await accountManager.signOut('token-invalid');
+
+  expect((await launchAndGetState(device)).status).toBe('signed-out');
+});

@@ -50,3 +50,9 @@ test('formats the first minutes of a day in the given time zone', () => {
 
   expect(formatTime(Date.parse('2027-01-09T18:35Z'))).toBe('2027-01-10 00:05');
 });
+
+test('labels a time as UTC when the phone lacks the time zone', () => {
+  const formatTime = createTimeFormatter('Mars/Olympus_Mons');
+
+  expect(formatTime(Date.parse('2027-01-09T18:35Z'))).toBe('2027-01-09 18:35 UTC');
+});

@@ -173,3 +173,12 @@ test('deletes the export at the next launch', async () => {
 
   expect(listExportPaths()).toEqual([]);
 });
+
+test("uses the phone's day when it lacks the organisation's time zone", () => {
+  vi.useFakeTimers({ now: new Date(2027, 0, 9, 23, 30) });
+  workspace.context.profile.setState(({ organisation }) => ({
+    organisation: { ...organisation, timeZone: 'Mars/Olympus_Mons' },
+  }));
+
+  expect(workspace.reports.getToday()).toBe('2027-01-09');
+});
