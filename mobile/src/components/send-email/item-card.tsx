@@ -20,7 +20,7 @@ import { findClientDetail } from '@/lib/personalisation/personal-values';
 
 import type { ComposerControl } from './use-composer-form';
 
-const THUMBNAIL_WIDTH = 96;
+const THUMBNAIL_WIDTH = 72;
 
 function describeContent({ kind, version, skippedSlideIds }: ComposerItem['content']): string {
   if (kind === 'document') return 'Document';

@@ -96,6 +96,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  subtitleLine: { marginTop: -spacing.xxs, marginBottom: spacing.sm },
+  subtitleLine: { rowGap: spacing.xs, marginTop: -spacing.xxs, marginBottom: spacing.sm },
   titleLine: { minHeight: sizes.touchTarget, alignContent: 'center' },
 });
