@@ -6,6 +6,7 @@ import {
   DAY_MS,
   getTeamConversationId,
   type Message,
+  MINUTE_MS,
   type User,
 } from '@deckroam/domain';
 import { ensureConversation } from '@deckroam/functions/messages/ensure-conversation';
@@ -14,8 +15,6 @@ import type { ServerContext } from '@deckroam/functions/server-context';
 import { getCollection } from '@deckroam/functions/store/records';
 
 import { createRecordId } from './content';
-
-const MINUTE_MS = 60_000;
 
 export interface MessageSeed {
   sender: User;

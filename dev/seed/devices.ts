@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { createFailureFields, type Device, type DeviceFailure, type User } from '@deckroam/domain';
+import {
+  createFailureFields,
+  type Device,
+  type DeviceFailure,
+  HOUR_MS,
+  type User,
+} from '@deckroam/domain';
 import type { ServerContext } from '@deckroam/functions/server-context';
 import { getCollection } from '@deckroam/functions/store/records';
 
-const HOUR_MS = 3_600_000;
 const ASSIGNED_ITEM_COUNT = 8;
 const ITEM_SIZE_BYTES = 450_000;
 

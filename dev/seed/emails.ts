@@ -7,6 +7,7 @@ import {
   type EmailActivity,
   type EmailSend,
   type EmailStatus,
+  HOUR_MS,
   type Presentation,
   QUEUED_EMAIL_STATE,
   type User,
@@ -17,8 +18,6 @@ import { getCollection } from '@deckroam/functions/store/records';
 
 import { createRecordId } from './content';
 import type { Deck } from './decks/deck';
-
-const HOUR_MS = DAY_MS / 24;
 
 export interface EmailSeed extends Partial<
   Pick<EmailSend, 'toName' | 'errorCode' | 'errorDetail' | 'opens'>

@@ -1,6 +1,11 @@
-import { assertFileSize, type LibraryDocument, type User } from '@deckroam/domain';
+import {
+  assertFileSize,
+  createEmptyDocument,
+  type LibraryDocument,
+  type User,
+} from '@deckroam/domain';
 import { convertAndStoreFile } from '@deckroam/functions/conversion/convert-and-store-file';
-import { createEmptyDocument, writeDocument } from '@deckroam/functions/documents/document-records';
+import { writeDocument } from '@deckroam/functions/documents/document-records';
 import { hashFile } from '@deckroam/functions/media/media-files';
 import type { ServerContext } from '@deckroam/functions/server-context';
 import { getRecord } from '@deckroam/functions/store/records';

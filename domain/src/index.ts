@@ -34,6 +34,7 @@ export * from './records/personalisation';
 export * from './records/presentation';
 export * from './records/script-error';
 export * from './records/session';
+export * from './report-calculations';
 export * from './report-days';
 export * from './reports';
 export * from './slide-checks';

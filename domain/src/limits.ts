@@ -1,6 +1,7 @@
 const MEGABYTE = 1024 * 1024;
-const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 export const LIMITS = {
   fileSizeBytes: 200 * MEGABYTE,

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@deckroam/domain';
 import type { ServerContext } from '@deckroam/functions/server-context';
 import { getCollection } from '@deckroam/functions/store/records';
 import type { Page } from '@playwright/test';
@@ -9,8 +10,6 @@ import {
   setDeviceState,
   startPresenting,
 } from './app-driver';
-
-const HOUR_MS = 3_600_000;
 
 /** Records a meeting in airplane mode, which leaves it in the queue. */
 export async function queueMeeting(page: Page, title: string): Promise<void> {

@@ -9,7 +9,7 @@ import type {
   User,
 } from '@deckroam/domain';
 
-import { completeConversion, createEmptyDocument, publishVersion } from './fake-content';
+import { completeConversion, createUntitledDocument, publishVersion } from './fake-content';
 import { type FakeServer, ORGANISATION_ID } from './fake-server';
 
 /** Adds an active rep, unless `fields` says otherwise. */
@@ -41,7 +41,7 @@ export function addDocument(
   { pageCount, ...fields }: Partial<LibraryDocument> & { pageCount?: number } = {},
 ): LibraryDocument {
   const document = server.setRecord('documents', {
-    ...createEmptyDocument(owner, `${owner.id}_${randomUUID()}`),
+    ...createUntitledDocument(owner, `${owner.id}_${randomUUID()}`),
     title: 'Demo Document',
     sizeBytes: 1024,
     ...fields,

@@ -1,27 +1,25 @@
 import {
   AppError,
-  assertUserActive,
   type CallableName,
   type CallableOutput,
   callables,
-  canManageContent,
-  canSignIn,
-  discardUpload,
-  getVersionId,
-  listManifestFiles,
-  listUploadParts,
-  type MediaSource,
   type ParsedInput,
-  type User,
 } from '@deckroam/domain';
 
 import type { TokenClaims } from '@/services/backend';
 
 import { createAdministrationHandlers } from './fake-administration';
-import { createEmptyDocument, publishVersion } from './fake-content';
+import {
+  authenticateManager,
+  authenticateUser,
+  type Handlers,
+  signInHandlers,
+} from './fake-authentication';
+import { publishVersion } from './fake-content';
 import { ensureConversation, leaveGroup, updateGroup } from './fake-conversations';
 import { beginCrmConnection, disconnectCrm, getCrmConnection } from './fake-crm-connection';
 import { findCrmContactsByEmail, retryCrmLog, searchCrmContacts } from './fake-crm-logging';
+import { documentHandlers } from './fake-documents';
 import { getEmailPreviewUrl, revokeEmailLink } from './fake-email-links';
 import {
   eraseClient,
@@ -40,142 +38,12 @@ import {
   rebuildReports,
 } from './fake-reports';
 import { restoreVersion } from './fake-restore';
-import { canRead } from './fake-rules';
-import { type FakeServer, SIGN_IN_CODE } from './fake-server';
+import type { FakeServer } from './fake-server';
 
-type Handler<Name extends CallableName> = (
-  server: FakeServer,
-  input: ParsedInput<Name>,
-  claims: TokenClaims | null,
-) => CallableOutput<Name>;
-
-function identifyUser(server: FakeServer, claims: TokenClaims | null): User {
-  const user = claims && server.getRecord('users', claims.userId);
-  if (!user) throw new AppError('unauthenticated', 'the request has no valid token');
-  assertUserActive(user);
-  return user;
-}
-
-function authenticateUser(server: FakeServer, claims: TokenClaims | null): User {
-  const user = identifyUser(server, claims);
-  if (user.role !== claims?.role) throw new AppError('stale-token', `role is ${user.role}`);
-  return user;
-}
-
-function authenticateManager(server: FakeServer, claims: TokenClaims | null): User {
-  const user = authenticateUser(server, claims);
-  if (!canManageContent(user)) throw new AppError('permission-denied', `role is ${user.role}`);
-  return user;
-}
-
-function getClaims({ id, orgId, role }: User): TokenClaims {
-  return { userId: id, orgId, role };
-}
-
-function issueCredentials(server: FakeServer, user: User) {
-  const organisation = server.requireRecord('organisations', user.orgId);
-  return { customToken: JSON.stringify(getClaims(user)), user, organisation };
-}
-
-function listMissingParts(server: FakeServer, uploadId: string, sizeBytes: number) {
-  return listUploadParts(sizeBytes)
-    .map(({ index }) => ({ index, key: `staging/${uploadId}/${index}` }))
-    .filter(({ key }) => !server.media.objects.has(key));
-}
-
-function listReadableHashes(server: FakeServer, user: User, source: MediaSource): string[] {
-  if (!canRead(server, getClaims(user), `${source.kind}s`, source.id)) return [];
-  const content =
-    source.kind === 'document'
-      ? server.getRecord('documents', source.id)?.content
-      : server.getRecord('presentationVersions', getVersionId(source.id, source.version));
-  if (!content) return [];
-  const files = listManifestFiles(server.media.readManifest(content.manifest));
-  return [content.manifest, ...files].map(({ sha256 }) => sha256);
-}
-
-const handlers: { [Name in CallableName]: Handler<Name> } = {
+const handlers: Handlers = {
+  ...signInHandlers,
+  ...documentHandlers,
   ...createAdministrationHandlers(authenticateUser),
-
-  requestSignInCode(server, { email }) {
-    server.signInCodes.set(email, SIGN_IN_CODE);
-    return {};
-  },
-
-  verifySignInCode(server, { email, code }) {
-    const user = server.listRecords('users').find((candidate) => candidate.email === email);
-    if (!user || !canSignIn(user, Date.now()) || server.signInCodes.get(email) !== code) {
-      throw new AppError('sign-in-code-invalid', 'code is wrong or used');
-    }
-    server.signInCodes.delete(email);
-    const acceptedUser =
-      user.invitedAt === null ? user : server.updateRecord('users', user.id, { invitedAt: null });
-    return issueCredentials(server, acceptedUser);
-  },
-
-  exchangeToken: (server, _input, claims) => issueCredentials(server, identifyUser(server, claims)),
-
-  beginUpload(server, { documentId, uploadId, title, folder, fileName, sizeBytes }, claims) {
-    const user = authenticateManager(server, claims);
-    const existing = server.getRecord('documents', documentId);
-    const fields = existing?.content
-      ? existing
-      : { ...createEmptyDocument(user, documentId), title, folder, sizeBytes };
-    const isSent = listMissingParts(server, uploadId, sizeBytes).length === 0;
-    const document =
-      existing && (isSent || existing.upload?.id === uploadId)
-        ? existing
-        : server.setRecord('documents', {
-            ...fields,
-            status: 'uploading',
-            upload: { id: uploadId, fileName, sizeBytes, pageCount: 0, convertedPageCount: 0 },
-          });
-    const missingParts = listMissingParts(server, uploadId, sizeBytes).map(({ index, key }) => ({
-      index,
-      url: server.media.signUrl(key),
-    }));
-    return { document, missingParts };
-  },
-
-  /** The document stays `converting` until the test calls `completeConversion`. */
-  completeUpload(server, { documentId, uploadId }, claims) {
-    authenticateManager(server, claims);
-    const document = server.requireRecord('documents', documentId);
-    if (!document.upload) return { document };
-    if (listMissingParts(server, uploadId, document.upload.sizeBytes).length > 0) {
-      throw new AppError('upload-incomplete', `upload ${uploadId} lacks parts`);
-    }
-    const fields = { status: 'converting', error: null, errorCode: null } as const;
-    return { document: server.updateRecord('documents', documentId, fields) };
-  },
-
-  cancelUpload(server, { documentId, uploadId }, claims) {
-    authenticateManager(server, claims);
-    const document = server.getRecord('documents', documentId);
-    if (document?.upload?.id !== uploadId) return {};
-    if (document.content) server.setRecord('documents', discardUpload(document));
-    else server.deleteRecord('documents', documentId);
-    return {};
-  },
-
-  assignDocument(server, { documentId, ...assignment }, claims) {
-    authenticateManager(server, claims);
-    return { document: server.updateRecord('documents', documentId, assignment) };
-  },
-
-  deleteDocument(server, { documentId }, claims) {
-    authenticateManager(server, claims);
-    server.deleteRecord('documents', documentId);
-    return {};
-  },
-
-  getMediaUrls(server, { requests }, claims) {
-    const user = authenticateUser(server, claims);
-    const hashes = requests.flatMap(({ source, hashes }) =>
-      listReadableHashes(server, user, source).filter((hash) => hashes.includes(hash)),
-    );
-    return { urls: Object.fromEntries(hashes.map((hash) => [hash, server.media.signUrl(hash)])) };
-  },
 
   publishPresentation: (server, input, claims) => ({
     presentation: publishVersion(server, authenticateManager(server, claims), input),

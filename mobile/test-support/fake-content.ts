@@ -1,5 +1,6 @@
 import {
   AppError,
+  createEmptyDocument,
   createSlideRecord,
   resolveQuestionSlide,
   getVersionId,
@@ -18,26 +19,8 @@ import {
 
 import type { FakeServer } from './fake-server';
 
-export function createEmptyDocument(owner: User, id: string): LibraryDocument {
-  return {
-    id,
-    orgId: owner.orgId,
-    title: '',
-    folder: '',
-    kind: 'pdf',
-    sourceUrl: null,
-    pageImageUrls: [],
-    sizeBytes: 0,
-    status: 'uploading',
-    error: null,
-    errorCode: null,
-    upload: null,
-    content: null,
-    assignedTeamIds: [],
-    assignedUserIds: [],
-    createdBy: owner.id,
-    updatedAt: Date.now(),
-  };
+export function createUntitledDocument(owner: User, id: string): LibraryDocument {
+  return { ...createEmptyDocument(owner, { id, title: '', folder: '' }), updatedAt: Date.now() };
 }
 
 export function storeManifest(server: FakeServer, content: Manifest) {

@@ -5,6 +5,7 @@ import { countSchema, idSchema, timestampSchema } from '../fields';
 import { packageReportSchema } from '../html-packages';
 import { mediaFileSchema, sha256Schema } from '../media';
 import { assignmentSchema } from './assignment';
+import type { User } from './organisation';
 
 const documentKindSchema = z.enum(['pdf', 'ppt', 'html5']);
 export type DocumentKind = z.infer<typeof documentKindSchema>;
@@ -58,6 +59,28 @@ export const documentSchema = z.object({
 
 /** The specification's Document, named to avoid the DOM type. */
 export type LibraryDocument = z.infer<typeof documentSchema>;
+
+export function createEmptyDocument(
+  owner: User,
+  fields: Pick<LibraryDocument, 'id' | 'title' | 'folder'>,
+): Omit<LibraryDocument, 'updatedAt'> {
+  return {
+    ...fields,
+    orgId: owner.orgId,
+    kind: 'pdf',
+    sourceUrl: null,
+    pageImageUrls: [],
+    sizeBytes: 0,
+    status: 'uploading',
+    error: null,
+    errorCode: null,
+    upload: null,
+    content: null,
+    assignedTeamIds: [],
+    assignedUserIds: [],
+    createdBy: owner.id,
+  };
+}
 
 /** Returns a document that has content as it was before its replacement began. */
 export function discardUpload<Fields extends Pick<LibraryDocument, 'content'>>(document: Fields) {

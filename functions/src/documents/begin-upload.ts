@@ -2,6 +2,7 @@ import {
   AppError,
   assertFileSize,
   type CallableOutput,
+  createEmptyDocument,
   type LibraryDocument,
   type ParsedInput,
   type User,
@@ -11,12 +12,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { assertIdPrefix, assertManager, assertOwner } from '../auth/authorisation';
 import { getJobReference } from '../conversion/conversion-jobs';
 import type { ServerContext } from '../server-context';
-import {
-  createEmptyDocument,
-  isUploadConverted,
-  readDocument,
-  writeDocument,
-} from './document-records';
+import { isUploadConverted, readDocument, writeDocument } from './document-records';
 import { deleteParts, getPartKey, getStagedUpload, listMissingParts } from './staging';
 
 type Input = ParsedInput<'beginUpload'>;

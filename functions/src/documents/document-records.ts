@@ -1,4 +1,4 @@
-import { idSchema, type LibraryDocument, type User } from '@deckroam/domain';
+import { idSchema, type LibraryDocument } from '@deckroam/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
@@ -6,28 +6,6 @@ import type { ServerContext } from '../server-context';
 import { createConverter, getCollection, incrementContentRevision } from '../store/records';
 
 const convertedUploadSchema = z.object({ uploadIds: z.array(idSchema) });
-
-export function createEmptyDocument(
-  owner: User,
-  fields: Pick<LibraryDocument, 'id' | 'title' | 'folder'>,
-): Omit<LibraryDocument, 'updatedAt'> {
-  return {
-    ...fields,
-    orgId: owner.orgId,
-    kind: 'pdf',
-    sourceUrl: null,
-    pageImageUrls: [],
-    sizeBytes: 0,
-    status: 'uploading',
-    error: null,
-    errorCode: null,
-    upload: null,
-    content: null,
-    assignedTeamIds: [],
-    assignedUserIds: [],
-    createdBy: owner.id,
-  };
-}
 
 export function getDocumentReference(firestore: Firestore, documentId: string) {
   return getCollection(firestore, 'documents').doc(documentId);

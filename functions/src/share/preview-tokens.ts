@@ -1,7 +1,9 @@
+import { HOUR_MS } from '@deckroam/domain';
+
 import type { ServerContext } from '../server-context';
 import { createSignature, isSameSecret } from './signatures';
 
-export const PREVIEW_LIFETIME_MS = 60 * 60_000;
+export const PREVIEW_LIFETIME_MS = HOUR_MS;
 
 export function createPreviewToken(
   context: ServerContext,

@@ -1,6 +1,5 @@
+import { DAY_MS } from '@deckroam/domain';
 import fc from 'fast-check';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 /** Faults that start at a storage, file or network operation. */
 const OPERATION_FAULTS = [

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@deckroam/domain';
 import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { connectTestSalesforce, startTestSalesforce } from '../../../test-support/test-salesforce';
@@ -5,8 +6,6 @@ import { createTestServer } from '../../../test-support/test-server';
 import { getConnections } from '../connection/connection-records';
 import { maintainCrmConnections } from '../connection/maintain-connections';
 import { requestSalesforce } from '../salesforce-client';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 let server, salesforce, orgId, resolveUrl;
 beforeEach(async () => {

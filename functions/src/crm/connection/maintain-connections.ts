@@ -1,3 +1,4 @@
+import { DAY_MS } from '@deckroam/domain';
 import * as logger from 'firebase-functions/logger';
 import pLimit from 'p-limit';
 
@@ -8,7 +9,7 @@ import type { ServerContext } from '../../server-context';
 export const MAINTENANCE_FUNCTION_TIMEOUT_SECONDS = 540;
 
 /** Salesforce expires a refresh token after 30 idle days, which leaves 23 days for retries. */
-const MAXIMUM_IDLE_MS = 7 * 24 * 60 * 60_000;
+const MAXIMUM_IDLE_MS = 7 * DAY_MS;
 const BATCH_SIZE = 200;
 const CONCURRENCY = 10;
 

@@ -1,4 +1,4 @@
-import { type ErrorCode, getErrorCode, truncateText } from '@deckroam/domain';
+import { type ErrorCode, getErrorCode, HOUR_MS, truncateText } from '@deckroam/domain';
 
 import { type Attempt, getLogJobs, MAXIMUM_ATTEMPT_COUNT, updateLeasedRecords } from './log-jobs';
 import type { ServerContext } from '../../server-context';
@@ -6,7 +6,7 @@ import { getCollection } from '../../store/records';
 import { SalesforceError } from '../salesforce-client';
 
 const FIRST_RETRY_DELAY_MS = 60_000;
-export const MAXIMUM_RETRY_DELAY_MS = 2 * 60 * 60_000;
+export const MAXIMUM_RETRY_DELAY_MS = 2 * HOUR_MS;
 export const RECONNECTION_POLL_MS = 5 * 60_000;
 const ERROR_DETAIL_LENGTH = 500;
 

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import { createRequire } from 'node:module';
-import { join } from 'node:path';
 
 import type { Sharp } from 'sharp';
 
+import { getCjkFontPath } from '../cjk-fonts';
 import { IMAGE_LONG_EDGE } from '../image-size';
 
 export const COVER_SIZE = { width: IMAGE_LONG_EDGE, height: (IMAGE_LONG_EDGE * 9) / 16 };
@@ -21,23 +21,18 @@ const PALETTES = [
 ] as const;
 type Palette = (typeof PALETTES)[number];
 
-const FALLBACK_FONTS = [
-  { script: /\p{sc=Hangul}/u, packageName: '@embedpdf/fonts-kr', family: 'NotoSansKR' },
-  {
-    script: /\p{sc=Hiragana}|\p{sc=Katakana}/u,
-    packageName: '@embedpdf/fonts-jp',
-    family: 'NotoSansJP',
-  },
-  { script: /\p{sc=Han}/u, packageName: '@embedpdf/fonts-sc', family: 'NotoSansHans' },
-];
+const CJK_SCRIPTS = [
+  { script: /\p{sc=Hangul}/u, language: 'korean' },
+  { script: /\p{sc=Hiragana}|\p{sc=Katakana}/u, language: 'japanese' },
+  { script: /\p{sc=Han}/u, language: 'simplifiedChinese' },
+] as const;
 
 /** Pango keeps each file that it is given, and falls back to one for glyphs that Inter lacks. */
 function findFontPath(text: string): string {
-  const { resolve } = createRequire(import.meta.url);
-  const font = FALLBACK_FONTS.find(({ script }) => script.test(text));
-  return font
-    ? join(resolve(font.packageName), '../../fonts', `${font.family}-Bold.otf`)
-    : resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
+  const language = CJK_SCRIPTS.find(({ script }) => script.test(text))?.language;
+  return language
+    ? getCjkFontPath(language, 'Bold')
+    : createRequire(import.meta.url).resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
 }
 
 function selectPalette(seed: string): Palette {

@@ -1,11 +1,10 @@
+import { MINUTE_MS } from '@deckroam/domain';
 import { expect, test } from 'vitest';
 
 import { advanceTime, signInRep, startSession } from '@/lib/__tests__/fixtures';
 
 import { SIGN_IN_CODE } from '../../../../test-support/fake-server';
 import { LOCK_TIMEOUT_MS } from '../lock-timeout';
-
-const MINUTE_MS = 60_000;
 
 async function advanceTimeInBackground(device, durationMs, clockChangeMs = 0) {
   device.setForeground(false);

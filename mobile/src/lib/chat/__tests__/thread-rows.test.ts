@@ -1,9 +1,8 @@
-import { DAY_MS } from '@deckroam/domain';
+import { DAY_MS, MINUTE_MS } from '@deckroam/domain';
 import { expect, test } from 'vitest';
 
 import { createThreadRows } from '../thread-rows';
 
-const MINUTE_MS = 60_000;
 const NOON = new Date(2027, 0, 10, 12).getTime();
 
 function createRows(overrides, firstUnreadId = null) {

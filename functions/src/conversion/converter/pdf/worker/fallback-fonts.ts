@@ -1,15 +1,14 @@
 import { readFileSync, statSync } from 'node:fs';
-import { createRequire } from 'node:module';
-import { join } from 'node:path';
 
 import { allocateStruct, getBytes, type Pdfium } from './memory';
+import { type CjkLanguage, getCjkFontPath } from '../../cjk-fonts';
 
 /** By PDFium charset: Shift JIS, Hangul, GB 2312 and Big5. */
-const FONTS_BY_CHARSET = new Map([
-  [128, { packageName: '@embedpdf/fonts-jp', family: 'NotoSansJP' }],
-  [129, { packageName: '@embedpdf/fonts-kr', family: 'NotoSansKR' }],
-  [134, { packageName: '@embedpdf/fonts-sc', family: 'NotoSansHans' }],
-  [136, { packageName: '@embedpdf/fonts-tc', family: 'NotoSansHant' }],
+const LANGUAGES_BY_CHARSET = new Map<number, CjkLanguage>([
+  [128, 'japanese'],
+  [129, 'korean'],
+  [134, 'simplifiedChinese'],
+  [136, 'traditionalChinese'],
 ]);
 
 /** PDFium has built-in equivalents of the standard PDF fonts. */
@@ -77,10 +76,7 @@ export function registerFallbackFonts(
 }
 
 function findFontPath(charset: number, weight: number): string | null {
-  const font = FONTS_BY_CHARSET.get(charset);
-  if (!font) return null;
-  const style = weight >= MINIMUM_BOLD_WEIGHT ? 'Bold' : 'Regular';
-  // The packages publish their files in fonts/, and export only dist/index.
-  const entryPath = createRequire(import.meta.url).resolve(font.packageName);
-  return join(entryPath, '../../fonts', `${font.family}-${style}.otf`);
+  const language = LANGUAGES_BY_CHARSET.get(charset);
+  if (!language) return null;
+  return getCjkFontPath(language, weight >= MINIMUM_BOLD_WEIGHT ? 'Bold' : 'Regular');
 }

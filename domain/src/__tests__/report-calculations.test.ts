@@ -1,7 +1,11 @@
 import { expect, test } from 'vitest';
 
 import { createDayFormatter, getPreviousRange } from '../report-days';
-import { calculateAverageDwellMs, calculateOpenRate, calculatePositiveShare } from '../reports';
+import {
+  calculateAverageDwellMs,
+  calculateOpenRate,
+  calculatePositiveShare,
+} from '../report-calculations';
 
 test('the open rate leaves out bounces', () => {
   expect(calculateOpenRate({ sent: 1, delivered: 2, opened: 1, bounced: 6 })).toBe(0.25);
