@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/not-found-screen';
+export { UnknownRouteScreen as default } from '@/components/navigation/unknown-route-screen';

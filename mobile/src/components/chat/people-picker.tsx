@@ -11,6 +11,7 @@ import { RowGroupItem } from '@/components/ui/row-group';
 import { RowsSkeleton } from '@/components/ui/rows-skeleton';
 import { ScreenList } from '@/components/ui/screen-list';
 import { SearchField } from '@/components/ui/search-field';
+import { SectionHeader } from '@/components/ui/section-header';
 import { useAction } from '@/hooks/use-action';
 import { useActiveUsers } from '@/hooks/use-directory';
 import { type Assignee, listAssignees, searchAssignees } from '@/lib/assignment/assignees';
@@ -86,6 +87,7 @@ export function PeoplePicker({ memberIds, selectedIds, onChange, children }: Peo
       )}
       {children}
       {isFull && <Notice message={`A group can have up to ${LIMITS.groupMemberCount} people.`} />}
+      {matches.length > 0 && <SectionHeader title="People" />}
     </>
   );
 

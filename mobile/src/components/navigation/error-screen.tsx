@@ -1,8 +1,8 @@
-import { getErrorCode } from '@deckroam/domain';
+import { getErrorCode, getUserMessage } from '@deckroam/domain';
 import { type ErrorBoundaryProps, SplashScreen } from 'expo-router';
 import { useEffect } from 'react';
 
-import { ErrorState } from '@/components/ui/error-state';
+import { EmptyState } from '@/components/ui/empty-state';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { StackScreen } from '@/components/ui/stack-screen';
 
@@ -11,10 +11,12 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps) {
   return (
     <StackScreen>
       <ScreenScrollView>
-        <ErrorState
+        <EmptyState
+          icon="alert-triangle"
+          tone="danger"
           title="Deckroam hit a problem"
-          errorCode={getErrorCode(error)}
-          onRetry={retry}
+          message={`${getUserMessage(getErrorCode(error))} Your meetings are safe.`}
+          action={{ label: 'Retry', icon: 'refresh-cw', onPress: () => void retry() }}
         />
       </ScreenScrollView>
     </StackScreen>

@@ -4,10 +4,7 @@ import { StackScreen } from '@/components/ui/stack-screen';
 
 import { navigateBack } from './navigate-back';
 
-export function NotFoundScreen({
-  title = 'There’s nothing here',
-  message = 'This link doesn’t lead anywhere in Deckroam.',
-}) {
+export function NotFoundScreen({ title, message }: { title: string; message: string }) {
   return (
     <StackScreen onBack={navigateBack}>
       <ScreenScrollView>

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { navigateBack } from '@/components/navigation/navigate-back';
-import { NotFoundScreen } from '@/components/navigation/not-found-screen';
+import { UnknownRouteScreen } from '@/components/navigation/unknown-route-screen';
 import { Notice } from '@/components/ui/notice';
 import { RowGroupItem } from '@/components/ui/row-group';
 import { ScreenList } from '@/components/ui/screen-list';
@@ -58,6 +58,6 @@ function SectionList({ name }: { name: SectionName }) {
 
 export function SectionScreen() {
   const { section } = useLocalSearchParams<{ section: SectionName }>();
-  if (!Object.keys(REPORT_SECTIONS).includes(section)) return <NotFoundScreen />;
+  if (!Object.keys(REPORT_SECTIONS).includes(section)) return <UnknownRouteScreen />;
   return <SectionList name={section} />;
 }

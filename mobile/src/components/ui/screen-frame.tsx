@@ -61,6 +61,7 @@ export function ScreenFrame({
               variant={titleVariant}
               numberOfLines={2}
               maxFontSizeMultiplier={MAX_TITLE_SCALE}
+              style={styles.title}
             >
               {title}
             </AppText>
@@ -97,5 +98,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   subtitleLine: { rowGap: spacing.xs, marginTop: -spacing.xxs, marginBottom: spacing.sm },
+  title: { paddingVertical: spacing.xs },
   titleLine: { minHeight: sizes.touchTarget, alignContent: 'center' },
 });

@@ -107,8 +107,8 @@ const styles = StyleSheet.create({
   badge: {
     ...getCornerStyle('chip'),
     position: 'absolute',
-    top: -spacing.xs,
-    left: spacing.md,
+    top: -spacing.xs - spacing.xxs,
+    left: spacing.md + spacing.xxs,
     minWidth: spacing.lg,
     height: spacing.lg,
     justifyContent: 'center',
