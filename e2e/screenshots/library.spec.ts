@@ -1,15 +1,19 @@
+import { createRecordId, importFile } from '@deckroam/dev/seed/content';
 import type { LibraryDocument } from '@deckroam/domain';
+import { createPptx } from '@deckroam/functions/conversion/converter/test-support/powerpoint-fixtures';
 import type { ServerContext } from '@deckroam/functions/server-context';
 import { getCollection } from '@deckroam/functions/store/records';
-import type { Page, Route } from '@playwright/test';
+import type { Route } from '@playwright/test';
 
 import { getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
-import { captureScreen } from '../support/capture-screen';
+import { captureAfterText, captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
-import { ports } from '../support/ports';
+import { holdRequests, isFirestoreUrl, refuseWrites } from '../support/request-routes';
 import { createPdfFile } from '../support/sample-deck';
 import type { TestOrganisation } from '../support/test-organisation';
 import { chooseFile, DAMAGED_FILE, EMPTY_FILE, isMediaStoreUrl } from '../support/upload-driver';
+
+type DrawSlide = Parameters<typeof createPptx>[number];
 
 /** The converting record has no job, so it stays on the same page. */
 const DOCUMENTS: (Partial<LibraryDocument> & { title: string })[] = [
@@ -38,35 +42,27 @@ async function fillLibrary(server: ServerContext, organisation: TestOrganisation
   }
 }
 
-async function captureWithText(page: Page, text: string | RegExp, name: string): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
 test('library before the first sync', async ({ page, organisation }) => {
-  await page.route(
-    (url) => url.port === String(ports.firestore),
-    () => {},
-  );
+  await holdRequests(page, isFirestoreUrl);
   await signIn(page, organisation.manager.email);
   await openTab(page, 'Library');
   await expect(page.getByLabel('Loading documents')).toBeVisible();
   await captureScreen(page, 'library-loading');
 
   await setDeviceState(page, { isAirplaneMode: true });
-  await captureWithText(page, 'hasn’t loaded yet', 'library-not-loaded');
+  await captureAfterText(page, 'hasn’t loaded yet', 'library-not-loaded');
 });
 
 test('empty library of a rep', async ({ page, organisation }) => {
   await signIn(page, organisation.rep.email);
   await openTab(page, 'Library');
-  await captureWithText(page, 'No documents assigned yet', 'library-empty-rep');
+  await captureAfterText(page, 'No documents assigned yet', 'library-empty-rep');
 });
 
 test('empty library of a manager', async ({ page, organisation }) => {
   await signIn(page, organisation.manager.email);
   await openTab(page, 'Library');
-  await captureWithText(page, 'No documents yet', 'library-empty-manager');
+  await captureAfterText(page, 'No documents yet', 'library-empty-manager');
 });
 
 test('library, folder and documents', async ({ page, server, organisation }) => {
@@ -75,7 +71,7 @@ test('library, folder and documents', async ({ page, server, organisation }) => 
   await openTab(page, 'Library');
 
   await getButton(page, /^Battery range/).click();
-  await captureWithText(page, 'Convert its pages', 'document-converting');
+  await captureAfterText(page, 'Convert its pages', 'document-converting');
   await getButton(page, 'Back').click();
 
   await getButton(page, /^Price list/).click();
@@ -85,40 +81,40 @@ test('library, folder and documents', async ({ page, server, organisation }) => 
 
   await getButton(page, 'Upload a file').click();
   await chooseFile(page, DAMAGED_FILE);
-  await captureWithText(page, 'New folder', 'upload-details');
+  await captureAfterText(page, 'New folder', 'upload-details');
   await getButton(page, 'Upload').click();
-  await captureWithText(page, 'Conversion failed', 'document-failed');
+  await captureAfterText(page, 'Conversion failed', 'document-failed');
   await getButton(page, 'Remove upload').click();
-  await captureWithText(page, 'Remove this upload?', 'document-remove');
+  await captureAfterText(page, 'Remove this upload?', 'document-remove');
   await getButton(page, 'Keep it').click();
   await getButton(page, 'Back').click();
-  await captureWithText(page, 'Recent', 'library');
+  await captureAfterText(page, 'Recent', 'library');
 
   await getButton(page, /^Pricing/).click();
-  await captureWithText(page, 'Upload to this folder', 'library-folder');
+  await captureAfterText(page, 'Upload to this folder', 'library-folder');
   await getButton(page, 'Back').click();
 
   await setDeviceState(page, { isAirplaneMode: true });
-  await captureWithText(page, 'as it last synced', 'library-offline');
+  await captureAfterText(page, 'as it last synced', 'library-offline');
   await getButton(page, /^Retail case study/).click();
-  await captureWithText(page, 'pages appear when you reconnect', 'document-offline');
+  await captureAfterText(page, 'pages appear when you reconnect', 'document-offline');
   await getButton(page, 'Read').click();
-  await captureWithText(page, 'isn’t on your phone', 'reader-offline');
+  await captureAfterText(page, 'isn’t on your phone', 'reader-offline');
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
 
   // A search made online would have fetched the manifests that the steps above lack.
   await page.getByLabel('Search documents').fill('turbines');
-  await captureWithText(page, 'No documents found', 'library-no-results');
+  await captureAfterText(page, 'No documents found', 'library-no-results');
 });
 
 test('upload form and transfer', async ({ page, organisation }) => {
   await signIn(page, organisation.manager.email);
   await getButton(page, 'Upload a file').click();
-  await captureWithText(page, 'Choose files', 'upload');
+  await captureAfterText(page, 'Choose files', 'upload');
 
   await chooseFile(page, EMPTY_FILE);
-  await captureWithText(page, 'This file is empty', 'upload-refused');
+  await captureAfterText(page, 'This file is empty', 'upload-refused');
 
   const file = await createPdfFile({ title: 'Price list', pageCount: 3 });
   await chooseFile(page, file);
@@ -126,23 +122,23 @@ test('upload form and transfer', async ({ page, organisation }) => {
   await getButton(page, 'New folder').click();
   await page.getByLabel('Folder name').fill('Pricing');
   await getButton(page, 'Upload').click();
-  await captureWithText(page, 'Enter a title.', 'upload-invalid');
+  await captureAfterText(page, 'Enter a title.', 'upload-invalid');
 
   await page.getByLabel('Title', { exact: true }).fill('Price list');
   await getButton(page, 'Back').click();
-  await captureWithText(page, 'Leave without saving?', 'upload-discard');
+  await captureAfterText(page, 'Leave without saving?', 'upload-discard');
   await getButton(page, 'Keep editing').click();
 
   await setDeviceState(page, { isAirplaneMode: true });
-  await captureWithText(page, 'Add your files now', 'upload-offline');
+  await captureAfterText(page, 'Add your files now', 'upload-offline');
   await getButton(page, 'Upload').click();
-  await captureWithText(page, 'Uploads when you reconnect', 'document-paused');
+  await captureAfterText(page, 'Uploads when you reconnect', 'document-paused');
 
   const storeRoute = new Promise<Route>((resolve) => void page.route(isMediaStoreUrl, resolve));
   await setDeviceState(page, { isAirplaneMode: false });
-  await captureWithText(page, /^Uploading$/, 'document-uploading');
+  await captureAfterText(page, /^Uploading$/, 'document-uploading');
   await (await storeRoute).abort('connectionrefused');
-  await captureWithText(page, 'Upload failed', 'document-upload-failed');
+  await captureAfterText(page, 'Upload failed', 'document-upload-failed');
 });
 
 test('several files', async ({ page, organisation }) => {
@@ -150,10 +146,10 @@ test('several files', async ({ page, organisation }) => {
   await getButton(page, 'Upload a file').click();
   const file = await createPdfFile({ title: 'Price list', pageCount: 3 });
   await chooseFile(page, [file, EMPTY_FILE, DAMAGED_FILE]);
-  await captureWithText(page, 'Folder for all files', 'upload-several');
+  await captureAfterText(page, 'Folder for all files', 'upload-several');
 
   await getButton(page, /^Folder for Price list/).click();
-  await captureWithText(page, 'Folder for this file', 'upload-folder');
+  await captureAfterText(page, 'Folder for this file', 'upload-folder');
 });
 
 test('document actions and the reader', async ({ page, organisation }) => {
@@ -162,23 +158,21 @@ test('document actions and the reader', async ({ page, organisation }) => {
   await openTab(page, 'Library');
   await getButton(page, /^Price list, PDF/).click();
   await expect(page.getByAltText('Page 1')).toBeAttached();
-  await captureWithText(page, 'Used in', 'document-used-in');
+  await captureAfterText(page, 'Used in', 'document-used-in');
 
-  const heldRoutes: Route[] = [];
-  await page.route(isMediaStoreUrl, (route) => void heldRoutes.push(route));
+  const releaseRequests = await holdRequests(page, isMediaStoreUrl);
   await getButton(page, 'Read').click();
-  await captureWithText(page, 'Opening Price list', 'reader-loading');
-  await page.route(isMediaStoreUrl, (route) => route.continue());
-  await Promise.all(heldRoutes.map((route) => route.continue()));
+  await captureAfterText(page, 'Opening Price list', 'reader-loading');
+  await releaseRequests();
   await expect(page.getByRole('img', { name: 'PDF page 1' })).toBeVisible({ timeout: 90_000 });
   await captureScreen(page, 'reader');
   await getButton(page, 'Back').click();
 
   await page.getByRole('switch', { name: /^Keep offline/ }).click();
   await getButton(page, 'More options').click();
-  await captureWithText(page, 'Move to folder', 'document-menu');
+  await captureAfterText(page, 'Move to folder', 'document-menu');
   await getButton(page, 'Delete').click();
-  await captureWithText(page, 'keep working', 'document-delete');
+  await captureAfterText(page, 'keep working', 'document-delete');
   await getButton(page, 'Keep it').click();
 
   await setDeviceState(page, { isAirplaneMode: true });
@@ -187,7 +181,40 @@ test('document actions and the reader', async ({ page, organisation }) => {
   await page.getByLabel('Title', { exact: true }).fill('Price list for 2027');
   await captureScreen(page, 'document-rename');
   await getButton(page, 'Save').click();
-  await captureWithText(page, 'waiting to sync', 'document-edit-pending');
+  await captureAfterText(page, 'waiting to sync', 'document-edit-pending');
+  await refuseWrites(page, 'documents');
+  await setDeviceState(page, { isAirplaneMode: false });
+  await captureAfterText(page, 'Your changes weren’t saved', 'document-edit-failed');
+
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Move to folder').click();
+  await captureAfterText(page, 'New folder', 'document-move');
+});
+
+test('a PowerPoint document', async ({ page, server, organisation }) => {
+  const { manager } = organisation;
+  const bytes = await createPptx(
+    ...['Quarterly review', 'Savings so far', 'Next steps'].map((title): DrawSlide => (slide) => {
+      slide.background = { color: '12324F' };
+      slide.addText(title, { x: 0.8, y: 2.2, w: 8, h: 1, fontSize: 44, color: 'FFFFFF' });
+    }),
+  );
+  const id = createRecordId(manager);
+  await importFile(server, manager, { id, title: 'Quarterly review', folder: '', bytes });
+  await signIn(page, manager.email);
+  await openTab(page, 'Library');
+  await getButton(page, /^Quarterly review, PowerPoint/).click();
+  await expect(page.getByAltText('Page 3')).toBeAttached();
+  await captureScreen(page, 'document-powerpoint');
+
+  await getButton(page, 'Read').click();
+  await expect(page.getByRole('slider', { name: 'Slides' }).locator('img').first()).toBeVisible();
+  await captureScreen(page, 'reader-powerpoint');
+  await getButton(page, 'Close').click();
+
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Assign').click();
+  await captureAfterText(page, /^Reaches/, 'document-assign');
 });
 
 test('a rep’s library and document', async ({ page, organisation }) => {
@@ -198,9 +225,9 @@ test('a rep’s library and document', async ({ page, organisation }) => {
   await signIn(page, organisation.rep.email, { isMetered: true });
   await openTab(page, 'Library');
   await getButton(page, /^Price list, PDF/).click();
-  await captureWithText(page, 'Download now', 'document-rep');
+  await captureAfterText(page, 'Download now', 'document-rep');
   await getButton(page, 'Download now').click();
   await expect(page.getByRole('switch', { name: 'Keep offline, Ready offline' })).toBeVisible();
   await getButton(page, 'Back').click();
-  await captureWithText(page, 'Waiting for Wi-Fi', 'library-rep');
+  await captureAfterText(page, 'Waiting for Wi-Fi', 'library-rep');
 });
