@@ -33,7 +33,8 @@ export function DownloadNotice({ content }: { content: ContentVersion }) {
         <Notice
           tone="warning"
           icon="wifi"
-          message={`Version ${content.version} is waiting for Wi-Fi.`}
+          // U+2011 is a non-breaking hyphen.
+          message={`Version ${content.version} is waiting for Wi\u2011Fi.`}
           action={{ label: 'Download now', onPress: startDownload }}
         />
       );

@@ -58,7 +58,9 @@ export function LibraryScreen() {
   const header = (
     <>
       <SearchField placeholder="Search documents" value={query} onChangeText={setQuery} />
-      {!isConnected && <Notice icon="wifi-off" message="Showing the library as it last synced." />}
+      {!isConnected && !isSearching && (
+        <Notice icon="wifi-off" message="Showing the library as it last synced." />
+      )}
       {!isSearching && <FolderGrid folders={listFolders(items)} />}
       {results.length > 0 && (
         <SectionHeader title={isSearching ? formatCount(results.length, 'result') : 'Recent'} />

@@ -25,7 +25,7 @@ export function FileChooser({ onChoose }: { onChoose: () => void }) {
       <AppText variant="heading" color="accent" isCentered style={styles.title}>
         {LABEL}
       </AppText>
-      <AppText variant="label" color="textMuted" isCentered>
+      <AppText variant="caption" color="textMuted" isCentered>
         {HINT}
       </AppText>
     </AppPressable>
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: 200,
     maxHeight: 560,
-    padding: spacing.lg,
+    padding: spacing.md,
     borderWidth: borderWidths.hairline,
     borderStyle: 'dashed',
   },
