@@ -57,7 +57,7 @@ export const documentSchema = z.object({
   updatedAt: timestampSchema,
 });
 
-/** The specification's Document, named to avoid the DOM type. */
+/** A record of `documents`. The name `Document` is taken by the DOM type. */
 export type LibraryDocument = z.infer<typeof documentSchema>;
 
 export function createEmptyDocument(
