@@ -65,9 +65,8 @@ export async function startPresenting(page: Page, title: string): Promise<void> 
 }
 
 /** Drags a finger across the middle of the screen, towards the next or previous slide. */
-export async function swipeSlide(page: Page, direction: 'next' | 'previous' = 'next') {
+export async function swipeSlide(page: Page) {
   const fractions = [0.8, 0.7, 0.55, 0.4, 0.2];
-  if (direction === 'previous') fractions.reverse();
   await dragFinger(page, fractions, (page.viewportSize()?.height ?? 0) / 2);
 }
 

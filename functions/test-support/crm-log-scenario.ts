@@ -1,4 +1,4 @@
-import { type CrmLogRequest, QUEUED_CRM_LOG_STATE, type Session } from '@deckroam/domain';
+import { type CrmLogRequest, QUEUED_CRM_LOG_STATE } from '@deckroam/domain';
 
 import { createSession } from './session-builder';
 import { connectTestSalesforce } from './test-salesforce';
@@ -11,7 +11,7 @@ export const CONTACT = { id: '003000000000001AAA', name: 'Sample Client' };
 export const OTHER_CONTACT = { id: '003000000000002AAA', name: 'Sample Buyer' };
 
 /** A connected organisation whose rep has a Salesforce user, a Session and a queued request. */
-export async function createCrmLogScenario(sessionFields: Partial<Session> = {}) {
+export async function createCrmLogScenario() {
   const server = await createTestServer();
   const { context, clock } = server;
   // The tests of a file share a database, and a sweep covers every organisation.
@@ -28,7 +28,7 @@ export async function createCrmLogScenario(sessionFields: Partial<Session> = {})
   };
   salesforce.data.records.User.push(salesforceUser);
 
-  const session = createSession(rep, sessionFields);
+  const session = createSession(rep);
   const sessionId = session.id;
   const request: CrmLogRequest = {
     id: sessionId,

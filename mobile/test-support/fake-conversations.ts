@@ -33,7 +33,8 @@ function setMembers(server: FakeServer, conversation: Conversation, memberIds: s
 }
 
 /** Stores `message` as the trigger leaves it: numbered, and counted in its conversation. */
-export function deliverMessage(server: FakeServer, message: Message, sentAt = Date.now()): Message {
+export function deliverMessage(server: FakeServer, message: Message): Message {
+  const sentAt = Date.now();
   const conversation = appendMessage(
     server.requireRecord('conversations', message.conversationId),
     { ...message, sentAt },

@@ -22,7 +22,7 @@ export function EditorNavigator({ editor }: { editor: DraftEditor }) {
 
   useEffect(() => lifecycle.subscribe(() => void editor.flush()), [lifecycle, editor]);
 
-  // Locking the app unmounts the editor without removing its route.
+  // Signing out unmounts the editor without removing its route.
   useEffect(() => () => void editor.flush(), [editor]);
 
   useEffect(
