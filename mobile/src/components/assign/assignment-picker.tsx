@@ -77,7 +77,7 @@ export function AssignmentPicker({ itemTitle, savedAssignment, onSave }: Assignm
     <StackScreen
       title="Assign"
       subtitle={itemTitle}
-      trailing={users && <ReachBadge userCount={countReachedUsers(assignment, users)} />}
+      trailing={assignees && <ReachBadge userCount={countReachedUsers(assignment, users)} />}
       onBack={navigateBack}
       primaryAction={
         assignees && {

@@ -1,6 +1,7 @@
 import { getErrorCode, LIMITS, listManifestPages } from '@deckroam/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { navigateBack } from '@/components/navigation/navigate-back';
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
@@ -10,7 +11,7 @@ import { ScreenList } from '@/components/ui/screen-list';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { Skeleton } from '@/components/ui/skeleton';
 import { StackScreen } from '@/components/ui/stack-screen';
-import { sizes } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useDocuments } from '@/hooks/use-catalogue';
 import { useDraftEditor, useDraftEditorState } from '@/hooks/use-draft-editor';
 import { useLayoutMetrics } from '@/hooks/use-layout-metrics';
@@ -82,6 +83,7 @@ export function ChoosePagesScreen() {
             variant="plain"
             label={isEveryPageChosen ? 'Select none' : 'Select all'}
             onPress={() => setCheckedIds(new Set(isEveryPageChosen ? [] : pageIds))}
+            style={styles.selectAll}
           />
         )
       }
@@ -133,3 +135,8 @@ export function ChoosePagesScreen() {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Offsets the height of the button's touch target.
+  selectAll: { marginVertical: -spacing.sm },
+});

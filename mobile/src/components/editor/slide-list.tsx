@@ -3,8 +3,8 @@ import { router, useFocusEffect } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
+import { ActionPanel } from '@/components/ui/action-panel';
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
 import { SectionHeader } from '@/components/ui/section-header';
 import { spacing } from '@/constants/theme';
 import { useDraftEditor, useDraftEditorState } from '@/hooks/use-draft-editor';
@@ -94,12 +94,14 @@ export function SlideList({ header, documentsById }: SlideListProps) {
           )
         }
         empty={
-          <EmptyState
+          <ActionPanel
+            tone="accent"
             icon="layers"
             title="No slides yet"
             message="Pick pages from any documents in your library, then put them in order."
-            action={addAction}
-          />
+          >
+            <Button {...addAction} />
+          </ActionPanel>
         }
         renderRow={(slide, index) => (
           <SlideRow

@@ -18,7 +18,7 @@ import { getDefaultTitle } from '@/lib/editor/slide-page';
 import { DraftThumbnail } from './draft-thumbnail';
 import { DragHandle } from './drag-handle';
 
-export const THUMBNAIL_WIDTH = 88;
+export const THUMBNAIL_WIDTH = 72;
 
 const PROBLEM_LABELS: Record<SlideProblem, string> = {
   'document-missing': 'Its document was deleted',

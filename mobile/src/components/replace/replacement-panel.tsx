@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { ActionPanel } from '@/components/ui/action-panel';
 import { Button } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { ConverterMessage } from '@/components/upload/converter-message';
@@ -13,7 +14,6 @@ import type { DocumentSummary } from '@/lib/content/catalogue-records';
 import type { PendingState } from '@/lib/library/library-item';
 import { showErrorToast } from '@/store/show-error-toast';
 
-import { ActionPanel } from './action-panel';
 import { useReplaceFile } from './use-replace-file';
 
 interface ReplacementPanelProps {

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 
+import { ActionPanel } from '@/components/ui/action-panel';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { usePresentations } from '@/hooks/use-catalogue';
 import { useOwnUpdate, usePresentationUpdates } from '@/hooks/use-presentation-updates';
 import type { DocumentSummary, PresentationSummary } from '@/lib/content/catalogue-records';
 import { formatCount } from '@/lib/format';
-
-import { ActionPanel } from './action-panel';
 
 function openUpdateScreen(params: { documentId: string } | { presentationId: string }): void {
   router.push({ pathname: '/update-presentations', params });

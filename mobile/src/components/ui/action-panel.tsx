@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
-import { Icon, type IconName } from '@/components/ui/icon';
 import { getCornerStyle, spacing, type Tone, tones } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
+
+import { AppText } from './app-text';
+import { Icon, type IconName } from './icon';
 
 interface ActionPanelProps {
   title: string;
