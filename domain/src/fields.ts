@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS, SIGN_IN_CODE_LENGTH } from './limits';
+import { removeInvisibleCharacters } from './text';
 
 /** Safe as a Firestore document id, a media key segment and a file name. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9-][A-Za-z0-9_-]{0,127}$/);
@@ -10,8 +11,17 @@ export const timestampSchema = z.number().int().nonnegative();
 
 export const countSchema = z.number().int().nonnegative();
 
+/** Names can need these, so `removeInvisibleCharacters` keeps them. */
+const JOINERS = /\u200C|\u200D/g;
+
+/** Word processors replace the apostrophe of an address such as o'brien@example.com. */
+function normalisePastedAddress(text: string): string {
+  return removeInvisibleCharacters(text).replace(JOINERS, '').replaceAll('’', "'");
+}
+
 export const emailSchema = z
   .string()
+  .overwrite(normalisePastedAddress)
   .trim()
   .toLowerCase()
   .pipe(z.email('Enter an email address, like name@example.com.').max(254));

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { emailSchema } from './fields';
 import { LIMITS } from './limits';
-import { truncateText } from './text';
+import { removeInvisibleCharacters, truncateText } from './text';
 
 export interface Recipient {
   /** As `emailSchema` returns it. */
@@ -13,9 +13,6 @@ export interface Recipient {
 
 const MAXIMUM_INPUT_LENGTH = 1_000;
 
-/** Soft hyphens, zero-width spaces and direction marks, which copying adds. */
-const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
-const JOINERS = /\u200C|\u200D/g;
 const QUOTED_NAME = /^(?:"((?:[^"\\]|\\.)*)"|'([^']*)'|“([^”]*)”)$/;
 const NAME_AND_ADDRESS = /^(.*)<([^<>]*)>$/;
 const MAILTO_URL = /^mailto:([^?]*).*$/i;
@@ -27,14 +24,13 @@ export function collapseWhitespace(text: string): string {
 
 function readAddress(text: string): string {
   return text
-    .replace(JOINERS, '')
     .trim()
     .replace(MAILTO_URL, (_, path: string) => path.replace(/%40/g, '@').replace(/%2B/gi, '+'))
     .replace(/ ?@ ?/, '@');
 }
 
 function parseRecipient(input: string, context: z.RefinementCtx): Recipient {
-  const text = collapseWhitespace(input.replace(INVISIBLE_CHARACTERS, '')).replace(/[,; ]+$/, '');
+  const text = collapseWhitespace(removeInvisibleCharacters(input)).replace(/[,; ]+$/, '');
   const [, nameText = '', addressText = text] = NAME_AND_ADDRESS.exec(text) ?? [];
   const address = readAddress(addressText);
   const quotedName = QUOTED_NAME.exec(nameText.trim())?.slice(1).join('');

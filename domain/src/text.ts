@@ -1,4 +1,10 @@
 const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
+/** Soft hyphens, zero-width spaces and direction marks, which copying adds. */
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, '');
+}
 
 /** Replaces lone surrogates, which Firestore cannot store, and keeps `maximumLength` code points. */
 export function truncateText(text: string, maximumLength: number): string {

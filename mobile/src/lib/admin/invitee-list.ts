@@ -1,4 +1,4 @@
-import { emailSchema } from '@deckroam/domain';
+import { emailSchema, removeInvisibleCharacters } from '@deckroam/domain';
 
 export interface InviteeList {
   /** Distinct and in lower case. */
@@ -8,7 +8,6 @@ export interface InviteeList {
   duplicateCount: number;
 }
 
-const INVISIBLE_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const COLUMN_HEADING = /^((work )?e-?mails?( address(es)?)?|address(es)?)$/i;
 const NAMED_ADDRESS = /^([^<>]*)<([^<>]*)>$/;
 /** Outlook copies `Surname, Forename <address>` without quotes. */
@@ -29,8 +28,7 @@ function selectAddressCells(line: string): string[] {
 }
 
 function splitEntries(text: string): string[] {
-  return text
-    .replace(INVISIBLE_CHARACTERS, '')
+  return removeInvisibleCharacters(text)
     .split(/[\r\n]+/)
     .flatMap(selectAddressCells)
     .flatMap((cell) => cell.split(';'))
