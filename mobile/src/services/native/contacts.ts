@@ -6,12 +6,13 @@ import type { Contacts, PhoneContact } from '../device';
 
 async function readContact(contact: Contact): Promise<PhoneContact> {
   const [name, company, emails] = await Promise.all([
-    contact.getFullName(),
+    // Android resolves to null for a contact without a name, which the typings omit.
+    contact.getFullName() as Promise<string | null>,
     contact.getCompany(),
     contact.getEmails(),
   ]);
   const email = emails.find(({ address }) => address)?.address;
-  return { id: contact.id, name, company: company ?? '', email: email ?? '' };
+  return { id: contact.id, name: name ?? '', company: company ?? '', email: email ?? '' };
 }
 
 export const nativeContacts: Contacts = {

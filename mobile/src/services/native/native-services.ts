@@ -11,7 +11,7 @@ import { nativeContacts } from './contacts';
 import { NativeDatePicker } from './date-picker';
 import { nativeDeviceInfo } from './device-info';
 import { nativeDeviceLock } from './device-lock';
-import { applyDefaultOrientation, nativeDisplay } from './display';
+import { maintainOrientationLock, nativeDisplay } from './display';
 import { nativeDocumentPicker } from './document-picker';
 import { nativeFileStore } from './file-store';
 import { nativeHaptics } from './haptics';
@@ -30,7 +30,7 @@ export function createNativeFirebaseClients(options: FirebaseOptions): FirebaseC
 
 /** Call once, at start-up. Also sets the screen orientation. */
 export function createNativeServices(firebaseClients: FirebaseClients): Services {
-  void applyDefaultOrientation();
+  maintainOrientationLock();
   return {
     backend: createFirebaseBackend(firebaseClients),
     files: nativeFileStore,

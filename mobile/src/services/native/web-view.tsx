@@ -1,5 +1,7 @@
 import { isPagePath } from '@deckroam/domain';
 import { useImperativeHandle, useRef } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { WebView } from 'react-native-webview';
 
 import type { WebViewProps } from '../web-view';
@@ -28,30 +30,40 @@ export function NativeWebView({ ref, path, onMessage, onTerminate }: WebViewProp
   }));
 
   return (
-    <WebView
-      ref={viewRef}
-      source={{ uri }}
-      originWhitelist={ALL_ORIGINS}
-      onShouldStartLoadWithRequest={({ url }) => isPageUrl(url, directoryUri)}
-      allowingReadAccessToURL={directoryUri}
-      allowFileAccess
-      allowFileAccessFromFileURLs={false}
-      allowUniversalAccessFromFileURLs={false}
-      // Without the handler, Android opens a second web view that has none of these guards.
-      setSupportMultipleWindows
-      onOpenWindow={() => {}}
-      incognito
-      // A long press would load the link's page.
-      allowsLinkPreview={false}
-      allowsInlineMediaPlayback
-      mediaPlaybackRequiresUserAction={false}
-      // Android would otherwise apply the system's font size to the authored layout.
-      textZoom={100}
-      bounces={false}
-      onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
-      onError={() => onTerminate()}
-      onContentProcessDidTerminate={() => onTerminate()}
-      onRenderProcessGone={() => onTerminate()}
-    />
+    // Edge to edge, Android does not resize the window for the keyboard. WKWebView insets itself.
+    <KeyboardAvoidingView
+      behavior="padding"
+      automaticOffset
+      enabled={Platform.OS === 'android'}
+      style={styles.fill}
+    >
+      <WebView
+        ref={viewRef}
+        source={{ uri }}
+        originWhitelist={ALL_ORIGINS}
+        onShouldStartLoadWithRequest={({ url }) => isPageUrl(url, directoryUri)}
+        allowingReadAccessToURL={directoryUri}
+        allowFileAccess
+        allowFileAccessFromFileURLs={false}
+        allowUniversalAccessFromFileURLs={false}
+        // Without the handler, Android opens a second web view that has none of these guards.
+        setSupportMultipleWindows
+        onOpenWindow={() => {}}
+        incognito
+        // A long press would load the link's page.
+        allowsLinkPreview={false}
+        allowsInlineMediaPlayback
+        mediaPlaybackRequiresUserAction={false}
+        // Android would otherwise apply the system's font size to the authored layout.
+        textZoom={100}
+        bounces={false}
+        onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
+        onError={() => onTerminate()}
+        onContentProcessDidTerminate={() => onTerminate()}
+        onRenderProcessGone={() => onTerminate()}
+      />
+    </KeyboardAvoidingView>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -31,10 +31,14 @@ test('reads the name, company and first email address', async () => {
 });
 
 test('returns empty strings for absent details', async () => {
-  const details = { getCompany: async () => null, getEmails: async () => [] };
+  const details = {
+    getFullName: async () => null,
+    getCompany: async () => null,
+    getEmails: async () => [],
+  };
   Contact.presentPicker.mockResolvedValue({ ...CONTACT, ...details });
 
-  expect(await nativeContacts.pickContact()).toMatchObject({ company: '', email: '' });
+  expect(await nativeContacts.pickContact()).toMatchObject({ name: '', company: '', email: '' });
 });
 
 test('resolves to null when cancelled', async () => {

@@ -1,9 +1,9 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { NavigationBar } from 'expo-navigation-bar';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
-import { Appearance, Dimensions, Platform } from 'react-native';
+import { Appearance, AppState, Dimensions, Platform } from 'react-native';
 
-import { nativeDisplay } from '../display';
+import { maintainOrientationLock, nativeDisplay } from '../display';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(),
@@ -12,7 +12,7 @@ jest.mock('expo-keep-awake', () => ({
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: { setHidden: jest.fn() } }));
 jest.mock('expo-screen-orientation', () => ({
   ...jest.requireActual('expo-screen-orientation'),
-  lockAsync: jest.fn(),
+  lockAsync: jest.fn(async () => {}),
 }));
 
 beforeEach(() => jest.clearAllMocks());
@@ -49,6 +49,21 @@ test.each([
 
   expect(lockAsync).toHaveBeenCalledWith(OrientationLock[lock]);
 });
+
+test.each(['enterPresentMode', 'exitPresentMode'])(
+  'applies the lock of %s again when the app becomes active',
+  async (method) => {
+    maintainOrientationLock();
+    await nativeDisplay[method]();
+    const [expectedLock] = lockAsync.mock.lastCall;
+    lockAsync.mockClear();
+
+    const [, emitState] = AppState.addEventListener.mock.lastCall;
+    emitState('active');
+
+    expect(lockAsync.mock.calls).toEqual([[expectedLock]]);
+  },
+);
 
 test.each([
   ['system', 'unspecified'],

@@ -91,3 +91,10 @@ test('reports the end of the content process', () => {
 
   expect(onTerminate).toHaveBeenCalledTimes(1);
 });
+
+test('shrinks above the keyboard on Android only', () => {
+  renderView();
+
+  const { props } = screen.UNSAFE_getByProps({ behavior: 'padding' });
+  expect(props.enabled).toBe(Platform.OS === 'android');
+});
