@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
 import { ModalFrame, type ModalProps } from './modal-frame';
+import { SheetScrollView } from './sheet-scroll-view';
 
 interface SheetProps extends ModalProps {
   title: string;
@@ -23,9 +24,7 @@ export function Sheet({ title, footer, children, ...modalProps }: SheetProps) {
         </AppText>
         <IconButton icon="x" label="Close" onPress={modalProps.onClose} />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
-        {children}
-      </ScrollView>
+      <SheetScrollView contentContainerStyle={styles.section}>{children}</SheetScrollView>
       {footer ? <View style={styles.section}>{footer}</View> : null}
     </ModalFrame>
   );

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 
 import { borderWidths, getCornerStyle, motion, shadows, sizes, spacing } from '@/constants/theme';
@@ -15,11 +16,12 @@ import { TONE_ICONS } from './notice';
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
 
-/** Shows the current toast above the floating bars. Mount it once, after the navigator. */
+/** Shows the current toast above the floating bars and the keyboard. Mount it after the navigator. */
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
   const { colors } = useTheme();
   const { sideInset, bottomInset } = useLayoutMetrics(sizes.maxFloatingWidth);
+  const keyboardHeight = useKeyboardState(({ height }) => height);
 
   useEffect(() => {
     if (!toast) return;
@@ -41,7 +43,7 @@ export function ToastHost() {
         {
           left: sideInset,
           right: sideInset,
-          bottom: bottomInset + sizes.tabBar + spacing.md,
+          bottom: Math.max(bottomInset, keyboardHeight + spacing.sm) + sizes.tabBar + spacing.md,
           backgroundColor: colors.elevated,
           borderColor: colors.border,
         },

@@ -1,4 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { dismissToast, showToast } from '@/store/toast-store';
 
@@ -38,4 +40,13 @@ test('keeps a toast that the action itself shows', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
 
   expect(screen.getByText('Restored')).toBeOnTheScreen();
+});
+
+test('shows a toast above the keyboard', async () => {
+  useKeyboardState.mockImplementationOnce((selector) => selector({ height: 300 }));
+
+  await act(async () => showToast({ message: 'Not sent' }));
+
+  const { style } = screen.UNSAFE_getByProps({ role: 'status' }).props;
+  expect(StyleSheet.flatten(style).bottom).toBeGreaterThan(300);
 });
