@@ -1,12 +1,14 @@
+import { getUserMessage } from '@deckroam/domain';
 import { useState } from 'react';
 
 import { IconTile } from '@/components/ui/icon-tile';
+import { Notice } from '@/components/ui/notice';
 import { RadioRow } from '@/components/ui/radio-row';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
+import { useAction } from '@/hooks/use-action';
 import { useAppearance } from '@/hooks/use-appearance';
-import { showErrorToast } from '@/store/show-error-toast';
 
 const OPTIONS = [
   { value: 'system', label: 'System', icon: 'smartphone' },
@@ -17,6 +19,7 @@ const OPTIONS = [
 export function AppearanceRow() {
   const { appearance, setAppearance } = useAppearance();
   const [isChoosing, setIsChoosing] = useState(false);
+  const saveAppearance = useAction(setAppearance);
   return (
     <>
       <Row
@@ -34,10 +37,13 @@ export function AppearanceRow() {
               leading={<IconTile icon={icon} />}
               title={label}
               isChecked={value === appearance}
-              onChange={() => void setAppearance(value).catch(showErrorToast)}
+              onChange={() => saveAppearance.run(value)}
             />
           ))}
         </RowGroup>
+        {saveAppearance.errorCode && (
+          <Notice tone="danger" message={getUserMessage(saveAppearance.errorCode)} />
+        )}
       </Sheet>
     </>
   );

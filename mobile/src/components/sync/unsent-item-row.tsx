@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { FieldError } from '@/components/ui/field-error';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Row } from '@/components/ui/row';
 import { spacing } from '@/constants/theme';
+import { useAction } from '@/hooks/use-action';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import type { UnsentItem } from '@/hooks/use-unsent-items';
 import { formatDayAndTime } from '@/lib/format';
-import { showErrorToast } from '@/store/show-error-toast';
 
 function describeReason(item: UnsentItem, isOffline: boolean): string {
   if (item.errorCode) return getUserMessage(item.errorCode);
@@ -19,6 +20,10 @@ function describeReason(item: UnsentItem, isOffline: boolean): string {
 export function UnsentItemRow({ item, isOffline }: { item: UnsentItem; isOffline: boolean }) {
   const queuedAt = formatDayAndTime(item.queuedAt, useCurrentTime());
   const [isConfirming, setIsConfirming] = useState(false);
+  // The sheet would cover a toast, so the row shows the error.
+  const retry = useAction(item.retry);
+  const discard = useAction(item.discard);
+  const errorCode = isConfirming ? discard.errorCode : retry.errorCode;
   const isAlert = isConfirming || item.status === 'failed';
 
   return (
@@ -38,13 +43,14 @@ export function UnsentItemRow({ item, isOffline }: { item: UnsentItem; isOffline
         }
         subtitleTone={isAlert ? 'danger' : 'neutral'}
       />
+      {errorCode && (
+        <View style={styles.error}>
+          <FieldError message={getUserMessage(errorCode)} />
+        </View>
+      )}
       {isConfirming ? (
         <View style={styles.actions}>
-          <Button
-            variant="danger"
-            label="Discard for good"
-            onPress={() => item.discard().catch(showErrorToast)}
-          />
+          <Button variant="danger" label="Discard for good" onPress={() => discard.run()} />
           <Button variant="plain" label="Keep" onPress={() => setIsConfirming(false)} />
         </View>
       ) : (
@@ -59,7 +65,7 @@ export function UnsentItemRow({ item, isOffline }: { item: UnsentItem; isOffline
             variant="plain"
             label="Retry"
             accessibilityLabel={`Retry ${item.title}`}
-            onPress={() => item.retry().catch(showErrorToast)}
+            onPress={() => retry.run()}
           />
         </View>
       )}
@@ -68,6 +74,7 @@ export function UnsentItemRow({ item, isOffline }: { item: UnsentItem; isOffline
 }
 
 const styles = StyleSheet.create({
+  error: { paddingHorizontal: spacing.lg },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
