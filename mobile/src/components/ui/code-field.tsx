@@ -62,7 +62,6 @@ export function CodeField({ label, value, onChangeText, error, autoFocus }: Code
           autoFocus={autoFocus}
           autoComplete="one-time-code"
           inputMode="numeric"
-          caretHidden
           style={[StyleSheet.absoluteFill, styles.input, { color: colors.surface }]}
         />
       </View>
@@ -82,6 +81,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderWidth: borderWidths.focus,
   },
-  // iOS sends no touches to a view whose opacity is below 0.01.
+  // iOS sends no touches to a view whose opacity is below 0.01. The opacity also hides the caret:
+  // `caretHidden` would remove Android's Paste menu.
   input: { opacity: 0.02 },
 });
