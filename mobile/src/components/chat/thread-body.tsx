@@ -55,6 +55,7 @@ export function ThreadBody({ conversation }: { conversation: Conversation }) {
   if (messages.length === 0) {
     return (
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={[styles.empty, { paddingHorizontal: sideInset }]}
       >
