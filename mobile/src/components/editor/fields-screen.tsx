@@ -21,12 +21,15 @@ export function FieldsScreen() {
   const editor = useDraftEditor();
   const fields = useDraftPersonalFields();
   const [sheet, setSheet] = useState<{ field: PersonalField | null; isVisible: boolean }>();
+  // Resets the form when the sheet opens again before it has finished closing.
+  const [openCount, setOpenCount] = useState(0);
   useFocusEffect(dismissUndoToastOnBlur);
 
   function openSheet(field: PersonalField | null): void {
     // Undo puts the whole list back, which would drop this edit.
     dismissUndoToast();
     setSheet({ field, isVisible: true });
+    setOpenCount(openCount + 1);
   }
 
   function removeWithUndo({ key, label }: PersonalField): void {
@@ -84,6 +87,7 @@ export function FieldsScreen() {
       />
       {sheet && (
         <FieldSheet
+          key={openCount}
           {...sheet}
           onClose={() => setSheet({ ...sheet, isVisible: false })}
           onClosed={() => setSheet(undefined)}
