@@ -73,7 +73,6 @@ const styles = StyleSheet.create({
     ...getCornerStyle('card'),
     flexDirection: 'row',
     flexWrap: 'wrap',
-    maxWidth: sizes.maxContentWidth,
   },
   target: { flexGrow: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   equalWidth: { flexBasis: 0 },
