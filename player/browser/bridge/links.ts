@@ -1,6 +1,6 @@
 /**
- * Opens links to the package's pages in this frame, and cancels all others. The host's CSP would
- * block those too, but Chromium then replaces the slide with an error page.
+ * Opens links to the package's pages in this frame, and cancels every other navigation. The host's
+ * CSP would block those too, but Chromium then replaces the slide with an error page.
  */
 export function restrictLinks(packageUrl: URL, pagePaths: string[]): void {
   function isPackagePage({ href, pathname }: URL): boolean {
@@ -16,6 +16,12 @@ export function restrictLinks(packageUrl: URL, pagePaths: string[]): void {
     const url = new URL(link.href);
     if (url.pathname.endsWith('/')) url.pathname += 'index.html';
     if (isPackagePage(url)) location.assign(url);
+  });
+
+  // Older engines have no Navigation API, and an opaque origin receives none of its events.
+  window.navigation?.addEventListener('navigate', (event) => {
+    const { sameDocument, url } = event.destination;
+    if (!sameDocument && !isPackagePage(new URL(url))) event.preventDefault();
   });
 }
 

@@ -44,6 +44,14 @@ export function defineNetworkCases(getSandbox) {
     expect(await slide.evaluate('document.links[0].text')).toBe('Site');
   });
 
+  it('stays on the slide when a script navigates outside the package', async () => {
+    const { origin } = await startRecordingServer();
+    const slide = await getSandbox().showSlide({ 'index.html': '<title>Prices</title>' });
+    await slide.evaluate(`setTimeout(() => (location.href = '${origin}'))`);
+    await sleep(MINIMUM_WAIT_MS);
+    expect(await slide.evaluate('document.title')).toBe('Prices');
+  });
+
   it('removes WebRTC', async () => {
     const slide = await getSandbox().showSlide({ 'index.html': '' });
     expect(await slide.evaluate('typeof RTCPeerConnection')).toBe('undefined');
