@@ -1,17 +1,36 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import type { PlayableSlide } from '@/components/slides/playable-slide';
+import { SlideThumbnail } from '@/components/slides/slide-thumbnail';
 import { ToolButton } from '@/components/slides/slide-tools';
 import { ToolsOverlay } from '@/components/slides/tools-overlay';
 import { AppText } from '@/components/ui/app-text';
 import { presentColors, spacing } from '@/constants/theme';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 
+const COVER_WIDTH = 208;
+
+interface ClosingScreenProps {
+  title: string;
+  coverSlide: PlayableSlide | undefined;
+  onBack: () => void;
+}
+
 /** What the client sees after the last slide. It holds nothing about the meeting's outcome. */
-export function ClosingScreen({ title, onBack }: { title: string; onBack: () => void }) {
+export function ClosingScreen({ title, coverSlide, onBack }: ClosingScreenProps) {
   useHardwareBack(onBack);
   return (
     <View style={[StyleSheet.absoluteFill, styles.screen]}>
+      {coverSlide?.page && (
+        <View style={styles.cover}>
+          <SlideThumbnail
+            slide={{ content: coverSlide.content, page: coverSlide.page }}
+            width={COVER_WIDTH}
+            radius="card"
+          />
+        </View>
+      )}
       <AppText role="heading" variant="display" isCentered>
         Thank you
       </AppText>
@@ -43,6 +62,7 @@ const styles = StyleSheet.create({
     padding: spacing.xxl,
     backgroundColor: presentColors.background,
   },
+  cover: { marginBottom: spacing.md },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

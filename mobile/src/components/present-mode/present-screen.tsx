@@ -32,6 +32,9 @@ function MeetingStage({ session }: { session: RunningSession }) {
   const manifest = useManifest(content);
   const { values = {}, skippedSlideIds = [] } = session.personalisation ?? {};
   const [hasEnded, setHasEnded] = useState(false);
+  const slides =
+    manifest.data &&
+    listPlayableSlides(content, manifest.data).filter(({ id }) => !skippedSlideIds.includes(id));
 
   function endMeeting(): void {
     Keyboard.dismiss();
@@ -45,11 +48,9 @@ function MeetingStage({ session }: { session: RunningSession }) {
     <SlideStage>
       {/* The slides stay mounted, so that they keep their state and send their last answers. */}
       <View aria-hidden={hasEnded} style={StyleSheet.absoluteFill}>
-        {manifest.data && (
+        {slides && (
           <MeetingSlides
-            slides={listPlayableSlides(content, manifest.data).filter(
-              ({ id }) => !skippedSlideIds.includes(id),
-            )}
+            slides={slides}
             personalValues={values}
             hasEnded={hasEnded}
             onEnd={endMeeting}
@@ -57,7 +58,11 @@ function MeetingStage({ session }: { session: RunningSession }) {
         )}
       </View>
       {hasEnded && (
-        <ClosingScreen title={session.presentationTitle} onBack={() => setHasEnded(false)} />
+        <ClosingScreen
+          title={session.presentationTitle}
+          coverSlide={slides?.[0]}
+          onBack={() => setHasEnded(false)}
+        />
       )}
     </SlideStage>
   );

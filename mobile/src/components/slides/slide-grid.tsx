@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ScreenList } from '@/components/ui/screen-list';
 import { StackScreen } from '@/components/ui/stack-screen';
@@ -18,10 +18,12 @@ interface SlideGridProps {
 
 /** Covers the current slide with all of them. */
 export function SlideGrid({ slides, currentIndex, onSelect, onClose }: SlideGridProps) {
-  const columnCount = useLayoutMetrics(sizes.maxGridWidth).columnCount + 1;
+  const { width, height } = useWindowDimensions();
+  // Landscape fits few rows, so it has an extra column.
+  const columnCount = useLayoutMetrics(sizes.maxGridWidth).columnCount + (width > height ? 1 : 0);
   useHardwareBack(onClose);
   return (
-    <View aria-modal style={StyleSheet.absoluteFill}>
+    <View role="dialog" aria-modal aria-label="Slide grid" style={StyleSheet.absoluteFill}>
       <StackScreen isWide onBack={onClose}>
         <ScreenList
           data={slides}
