@@ -85,7 +85,12 @@ function ContentChoices({ selection }: { selection: Selection }) {
     <>
       <SearchField placeholder="Search by title" value={query} onChangeText={setQuery} />
       {matches.length === 0 && (
-        <EmptyState icon="search" title="No matches" message="Try another word from the title." />
+        <EmptyState
+          icon="search"
+          tone="neutral"
+          title="No matches"
+          message="Try another word from the title."
+        />
       )}
       {SECTIONS.map(({ kind, title }) => (
         <ContentSection

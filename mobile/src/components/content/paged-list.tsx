@@ -49,7 +49,14 @@ export function PagedList<Item extends { id: string }>({
 
   function renderEmpty(): ReactNode {
     if (isSearching) {
-      return <EmptyState icon="search" title={`No ${pluralNoun} found`} message={search.hint} />;
+      return (
+        <EmptyState
+          icon="search"
+          tone="neutral"
+          title={`No ${pluralNoun} found`}
+          message={search.hint}
+        />
+      );
     }
     if (filter?.isActive) return filter.empty;
     if (query.data) return empty;

@@ -17,7 +17,9 @@ import { MeterRow } from '@/components/ui/meter-row';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { RowGroup, RowGroupItem } from '@/components/ui/row-group';
+import { RowsSkeleton } from '@/components/ui/rows-skeleton';
 import { ScreenList } from '@/components/ui/screen-list';
+import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { SectionHeader } from '@/components/ui/section-header';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { StatTiles } from '@/components/ui/stat-tiles';
@@ -47,7 +49,9 @@ export function MeetingSummaryScreen() {
   if (query.isPending)
     return (
       <StackScreen title="Meeting summary" onBack={navigateBack}>
-        {null}
+        <ScreenScrollView>
+          <RowsSkeleton label="Loading the meeting" leadingWidth={THUMBNAIL_WIDTH} />
+        </ScreenScrollView>
       </StackScreen>
     );
   return (

@@ -6,7 +6,7 @@ import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { Checkbox } from '@/components/ui/checkbox';
 import { SectionHeader } from '@/components/ui/section-header';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useServices } from '@/hooks/use-services';
 import { showToast } from '@/store/toast-store';
 
@@ -84,8 +84,8 @@ export function SlideSelector({
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, marginBottom: spacing.sm },
-  items: { gap: spacing.md },
+  list: { flexGrow: 0, marginHorizontal: -sizes.screenMargin, marginBottom: spacing.sm },
+  items: { gap: spacing.md, paddingHorizontal: sizes.screenMargin },
   item: { width: ITEM_WIDTH, gap: spacing.sm },
   skipped: { opacity: 0.3 },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

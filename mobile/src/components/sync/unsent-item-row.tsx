@@ -49,7 +49,7 @@ export function UnsentItemRow({ item, isOffline }: { item: UnsentItem; isOffline
         </View>
       )}
       {isConfirming ? (
-        <View style={styles.actions}>
+        <View style={[styles.actions, styles.confirmation]}>
           <Button variant="danger" label="Discard for good" onPress={() => discard.run()} />
           <Button variant="plain" label="Keep" onPress={() => setIsConfirming(false)} />
         </View>
@@ -84,4 +84,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
   },
+  confirmation: { paddingTop: spacing.xs, paddingBottom: spacing.md },
 });
