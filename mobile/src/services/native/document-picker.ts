@@ -4,7 +4,7 @@ import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import type { DocumentPicker } from '../device';
-import { readRange } from './file-bytes';
+import { copyProviderContent, readRange } from './file-bytes';
 import { runStorageOperation } from './storage-errors';
 
 /** On Android the picker's own copy runs on the main thread, and a large file freezes the app. */
@@ -12,7 +12,7 @@ const PICKER_COPIES_FILES = Platform.OS === 'ios';
 
 async function copyToCache(uri: string): Promise<File> {
   const copy = new File(Paths.cache, randomUUID());
-  await new File(uri).copy(copy);
+  await copyProviderContent(uri, copy);
   return copy;
 }
 

@@ -1,13 +1,7 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
-import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { FileMode, type File } from 'expo-file-system';
+import ReactNativeBlobUtil from 'react-native-blob-util';
 
 import type { ByteRange } from '../file-store';
-
-/** expo-crypto has no incremental digest, so it needs the whole file in memory. */
-const NATIVE_DIGEST_LIMIT_BYTES = 16 * 1024 * 1024;
-const HASH_CHUNK_SIZE_BYTES = 128 * 1024;
 
 /** `File.slice` reads the whole file; a handle reads only the range. */
 export function readRange(file: File, range: ByteRange): Uint8Array {
@@ -20,21 +14,17 @@ export function readRange(file: File, range: ByteRange): Uint8Array {
   }
 }
 
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+/** react-native-blob-util takes paths, and does not decode a URI. */
+function getSystemPath(file: File): string {
+  return decodeURIComponent(file.uri.replace(/^file:\/\//, ''));
 }
 
-export async function calculateFileSha256(file: File): Promise<string> {
-  const fileSizeBytes = file.size;
-  if (fileSizeBytes <= NATIVE_DIGEST_LIMIT_BYTES) {
-    const hash = await digest(CryptoDigestAlgorithm.SHA256, await file.bytes());
-    return bytesToHex(new Uint8Array(hash));
-  }
+/** Streams the file on a native thread. expo-crypto needs the whole file in memory. */
+export function calculateFileSha256(file: File): Promise<string> {
+  return ReactNativeBlobUtil.fs.hash(getSystemPath(file), 'sha256');
+}
 
-  const hasher = sha256.create();
-  for (let offset = 0; offset < fileSizeBytes; offset += HASH_CHUNK_SIZE_BYTES) {
-    hasher.update(readRange(file, { offset, sizeBytes: HASH_CHUNK_SIZE_BYTES }));
-    await yieldToEventLoop();
-  }
-  return bytesToHex(hasher.digest());
+/** `File.copy` writes an empty file when an Android provider serves its content through a pipe. */
+export async function copyProviderContent(contentUri: string, target: File): Promise<void> {
+  await ReactNativeBlobUtil.fs.cp(contentUri, getSystemPath(target));
 }

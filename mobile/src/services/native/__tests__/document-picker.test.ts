@@ -1,11 +1,14 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 
 import { nativeDocumentPicker } from '../document-picker';
+import { cp } from './fake-blob-util';
 import { createDirectories, deleteDirectories, File, Paths } from './fake-file-system';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => jest.requireActual('./fake-file-system'));
+jest.mock('react-native-blob-util', () => ({ fs: jest.requireActual('./fake-blob-util') }));
 
 beforeEach(createDirectories);
 afterEach(deleteDirectories);
@@ -19,6 +22,17 @@ test('takes the size from the file, not from the provider', async () => {
   expect(await nativeDocumentPicker.pickFiles()).toMatchObject([
     { name: 'Deck.pdf', sizeBytes: 5 },
   ]);
+});
+
+test('streams the provider’s content into a copy on Android only', async () => {
+  const file = new File(Paths.cache, 'Deck.pdf');
+  file.write('12345');
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: file.uri, name: 'Deck.pdf' }] });
+  cp.mockClear();
+
+  const [{ uri }] = await nativeDocumentPicker.pickFiles();
+
+  expect(cp.mock.calls).toEqual(Platform.select({ ios: [], android: [[file.uri, uri]] }));
 });
 
 test('resolves to no files when cancelled', async () => {

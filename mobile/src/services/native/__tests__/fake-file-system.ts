@@ -49,10 +49,6 @@ export class File extends Entry {
     return fs.readFileSync(this.uri, 'utf8');
   }
 
-  async bytes() {
-    return new Uint8Array(fs.readFileSync(this.uri));
-  }
-
   write(content) {
     fs.writeFileSync(this.uri, content);
   }
