@@ -6,6 +6,8 @@ const lightColors = {
   surfaceStrong: '#E4E5EA',
   /** Sheets and dialogs. */
   elevated: '#FFFFFF',
+  /** Lighter than the rows that it covers, in both schemes. */
+  toast: '#FFFFFF',
   text: '#111216',
   textMuted: '#5D626C',
   accent: '#4350B8',
@@ -36,6 +38,7 @@ const darkColors: Colors = {
   surface: '#1C1D21',
   surfaceStrong: '#2C2E34',
   elevated: '#131417',
+  toast: '#2C2E34',
   text: '#ECEDF0',
   textMuted: '#A9ADB6',
   accent: '#A9B2F7',

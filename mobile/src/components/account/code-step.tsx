@@ -30,6 +30,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
 
   return (
     <StackScreen
+      isNarrow
       onBack={onBack}
       primaryAction={{
         label: isOutage(signIn.errorCode) ? 'Retry' : 'Sign in',

@@ -32,6 +32,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
 
   return (
     <StackScreen
+      isNarrow
       primaryAction={{
         label: isOutage(request.errorCode) ? 'Retry' : 'Email me a code',
         isLoading: request.isPending,

@@ -41,7 +41,7 @@ export function LockScreen({ unlock, hasPasscode }: LockScreenProps) {
     ? { label: 'Unlock', icon: 'unlock', onPress: unlock.run }
     : { label: 'Email me a code', isLoading: requestCode.isPending, onPress: requestCode.run };
   return (
-    <StackScreen primaryAction={primaryAction}>
+    <StackScreen isNarrow primaryAction={primaryAction}>
       <ScreenScrollView>
         <AccountIntro title="Welcome back">
           {hasPasscode ? (

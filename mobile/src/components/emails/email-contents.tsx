@@ -59,4 +59,4 @@ export function EmailContents({ send }: { send: EmailSend }) {
   );
 }
 
-const styles = StyleSheet.create({ message: { gap: spacing.xs, padding: ROW_PADDING } });
+const styles = StyleSheet.create({ message: { gap: spacing.sm, padding: ROW_PADDING } });

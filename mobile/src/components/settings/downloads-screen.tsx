@@ -31,11 +31,12 @@ export function DownloadsScreen() {
   const [isRemovingAll, setIsRemovingAll] = useState(false);
   const check = useAction(async () => setFoundCount(await downloads.verifyFiles()));
   const damagedCount = versions.filter(({ isDamaged }) => isDamaged).length;
+  const summary = `${formatCount(versions.length, 'item')} · ${formatFileSize(sumDownloadSizes(versions))}`;
 
   return (
     <StackScreen
       title="Downloads"
-      subtitle={`${formatCount(versions.length, 'item')} · ${formatFileSize(sumDownloadSizes(versions))}`}
+      subtitle={versions.length > 0 ? summary : undefined}
       trailing={
         versions.length > 0 && (
           <Button variant="plain" label="Remove all" onPress={() => setIsRemovingAll(true)} />

@@ -29,7 +29,7 @@ export function SettingsScreen() {
           <Row
             leading={<Avatar name={user.displayName} />}
             title={user.displayName}
-            subtitle={`${user.email} · ${ROLE_NAMES[user.role]}`}
+            subtitle={`${user.email}\n${ROLE_NAMES[user.role]}`}
             hasChevron
             onPress={() => router.push('/account')}
           />

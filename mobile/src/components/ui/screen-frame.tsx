@@ -21,6 +21,8 @@ export interface ScreenProps {
   trailing?: ReactNode;
   /** Allows the width of a card grid on tablets, instead of a reading column. */
   isWide?: boolean;
+  /** Limits a short form to the width of its floating bar on tablets. */
+  isNarrow?: boolean;
   children: ReactNode;
 }
 
@@ -37,13 +39,15 @@ export function ScreenFrame({
   subtitle,
   trailing,
   isWide,
+  isNarrow,
   controlsHeight,
   controls,
   children,
 }: ScreenFrameProps) {
   const { colors } = useTheme();
+  const maxColumnWidth = isNarrow ? sizes.maxFloatingWidth : sizes.maxContentWidth;
   const { sideInset, topInset, bottomInset } = useLayoutMetrics(
-    isWide ? sizes.maxGridWidth : sizes.maxContentWidth,
+    isWide ? sizes.maxGridWidth : maxColumnWidth,
   );
   const contentPadding = {
     paddingTop: spacing.sm,

@@ -44,7 +44,7 @@ export function ToastHost() {
           left: sideInset,
           right: sideInset,
           bottom: Math.max(bottomInset, keyboardHeight + spacing.sm) + sizes.tabBar + spacing.md,
-          backgroundColor: colors.elevated,
+          backgroundColor: colors.toast,
           borderColor: colors.border,
         },
       ]}
