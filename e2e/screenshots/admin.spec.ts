@@ -1,7 +1,8 @@
 import { getDialogButton, openAdminScreen, openPerson } from '../support/admin-driver';
 import { getButton, setDeviceState, signIn } from '../support/app-driver';
-import { captureScreen } from '../support/capture-screen';
+import { captureScreen, keepToastsVisible } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
+import { suspendQueries } from '../support/request-routes';
 
 test('people and teams of the seed', async ({ page }) => {
   await signIn(page, 'admin@example.com');
@@ -49,6 +50,9 @@ test('inviting and deactivating in a new organisation', async ({ page, organisat
     .fill(`${email}; ${organisation.rep.email}\nrep@example.com, sales.example.com, ${email}`);
   await expect(page.getByText('isn’t an email address')).toBeVisible();
   await captureScreen(page, 'admin-invite');
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'admin-invite-unsaved');
+  await getButton(page, 'Keep editing').click();
   await getButton(page, 'Invite 3 people').click();
   await expect(page.getByText('1 person invited')).toBeVisible();
   await captureScreen(page, 'admin-invite-results');
@@ -111,6 +115,19 @@ test('transferring one presentation', async ({ page, organisation }) => {
   await page.getByText('Transfer ownership').click();
   await page.getByRole('radio', { name: 'Demo Admin' }).click();
   await captureScreen(page, 'admin-transfer-item');
+  await keepToastsVisible(page);
   await getButton(page, 'Transfer to Demo Admin').click();
   await expect(page.getByText('Demo Admin now owns this presentation')).toBeVisible();
+  await captureScreen(page, 'admin-transferred');
+});
+
+test('people who have not loaded', async ({ page, organisation }) => {
+  const failQueries = await suspendQueries(page, 'users');
+  await signIn(page, organisation.admin.email);
+  await openAdminScreen(page, 'Users and teams');
+  await expect(page.getByLabel('Loading people and teams')).toBeVisible();
+  await captureScreen(page, 'admin-people-loading');
+  failQueries();
+  await expect(page.getByText('Can’t load people and teams')).toBeVisible();
+  await captureScreen(page, 'admin-people-error');
 });

@@ -16,6 +16,7 @@ import {
   sendMessage,
 } from '../support/chat-driver';
 import { expect, test } from '../support/fixtures';
+import { suspendQueries } from '../support/request-routes';
 
 const GROUP_TITLE = 'Warehouse roof tender for the northern distribution centres';
 const LONG_TEXT =
@@ -201,4 +202,15 @@ test('a thread that never loaded, offline', async ({ page, server, organisation 
   await captureScreen(page, 'chat-offline-unloaded');
   await getButton(page, 'Back').click();
   await expect(unreadRow).toBeVisible();
+});
+
+test('chats that have not loaded', async ({ page, organisation }) => {
+  await suspendQueries(page, 'conversations');
+  await signIn(page, organisation.rep.email);
+  await openTab(page, 'Messages');
+  await expect(page.getByLabel('Loading chats')).toBeVisible();
+  await captureScreen(page, 'chat-list-loading');
+  await setDeviceState(page, { isAirplaneMode: true });
+  await expect(getVisibleText(page, 'Your chats appear when you reconnect.')).toBeVisible();
+  await captureScreen(page, 'chat-list-offline');
 });

@@ -2,7 +2,7 @@ import { getCollection } from '@deckroam/functions/store/records';
 
 import { closeSummary, getButton, setDeviceState } from '../support/app-driver';
 import { failNextCall } from '../support/callable-routes';
-import { captureScreen } from '../support/capture-screen';
+import { captureAfterScroll, captureScreen } from '../support/capture-screen';
 import {
   openContactSearch,
   openPersonalise,
@@ -110,5 +110,5 @@ test('crm: a failed email match', async ({ page, server, organisation }) => {
   await openPersonalise(page, organisation);
   await page.getByLabel('Email', { exact: true }).fill('office@example.com');
   await expect(page.getByText(/needs to be reconnected/)).toBeVisible();
-  await captureScreen(page, 'crm-personalise-match-failed');
+  await captureAfterScroll(page, 'Save for later', 'crm-personalise-match-failed');
 });

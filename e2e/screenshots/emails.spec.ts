@@ -5,18 +5,10 @@ import { getCollection } from '@deckroam/functions/store/records';
 import type { Page } from '@playwright/test';
 
 import { getButton, setDeviceState, signIn } from '../support/app-driver';
-import { captureScreen } from '../support/capture-screen';
+import { captureAfterScroll, captureScreen } from '../support/capture-screen';
 import { openSentEmails, sendEmail } from '../support/email-driver';
 import { expect, test } from '../support/fixtures';
-
-function getText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true }).first();
-}
-
-async function captureAfterText(page: Page, text: string | RegExp, name: string): Promise<void> {
-  await getText(page, text).scrollIntoViewIfNeeded();
-  await captureScreen(page, `emails-${name}`);
-}
+import { suspendQueries } from '../support/request-routes';
 
 async function openEmail(page: Page, subject: string): Promise<void> {
   await getButton(page, new RegExp(`, ${subject},`)).click();
@@ -33,21 +25,21 @@ test('the Sent list and sent emails', async ({ page, server, organisation }) => 
   await signIn(page, rep.email);
   await expect(getButton(page, /, Ready offline$/)).toHaveCount(sources.length);
   await openSentEmails(page);
-  await captureAfterText(page, 'No emails sent yet', 'empty');
+  await captureAfterScroll(page, 'No emails sent yet', 'emails-empty');
 
   for (const source of sources) {
     for (const email of DEMO_EMAILS.get(source.deck) ?? []) await seedEmail(server, source, email);
   }
-  await expect(getText(page, 'The pilot stores')).toBeAttached();
+  await expect(page.getByText('The pilot stores').first()).toBeAttached();
   await captureScreen(page, 'emails-list');
 
   await openEmail(page, 'Your solar proposal');
-  await captureAfterText(page, 'What they read', 'opened');
-  await captureAfterText(page, /^Link expires/, 'contents');
+  await captureAfterScroll(page, 'What they read', 'emails-opened');
+  await captureAfterScroll(page, /^Link expires/, 'emails-contents');
   await getButton(page, 'More options').click();
-  await captureAfterText(page, 'Revoke link', 'menu');
+  await captureAfterScroll(page, 'Revoke link', 'emails-menu');
   await getButton(page, 'Revoke link').click();
-  await captureAfterText(page, 'Revoke this link?', 'revoke');
+  await captureAfterScroll(page, 'Revoke this link?', 'emails-revoke');
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Back').click();
 
@@ -57,7 +49,7 @@ test('the Sent list and sent emails', async ({ page, server, organisation }) => 
     ['Solar for your warehouse', 'Activity', 'bounced'],
   ] as const) {
     await openEmail(page, subject);
-    await captureAfterText(page, text, name);
+    await captureAfterScroll(page, text, `emails-${name}`);
     await getButton(page, 'Back').click();
   }
 
@@ -65,16 +57,26 @@ test('the Sent list and sent emails', async ({ page, server, organisation }) => 
   await getCollection(server.firestore, 'emailSends')
     .doc(sends.find(({ status }) => status === 'sent')?.id ?? '')
     .update({ status: 'bounced', errorCode: 'email-bounced' });
-  await captureAfterText(page, /^Your email to .* bounced/, 'new-bounce');
+  await captureAfterScroll(page, /^Your email to .* bounced/, 'emails-new-bounce');
 
   await setDeviceState(page, { isAirplaneMode: true });
   await openEmail(page, 'Our prices, to compare with your other quotes');
-  await captureAfterText(page, /^The activity hasn’t loaded/, 'offline');
+  await captureAfterScroll(page, /^The activity hasn’t loaded/, 'emails-offline');
   await getButton(page, 'Email again').click();
   await sendEmail(page, { subject: 'A second look at our prices' });
-  await captureAfterText(page, 'A second look at our prices', 'list-queued');
+  await captureAfterScroll(page, 'A second look at our prices', 'emails-list-queued');
   await openEmail(page, 'A second look at our prices');
-  await captureAfterText(page, /^Saved on this phone/, 'queued');
+  await captureAfterScroll(page, /^Saved on this phone/, 'emails-queued');
   await getButton(page, 'More options').click();
-  await captureAfterText(page, 'Cancel email', 'queued-menu');
+  await captureAfterScroll(page, 'Cancel email', 'emails-queued-menu');
+});
+
+test('a Sent list that has not loaded', async ({ page, organisation }) => {
+  const failQueries = await suspendQueries(page, 'emailSends');
+  await signIn(page, organisation.rep.email);
+  await openSentEmails(page);
+  await expect(page.getByLabel('Loading emails')).toBeVisible();
+  await captureScreen(page, 'emails-loading');
+  failQueries();
+  await captureAfterScroll(page, 'Your emails haven’t loaded', 'emails-error');
 });

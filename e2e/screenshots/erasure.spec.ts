@@ -8,7 +8,7 @@ import type { Page } from '@playwright/test';
 import { createSession } from '../../functions/test-support/session-builder';
 import { getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
 import { failNextCall } from '../support/callable-routes';
-import { captureScreen } from '../support/capture-screen';
+import { captureAfterScroll, captureScreen } from '../support/capture-screen';
 import { openSentEmails } from '../support/email-driver';
 import { expect, test } from '../support/fixtures';
 
@@ -20,11 +20,6 @@ const CLIENT = {
 };
 const VISITOR = { clientName: 'Sample Visitor', clientCompany: 'Example Logistics' };
 const JOB_TIMEOUT_MS = 90_000;
-
-async function captureAfterText(page: Page, text: string | RegExp, name: string): Promise<void> {
-  await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
-  await captureScreen(page, `erasure-${name}`);
-}
 
 async function addMeeting(server: ServerContext, user: User, fields: Partial<Session>) {
   const session = createSession(user, { startedAt: Date.now() - 3_600_000, ...fields });
@@ -48,24 +43,24 @@ test('an administrator erases an address and a meeting', async ({ page, server, 
   await signIn(page, admin.email);
   await openTab(page, 'Settings');
   await getButton(page, 'Erase client data').click();
-  await captureAfterText(page, 'What happens', 'start');
+  await captureAfterScroll(page, 'What happens', 'erasure-start');
 
   await findRecords(page, 'client');
-  await captureAfterText(page, /^Enter an email address/, 'invalid');
+  await captureAfterScroll(page, /^Enter an email address/, 'erasure-invalid');
   await failNextCall(page, 'previewErasure');
   await findRecords(page, 'nobody@example.com');
-  await captureAfterText(page, /can’t be reached/, 'error');
+  await captureAfterScroll(page, /can’t be reached/, 'erasure-error');
   await getButton(page, 'Find records').click();
-  await captureAfterText(page, /^Nothing matches/, 'no-match');
+  await captureAfterScroll(page, /^Nothing matches/, 'erasure-no-match');
   await findRecords(page, 'Sample Client <Client@Example.com>');
-  await captureAfterText(page, /^This includes/, 'preview');
+  await captureAfterScroll(page, /^This includes/, 'erasure-preview');
   await setDeviceState(page, { isAirplaneMode: true });
-  await captureAfterText(page, /^You’re offline/, 'offline');
+  await captureAfterScroll(page, /^You’re offline/, 'erasure-offline');
   await setDeviceState(page, { isAirplaneMode: false });
   await getButton(page, 'Erase…').click();
-  await captureAfterText(page, 'Erase this client’s data?', 'confirm');
+  await captureAfterScroll(page, 'Erase this client’s data?', 'erasure-confirm');
   await getButton(page, 'Erase for good').click();
-  await captureAfterText(page, /^Erasing…|^Done/, 'running');
+  await captureAfterScroll(page, /^Erasing…|^Done/, 'erasure-running');
   await expect(page.getByText('Done. Erased 2 meetings, 1 email.')).toBeVisible({
     timeout: JOB_TIMEOUT_MS,
   });
@@ -79,14 +74,14 @@ test('an administrator erases an address and a meeting', async ({ page, server, 
     .not.toContain(ADDRESS);
 
   await getButton(page, /^No address/).click();
-  await captureAfterText(page, 'Unnamed client', 'meetings');
+  await captureAfterScroll(page, 'Unnamed client', 'erasure-meetings');
   await getButton(page, /^Sample Visitor/).click();
-  await captureAfterText(page, 'Erase this meeting’s client data?', 'meeting-confirm');
+  await captureAfterScroll(page, 'Erase this meeting’s client data?', 'erasure-meeting-confirm');
   await getButton(page, 'Erase for good').click();
   await expect(page.getByText(/Sample Visitor/)).toHaveCount(0);
   await getButton(page, 'All reps').click();
   await page.getByRole('dialog').getByText(manager.displayName).click();
-  await captureAfterText(page, /^Try another rep/, 'meetings-empty');
+  await captureAfterScroll(page, /^Try another rep/, 'erasure-meetings-empty');
 
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
@@ -94,7 +89,7 @@ test('an administrator erases an address and a meeting', async ({ page, server, 
   await expect(getButton(page, /^Client data erased/)).toBeVisible();
   await captureScreen(page, 'erasure-sent-list');
   await getButton(page, /^Client data erased/).click();
-  await captureAfterText(page, /^This email’s recipient/, 'email');
+  await captureAfterScroll(page, /^This email’s recipient/, 'erasure-email');
 });
 
 test('a rep erases their own meeting', async ({ page, server, organisation }) => {
@@ -104,10 +99,14 @@ test('a rep erases their own meeting', async ({ page, server, organisation }) =>
   await page.getByRole('radio', { name: 'Meetings' }).click();
   await getButton(page, /^Sample Visitor/).click();
   await getButton(page, 'More options').click();
-  await captureAfterText(page, 'Erase client data', 'menu');
+  await captureAfterScroll(page, 'Erase client data', 'erasure-menu');
   await getButton(page, 'Erase client data').click();
   await getButton(page, 'Erase for good').click();
-  await captureAfterText(page, /^The client’s details, answers and notes were/, 'summary');
+  await captureAfterScroll(
+    page,
+    /^The client’s details, answers and notes were/,
+    'erasure-summary',
+  );
   await getButton(page, 'Back').click();
   await expect(getButton(page, /^Client data erased/)).toBeVisible();
   await captureScreen(page, 'erasure-meeting-list');

@@ -3,7 +3,7 @@ import { assignPresentation } from '@deckroam/functions/presentations/assign-pre
 
 import { endPresenting, getButton, openTab, restartApp, signIn } from '../support/app-driver';
 import { captureScreen } from '../support/capture-screen';
-import { fillEmail, getComposerField, sendEmail } from '../support/email-driver';
+import { fillEmail, getComposerField, openSentEmails, sendEmail } from '../support/email-driver';
 import { expect, test } from '../support/fixtures';
 import { openPersonalPresentation, pickContact } from '../support/personalise-driver';
 import { createSampleDeck } from '../support/sample-deck';
@@ -31,7 +31,7 @@ test('send by email', async ({ page, organisation }) => {
   await expect(page.getByLabel('Roof area')).toHaveValue('1,200 m²');
   await expect(getComposerField(page, 'Subject')).toHaveValue('Solar pitch and 1 more');
   await page.getByRole('radio', { name: '30 days' }).click();
-  await page.mouse.wheel(0, 1000);
+  await page.mouse.wheel(0, 2000);
   await captureScreen(page, 'send-email-options');
   await sendEmail(page, {});
   await captureScreen(page, 'send-email-queued');
@@ -71,9 +71,6 @@ test('send follow-up', async ({ page, organisation }) => {
 
 test('send an HTML5 package', async ({ page }) => {
   await signIn(page, 'rep@example.com');
-  await openTab(page, 'Settings');
-  await captureScreen(page, 'send-email-settings');
-  await openTab(page, 'Presentations');
   await getButton(page, /^Savings review,/).click();
   await getButton(page, 'Send by email').click();
   await expect(page.getByText(/^This holds an HTML5 package/)).toBeVisible();
@@ -116,7 +113,7 @@ test('the answers switch and an unavailable item', async ({ page, server, organi
   );
   await signIn(page, organisation.rep.email);
   await expect(getButton(page, /^Solar pitch,.*Ready offline$/)).toBeVisible();
-  await openTab(page, 'Messages');
+  await openSentEmails(page);
   await getButton(page, /, Your proposal,/).click();
   await getButton(page, 'Email again').click();
   const answersSwitch = page.getByRole('switch', { name: /^Include 1 answer/ });

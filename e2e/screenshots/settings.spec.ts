@@ -1,5 +1,6 @@
-import { getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
-import { captureScreen } from '../support/capture-screen';
+import { getDialogButton } from '../support/admin-driver';
+import { getButton, openTab, requestCode, setDeviceState, signIn } from '../support/app-driver';
+import { captureAfterText, captureScreen } from '../support/capture-screen';
 import {
   deactivateUser,
   exceedLockTimeout,
@@ -58,6 +59,7 @@ test('a rep’s settings, with a queued meeting', async ({ page, server, organis
   await captureScreen(page, 'settings-remove-all');
   await getButton(page, 'Remove downloads').click();
   await expect(page.getByText('Nothing downloaded')).toBeVisible();
+  await captureScreen(page, 'settings-downloads-empty');
   await getButton(page, 'Back').click();
 
   await getButton(page, /Sales rep$/).click();
@@ -85,4 +87,32 @@ test('the lock over an open sheet', async ({ page, organisation }) => {
   await getButton(page, 'Unlock').last().click();
   await expect(getButton(page, 'Email me a code').last()).toBeVisible();
   await captureScreen(page, 'lock-no-passcode');
+});
+
+test('a refused sign-out', async ({ page, organisation }) => {
+  await signIn(page, organisation.rep.email);
+  await openTab(page, 'Settings');
+  await page.evaluate(() => {
+    Storage.prototype.setItem = Storage.prototype.removeItem = () => {
+      throw new Error('database or disk is full');
+    };
+  });
+  await getButton(page, 'Sign out').click();
+  await getDialogButton(page, 'Sign out').click();
+  await captureAfterText(page, /enough space/, 'settings-sign-out-refused');
+});
+
+test('a wrong sign-in code', async ({ page, organisation }) => {
+  await page.goto('/');
+  const code = await requestCode(page, organisation.rep.email);
+  await page.getByLabel('Sign-in code').fill(code === '000000' ? '111111' : '000000');
+  await expect(page.getByRole('alert')).toContainText('code');
+  await captureScreen(page, 'sign-in-wrong-code');
+});
+
+test('the sync sheet with nothing to send', async ({ page, organisation }) => {
+  await signIn(page, organisation.rep.email);
+  await getButton(page, /^Sync status/).click();
+  await expect(page.getByText('All your work is synced')).toBeVisible();
+  await captureScreen(page, 'sync-sheet-synced');
 });
