@@ -38,9 +38,10 @@ async function seedRequest() {
 const setRequest = (request) => (client) => client.set(`crmLogRequests/${request.id}`, request);
 
 test('only the Session’s user creates its request', async () => {
-  const create = async (client, userId) => setRequest(await prepareRequest({ userId }))(client);
+  const attemptCreate = async (client, userId) =>
+    setRequest(await prepareRequest({ userId }))(client);
 
-  expect(await rules.listAllowedCallers(create)).toEqual(['rep']);
+  expect(await rules.listAllowedCallers(attemptCreate)).toEqual(['rep']);
 });
 
 test.each([
@@ -72,15 +73,15 @@ test('its user and the managers read a request', async () => {
 });
 
 test('only the user that an id names reads an absent request', async () => {
-  const read = (client) => client.get('crmLogRequests/rep_absent');
+  const attemptRead = (client) => client.get('crmLogRequests/rep_absent');
 
-  expect(await rules.listAllowedCallers(read)).toEqual(['rep']);
+  expect(await rules.listAllowedCallers(attemptRead)).toEqual(['rep']);
 });
 
 test('nobody can set crmLogged', async () => {
   const { id } = await prepareRequest();
 
-  const update = (client) => client.update(`sessions/${id}`, { crmLogged: true });
+  const attemptUpdate = (client) => client.update(`sessions/${id}`, { crmLogged: true });
 
-  expect(await rules.listAllowedCallers(update)).toEqual([]);
+  expect(await rules.listAllowedCallers(attemptUpdate)).toEqual([]);
 });

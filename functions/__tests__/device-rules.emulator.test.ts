@@ -28,17 +28,17 @@ async function seedDevice() {
 }
 
 test('only its user creates a device', async () => {
-  const create = (client) => setDevice(createDevice(USERS.rep))(client);
+  const attemptCreate = (client) => setDevice(createDevice(USERS.rep))(client);
 
-  expect(await rules.listAllowedCallers(create)).toEqual(['rep']);
+  expect(await rules.listAllowedCallers(attemptCreate)).toEqual(['rep']);
 });
 
 test('only its user replaces a device, whichever user the new record names', async () => {
   const { id } = await seedDevice();
-  const replace = (client, name) =>
+  const attemptReplacement = (client, name) =>
     setDevice(createDevice(USERS[name] ?? USERS.rep, { id }))(client);
 
-  expect(await rules.listAllowedCallers(replace)).toEqual(['rep']);
+  expect(await rules.listAllowedCallers(attemptReplacement)).toEqual(['rep']);
 });
 
 test('only an administrator of the organisation reads a device', async () => {

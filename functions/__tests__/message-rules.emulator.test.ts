@@ -137,16 +137,16 @@ describe('reading messages', () => {
 
 describe('writing messages', () => {
   test('only members send', async () => {
-    const send = (client, name) => saveMessage(client, createMessage(name));
+    const attemptSend = (client, name) => saveMessage(client, createMessage(name));
 
-    expect(await rules.listAllowedCallers(send)).toEqual(MEMBERS);
+    expect(await rules.listAllowedCallers(attemptSend)).toEqual(MEMBERS);
   });
 
   test('removal from a team denies sending at once', async () => {
-    const send = (client, name) =>
+    const attemptSend = (client, name) =>
       saveMessage(client, createMessage(name, { conversationId: TEAM.id }));
 
-    expect(await rules.listAllowedCallers(send)).toEqual(['rep']);
+    expect(await rules.listAllowedCallers(attemptSend)).toEqual(['rep']);
   });
 
   test.each([
@@ -199,15 +199,16 @@ describe('read markers', () => {
 
   test('only the reader creates one', async () => {
     const created = { ...marker, id: getReadMarkerId('rep', TEAM.id), conversationId: TEAM.id };
-    const create = (client) => client.set(`readMarkers/${created.id}`, created);
+    const attemptCreate = (client) => client.set(`readMarkers/${created.id}`, created);
 
-    expect(await rules.listAllowedCallers(create)).toEqual(['rep']);
+    expect(await rules.listAllowedCallers(attemptCreate)).toEqual(['rep']);
   });
 
   test('only the reader updates one, whichever userId it states', async () => {
-    const update = (client, name) => client.set(path, { ...marker, userId: name, readCount: 2 });
+    const attemptUpdate = (client, name) =>
+      client.set(path, { ...marker, userId: name, readCount: 2 });
 
-    expect(await rules.listAllowedCallers(update)).toEqual(['rep']);
+    expect(await rules.listAllowedCallers(attemptUpdate)).toEqual(['rep']);
   });
 
   test('only the reader reads one', async () => {
@@ -221,9 +222,9 @@ describe('read markers', () => {
   test.each([{ readCount: -1 }, { conversationId: 'other' }, { extra: 1 }])(
     'refuses %j',
     async (fields) => {
-      const save = (client) => client.set(path, { ...marker, ...fields });
+      const attemptSave = (client) => client.set(path, { ...marker, ...fields });
 
-      expect(await rules.isAllowed('rep', save)).toBe(false);
+      expect(await rules.isAllowed('rep', attemptSave)).toBe(false);
     },
   );
 });

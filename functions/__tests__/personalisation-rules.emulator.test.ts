@@ -39,39 +39,44 @@ const createValues = (length) =>
   Object.fromEntries(Array.from({ length }, (_, index) => [`key_${index}`, LONGEST_TEXT]));
 
 test('active members of the organisation create their own', async () => {
-  const create = (client, name) => saveRecord(client, createRecord(name));
+  const attemptCreate = (client, name) => saveRecord(client, createRecord(name));
 
-  expect(await rules.listAllowedCallers(create)).toEqual(['rep', 'teamlessRep', ...MANAGERS]);
+  expect(await rules.listAllowedCallers(attemptCreate)).toEqual([
+    'rep',
+    'teamlessRep',
+    ...MANAGERS,
+  ]);
 });
 
 test('nobody creates one for another user', async () => {
-  const create = (client) => saveRecord(client, createRecord('rep'));
+  const attemptCreate = (client) => saveRecord(client, createRecord('rep'));
 
-  expect(await rules.listAllowedCallers(create)).toEqual(['rep']);
+  expect(await rules.listAllowedCallers(attemptCreate)).toEqual(['rep']);
 });
 
 test.each(['set', 'update', 'delete'])('nobody can %s an existing one', async (method) => {
   const record = createRecord('rep');
   await saveRecord(rules.clients.rep, record);
 
-  const write = (client) => client[method](getPath(record), { ...record, clientName: 'Other' });
+  const attemptWrite = (client) =>
+    client[method](getPath(record), { ...record, clientName: 'Other' });
 
-  expect(await rules.listAllowedCallers(write)).toEqual([]);
+  expect(await rules.listAllowedCallers(attemptWrite)).toEqual([]);
 });
 
 test('its user and the organisation’s managers read it', async () => {
   const record = createRecord('rep');
   await saveRecord(rules.clients.rep, record);
 
-  const read = (client) => client.get(getPath(record));
+  const attemptRead = (client) => client.get(getPath(record));
 
-  expect(await rules.listAllowedCallers(read)).toEqual(['rep', ...MANAGERS]);
+  expect(await rules.listAllowedCallers(attemptRead)).toEqual(['rep', ...MANAGERS]);
 });
 
 test('only the user whom its id names reads an absent one', async () => {
-  const read = (client) => client.get(getPath(createRecord('rep')));
+  const attemptRead = (client) => client.get(getPath(createRecord('rep')));
 
-  expect(await rules.listAllowedCallers(read)).toEqual(['rep']);
+  expect(await rules.listAllowedCallers(attemptRead)).toEqual(['rep']);
 });
 
 test('accepts one at every limit', async () => {

@@ -31,9 +31,9 @@ function createRecord(fields = {}) {
 const setRecord = (record) => (client) => client.set(`scriptErrors/${record.id}`, record);
 
 test('only the user that a record names creates it', async () => {
-  const create = (client) => setRecord(createRecord())(client);
+  const attemptCreate = (client) => setRecord(createRecord())(client);
 
-  expect(await rules.listAllowedCallers(create)).toEqual(['rep']);
+  expect(await rules.listAllowedCallers(attemptCreate)).toEqual(['rep']);
 });
 
 test('accepts a message at the limit', async () => {
@@ -56,9 +56,9 @@ test.each(['update', 'delete'])('nobody can %s a record', async (method) => {
   const path = `scriptErrors/${record.id}`;
   await rules.seed(path, record);
 
-  const change = (client) => client[method](path, { message: 'changed' });
+  const attemptChange = (client) => client[method](path, { message: 'changed' });
 
-  expect(await rules.listAllowedCallers(change)).toEqual([]);
+  expect(await rules.listAllowedCallers(attemptChange)).toEqual([]);
 });
 
 test('only the presentation’s owner lists its errors', async () => {

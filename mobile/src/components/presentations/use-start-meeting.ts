@@ -33,7 +33,10 @@ export function useStartMeeting(
   const fields = installed.personalFields;
   const prepared = allPrepared.filter(({ presentationId }) => presentationId === id);
 
-  const present = (slide: ManifestSlide | undefined, personalisation: Personalisation | null) => {
+  const openPresentMode = (
+    slide: ManifestSlide | undefined,
+    personalisation: Personalisation | null,
+  ) => {
     // A second tap can arrive before the screen has re-rendered.
     if (recorder.session.get()) return;
     if (listMissingFields(fields, personalisation).length > 0) {
@@ -46,7 +49,7 @@ export function useStartMeeting(
 
   return {
     start: (slideIndex) => {
-      if (prepared.length === 0) return present(slides[slideIndex], null);
+      if (prepared.length === 0) return openPresentMode(slides[slideIndex], null);
       setRequestedSlide(slides[slideIndex]);
       sheet.open();
     },
@@ -54,7 +57,7 @@ export function useStartMeeting(
       sheet,
       prepared,
       fields,
-      onPresent: (personalisation) => present(requestedSlide, personalisation),
+      onPresent: (personalisation) => openPresentMode(requestedSlide, personalisation),
       onCreate: () => openPersonalise({ id, slideId: requestedSlide?.id }),
     },
   };

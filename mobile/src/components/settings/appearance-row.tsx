@@ -1,8 +1,7 @@
-import { getUserMessage } from '@deckroam/domain';
 import { useState } from 'react';
 
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { IconTile } from '@/components/ui/icon-tile';
-import { Notice } from '@/components/ui/notice';
 import { RadioRow } from '@/components/ui/radio-row';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
@@ -41,9 +40,7 @@ export function AppearanceRow() {
             />
           ))}
         </RowGroup>
-        {saveAppearance.errorCode && (
-          <Notice tone="danger" message={getUserMessage(saveAppearance.errorCode)} />
-        )}
+        <ErrorNotice errorCode={saveAppearance.errorCode} />
       </Sheet>
     </>
   );

@@ -17,20 +17,21 @@ export async function withTimeout<Result>(
   { timeoutMs = REQUEST_TIMEOUT_MS, signal }: TimeoutOptions = {},
 ): Promise<Result> {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let cancel = () => {};
+  let rejectAsCancelled = () => {};
   const interruption = new Promise<never>((_, reject) => {
-    cancel = () => reject(new AppError('cancelled', `the signal of ${operationName} is aborted`));
+    rejectAsCancelled = () =>
+      reject(new AppError('cancelled', `the signal of ${operationName} is aborted`));
     timer = setTimeout(
       () => reject(new AppError('timeout', `${operationName} exceeded timeoutMs ${timeoutMs}`)),
       timeoutMs,
     );
   });
-  if (signal?.aborted) cancel();
-  signal?.addEventListener('abort', cancel);
+  if (signal?.aborted) rejectAsCancelled();
+  signal?.addEventListener('abort', rejectAsCancelled);
   try {
     return await Promise.race([operation, interruption]);
   } finally {
     clearTimeout(timer);
-    signal?.removeEventListener('abort', cancel);
+    signal?.removeEventListener('abort', rejectAsCancelled);
   }
 }
