@@ -4,9 +4,9 @@ import { useState } from 'react';
 
 import { navigateBack } from '@/components/navigation/navigate-back';
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
+import { ActionPanel } from '@/components/ui/action-panel';
 import { Button } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/chip';
-import { EmptyState } from '@/components/ui/empty-state';
 import { FieldError } from '@/components/ui/field-error';
 import { Notice } from '@/components/ui/notice';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
@@ -130,12 +130,14 @@ function TextBoxesEditor({ slide, index }: { slide: PageDraftSlide; index: numbe
             />
           </>
         ) : (
-          <EmptyState
+          <ActionPanel
+            tone="accent"
             icon="type"
             title="Make this slide theirs"
             message="Add text such as “Prepared for {Company}”, then drag it into place. Reps fill in the fields for each client."
-            action={{ label: 'Add text', icon: 'plus', onPress: addBox }}
-          />
+          >
+            <Button icon="plus" label="Add text" onPress={addBox} />
+          </ActionPanel>
         )}
       </ScreenScrollView>
     </StackScreen>

@@ -30,7 +30,7 @@ export function ScriptErrorRow({ group, content, thumbnail }: ScriptErrorRowProp
     <View style={styles.row}>
       <RowContent
         title={slideTitle}
-        subtitle={`${time} · Version ${presentationVersion}`}
+        subtitle={`${time} · v${presentationVersion}`}
         leading={<MediaThumbnail content={content} file={thumbnail} width={THUMBNAIL_WIDTH} />}
       >
         <Badge tone="warning" label={formatCount(group.sessionCount, 'meeting')} />

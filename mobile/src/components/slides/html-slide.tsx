@@ -85,7 +85,7 @@ function FailurePanel({ message, onRetry }: { message: string; onRetry: () => vo
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
       <View role="status" style={styles.panel}>
         <AppText style={styles.message}>{message}</AppText>
-        <Button label="Retry" onPress={onRetry} />
+        <Button variant="plain" label="Retry" onPress={onRetry} />
       </View>
     </View>
   );
@@ -104,7 +104,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     maxWidth: sizes.maxDialogWidth,
     gap: spacing.lg,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
     backgroundColor: presentColors.elevated,
   },
   message: { flexShrink: 1 },
