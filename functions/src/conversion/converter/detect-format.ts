@@ -79,6 +79,7 @@ function parseOleContainer(content: Buffer): CFB.CFB$Container {
   try {
     return CFB.parse(content);
   } catch (cause) {
-    throw new AppError('file-damaged', `invalid OLE container: ${String(cause)}`, { cause });
+    // Managers read this message, and `cause` is often a TypeError from inside the parser.
+    throw new AppError('file-damaged', 'the OLE container is truncated or corrupt', { cause });
   }
 }

@@ -103,6 +103,15 @@ test.each([
   await expect(convertContent(await createContent())).rejects.toMatchObject({ code });
 });
 
+test('rejects a truncated PPT with a message that names the damage', async () => {
+  const oleSignature = Buffer.from('d0cf11e0a1b11ae1', 'hex');
+
+  await expect(convertContent(oleSignature)).rejects.toMatchObject({
+    code: 'file-damaged',
+    message: 'the OLE container is truncated or corrupt',
+  });
+});
+
 test('rejects a page that cannot be loaded with file-damaged', async () => {
   const pdf = await createPdf(
     () => {},
