@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
   },
-  message: { flexGrow: 1, flexBasis: 0, paddingVertical: spacing.md },
+  message: { flexGrow: 1, flexBasis: 0, minWidth: 0, paddingVertical: spacing.md },
   fullLine: { flexBasis: '80%' },
 });
