@@ -20,6 +20,7 @@ test('the error boundary', async ({ page }) => {
   await signIn(page, 'manager@example.com');
   // Reports formats its figures with this method, so that screen throws in every render.
   await page.evaluate(() => {
+    // eslint-disable-next-line no-extend-native -- The app has no switch that causes an error.
     Number.prototype.toLocaleString = () => {
       throw new Error('injected error in Number.prototype.toLocaleString');
     };

@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page, test, type ViewportSize } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 
 import { saveScreenshot } from './fixtures';
 
