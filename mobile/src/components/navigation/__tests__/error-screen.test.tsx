@@ -1,4 +1,5 @@
-import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
 
 import { pressButton, renderApp, renderSignedIn } from '../../../../test-support/render-app';
 import { createRepScenario } from '../../../../test-support/rep-scenario';
@@ -32,6 +33,19 @@ test('returns to Presentations when the launch link opens a screen that always t
   await pressButton('Retry');
 
   expect(await screen.findByText('No presentations assigned yet')).toBeOnTheScreen();
+});
+
+test('resumes a meeting that a render error interrupted', async () => {
+  const { device, rep, publishToRep } = createRepScenario();
+  await renderSignedIn(device, rep, `/presentations/${publishToRep().id}`);
+  await pressButton('Present');
+  await screen.findByRole('slider', { name: 'Slides' });
+  act(() => router.push('/downloads'));
+
+  await pressButton('Retry');
+  await pressButton('Resume');
+
+  expect(await screen.findByRole('slider', { name: 'Slides' })).toBeOnTheScreen();
 });
 
 test('reads the stored account again after a storage error', async () => {
