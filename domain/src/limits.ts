@@ -45,6 +45,7 @@ export const LIMITS = {
   emailItemCount: 10,
   /** For one user, in one UTC day. */
   emailsPerDay: 500,
+  linkLifetimeDays: 365,
   activityEventCount: 100,
   viewerEventsPerBatch: 100,
   viewerBatchesPerRequest: 100,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { errorCodeSchema } from '../errors';
 import { countSchema, idSchema, timestampSchema } from '../fields';
+import { LIMITS } from '../limits';
 import { captureSchema } from './session';
 
 export const emailStatusSchema = z.enum([
@@ -49,7 +50,7 @@ export const emailSendSchema = z.object({
   sessionId: idSchema.nullable(),
   /** A random UUID. A link holds `id` too, so equal tokens of two sends cannot collide. */
   trackingToken: z.string(),
-  linkLifetimeDays: z.number().int().positive(),
+  linkLifetimeDays: z.number().int().positive().max(LIMITS.linkLifetimeDays),
   notifiesOnView: z.boolean(),
   /** By the phone's clock. */
   createdAt: timestampSchema,
