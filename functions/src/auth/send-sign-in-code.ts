@@ -3,6 +3,7 @@ import { randomInt } from 'node:crypto';
 import { canSignIn, SIGN_IN_CODE_LENGTH } from '@deckroam/domain';
 import * as logger from 'firebase-functions/logger';
 
+import { MailError } from '../email/mailer';
 import { createSignInEmail } from '../email/sign-in-email';
 import type { ServerContext } from '../server-context';
 import {
@@ -18,8 +19,8 @@ function generateCode(): string {
 }
 
 /**
- * Consumes the request, stores the hash of `code` and returns the address. Returns null for a
- * request that was already consumed, superseded or has expired.
+ * Stores the hash of `code` and returns the address. Returns null for a request that is absent,
+ * superseded or expired, or whose code another invocation has generated.
  */
 function storeCodeHash(
   context: ServerContext,
@@ -33,28 +34,47 @@ function storeCodeHash(
     const stateReference = getSignInStateReference(context, request.email);
     const storedCode = (await transaction.get(stateReference)).data()?.code;
 
-    transaction.delete(requestReference);
     if (storedCode?.requestId !== requestId || isCodeExpired(storedCode, context.getTime())) {
+      transaction.delete(requestReference);
       return null;
     }
+    if (storedCode.hash !== null) return null;
     const hash = hashSignInCode(context, requestId, code);
     transaction.update(stateReference, { code: { ...storedCode, hash } });
     return request.email;
   });
 }
 
-/** Generates the code of a request, and emails it if the address's user can sign in. */
+/** The plain code is not stored, so a retry generates another. It inherits `wrongGuessCount`. */
+function clearCodeHash(context: ServerContext, requestId: string, email: string): Promise<void> {
+  const stateReference = getSignInStateReference(context, email);
+  return context.firestore.runTransaction(async (transaction) => {
+    const storedCode = (await transaction.get(stateReference)).data()?.code;
+    if (storedCode?.requestId !== requestId) return;
+    transaction.update(stateReference, { code: { ...storedCode, hash: null } });
+  });
+}
+
+/**
+ * Generates the code of a request, and emails it if the address's user can sign in. Rejects after
+ * a temporary mail failure, so that the trigger is retried until the request expires.
+ */
 export async function sendSignInCode(context: ServerContext, requestId: string): Promise<void> {
   const code = generateCode();
   const email = await storeCodeHash(context, requestId, code);
   if (email === null) return;
 
   const user = await findUserByEmail(context.firestore, email);
-  if (!user || !canSignIn(user, context.getTime())) return;
-  try {
-    await context.mailer.send(createSignInEmail(email, code));
-  } catch (error) {
-    // The plain code is not stored, so a redelivery could not send it. The user requests another.
-    logger.error(`Sending a sign-in code to user ${user.id} failed`, error);
+  if (user && canSignIn(user, context.getTime())) {
+    try {
+      await context.mailer.send(createSignInEmail(email, code));
+    } catch (error) {
+      if (error instanceof MailError && error.failure === 'temporary') {
+        await clearCodeHash(context, requestId, email);
+        throw error;
+      }
+      logger.error(`Sending a sign-in code to user ${user.id} failed`, error);
+    }
   }
+  await getSignInRequests(context).doc(requestId).delete();
 }

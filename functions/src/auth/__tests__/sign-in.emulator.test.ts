@@ -6,6 +6,7 @@ import {
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { createEmail, createTestServer, matchFailure } from '../../../test-support/test-server';
+import { MailError } from '../../email/mailer';
 import { sendSignInCode } from '../send-sign-in-code';
 import { SIGN_IN_LIMITS } from '../sign-in-limits';
 import {
@@ -138,6 +139,46 @@ describe('a code', () => {
     await sendSignInCode(server.context, requestId);
 
     expect(server.mailer.sentEmails).toHaveLength(1);
+  });
+});
+
+describe('after a mail failure', () => {
+  /** Requests a code, and returns a function that runs its trigger. The first email fails. */
+  async function prepareFailure(failure) {
+    const error = new MailError(failure, null, new Error('the mail server failed'));
+    vi.spyOn(server.mailer, 'send').mockRejectedValueOnce(error);
+    await server.call(null, 'requestSignInCode', { email });
+    const [requestId] = await listRequestIds();
+    return () => sendSignInCode(server.context, requestId);
+  }
+
+  test('that is temporary, the retried trigger emails a working code', async () => {
+    const runTrigger = await prepareFailure('temporary');
+
+    await expect(runTrigger()).rejects.toThrow(MailError);
+    await runTrigger();
+
+    const code = server.mailer.sentEmails[0].subject.slice(0, 6);
+    expect(await getFailureCode(verifyCode(code))).toBeNull();
+  });
+
+  test('that is temporary, retries end when the request expires', async () => {
+    const runTrigger = await prepareFailure('temporary');
+    await expect(runTrigger()).rejects.toThrow(MailError);
+    server.clock.now += SIGN_IN_CODE_LIFETIME_MS;
+
+    await runTrigger();
+
+    expect(server.mailer.sentEmails).toEqual([]);
+    expect(await listRequestIds()).toEqual([]);
+  });
+
+  test.each(['bounced', 'refused', 'unknown'])('of kind %s, nothing is retried', async (kind) => {
+    const runTrigger = await prepareFailure(kind);
+
+    await runTrigger();
+
+    expect(await listRequestIds()).toEqual([]);
   });
 });
 
