@@ -4,7 +4,8 @@ import * as logger from 'firebase-functions/logger';
 import { type Authorisation, consumeAuthorisation, getCallbackUrl } from './authorisations';
 import { encryptCredentials } from './connection-records';
 import { replaceConnection } from './connections';
-import { fetchUsername, requestTokens, revokeToken } from './oauth-requests';
+import { fetchUsername, requestTokens } from './oauth-requests';
+import { revokeToken } from './revocations';
 import type { ServerContext } from '../../server-context';
 import { getRecord } from '../../store/records';
 import { SalesforceError } from '../salesforce-error';
@@ -50,7 +51,7 @@ async function exchangeCode(
   const { access_token: accessToken, refresh_token: refreshToken, scope } = tokens;
   const lacksApiScope = scope !== undefined && !/\b(api|full)\b/.test(scope);
   if (!refreshToken || lacksApiScope) {
-    await revokeToken(context, loginUrl, refreshToken ?? accessToken);
+    await revokeToken(context, { orgId, loginUrl }, refreshToken ?? accessToken);
     return 'missing-scope';
   }
 

@@ -41,6 +41,15 @@ const authorisationRecordSchema = z.object({
 });
 export type AuthorisationRecord = z.infer<typeof authorisationRecordSchema>;
 
+/** A discarded token that Salesforce has not yet revoked. */
+const revocationRecordSchema = z.object({
+  orgId: idSchema,
+  loginUrl: z.string(),
+  encryptedToken: z.string(),
+  failedAt: timestampSchema,
+});
+export type RevocationRecord = z.infer<typeof revocationRecordSchema>;
+
 /** Server-only. A document's id is its `orgId`. */
 export function getConnections({ firestore }: ServerContext) {
   return firestore
@@ -53,6 +62,13 @@ export function getAuthorisations({ firestore }: ServerContext) {
   return firestore
     .collection('crmAuthorisations')
     .withConverter(createConverter((data) => authorisationRecordSchema.parse(data)));
+}
+
+/** Server-only. */
+export function getRevocations({ firestore }: ServerContext) {
+  return firestore
+    .collection('crmRevocations')
+    .withConverter(createConverter((data) => revocationRecordSchema.parse(data)));
 }
 
 export function encryptCredentials(

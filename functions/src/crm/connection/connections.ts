@@ -7,7 +7,7 @@ import {
   getAuthorisations,
   getConnections,
 } from './connection-records';
-import { revokeToken } from './oauth-requests';
+import { revokeToken } from './revocations';
 import { recordAuditEvent } from '../../audit/record-audit-event';
 import { assertAdministrator } from '../../auth/authorisation';
 import type { ServerContext } from '../../server-context';
@@ -61,7 +61,7 @@ export async function replaceConnection(
   const previousToken = decryptCredentials(context, previous)?.refreshToken;
   const currentToken = connection && decryptCredentials(context, connection)?.refreshToken;
   if (previousToken && previousToken !== currentToken) {
-    await revokeToken(context, previous.loginUrl, previousToken);
+    await revokeToken(context, previous, previousToken);
   }
 }
 

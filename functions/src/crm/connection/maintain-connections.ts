@@ -3,6 +3,7 @@ import * as logger from 'firebase-functions/logger';
 import pLimit from 'p-limit';
 
 import { getAuthorisations, getConnections } from './connection-records';
+import { retryRevocations } from './revocations';
 import { refreshSalesforceSession } from './sessions';
 import type { ServerContext } from '../../server-context';
 
@@ -35,8 +36,9 @@ async function deleteExpiredAuthorisations(context: ServerContext): Promise<void
   });
 }
 
-/** Keeps idle refresh tokens valid, and deletes the secrets of abandoned OAuth flows. */
+/** Keeps idle refresh tokens valid, deletes abandoned OAuth flows and retries failed revocations. */
 export async function maintainCrmConnections(context: ServerContext): Promise<void> {
   await refreshIdleConnections(context);
   await deleteExpiredAuthorisations(context);
+  await retryRevocations(context);
 }

@@ -1,4 +1,3 @@
-import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
 import type { ServerContext } from '../../server-context';
@@ -72,17 +71,15 @@ export async function fetchUsername(
   return userInfoSchema.safeParse(response?.body).data?.preferred_username ?? null;
 }
 
-/** Only logs a failure: the caller discards the token, and an outage must not prevent that. */
-export async function revokeToken(
+/** Returns false when the request should be repeated. Status 400 means that `token` is invalid. */
+export async function requestRevocation(
   context: ServerContext,
   loginUrl: string,
   token: string,
-): Promise<void> {
+): Promise<boolean> {
   const response = await fetchSalesforce(context, `${loginUrl}/services/oauth2/revoke`, {
     method: 'POST',
     body: new URLSearchParams({ token }),
   }).catch(() => null);
-  if (response?.status !== 200) {
-    logger.warn(`token revocation at ${loginUrl} failed with status ${response?.status ?? 'none'}`);
-  }
+  return response?.status === 200 || response?.status === 400;
 }

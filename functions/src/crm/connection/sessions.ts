@@ -9,7 +9,8 @@ import {
   encryptCredentials,
   getConnections,
 } from './connection-records';
-import { requestTokens, revokeToken, type TokenResponse } from './oauth-requests';
+import { requestTokens, type TokenResponse } from './oauth-requests';
+import { revokeToken } from './revocations';
 import type { ServerContext } from '../../server-context';
 import { getCollection } from '../../store/records';
 import { SalesforceError } from '../salesforce-error';
@@ -110,7 +111,9 @@ async function exchangeRefreshToken(
       refreshToken: tokens.refresh_token ?? refreshToken,
     }),
   });
-  if (!isStored && tokens.refresh_token) await revokeToken(context, loginUrl, tokens.refresh_token);
+  if (!isStored && tokens.refresh_token) {
+    await revokeToken(context, { orgId, loginUrl }, tokens.refresh_token);
+  }
 }
 
 /**
