@@ -14,7 +14,7 @@ export default defineConfig({
             '{domain,player,functions,dev,scripts}/**/*.test.ts',
             'mobile/src/lib/**/*.test.ts',
           ],
-          exclude: ['**/node_modules/**', '**/*.{emulator,s3,webkit}.test.ts'],
+          exclude: ['**/node_modules/**', '**/*.{emulator,install,s3,webkit}.test.ts'],
           testTimeout: 60_000,
         },
       },
@@ -23,8 +23,18 @@ export default defineConfig({
         test: {
           name: 'emulator',
           include: ['{functions,dev}/**/*.emulator.test.ts'],
+          setupFiles: ['functions/test-support/check-indexes.ts'],
           testTimeout: 60_000,
           hookTimeout: 60_000,
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'install',
+          include: ['functions/**/*.install.test.ts'],
+          testTimeout: 60_000,
+          hookTimeout: 600_000,
         },
       },
       {

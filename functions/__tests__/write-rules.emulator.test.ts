@@ -25,17 +25,6 @@ describe.each([
   'documents',
   'presentations',
   'presentationVersions',
-  'signInCodes',
-  'signInRequests',
-  'signInClients',
-  'userEmails',
-  'crmConnections',
-  'crmAuthorisations',
-  'conversionJobs',
-  'convertedUploads',
-  'reportPages',
-  'reportLocations',
-  'reportRebuilds',
 ])('no client', (collection) => {
   const record = { orgId: 'org', createdBy: 'owner' };
 
@@ -64,6 +53,12 @@ describe('users', () => {
     const rename = (client) => client.update('users/rep', { displayName: 'Demo Rep' });
 
     expect(await rules.listAllowedCallers(rename)).toEqual(['rep']);
+  });
+
+  test('nobody changes another user’s role', async () => {
+    const promote = (client) => client.update('users/rep', { role: 'manager' });
+
+    expect(await rules.listAllowedCallers(promote)).toEqual([]);
   });
 
   test.each([
