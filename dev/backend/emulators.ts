@@ -1,13 +1,15 @@
 import { existsSync } from 'node:fs';
-import { symlink, writeFile } from 'node:fs/promises';
+import { readFile, symlink, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { bundleFunctions } from '@deckroam/functions/scripts/bundle-functions';
 
 import { getRepositoryPath } from '../paths';
 import { HOST, type Ports, PROJECT_ID } from '../ports';
-import { createTemporaryDirectory } from '../process/command';
+import { CommandError, createTemporaryDirectory } from '../process/command';
 import { type Program, runProgram, startProgram } from '../process/subprocess';
+import { waitUntil } from '../wait-until';
+import { warmUpFunctions } from './warm-up';
 
 interface EmulatorOptions {
   ports: Ports;
@@ -52,7 +54,18 @@ async function createProjectDirectory(ports: Ports): Promise<string> {
   return directory;
 }
 
-/** Spawns the Auth, Firestore and Functions emulators. They are not yet ready on return. */
+/** Ignores the first `logOffset` characters, which an earlier start wrote. */
+async function waitUntilEmulatorsReady(logPath: string, logOffset: number): Promise<void> {
+  const log = await waitUntil(`the emulators are ready (see ${logPath})`, async () => {
+    const text = (await readFile(logPath, 'utf8')).slice(logOffset);
+    return text.includes('All emulators ready') && text;
+  });
+  if (log.includes('Failed to load function definition')) {
+    throw new CommandError(`The functions did not load. See ${logPath}.`);
+  }
+}
+
+/** Starts the Auth, Firestore and Functions emulators, and waits until they are ready. */
 export async function startEmulators(options: EmulatorOptions) {
   const { ports, exportDirectory, logPath, functionsEnv } = options;
   const projectDirectory = await createProjectDirectory(ports);
@@ -80,15 +93,32 @@ export async function startEmulators(options: EmulatorOptions) {
     };
   }
 
+  /** Returns the function that stops the emulators. */
+  async function launchEmulators(): Promise<() => Promise<void>> {
+    const logOffset = (await readFile(logPath, 'utf8')).length;
+    const args = ['emulators:start', '--only', 'auth,firestore,functions'];
+    if (existsSync(exportDirectory)) args.push('--import', exportDirectory);
+    const stopProgram = startProgram(createFirebaseProgram(args));
+    await waitUntilEmulatorsReady(logPath, logOffset);
+    await warmUpFunctions(ports);
+    return stopProgram;
+  }
+
+  const exportData = () =>
+    runProgram(createFirebaseProgram(['emulators:export', exportDirectory, '--force']));
   const hasImportedData = existsSync(exportDirectory);
-  const importArgs = hasImportedData ? ['--import', exportDirectory] : [];
-  startProgram(
-    createFirebaseProgram(['emulators:start', '--only', 'auth,firestore,functions', ...importArgs]),
-  );
+  let stopEmulators = await launchEmulators();
 
   return {
     hasImportedData,
-    exportData: () =>
-      runProgram(createFirebaseProgram(['emulators:export', exportDirectory, '--force'])),
+    exportData,
+
+    /** Keeps the data, except for writes that commit between the export and the stop. */
+    async restartEmulators(onStopped: () => Promise<void>): Promise<void> {
+      await exportData();
+      await stopEmulators();
+      await onStopped();
+      stopEmulators = await launchEmulators();
+    },
   };
 }

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { sweepConversionJobs } from '@deckroam/functions/conversion/sweep-conversion-jobs';
@@ -9,19 +8,17 @@ import { sweepEmailDeliveries } from '@deckroam/functions/email/delivery/sweep-e
 import { collectMedia } from '@deckroam/functions/media/collection/collect-media';
 import type { ServerContext } from '@deckroam/functions/server-context';
 
+import { connectToBackend } from './connect-to-backend';
+import { startEmulators } from './emulators';
 import { startMailServer } from '../mail/mail-server';
 import { startMediaServer } from '../media/media-server';
 import { getPorts } from '../ports';
-import { CommandError, registerCleanup } from '../process/command';
+import { MEDIA_URL_SECRET } from './local-services';
+import { runWithoutTriggers } from './triggers';
+import { registerCleanup } from '../process/command';
 import { assertPortsFree } from '../process/port-availability';
 import { findPrerequisite } from '../process/prerequisites';
 import { startSalesforceServer } from '../salesforce/salesforce-server';
-import { waitUntil } from '../wait-until';
-import { connectToBackend } from './connect-to-backend';
-import { startEmulators } from './emulators';
-import { MEDIA_URL_SECRET } from './local-services';
-import { runWithoutTriggers } from './triggers';
-import { warmUpFunctions } from './warm-up';
 
 /** The Functions emulator does not run scheduled functions, so a timer calls their handlers. */
 const SCHEDULED_HANDLERS = [
@@ -54,16 +51,6 @@ function startScheduler(context: ServerContext): void {
   }
 }
 
-async function waitUntilEmulatorsReady(logPath: string): Promise<void> {
-  const log = await waitUntil(`the emulators are ready (see ${logPath})`, async () => {
-    const text = await readFile(logPath, 'utf8');
-    return text.includes('All emulators ready') && text;
-  });
-  if (log.includes('Failed to load function definition')) {
-    throw new CommandError(`The functions did not load. See ${logPath}.`);
-  }
-}
-
 /**
  * Starts the emulators, and the mail, media and Salesforce servers. Call it inside `runCommand`, after
  * `assertBackendCanStart`. They stop when the command ends.
@@ -89,8 +76,6 @@ export async function startBackend({ basePort, dataDirectory, logPath }: Backend
     logPath,
     functionsEnv: { DECKROAM_BASE_PORT: String(basePort), DECKROAM_MEDIA_DIRECTORY: directory },
   });
-  await waitUntilEmulatorsReady(logPath);
-  await warmUpFunctions(ports);
 
   const context = await connectToBackend(ports);
   startScheduler(context);

@@ -64,9 +64,19 @@ export async function runProgram(program: Program): Promise<void> {
   if (exitCode !== 0) throw createExitError(program, exitCode);
 }
 
-/** Starts a program that runs until the command ends. An earlier exit fails the command. */
-export function startProgram(program: Program): void {
-  void spawnProgram(program).then(({ exitCode }) =>
-    failCommand(createExitError(program, exitCode)),
-  );
+/**
+ * Starts a program that runs until the command ends or the returned function stops it. An earlier
+ * exit fails the command.
+ */
+export function startProgram(program: Program): () => Promise<void> {
+  const subprocess = spawnProgram(program);
+  let isStopRequested = false;
+  void subprocess.then(({ exitCode }) => {
+    if (!isStopRequested) failCommand(createExitError(program, exitCode));
+  });
+  return async () => {
+    isStopRequested = true;
+    subprocess.kill();
+    await subprocess;
+  };
 }
