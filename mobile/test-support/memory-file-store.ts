@@ -26,7 +26,8 @@ export function createMemoryFileStore(device: FakeDevice): FileStore {
   }
 
   function listPaths(directory: string): string[] {
-    return [...files.keys()].filter((path) => path.startsWith(`${directory}/`));
+    const prefix = `${directory}/`;
+    return [...files.keys()].filter((path) => path.startsWith(prefix));
   }
 
   function runTransfer(name: string, signal: AbortSignal, transfer: () => void): Promise<void> {
