@@ -96,16 +96,16 @@ describe.each(collections)('%s', (collection) => {
   });
 
   test('takes no record of arbitrary fields', async () => {
-    const create = (client, name) =>
+    const attemptCreate = (client, name) =>
       client.set(`${collection}/${name}_new`, { ...RECORD, createdBy: name, userId: name });
 
-    expect(await rules.listAllowedCallers(create)).toEqual([]);
+    expect(await rules.listAllowedCallers(attemptCreate)).toEqual([]);
   });
 
   test('takes no update of arbitrary fields', async () => {
-    const update = (client) => client.update(path, { role: 'admin' });
+    const attemptUpdate = (client) => client.update(path, { role: 'admin' });
 
-    expect(await rules.listAllowedCallers(update)).toEqual([]);
+    expect(await rules.listAllowedCallers(attemptUpdate)).toEqual([]);
   });
 
   test('loses no record to a client, except a draft to its owner', async () => {

@@ -52,15 +52,19 @@ async function seedRecord(collection, fields = {}) {
 }
 
 test('active members of the organisation create their own sends', async () => {
-  const create = (client, name) => saveSend(client, createSend(name));
+  const attemptCreate = (client, name) => saveSend(client, createSend(name));
 
-  expect(await rules.listAllowedCallers(create)).toEqual(['rep', 'teamlessRep', ...MANAGERS]);
+  expect(await rules.listAllowedCallers(attemptCreate)).toEqual([
+    'rep',
+    'teamlessRep',
+    ...MANAGERS,
+  ]);
 });
 
 test('nobody creates a send for another user', async () => {
-  const create = (client) => saveSend(client, createSend('rep'));
+  const attemptCreate = (client) => saveSend(client, createSend('rep'));
 
-  expect(await rules.listAllowedCallers(create)).toEqual(['rep']);
+  expect(await rules.listAllowedCallers(attemptCreate)).toEqual(['rep']);
 });
 
 test.each([
@@ -128,15 +132,15 @@ test.each([
 ])('nobody can %s a record of %s', async (method, collection) => {
   const { path } = await seedRecord(collection);
 
-  const write = (client) => client[method](path, { status: 'opened', opens: 1 });
+  const attemptWrite = (client) => client[method](path, { status: 'opened', opens: 1 });
 
-  expect(await rules.listAllowedCallers(write)).toEqual([]);
+  expect(await rules.listAllowedCallers(attemptWrite)).toEqual([]);
 });
 
 test('nobody creates an activity', async () => {
   const record = createSend('rep');
 
-  const create = (client) => client.set(`emailActivities/${record.id}`, record);
+  const attemptCreate = (client) => client.set(`emailActivities/${record.id}`, record);
 
-  expect(await rules.listAllowedCallers(create)).toEqual([]);
+  expect(await rules.listAllowedCallers(attemptCreate)).toEqual([]);
 });

@@ -29,9 +29,9 @@ describe.each([
   const record = { orgId: 'org', createdBy: 'owner' };
 
   test(`creates in ${collection}`, async () => {
-    const create = (client, name) => client.set(`${collection}/${createId(name)}`, record);
+    const attemptCreate = (client, name) => client.set(`${collection}/${createId(name)}`, record);
 
-    expect(await rules.listAllowedCallers(create)).toEqual([]);
+    expect(await rules.listAllowedCallers(attemptCreate)).toEqual([]);
   });
 
   test.each(['update', 'delete'])(`can %s in ${collection}`, async (method) => {
@@ -44,15 +44,16 @@ describe.each([
 
 describe('users', () => {
   test('active users change their own displayName', async () => {
-    const rename = (client, name) => client.update(`users/${name}`, { displayName: 'Renamed' });
+    const attemptRename = (client, name) =>
+      client.update(`users/${name}`, { displayName: 'Renamed' });
 
-    expect(await rules.listAllowedCallers(rename)).toEqual([...MEMBERS, 'outsider']);
+    expect(await rules.listAllowedCallers(attemptRename)).toEqual([...MEMBERS, 'outsider']);
   });
 
   test('nobody changes another user’s displayName', async () => {
-    const rename = (client) => client.update('users/rep', { displayName: 'Demo Rep' });
+    const attemptRename = (client) => client.update('users/rep', { displayName: 'Demo Rep' });
 
-    expect(await rules.listAllowedCallers(rename)).toEqual(['rep']);
+    expect(await rules.listAllowedCallers(attemptRename)).toEqual(['rep']);
   });
 
   test('nobody changes another user’s role', async () => {
@@ -72,9 +73,9 @@ describe('users', () => {
     { displayName: ' ' },
     { displayName: 1 },
   ])('an administrator cannot give their own record %j', async (change) => {
-    const update = (client) => client.update('users/admin', change);
+    const attemptUpdate = (client) => client.update('users/admin', change);
 
-    expect(await rules.isAllowed('admin', update)).toBe(false);
+    expect(await rules.isAllowed('admin', attemptUpdate)).toBe(false);
   });
 });
 
@@ -88,9 +89,10 @@ test.each([{ role: 'admin' }, { teamIds: ['other'] }])(
 );
 
 test('nobody writes an audit event', async () => {
-  const write = (client, name) => client.set('auditEvents/a', { orgId: 'org', actorId: name });
+  const attemptWrite = (client, name) =>
+    client.set('auditEvents/a', { orgId: 'org', actorId: name });
 
-  expect(await rules.listAllowedCallers(write)).toEqual([]);
+  expect(await rules.listAllowedCallers(attemptWrite)).toEqual([]);
 });
 
 describe('documents', () => {
@@ -140,24 +142,24 @@ describe('presentationDrafts', () => {
   const saveDraft = (client, draft) => client.set(`presentationDrafts/${draft.id}`, draft);
 
   test('managers create drafts with their own prefix', async () => {
-    const create = (client, name) => saveDraft(client, createDraft(name));
+    const attemptCreate = (client, name) => saveDraft(client, createDraft(name));
 
-    expect(await rules.listAllowedCallers(create)).toEqual(MANAGERS);
+    expect(await rules.listAllowedCallers(attemptCreate)).toEqual(MANAGERS);
   });
 
   test('nobody takes an id with another user’s prefix', async () => {
-    const create = (client, name) => saveDraft(client, createDraft(name, createId('owner')));
+    const attemptCreate = (client, name) => saveDraft(client, createDraft(name, createId('owner')));
 
-    expect(await rules.listAllowedCallers(create)).toEqual(['owner']);
+    expect(await rules.listAllowedCallers(attemptCreate)).toEqual(['owner']);
   });
 
   test('only a presentation’s owner drafts it, whatever its prefix', async () => {
     const id = createId('owner');
     await rules.seed(`presentations/${id}`, { orgId: 'org', createdBy: 'admin' });
 
-    const create = (client, name) => saveDraft(client, createDraft(name, id));
+    const attemptCreate = (client, name) => saveDraft(client, createDraft(name, id));
 
-    expect(await rules.listAllowedCallers(create)).toEqual(['admin']);
+    expect(await rules.listAllowedCallers(attemptCreate)).toEqual(['admin']);
   });
 
   test.each([
@@ -176,9 +178,9 @@ describe('presentationDrafts', () => {
   });
 
   test('deleting an absent draft succeeds for its owner', async () => {
-    const remove = (client) => client.delete('presentationDrafts/owner_absent');
+    const attemptDelete = (client) => client.delete('presentationDrafts/owner_absent');
 
-    expect(await rules.listAllowedCallers(remove)).toEqual(['owner']);
+    expect(await rules.listAllowedCallers(attemptDelete)).toEqual(['owner']);
   });
 
   test('accepts a draft at every limit', async () => {
@@ -206,9 +208,9 @@ describe('presentationDrafts', () => {
     const draft = createDraft('owner');
     await saveDraft(rules.clients.owner, draft);
 
-    const update = (client) => saveDraft(client, { ...draft, [field]: value });
+    const attemptUpdate = (client) => saveDraft(client, { ...draft, [field]: value });
 
-    expect(await rules.isAllowed('owner', update)).toBe(false);
+    expect(await rules.isAllowed('owner', attemptUpdate)).toBe(false);
   });
 });
 
@@ -249,18 +251,18 @@ describe('sessions', () => {
     rules.isAllowed('rep', (client) => saveSession(client, createSession('rep', fields)));
 
   test('members create their own, whatever the presentation’s assignment', async () => {
-    const create = (client, name) => saveSession(client, createSession(name));
+    const attemptCreate = (client, name) => saveSession(client, createSession(name));
 
-    expect(await rules.listAllowedCallers(create)).toEqual(MEMBERS);
+    expect(await rules.listAllowedCallers(attemptCreate)).toEqual(MEMBERS);
   });
 
   test.each(['set', 'delete'])('nobody can %s an existing one', async (method) => {
     const session = createSession('rep');
     await saveSession(rules.clients.rep, session);
 
-    const write = (client) => client[method](`sessions/${session.id}`, session);
+    const attemptWrite = (client) => client[method](`sessions/${session.id}`, session);
 
-    expect(await rules.listAllowedCallers(write)).toEqual([]);
+    expect(await rules.listAllowedCallers(attemptWrite)).toEqual([]);
   });
 
   test('accepts one at every limit, in characters outside the BMP', async () => {
