@@ -54,7 +54,7 @@ function EditorLoader({ presentationId }: { presentationId: string }) {
 
   const skeleton = <RowsSkeleton label="Loading slides" leadingWidth={THUMBNAIL_WIDTH} />;
   return (
-    <StackScreen title="Edit" subtitle={presentation?.title} onBack={navigateBack}>
+    <StackScreen title="Edit presentation" subtitle={presentation?.title} onBack={navigateBack}>
       <ScreenScrollView>
         {error ? (
           <ErrorState

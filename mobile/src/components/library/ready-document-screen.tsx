@@ -1,13 +1,9 @@
-import {
-  canManageContent,
-  getErrorCode,
-  getUserMessage,
-  listManifestPages,
-} from '@deckroam/domain';
+import { canManageContent, listManifestPages } from '@deckroam/domain';
 import { useState } from 'react';
 
 import { createShareAction } from '@/components/chat/share-action';
 import { DownloadNotice } from '@/components/content/download-notice';
+import { ManifestErrorNotice } from '@/components/content/manifest-error-notice';
 import { navigateBack } from '@/components/navigation/navigate-back';
 import { ReplacementPanel } from '@/components/replace/replacement-panel';
 import { DocumentUpdateNotice } from '@/components/replace/update-notices';
@@ -16,7 +12,6 @@ import { ActionSheet } from '@/components/ui/action-sheet';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { Badge } from '@/components/ui/badge';
 import { Button, type ButtonProps } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
 import { ScreenList } from '@/components/ui/screen-list';
 import { SectionHeader } from '@/components/ui/section-header';
 import { StackScreen } from '@/components/ui/stack-screen';
@@ -24,7 +19,7 @@ import { Thumbnail } from '@/components/ui/thumbnail';
 import { useLayoutMetrics } from '@/hooks/use-layout-metrics';
 import { useReadableContent } from '@/hooks/use-library';
 import { useManifest, useMediaUri } from '@/hooks/use-media';
-import { useIsConnected, useUser } from '@/hooks/use-workspace';
+import { useUser } from '@/hooks/use-workspace';
 import { getDocumentContent } from '@/lib/content/content-item';
 import { formatFileSize, formatCount } from '@/lib/format';
 import type { ReadyState } from '@/lib/library/library-item';
@@ -43,7 +38,6 @@ import { useMakePresentation } from './use-make-presentation';
 /** A document that has content, whatever the status of a later upload. */
 export function ReadyDocumentScreen({ document, replacement }: ReadyState) {
   const canManage = canManageContent(useUser());
-  const isConnected = useIsConnected();
   const { columnCount } = useLayoutMetrics();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const menuProps = { isVisible: isMenuVisible, onClose: () => setIsMenuVisible(false) };
@@ -92,15 +86,6 @@ export function ReadyDocumentScreen({ document, replacement }: ReadyState) {
       <SectionHeader title="Pages" />
     </>
   );
-  const pagesError = isConnected ? (
-    <Notice
-      tone="danger"
-      message={getUserMessage(getErrorCode(manifest.error))}
-      action={{ label: 'Retry', onPress: () => void manifest.refetch() }}
-    />
-  ) : (
-    <Notice icon="wifi-off" message="You’re offline. The pages appear when you reconnect." />
-  );
 
   return (
     <StackScreen
@@ -121,7 +106,7 @@ export function ReadyDocumentScreen({ document, replacement }: ReadyState) {
           />
         )}
         header={header}
-        empty={pagesError}
+        empty={<ManifestErrorNotice manifest={manifest} pluralNoun="pages" />}
       />
       {makePresentation.dialog}
       {canManage ? (

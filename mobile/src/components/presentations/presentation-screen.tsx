@@ -1,11 +1,11 @@
-import { getErrorCode, type ManifestSlide } from '@deckroam/domain';
+import type { ManifestSlide } from '@deckroam/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
+import { ManifestErrorNotice } from '@/components/content/manifest-error-notice';
 import { navigateBack } from '@/components/navigation/navigate-back';
 import { MeetingChoiceSheet } from '@/components/personalise/meeting-choice-sheet';
 import type { ButtonProps } from '@/components/ui/button';
-import { ErrorState } from '@/components/ui/error-state';
 import { ScreenList } from '@/components/ui/screen-list';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { sizes } from '@/constants/theme';
@@ -93,11 +93,7 @@ function PresentationDetail({ presentation }: { presentation: PresentationSummar
         )}
         empty={
           manifest.error ? (
-            <ErrorState
-              title="The slides can’t be shown"
-              errorCode={getErrorCode(manifest.error)}
-              onRetry={manifest.refetch}
-            />
+            <ManifestErrorNotice manifest={manifest} pluralNoun="slides" />
           ) : (
             <CardGridSkeleton columnCount={columnCount} />
           )

@@ -14,7 +14,7 @@ export function SlidesError({
   exitAction: Action;
 }) {
   return (
-    <StackScreen primaryAction={exitAction}>
+    <StackScreen primaryAction={{ ...exitAction, variant: 'secondary' }}>
       <ScreenScrollView>
         <ErrorState
           title="The slides can’t be opened"
