@@ -6,7 +6,7 @@ import type { Page } from '@playwright/test';
 
 import { getButton, restartApp, setDeviceState, signIn } from '../support/app-driver';
 import { failNextCall } from '../support/callable-routes';
-import { captureScreen } from '../support/capture-screen';
+import { captureScreen, keepToastsVisible } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 
 /** Waits for the first thumbnails, and allows time for the rest. */
@@ -31,6 +31,9 @@ test('making and assigning a presentation', async ({ page, server, organisation 
   await getButton(page, 'Add slides').click();
   await waitForThumbnails(page);
   await captureScreen(page, 'editor-documents');
+  await page.getByLabel('Search documents').fill('turbines');
+  await captureScreen(page, 'editor-documents-no-matches');
+  await page.getByLabel('Search documents').clear();
   await getButton(page, new RegExp(`^${COMMERCIAL_SOLAR.title}`)).click();
   await page.getByRole('checkbox', { name: 'Page 1,' }).click();
   await page.getByRole('checkbox', { name: 'Page 4,' }).click();
@@ -43,9 +46,6 @@ test('making and assigning a presentation', async ({ page, server, organisation 
 
   await getButton(page, /^2\. /).click();
   await captureScreen(page, 'editor-slide-tools');
-  await getButton(page, 'Remove slide').click();
-  await captureScreen(page, 'editor-undo');
-  await getButton(page, 'Undo').click();
   await getButton(page, 'More options').click();
   await getButton(page, 'Discard draft').click();
   await expect(getButton(page, 'Keep editing')).toBeVisible();
@@ -118,6 +118,10 @@ test('slides whose document was deleted', async ({ page, server, organisation })
   await restartApp(page, `/presentations/${id}/edit`);
   await waitForThumbnails(page);
   await captureScreen(page, 'editor-missing-slides');
+  await keepToastsVisible(page);
+  await getButton(page, /^2\. /).click();
+  await getButton(page, 'Remove slide').click();
+  await captureScreen(page, 'editor-undo');
   await getButton(page, 'Add slides').click();
   await captureScreen(page, 'editor-no-documents');
 });

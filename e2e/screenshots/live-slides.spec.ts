@@ -3,20 +3,9 @@ import { BATTERY_STORAGE } from '@deckroam/dev/seed/decks/battery-storage';
 
 import { getButton } from '../support/app-driver';
 import { expect, saveScreenshot, test } from '../support/fixtures';
-import { getLivePage, publishLiveSlides } from '../support/live-slide-driver';
+import { getLivePage, LONG_QUESTION, publishLiveSlides } from '../support/live-slide-driver';
 import { createEmailItem, DESKTOP, getCurrentSlide, shareItems } from '../support/viewer-driver';
 
-const LONG_QUESTION = {
-  kind: 'choice',
-  prompt:
-    'Which of these would make the greatest difference to the way that your sites buy and use energy next year?',
-  answerName: 'Priority',
-  options: Array.from(
-    { length: 8 },
-    (_, index) =>
-      `Option ${index + 1}: a fixed price for every site, reviewed with you each quarter`,
-  ),
-};
 const QUESTIONS = [...BATTERY_STORAGE.questions, LONG_QUESTION];
 
 const CAPTURES = Object.entries({

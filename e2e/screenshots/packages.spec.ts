@@ -22,6 +22,8 @@ test('uploading an HTML5 package', async ({ page, organisation }) => {
   await captureScreen(page, 'package-report');
 
   await getButton(page, 'Show 2 more').click();
-  await getButton(page, 'Show fewer').scrollIntoViewIfNeeded();
+  await getButton(page, 'Show fewer').evaluate((button) =>
+    button.scrollIntoView({ block: 'center' }),
+  );
   await captureScreen(page, 'package-report-expanded');
 });

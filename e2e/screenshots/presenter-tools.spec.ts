@@ -27,4 +27,6 @@ test('presenter tools', async ({ page }) => {
   await showTools(page);
   await getButton(page, 'End').click();
   await captureScreen(page, 'closing');
+  await page.setViewportSize({ width: 390, height: 844 });
+  await captureScreen(page, 'closing-portrait');
 });

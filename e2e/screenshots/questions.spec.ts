@@ -8,8 +8,10 @@ import { BATTERY_STORAGE } from '@deckroam/dev/seed/decks/battery-storage';
 import { COMMERCIAL_SOLAR } from '@deckroam/dev/seed/decks/commercial-solar';
 
 import { getButton, restartApp, signIn, swipeSlide } from '../support/app-driver';
-import { captureScreen } from '../support/capture-screen';
+import { captureAfterText, captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
+import { LONG_QUESTION } from '../support/live-slide-driver';
+import { createSampleDeck } from '../support/sample-deck';
 import { createZipFile } from '../support/upload-driver';
 
 test('placing text and adding a question', async ({ page, server, organisation }) => {
@@ -28,7 +30,7 @@ test('placing text and adding a question', async ({ page, server, organisation }
   const initialPosition = await position.innerText();
   await page.getByTestId('text-box').hover();
   await page.mouse.down();
-  await page.mouse.move(150, 170, { steps: 10 });
+  await page.mouse.move(230, 310, { steps: 10 });
   await page.mouse.up();
   await expect(position).not.toHaveText(initialPosition);
   await captureScreen(page, 'editor-text');
@@ -90,6 +92,31 @@ test('answering questions', async ({ page, server, organisation }) => {
   await captureScreen(page, 'question-rating');
   await getButton(page, 'Next').click();
   await captureScreen(page, 'question-text');
+});
+
+test('a currency question and a long question', async ({ page, server, organisation }) => {
+  const prompt = 'What is your budget?';
+  await publishDeck(server, organisation.manager, {
+    deck: {
+      ...createSampleDeck({ title: 'Needs review', pageCount: 1 }),
+      questions: [
+        { kind: 'number', prompt, answerName: 'Budget', unit: '£', minimum: 0, maximum: null },
+        LONG_QUESTION,
+      ],
+    },
+    teamIds: [organisation.team.id],
+  });
+  await signIn(page, organisation.rep.email);
+  await getButton(page, /Ready offline$/).click();
+  await getButton(page, `Start at slide 2: ${prompt}`).click();
+  await getButton(page, 'Hide tools').click();
+
+  await page.getByRole('textbox', { name: prompt }).fill('5000');
+  await captureAfterText(page, 'Saved as £5,000', 'question-currency');
+  await getButton(page, 'Next').click();
+  await captureScreen(page, 'question-long');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await captureScreen(page, 'question-long-landscape');
 });
 
 test('setting the page, entry file and key of an HTML5 slide', async ({

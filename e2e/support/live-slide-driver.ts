@@ -7,6 +7,18 @@ import type { Page } from '@playwright/test';
 import type { TestOrganisation } from './test-organisation';
 import { getCurrentSlide } from './viewer-driver';
 
+export const LONG_QUESTION: Question = {
+  kind: 'choice',
+  prompt:
+    'Which of these would make the greatest difference to the way that your sites buy and use energy next year?',
+  answerName: 'Priority',
+  options: Array.from(
+    { length: 8 },
+    (_, index) =>
+      `Option ${index + 1}: a fixed price for every site, reviewed with you each quarter`,
+  ),
+};
+
 /** Publishes "Savings review" to the team: the seed's calculator, then a slide for each question. */
 export async function publishLiveSlides(
   server: ServerContext,
