@@ -25,6 +25,9 @@ test('personalise', async ({ page, organisation }) => {
   await page.getByLabel('Client name').fill('Sample Buyer');
   await getButton(page, 'Save for later').click();
   await captureScreen(page, 'personalise-prepared');
+  await getButton(page, 'Delete Sample Buyer').click();
+  await captureScreen(page, 'personalise-delete');
+  await getButton(page, 'Cancel').click();
   await getButton(page, 'Present').click();
   await captureScreen(page, 'personalise-confirm');
   await page
