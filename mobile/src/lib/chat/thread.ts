@@ -7,7 +7,7 @@ import { createFileTextStorage } from '@/lib/storage/file-text-storage';
 import { StoredValue } from '@/lib/storage/stored-value';
 import type { UserContext } from '@/lib/user-context';
 
-export const MESSAGE_PAGE_SIZE = 50;
+const MESSAGE_PAGE_SIZE = 50;
 
 export type NumberedMessage = Message & { sequence: number };
 
