@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
 import { ActionPanel } from '@/components/ui/action-panel';
+import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { ConverterMessage } from '@/components/upload/converter-message';
