@@ -1,24 +1,20 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 
 /** Time for UIKit to remove an unmounted modal. Until then it refuses to present another. */
 const NATIVE_DISMISSAL_MS = 50;
 
-export interface TransitionDurations {
+interface TransitionDurations {
   enterMs: number;
   exitMs: number;
 }
 
-/** Keeps a modal mounted during its exit animation. `progress` runs from 0 (hidden) to 1. */
-export function useModalTransition(
+/** Runs from 0 (hidden) to 1. */
+export function useModalProgress(
   isVisible: boolean,
   { enterMs, exitMs }: TransitionDurations,
-  onClosed?: () => void,
-) {
-  const [phase, setPhase] = useState<'mounted' | 'dismissing' | 'closed'>('closed');
+): SharedValue<number> {
   const progress = useSharedValue(0);
-  if (isVisible && phase !== 'mounted') setPhase('mounted');
-
   useEffect(() => {
     progress.set(
       isVisible
@@ -26,6 +22,17 @@ export function useModalTransition(
         : withTiming(0, { duration: exitMs, easing: Easing.in(Easing.cubic) }),
     );
   }, [isVisible, enterMs, exitMs, progress]);
+  return progress;
+}
+
+/** Returns true while the modal is visible, and during its exit animation. */
+export function useModalPresence(
+  isVisible: boolean,
+  exitMs: number,
+  onClosed?: () => void,
+): boolean {
+  const [phase, setPhase] = useState<'mounted' | 'dismissing' | 'closed'>('closed');
+  if (isVisible && phase !== 'mounted') setPhase('mounted');
 
   const finishClosing = useEffectEvent(() => {
     setPhase('closed');
@@ -41,5 +48,5 @@ export function useModalTransition(
     return () => clearTimeout(timer);
   }, [isVisible, phase, exitMs]);
 
-  return { isMounted: phase === 'mounted', progress };
+  return phase === 'mounted';
 }

@@ -5,7 +5,7 @@ import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated
 
 import { borderWidths, getCornerStyle, motion, sizes, spacing } from '@/constants/theme';
 import { useLayoutMetrics } from '@/hooks/use-layout-metrics';
-import { useModalTransition } from '@/hooks/use-modal-transition';
+import { useModalPresence, useModalProgress } from '@/hooks/use-modal-transition';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Coverable, CoverContext } from './coverable';
@@ -24,15 +24,17 @@ interface ModalFrameProps extends ModalProps {
   children: ReactNode;
 }
 
-/** The scrim, panel and transition that Sheet and Dialog share. */
-export function ModalFrame({
-  kind,
-  label,
-  isVisible,
-  onClose,
-  onClosed,
-  children,
-}: ModalFrameProps) {
+/** The scrim, panel and transition that Sheet and Dialog share. A closed one creates none of them. */
+export function ModalFrame({ onClosed, ...modalProps }: ModalFrameProps) {
+  const isMounted = useModalPresence(
+    modalProps.isVisible,
+    motion[modalProps.kind].exitMs,
+    onClosed,
+  );
+  return isMounted ? <MountedModal {...modalProps} /> : null;
+}
+
+function MountedModal({ kind, label, isVisible, onClose, children }: ModalFrameProps) {
   const isSheet = kind === 'sheet';
   const isCovered = use(CoverContext) !== null;
   const { colors } = useTheme();
@@ -40,7 +42,7 @@ export function ModalFrame({
   const { sideInset, topInset, bottomInset } = useLayoutMetrics(
     isSheet ? sizes.maxFloatingWidth : sizes.maxDialogWidth,
   );
-  const { isMounted, progress } = useModalTransition(isVisible, motion[kind], onClosed);
+  const progress = useModalProgress(isVisible, motion[kind]);
 
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const panelStyle = useAnimatedStyle(() =>
@@ -51,8 +53,6 @@ export function ModalFrame({
           transform: [{ scale: interpolate(progress.get(), [0, 1], [0.94, 1]) }],
         },
   );
-
-  if (!isMounted) return null;
 
   return (
     <Modal
