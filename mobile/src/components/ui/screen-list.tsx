@@ -1,15 +1,22 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { useContentPadding } from '@/hooks/use-content-padding';
 
 const GRID_GAP = spacing.md;
+/** Points rendered beyond the viewport, once the visible items have been drawn. */
+const DRAW_DISTANCE = 250;
+/** Each batch costs a layout pass, and the default of 2 takes six of them to fill a screen. */
+const BATCH_OPTIONS = { initialDrawBatchSize: 12 };
 
 type ManagedProps =
   | 'renderItem'
   | 'numColumns'
+  | 'drawDistance'
+  | 'overrideProps'
+  | 'onLoad'
   | 'contentContainerStyle'
   | `List${'Header' | 'Empty' | 'Footer'}Component`;
 
@@ -32,8 +39,12 @@ export function ScreenList<Item>({
   ...listProps
 }: ScreenListProps<Item>) {
   const padding = useContentPadding();
+  const [isLoaded, setIsLoaded] = useState(false);
   return (
     <FlashList
+      drawDistance={isLoaded ? DRAW_DISTANCE : 0}
+      overrideProps={BATCH_OPTIONS}
+      onLoad={() => setIsLoaded(true)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}
