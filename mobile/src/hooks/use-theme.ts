@@ -1,13 +1,11 @@
 import { createContext, use } from 'react';
-import { useColorScheme } from 'react-native';
 
 import { type Colors, type ColorScheme, palettes } from '@/constants/theme';
 
-/** Overrides the system scheme for a subtree, such as Present mode. */
-export const ColorSchemeContext = createContext<ColorScheme | null>(null);
+/** The app provides the user's scheme. A subtree, such as Present mode, can override it. */
+export const ColorSchemeContext = createContext<ColorScheme>('light');
 
 export function useTheme(): { scheme: ColorScheme; colors: Colors } {
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const scheme = use(ColorSchemeContext) ?? systemScheme;
+  const scheme = use(ColorSchemeContext);
   return { scheme, colors: palettes[scheme] };
 }

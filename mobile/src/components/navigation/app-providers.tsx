@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
@@ -15,6 +16,7 @@ export function AppProviders({ services, children }: { services: Services; child
   const [accountManager] = useState(() => new AccountManager(services));
   const [appearanceSetting] = useState(() => new AppearanceSetting(services));
   const appearance = useStore(appearanceSetting.value.store);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
   useEffect(() => {
     // The splash screen stays until the account is restored, so no frame has the wrong colours.
@@ -28,7 +30,7 @@ export function AppProviders({ services, children }: { services: Services; child
         <ServicesContext value={services}>
           <AccountManagerContext value={accountManager}>
             <AppearanceContext value={appearanceSetting}>
-              <ColorSchemeContext value={appearance === 'system' ? null : appearance}>
+              <ColorSchemeContext value={appearance === 'system' ? systemScheme : appearance}>
                 {children}
               </ColorSchemeContext>
             </AppearanceContext>

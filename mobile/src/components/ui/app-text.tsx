@@ -24,7 +24,7 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        typography[variant],
+        styles[variant],
         { color: colors[color] },
         styles.text,
         isCentered && styles.centered,
@@ -37,6 +37,7 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
+  ...typography,
   text: { flexShrink: 1 },
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
