@@ -10,6 +10,7 @@ import { countUnreadMessages } from '@/lib/chat/read-markers';
 import { findFirstUnreadId, mergeMessages, type UnreadRange } from '@/lib/chat/thread-messages';
 import { isAppVisible } from '@/lib/user-context';
 
+import { useStoreWhileFocused } from './use-store-while-focused';
 import { useIsConnected, useUser, useWorkspace } from './use-workspace';
 
 export function useConversations() {
@@ -22,8 +23,8 @@ export function useConversations() {
     userId: useUser().id,
     list,
     readState: useStore(markers.state.store),
-    outgoing: useStore(outbox.store),
-    drafts: useStore(drafts.store),
+    outgoing: useStoreWhileFocused(outbox.store),
+    drafts: useStoreWhileFocused(drafts.store),
   });
   return {
     rows,

@@ -4,6 +4,7 @@ import { isOutage } from '@/lib/backend/user-backend';
 import { isVisibleToUser, type QueueItem } from '@/lib/sync/queue-item';
 import { sortQueueItems } from '@/lib/sync/write-queue';
 
+import { useStoreWhileFocused } from './use-store-while-focused';
 import { useWorkspace } from './use-workspace';
 
 /** A queued write or an unfinished upload. */
@@ -17,7 +18,7 @@ export interface UnsentItem extends Pick<
 
 export function useUnsentItems(): UnsentItem[] {
   const { queue, uploads } = useWorkspace();
-  const writes = sortQueueItems(useStore(queue.items.store).values())
+  const writes = sortQueueItems(useStoreWhileFocused(queue.items.store).values())
     .filter(({ operation }) => isVisibleToUser(operation))
     .map((item) => ({
       ...item,

@@ -74,8 +74,8 @@ export function MessageList({ rows, showsSenderNames, header, onStartReached }: 
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingHorizontal: sideInset }}
         ListHeaderComponent={header}
-        renderItem={({ item, index }) => (
-          <View style={index === rows.length - 1 && styles.lastRow}>
+        renderItem={({ item }) => (
+          <View style={item.isLast && styles.lastRow}>
             <MessageRow row={item} showsSenderName={showsSenderNames} currentTime={currentTime} />
           </View>
         )}

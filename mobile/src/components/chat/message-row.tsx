@@ -23,9 +23,6 @@ interface MessageRowProps {
 export function MessageRow({ row, showsSenderName, currentTime }: MessageRowProps) {
   const { message } = row;
   const isOwn = message.senderId === useUser().id;
-  const usersById = useUsersById([message.senderId]);
-  const senderName = isOwn ? 'You' : getUserName(usersById, message.senderId);
-  const time = format(message.sentAt, 'HH:mm');
   const ownVariant = message.status === 'failed' ? 'failed' : 'own';
 
   return (
@@ -38,16 +35,11 @@ export function MessageRow({ row, showsSenderName, currentTime }: MessageRowProp
       {row.startsUnread && <UnreadDivider />}
       <View style={[styles.message, isOwn && styles.own]}>
         {row.startsGroup && (
-          <View accessible aria-label={`${senderName}, ${time}`} style={styles.sender}>
-            {showsSenderName && !isOwn && (
-              <AppText variant="captionStrong" numberOfLines={1}>
-                {senderName}
-              </AppText>
-            )}
-            <AppText variant="caption" color="textMuted" isTabular style={styles.time}>
-              {time}
-            </AppText>
-          </View>
+          <SenderLine
+            senderId={message.senderId}
+            sentAt={message.sentAt}
+            showsName={showsSenderName}
+          />
         )}
         {message.text !== '' && (
           <MessageBubble text={message.text} variant={isOwn ? ownVariant : 'received'} />
@@ -57,6 +49,31 @@ export function MessageRow({ row, showsSenderName, currentTime }: MessageRowProp
         ))}
         {row.showsStatus && <MessageStatus message={message} />}
       </View>
+    </View>
+  );
+}
+
+interface SenderLineProps {
+  senderId: string;
+  sentAt: number;
+  showsName: boolean;
+}
+
+function SenderLine({ senderId, sentAt, showsName }: SenderLineProps) {
+  const isOwn = senderId === useUser().id;
+  const usersById = useUsersById(isOwn ? [] : [senderId]);
+  const senderName = isOwn ? 'You' : getUserName(usersById, senderId);
+  const time = format(sentAt, 'HH:mm');
+  return (
+    <View accessible aria-label={`${senderName}, ${time}`} style={styles.sender}>
+      {showsName && !isOwn && (
+        <AppText variant="captionStrong" numberOfLines={1}>
+          {senderName}
+        </AppText>
+      )}
+      <AppText variant="caption" color="textMuted" isTabular style={styles.time}>
+        {time}
+      </AppText>
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { StatusLabel } from '@/components/ui/status-label';
 import { sizes } from '@/constants/theme';
 import { useThread } from '@/hooks/use-chat';
 import { useLayoutMetrics } from '@/hooks/use-layout-metrics';
+import { useStructuralSharing } from '@/hooks/use-structural-sharing';
 import { useTheme } from '@/hooks/use-theme';
 import { useIsConnected, useUser } from '@/hooks/use-workspace';
 import { createThreadRows } from '@/lib/chat/thread-rows';
@@ -25,6 +26,8 @@ export function ThreadBody({ conversation }: { conversation: Conversation }) {
   const isConnected = useIsConnected();
   const { sideInset } = useLayoutMetrics();
   const { messages, firstUnreadId, errorCode, retry } = thread;
+  // The list re-renders only the rows whose identity has changed.
+  const rows = useStructuralSharing(createThreadRows(messages, userId, firstUnreadId));
 
   function renderEmpty(): ReactNode {
     if (errorCode) {
@@ -75,7 +78,7 @@ export function ThreadBody({ conversation }: { conversation: Conversation }) {
         </View>
       )}
       <MessageList
-        rows={createThreadRows(messages, userId, firstUnreadId)}
+        rows={rows}
         showsSenderNames={conversation.kind !== 'direct'}
         header={<OlderMessages thread={thread} />}
         onStartReached={() => thread.hasOlder && thread.loadOlder()}

@@ -4,6 +4,7 @@ import {
   getMessagePreview,
   type Message,
 } from '@deckroam/domain';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
 import { StoredMap } from '@/lib/storage/stored-map';
@@ -86,11 +87,9 @@ export class Outbox {
       ...listQueuedMessages(this.queue.items.listValues()),
       ...this.unnumbered.listValues().map(toSentMessage),
     ];
-    if (stages.length === 0 && this.store.getState().length === 0) return;
     const messages = [...new Map(stages.map((message) => [message.id, message])).values()];
-    this.store.setState(
-      messages.sort((first, second) => first.sentAt - second.sentAt),
-      true,
-    );
+    messages.sort((first, second) => first.sentAt - second.sentAt);
+    // A message that only moves to its next stage causes no notification.
+    this.store.setState(replaceEqualDeep(this.store.getState(), messages), true);
   }
 }

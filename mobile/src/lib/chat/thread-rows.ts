@@ -13,6 +13,7 @@ export interface ThreadRow {
   /** The row shows the sender and the time. */
   startsGroup: boolean;
   showsStatus: boolean;
+  isLast: boolean;
 }
 
 /** `messages` are oldest first. Separators belong to a row, so each row's key is a message id. */
@@ -40,6 +41,7 @@ export function createThreadRows(
       startsUnread,
       startsGroup: startsDay || startsUnread || !continuesSender,
       showsStatus: showsStatusByStatus[message.status],
+      isLast: !next,
     };
   });
 }
