@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useStore } from 'zustand';
 
 import { UNPERSISTED_QUERY_SCOPE } from '@/lib/backend/query-cache';
@@ -17,16 +18,19 @@ export interface PageSearch {
   skippedCount: number;
 }
 
-function useIndexedItems(contents: ContentVersion[], isEnabled: boolean) {
+function useIndexedItems(contents: ContentVersion[]) {
   const { pageIndex } = useWorkspace();
+  const isFocused = useIsFocused();
   const query = useQuery({
     queryKey: [
       UNPERSISTED_QUERY_SCOPE,
       'page-index',
-      isEnabled,
       contents.map(({ manifest, title }) => manifest.sha256 + title).join(),
     ],
-    queryFn: () => (isEnabled ? pageIndex.loadItems(contents) : []),
+    queryFn: ({ signal }) => pageIndex.loadItems(contents, signal),
+    enabled: contents.length > 0,
+    // Leaving the screen aborts the reads, so that they do not slow the next screen.
+    subscribed: isFocused,
     placeholderData: keepPreviousData,
     structuralSharing: false,
     gcTime: 0,
@@ -34,36 +38,34 @@ function useIndexedItems(contents: ContentVersion[], isEnabled: boolean) {
   // The previous result can hold an item that has since been withdrawn or filtered out.
   const itemIds = new Set(contents.map(({ itemId }) => itemId));
   const items = (query.data ?? []).filter(({ content }) => itemIds.has(content.itemId));
-  return { items, isLoading: isEnabled && query.isFetching };
+  return { items, isLoading: query.isFetching };
 }
 
 /** Searches the words on each page. Downloaded items never wait for those that need the network. */
 export function usePageSearch(contents: ContentVersion[], query: string): PageSearch {
   const { downloads, context, preferences } = useWorkspace();
-  const installed = useStore(downloads.installed.store);
+  const isActive = SEARCHABLE_QUERY.test(query);
+  const installed = useStore(downloads.installed.store, (view) => (isActive ? view : null));
   const { isConnected, isMetered } = useStore(context.network);
   const { downloadsOnMobileData } = useStore(preferences.store);
-  const isActive = SEARCHABLE_QUERY.test(query);
   const canFetch = isConnected && (!isMetered || downloadsOnMobileData);
+  const searched = isActive ? contents : [];
 
   const stored = useIndexedItems(
-    contents.flatMap(({ itemId, title }) => {
-      const version = installed.get(itemId);
+    searched.flatMap(({ itemId, title }) => {
+      const version = installed?.get(itemId);
       return version ? [{ ...version, title }] : [];
     }),
-    isActive,
   );
   const remote = useIndexedItems(
-    contents.filter(({ itemId }) => !installed.has(itemId)),
-    isActive && canFetch,
+    canFetch ? searched.filter(({ itemId }) => !installed?.has(itemId)) : [],
   );
-  if (!isActive) return { hits: [], isLoading: false, skippedCount: 0 };
 
   const items = [...stored.items, ...remote.items];
   const isLoading = stored.isLoading || remote.isLoading;
   return {
     hits: searchPages(items, query),
     isLoading,
-    skippedCount: isLoading ? 0 : contents.length - items.length,
+    skippedCount: isLoading ? 0 : searched.length - items.length,
   };
 }

@@ -13,16 +13,17 @@ import { TabScreen } from '@/components/ui/tab-screen';
 import { useDocuments, useHasCatalogue } from '@/hooks/use-catalogue';
 import { useLibraryItems } from '@/hooks/use-library';
 import { usePageSearch } from '@/hooks/use-page-search';
+import { useTitleSearch } from '@/hooks/use-title-search';
 import { useIsConnected, useUser } from '@/hooks/use-workspace';
 import { getDocumentContent } from '@/lib/content/content-item';
 import { formatCount } from '@/lib/format';
 import { listFolders } from '@/lib/library/folders';
-import { createTitleSearch } from '@/lib/search/title-search';
 
 import { DocumentList } from './document-list';
 import { FolderGrid } from './folder-grid';
 import { LibrarySkeleton } from './library-skeleton';
 
+const SEARCH_KEYS = ['title', 'folder'] as const;
 const UPLOAD_ACTION = { label: 'Upload a file', onPress: () => router.push('/upload') };
 
 function EmptyLibrary({ canUpload }: { canUpload: boolean }) {
@@ -48,8 +49,7 @@ export function LibraryScreen() {
   const isConnected = useIsConnected();
   const items = useLibraryItems();
   const [query, setQuery] = useState('');
-  const searchItems = createTitleSearch(items, ['title', 'folder']);
-  const results = searchItems(query);
+  const results = useTitleSearch(items, SEARCH_KEYS, query);
   const isSearching = query.trim() !== '';
   const contents = useDocuments().flatMap((document) => getDocumentContent(document) ?? []);
   const pageSearch = usePageSearch(contents, query);

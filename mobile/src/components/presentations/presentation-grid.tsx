@@ -13,6 +13,7 @@ import { useDrafts, useHasCatalogue, usePresentations } from '@/hooks/use-catalo
 import { useLayoutMetrics } from '@/hooks/use-layout-metrics';
 import { usePageSearch } from '@/hooks/use-page-search';
 import { useRefresh } from '@/hooks/use-refresh';
+import { useTitleSearch } from '@/hooks/use-title-search';
 import { useUser } from '@/hooks/use-workspace';
 import { getPresentationContent } from '@/lib/content/content-item';
 import {
@@ -21,12 +22,18 @@ import {
   listTags,
   type PresentationFilter,
 } from '@/lib/content/presentation-list';
-import { createTitleSearch } from '@/lib/search/title-search';
 
 import { CardGridSkeleton } from './card-grid-skeleton';
 import { OfflineReadiness } from './offline-readiness';
 import { DraftCard, PresentationCard } from './presentation-card';
 import { EmptyFilter, StatusChips } from './status-filter';
+
+const SEARCH_KEYS = ['title', 'tags'] as const;
+
+/** The items keep their identity while the user types, so that their cards do not re-render. */
+function usePresentationItems(filter: PresentationFilter) {
+  return listPresentations(usePresentations(), useDrafts(), filter);
+}
 
 export function PresentationGrid({ header }: { header: ReactNode }) {
   const { columnCount } = useLayoutMetrics(sizes.maxGridWidth);
@@ -40,18 +47,15 @@ export function PresentationGrid({ header }: { header: ReactNode }) {
   const hasContent = presentations.length + drafts.length > 0;
   const hasStatusChips = canManageContent(useUser()) && hasContent;
   const filter = hasStatusChips ? chosenFilter : 'published';
-  const items = listPresentations(presentations, drafts, filter);
-  const search = createTitleSearch(items, ['title', 'tags']);
+  const items = usePresentationItems(filter);
   const tags = listTags(items);
   // A sync can remove the last presentation that had the chosen tag.
   const selectedTag = chosenTag !== null && tags.includes(chosenTag) ? chosenTag : null;
-  const matches = search(query).filter((item) => selectedTag === null || hasTag(item, selectedTag));
-
+  const taggedItems = items.filter((item) => selectedTag === null || hasTag(item, selectedTag));
+  const matches = useTitleSearch(taggedItems, SEARCH_KEYS, query);
   const pageSearch = usePageSearch(
-    items.flatMap((item) =>
-      item.kind === 'presentation' && (selectedTag === null || hasTag(item, selectedTag))
-        ? [getPresentationContent(item.presentation)]
-        : [],
+    taggedItems.flatMap((item) =>
+      item.kind === 'presentation' ? [getPresentationContent(item.presentation)] : [],
     ),
     query,
   );

@@ -71,8 +71,8 @@ export class RecordList<Name extends CollectionName> {
   /** Calls `listener` after each change to the loaded records, until the workspace closes. */
   subscribe(listener: () => void): void {
     let pages = this.getPages();
-    const unsubscribe = this.queryCache.client.getQueryCache().subscribe(() => {
-      if (this.getPages() === pages) return;
+    const unsubscribe = this.queryCache.client.getQueryCache().subscribe(({ type }) => {
+      if (type.startsWith('observer') || this.getPages() === pages) return;
       pages = this.getPages();
       listener();
     });

@@ -31,8 +31,8 @@ export function listOutdatedPresentations(
   documents: DocumentSummary[],
 ): OutdatedPresentation[] {
   const replacedDocuments = documents
-    .flatMap((document) => getDocumentContent(document) ?? [])
-    .filter(({ version }) => version > 1);
+    .filter(({ content }) => content && content.version > 1)
+    .flatMap((document) => getDocumentContent(document) ?? []);
   return presentations
     .filter(({ status }) => status === 'published')
     .map((presentation) => ({

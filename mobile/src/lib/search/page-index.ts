@@ -65,10 +65,13 @@ export class PageIndex {
 
   constructor(private readonly loadManifest: (content: VersionReference) => Promise<Manifest>) {}
 
-  /** Leaves out an item whose manifest cannot be read, such as one not downloaded while offline. */
-  async loadItems(contents: ContentVersion[]): Promise<IndexedItem[]> {
+  /**
+   * Leaves out an item whose manifest cannot be read, such as one not downloaded while offline, and
+   * every item that has not started when `signal` aborts.
+   */
+  async loadItems(contents: ContentVersion[], signal?: AbortSignal): Promise<IndexedItem[]> {
     const items = await pLimit(CONCURRENT_READ_COUNT).map(contents, (content) =>
-      this.loadItem(content).catch(() => null),
+      signal?.aborted ? null : this.loadItem(content).catch(() => null),
     );
     return items.filter((item) => item !== null);
   }

@@ -23,7 +23,7 @@ function findSpellings(term: string, texts: string[]): string[] {
  */
 export function createTitleSearch<Item>(
   items: Item[],
-  keys: (keyof Item & string)[],
+  keys: readonly (keyof Item & string)[],
 ): (query: string) => Item[] {
   let cachedTexts: string[] | undefined;
 

@@ -76,3 +76,11 @@ test('starts a snippet shortly before the match, in the original spelling', () =
     '…three four five Café seven',
   );
 });
+
+test('reads no manifest once the search is aborted', async () => {
+  const loadManifest = vi.fn(async () => createManifest([{}]));
+
+  await new PageIndex(loadManifest).loadItems([CONTENT], AbortSignal.abort());
+
+  expect(loadManifest).not.toHaveBeenCalled();
+});
