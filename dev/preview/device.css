@@ -102,3 +102,12 @@ body {
 textarea {
   field-sizing: content;
 }
+
+/*
+ * A screen behind another keeps its layout, as it does on a phone. With no layout, FlashList
+ * measures each item as 0 points high and mounts them all.
+ */
+#root div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -6,7 +6,6 @@ import { createFirebaseClients } from '@/services/firebase/clients';
 import { nativeAppLifecycle } from '@/services/native/app-lifecycle';
 import { systemClock } from '@/services/native/clock';
 import { nativeIdGenerator } from '@/services/native/id-generator';
-import { nativeKeyValueStore } from '@/services/native/key-value-store';
 import type { Services } from '@/services/services';
 
 import { previewContacts } from './stand-ins/contacts';
@@ -14,6 +13,7 @@ import { PreviewDatePicker } from './stand-ins/date-picker';
 import { previewDeviceLock } from './stand-ins/device-lock';
 import { previewDocumentPicker } from './stand-ins/document-picker';
 import { loadPreviewFileStore } from './stand-ins/file-store';
+import { previewKeyValueStore } from './stand-ins/key-value-store';
 import { enforceAirplaneMode, previewNetworkMonitor } from './stand-ins/network';
 import { PreviewPdfView } from './stand-ins/pdf-view';
 import { previewShareSheet } from './stand-ins/share-sheet';
@@ -29,7 +29,7 @@ export async function loadPreviewServices(): Promise<Services> {
   return {
     backend: createFirebaseBackend(firebaseClients),
     files: await loadPreviewFileStore(),
-    keyValueStore: nativeKeyValueStore,
+    keyValueStore: previewKeyValueStore,
     network: previewNetworkMonitor,
     lifecycle: nativeAppLifecycle,
     deviceInfo: { model: 'Browser preview', system: 'Web', appVersion: 'development' },
