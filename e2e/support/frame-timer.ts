@@ -28,7 +28,10 @@ export function startFrameTimer({ path, eventType }: FrameTimerOptions): void {
     setTimeout(() => reject(new Error(`${path} was not shown within 120 s`)), 120_000);
     function checkFrames(startTime: number): void {
       requestAnimationFrame(() => {
-        if (isShown()) resolve(performance.now() - startTime);
+        // The duration includes the frame's layout, but not the search for the element.
+        document.body.getBoundingClientRect();
+        const durationMs = performance.now() - startTime;
+        if (isShown()) resolve(durationMs);
         else checkFrames(startTime);
       });
     }
