@@ -74,7 +74,7 @@ async function waitUntilTriggersFinish(organisation: Organisation): Promise<void
 }
 
 async function assertOutageIsReported({ client: { workspace } }: Rep): Promise<void> {
-  await workspace.scheduler.requestSync();
+  await workspace.scheduler.triggerSync();
   assert.equal(workspace.scheduler.store.getState().errorCode, 'unavailable');
   assert(workspace.queue.hasPendingItems(), 'the restart did not interrupt the upload');
 }

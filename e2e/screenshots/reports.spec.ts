@@ -1,3 +1,4 @@
+import { DAY_MS } from '@deckroam/domain';
 import type { Page } from '@playwright/test';
 
 import { getDialogButton, openAdminScreen } from '../support/admin-driver';
@@ -6,7 +7,6 @@ import { failNextCall } from '../support/callable-routes';
 import { captureAfterText, captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 
-const DAY_MS = 86_400_000;
 const CHART_LABEL = /^Meetings per (day|week)\./;
 
 function getText(page: Page, text: string | RegExp) {

@@ -63,6 +63,6 @@ export async function restartApp(device: FakeDevice): Promise<OpenApp> {
 
 /** Runs a sync pass and its downloads. Needs real timers, or fake ones that advance. */
 export async function syncWorkspace(workspace: Workspace): Promise<void> {
-  await workspace.scheduler.requestSync();
+  await workspace.scheduler.triggerSync();
   await workspace.downloads.reconcile();
 }

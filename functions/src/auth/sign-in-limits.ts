@@ -1,6 +1,4 @@
-import { AppError, DAY_MS } from '@deckroam/domain';
-
-const MINUTE_MS = 60_000;
+import { AppError, DAY_MS, MINUTE_MS } from '@deckroam/domain';
 
 interface RateLimit {
   count: number;

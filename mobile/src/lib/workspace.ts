@@ -76,7 +76,7 @@ export class Workspace {
       this.syncAccountChange(),
     );
     const { keyValueStore } = services;
-    const requestSync = () => void this.scheduler.requestSync();
+    const triggerSync = () => void this.scheduler.triggerSync();
     this.context = context;
     this.preferences = new StoredValue(
       keyValueStore,
@@ -98,13 +98,13 @@ export class Workspace {
     this.catalogue = new Catalogue(context);
     this.queue = new WriteQueue(context, {
       onPending: (operation) =>
-        isChatOperation(operation) ? void this.sendChatItems() : requestSync(),
+        isChatOperation(operation) ? void this.sendChatItems() : triggerSync(),
       onSent: (operation) => applySentOperation(this, operation),
     });
     this.chat = new Chat(context, this.queue);
     this.scheduler = new SyncScheduler(context, new SyncPass(this, accessListener));
     this.personalisations = new PersonalisationStore(context, this.queue);
-    this.recorder = new SessionRecorder(context, this.queue, this.personalisations, requestSync);
+    this.recorder = new SessionRecorder(context, this.queue, this.personalisations, triggerSync);
     this.fetcher = new MediaFetcher(context);
     this.previews = new PreviewCache(context, this.fetcher);
     const indexAvailableContent = memoiseAvailableContent();
@@ -130,7 +130,7 @@ export class Workspace {
       this.catalogue,
       this.queue,
       this.uploads,
-      requestSync,
+      triggerSync,
     );
     this.drafts = new DraftManager(context, this.catalogue, this.queue);
     this.deviceReporter = new DeviceReporter(this);
@@ -185,7 +185,7 @@ export class Workspace {
   /** Syncs now, reading all content whether or not its revision has changed. */
   refresh(): Promise<void> {
     this.catalogue.invalidate();
-    return this.scheduler.requestSync();
+    return this.scheduler.triggerSync();
   }
 
   /** True when every file of `content` is on the phone: it is installed, or being presented. */
@@ -226,7 +226,7 @@ export class Workspace {
   private syncAccountChange(): void {
     // Otherwise each pass that is refused would request the next one.
     if (isAccountInactive(this.scheduler.store.getState().errorCode)) return;
-    void this.scheduler.requestSync();
+    void this.scheduler.triggerSync();
   }
 
   /** Sends without a sync pass, and leaves whatever stays pending to the next one. */

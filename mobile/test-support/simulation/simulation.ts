@@ -132,14 +132,14 @@ class Simulation implements Record<ActionName, (workspace: Workspace) => unknown
   publishVersion({ recorder, scheduler }: Workspace): void {
     if (recorder.isOpen) this.counts['publish-mid-meeting'] += 1;
     this.addVersion();
-    void scheduler.requestSync();
+    void scheduler.triggerSync();
   }
 
   toggleArchived({ recorder, scheduler }: Workspace): void {
     const status = this.getPresentation().status === 'published' ? 'archived' : 'published';
     if (recorder.isOpen && status === 'archived') this.counts['archive-mid-meeting'] += 1;
     this.server.updateRecord('presentations', PRESENTATION_ID, { status });
-    void scheduler.requestSync();
+    void scheduler.triggerSync();
   }
 
   async changeUser(): Promise<void> {
@@ -213,7 +213,7 @@ class Simulation implements Record<ActionName, (workspace: Workspace) => unknown
     this.assertWorkspaceInvariants();
     await this.retryFailedItems(workspace);
     await vi.advanceTimersByTimeAsync(SYNC_DURATION_MS);
-    await this.app.waitForAction(workspace.scheduler.requestSync());
+    await this.app.waitForAction(workspace.scheduler.triggerSync());
     await this.app.waitForAction(workspace.downloads.reconcile());
     this.assertWorkspaceInvariants();
 

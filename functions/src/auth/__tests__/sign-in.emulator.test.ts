@@ -193,8 +193,8 @@ describe('a request', () => {
   test.each([
     ['used', async () => verifyCode(await requestCode())],
     ['exhausted', exhaustCode],
-  ])('replaces a code that is %s without waiting', async (_state, spendCode) => {
-    await spendCode();
+  ])('replaces a code that is %s without waiting', async (_state, invalidateCode) => {
+    await invalidateCode();
 
     expect(await getFailureCode(verifyCode(await requestCode()))).toBeNull();
   });

@@ -20,7 +20,7 @@ export function EraseMeetingDialog({
   async function eraseMeeting() {
     await context.backend.call('eraseMeeting', { sessionId: meeting.id });
     // The sync replaces this phone's copies.
-    await scheduler.requestSync();
+    await scheduler.triggerSync();
     showToast({ message: ERASED_LABEL, tone: 'success' });
   }
 

@@ -35,7 +35,7 @@ export function AccountScreen() {
 
   async function saveName(displayName: string): Promise<void> {
     await renameUser(context, displayName);
-    void scheduler.requestSync();
+    void scheduler.triggerSync();
   }
 
   return (

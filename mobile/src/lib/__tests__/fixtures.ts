@@ -103,8 +103,8 @@ export function getPresentationItemId({ id }: Presentation) {
   return getItemId({ kind: 'presentation', id });
 }
 
-export async function runSync(workspace: Workspace) {
-  void workspace.scheduler.requestSync();
+export async function runSyncPass(workspace: Workspace) {
+  void workspace.scheduler.triggerSync();
   await runBackgroundWork();
 }
 

@@ -3,14 +3,20 @@ import { expect, test, vi } from 'vitest';
 
 import { TRANSFER_RETRY_DELAY_MS } from '@/lib/sync/sync-pass';
 
-import { recordSession, runBackgroundWork, runSync, signInManager, signInRep } from './fixtures';
+import {
+  recordSession,
+  runBackgroundWork,
+  runSyncPass,
+  signInManager,
+  signInRep,
+} from './fixtures';
 import { killApp } from '../../../test-support/test-app';
 
 test('repeats a download soon after an outage interrupted it', async () => {
   const { workspace, faults, itemId, publishNextVersion } = await signInRep();
   const removeFault = faults.reject('files.download', 'unavailable');
   publishNextVersion();
-  await runSync(workspace);
+  await runSyncPass(workspace);
   removeFault();
 
   await vi.advanceTimersByTimeAsync(TRANSFER_RETRY_DELAY_MS);
@@ -43,7 +49,7 @@ test.each(['backend.getClaims', 'backend.getRecord', 'files.download'])(
     const { device, workspace, faults, publishNextVersion } = await signInRep();
     faults.hang(operationName);
     publishNextVersion();
-    await runSync(workspace);
+    await runSyncPass(workspace);
 
     killApp(device);
     await vi.advanceTimersByTimeAsync(0);

@@ -127,7 +127,7 @@ export class AccountManager {
       if (!workspace.context.signal.aborted) {
         await this.setAccountStatus(isOutcomeUnknown ? 'deletion-requested' : previousStatus);
       }
-      void workspace.scheduler.requestSync();
+      void workspace.scheduler.triggerSync();
       throw error;
     }
     await this.eraseAccount(workspace);

@@ -101,7 +101,7 @@ export class Administration {
   async updateOrganisation(input: CallableInput<'updateOrganisation'>): Promise<void> {
     const { organisation } = await this.backend.call('updateOrganisation', input);
     this.workspace.context.profile.setState({ organisation });
-    void this.workspace.scheduler.requestSync();
+    void this.workspace.scheduler.triggerSync();
   }
 
   /** Repeats the request until nothing is left, and returns the number of items moved. */
@@ -138,6 +138,6 @@ export class Administration {
   private saveUsers(users: User[]): void {
     this.cache.saveUsers(users);
     const ownId = this.workspace.context.profile.getState().user.id;
-    if (users.some(({ id }) => id === ownId)) void this.workspace.scheduler.requestSync();
+    if (users.some(({ id }) => id === ownId)) void this.workspace.scheduler.triggerSync();
   }
 }

@@ -10,7 +10,7 @@ export function watchOwnRole({ context, scheduler }: Workspace): () => void {
     context,
     (onChange, onError) => context.backend.watchRecord('users', getUser().id, onChange, onError),
     async (user) => {
-      if (!user?.active || user.role !== getUser().role) await scheduler.requestSync();
+      if (!user?.active || user.role !== getUser().role) await scheduler.triggerSync();
     },
   );
 }

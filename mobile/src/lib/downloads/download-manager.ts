@@ -168,8 +168,11 @@ export class DownloadManager {
 
   private isOutdated(content: AvailableContent): boolean {
     const installed = this.installed.get(content.itemId);
-    const isKept = this.choices.get(content.itemId) ?? (content.isAssigned || !!installed);
-    return isKept && (!installed || installed.isDamaged || installed.version < content.version);
+    const isOfflineEnabled =
+      this.choices.get(content.itemId) ?? (content.isAssigned || !!installed);
+    return (
+      isOfflineEnabled && (!installed || installed.isDamaged || installed.version < content.version)
+    );
   }
 
   private isQueued(content: AvailableContent): boolean {

@@ -2,7 +2,7 @@ import type { ErrorCode } from '@deckroam/domain';
 
 import type { ContentVersion } from '@/lib/content/content-item';
 
-/** The specification's LocalCache: a version whose files are all on the phone. */
+/** A version whose files are all on the phone. */
 export interface InstalledVersion extends ContentVersion {
   /** The manifest's path, relative to the app's files. */
   localPath: string;

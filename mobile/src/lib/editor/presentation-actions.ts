@@ -9,7 +9,7 @@ import { createCopyContent } from './draft-content';
 /** Shows the server's reply at once. The sync pass then downloads or deletes its files. */
 async function applyReply(workspace: Workspace, reply: { presentation: Presentation }) {
   await workspace.catalogue.savePresentation(reply.presentation);
-  void workspace.scheduler.requestSync();
+  void workspace.scheduler.triggerSync();
 }
 
 export async function assignPresentation(

@@ -15,7 +15,7 @@ export class DocumentManager {
     private readonly catalogue: Catalogue,
     private readonly queue: WriteQueue,
     private readonly uploads: UploadManager,
-    private readonly requestSync: () => void,
+    private readonly triggerSync: () => void,
   ) {}
 
   /** Renames or moves. Works offline: resolves once the change is in the write queue. */
@@ -36,7 +36,7 @@ export class DocumentManager {
     const input = { documentId, ...assignment };
     const { document } = await this.context.backend.call('assignDocument', input);
     await this.catalogue.saveDocument(document);
-    this.requestSync();
+    this.triggerSync();
   }
 
   /** Also abandons the document's upload and its queued edit. */
@@ -45,6 +45,6 @@ export class DocumentManager {
     await this.uploads.cancel(documentId);
     await this.queue.discard(documentId);
     await this.catalogue.deleteDocument(documentId);
-    this.requestSync();
+    this.triggerSync();
   }
 }

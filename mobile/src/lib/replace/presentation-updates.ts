@@ -81,6 +81,6 @@ export async function applyUpdate(
     await catalogue.savePresentation(result.presentation);
   } finally {
     // After a refusal, this brings the records that the plan should have been made from.
-    void scheduler.requestSync();
+    void scheduler.triggerSync();
   }
 }

@@ -1,7 +1,7 @@
 import type { Capture } from '@deckroam/domain';
 
 import { logFailure } from '@/lib/async/log-failure';
-import { deserialise } from '@/lib/storage/stored-format';
+import { deserialiseStoredValue } from '@/lib/storage/stored-format';
 import { StoredValue } from '@/lib/storage/stored-value';
 import type { UserContext } from '@/lib/user-context';
 
@@ -36,7 +36,7 @@ export class CaptureStorage {
     const { keyValueStore } = this.context.services;
     const entries = await keyValueStore.listEntries(`${this.keyPrefix}${sessionId}/`);
     const captures = entries
-      .map(([, text]) => deserialise<IndexedCapture>(text))
+      .map(([, text]) => deserialiseStoredValue<IndexedCapture>(text))
       .sort((first, second) => first.index - second.index)
       .map(({ capture }) => capture);
     return this.createLog(sessionId, captures);

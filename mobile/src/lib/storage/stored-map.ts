@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import type { KeyValueStore } from '@/services/device';
 
 import { ObservableMap } from './observable-map';
-import { deserialise, serialise } from './stored-format';
+import { deserialiseStoredValue, serialiseStoredValue } from './stored-format';
 
 /** A map with one storage key for each entry. `store` shows a change only once it is durable. */
 export class StoredMap<Value> {
@@ -19,7 +19,8 @@ export class StoredMap<Value> {
   async load(): Promise<void> {
     const entries = await this.keyValueStore.listEntries(this.keyPrefix);
     const values = entries.map(
-      ([key, text]) => [key.slice(this.keyPrefix.length), deserialise<Value>(text)] as const,
+      ([key, text]) =>
+        [key.slice(this.keyPrefix.length), deserialiseStoredValue<Value>(text)] as const,
     );
     this.entries.replaceEntries(new Map(values));
   }
@@ -56,7 +57,7 @@ export class StoredMap<Value> {
       if (next === current) return;
 
       if (next === undefined) await this.keyValueStore.removeItem(this.keyPrefix + id);
-      else await this.keyValueStore.setItem(this.keyPrefix + id, serialise(next));
+      else await this.keyValueStore.setItem(this.keyPrefix + id, serialiseStoredValue(next));
       this.entries.set(id, next);
     });
   }

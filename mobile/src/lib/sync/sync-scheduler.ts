@@ -26,7 +26,7 @@ export interface SyncTask {
 export class SyncScheduler {
   readonly store = createStore<SyncActivity>(() => ({ isSyncing: false, errorCode: null }));
   /** Resolves after a pass that started after the call. Never rejects. */
-  readonly requestSync = coalesceRuns(() => this.runPass());
+  readonly triggerSync = coalesceRuns(() => this.runPass());
   private timer: ReturnType<typeof setTimeout> | undefined;
   private retryDelayMs = FIRST_RETRY_DELAY_MS;
 
@@ -44,11 +44,11 @@ export class SyncScheduler {
       }
       network.setState(state);
       this.retryDelayMs = FIRST_RETRY_DELAY_MS;
-      if (state.isConnected) void this.requestSync();
+      if (state.isConnected) void this.triggerSync();
     });
     const unsubscribeLifecycle = services.lifecycle.subscribe((isForeground) => {
       lifecycle.setState({ isForeground });
-      if (isForeground) void this.requestSync();
+      if (isForeground) void this.triggerSync();
       else clearTimeout(this.timer);
     });
     signal.addEventListener('abort', () => {
@@ -56,14 +56,14 @@ export class SyncScheduler {
       unsubscribeLifecycle();
       clearTimeout(this.timer);
     });
-    void this.requestSync();
+    void this.triggerSync();
   }
 
   /** Replaces the time of the next pass. In the background, the return to the foreground starts it. */
   scheduleSync(delayMs: number): void {
     clearTimeout(this.timer);
     if (!this.context.lifecycle.getState().isForeground || this.context.signal.aborted) return;
-    this.timer = setTimeout(this.requestSync, delayMs);
+    this.timer = setTimeout(this.triggerSync, delayMs);
   }
 
   private async runPass(): Promise<void> {

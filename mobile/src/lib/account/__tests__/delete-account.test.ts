@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import {
   advanceTime,
   runBackgroundWork,
-  runSync,
+  runSyncPass,
   signInRep,
   startSession,
 } from '@/lib/__tests__/fixtures';
@@ -46,7 +46,7 @@ test('keeps the data when the token expires after a refused deletion', async () 
   await expect(accountManager.deleteAccount(workspace)).rejects.toMatchObject({
     code: 'last-administrator',
   });
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   expect(accountManager.store.getState().reason).toBe('token-invalid');
   expect(listStoredFiles()).not.toEqual([]);
@@ -61,7 +61,7 @@ async function deleteAccountOnOtherPhone() {
 test('erases the data of an account that was deleted on another phone', async () => {
   const { device, rep, accountManager, workspace } = await deleteAccountOnOtherPhone();
 
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   expect(accountManager.store.getState().reason).toBe('deleted');
   expect(listUserEntries(device, rep)).toEqual([]);

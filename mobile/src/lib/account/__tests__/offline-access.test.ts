@@ -5,7 +5,7 @@ import {
   advanceTime,
   recordSession,
   runBackgroundWork,
-  runSync,
+  runSyncPass,
   signInRep,
   startSession,
 } from '@/lib/__tests__/fixtures';
@@ -91,7 +91,7 @@ describe('offline expiry', () => {
   test('counts from the last successful sync', async () => {
     const { device, workspace } = await signInRep();
     device.clockOffsetMs = 20 * DAY_MS;
-    await runSync(workspace);
+    await runSyncPass(workspace);
 
     device.setConnected(false);
     device.clockOffsetMs = 40 * DAY_MS;
@@ -155,7 +155,7 @@ describe('offline expiry', () => {
     device.setConnected(false);
     device.clockOffsetMs = 31 * DAY_MS;
 
-    await runSync(workspace);
+    await runSyncPass(workspace);
 
     expect(accountManager.store.getState().status).toBe('unlocked');
   });
@@ -190,7 +190,7 @@ describe('revocation', () => {
     const { server, rep, workspace, accountManager, listStoredFiles } = await signInRep();
 
     server.updateRecord('users', rep.id, { active: false });
-    await runSync(workspace);
+    await runSyncPass(workspace);
 
     expect(accountManager.store.getState().reason).toBe('deactivated');
     expect(listStoredFiles()).toEqual([]);
@@ -223,7 +223,7 @@ describe('revocation', () => {
     startSession(workspace);
     const closeScreen = workspace.recorder.open();
     server.updateRecord('users', rep.id, { active: false });
-    await runSync(workspace);
+    await runSyncPass(workspace);
     expect(accountManager.store.getState().status).toBe('unlocked');
 
     closeScreen();
@@ -236,7 +236,7 @@ describe('revocation', () => {
     const { device, workspace, accountManager } = await signInRep();
 
     device.claims = null;
-    await runSync(workspace);
+    await runSyncPass(workspace);
 
     expect(accountManager.store.getState().status).toBe('unlocked');
     expect(workspace.scheduler.store.getState().errorCode).toBe('token-missing');
@@ -246,7 +246,7 @@ describe('revocation', () => {
     const { device, workspace, accountManager, presentation, ...scenario } = await signInRep();
 
     device.faults.reject('backend.getRecord', 'unauthenticated');
-    await runSync(workspace);
+    await runSyncPass(workspace);
 
     expect(accountManager.store.getState().reason).toBe('token-invalid');
     expect(scenario.listStoredFiles()).toEqual(scenario.listVersionFiles(presentation));
@@ -298,7 +298,7 @@ describe('sign-out', () => {
   test('is not undone by a sync pass that was in flight', async () => {
     const { device, faults, workspace, accountManager } = await signInRep();
     const deliverReply = faults.delayReply('backend.getRecord organisations');
-    await runSync(workspace);
+    await runSyncPass(workspace);
 
     await accountManager.signOut();
     deliverReply();

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { runBackgroundWork, runSync } from '@/lib/__tests__/fixtures';
+import { runBackgroundWork, runSyncPass } from '@/lib/__tests__/fixtures';
 import { CONVERSATION_PAGE_SIZE } from '@/lib/chat/conversation-list';
 import { findFirstUnreadId } from '@/lib/chat/thread-messages';
 
@@ -87,7 +87,7 @@ test('the next sync pass repeats a failed read of new messages', async () => {
   receiveMessages(2);
   await runBackgroundWork();
 
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   expect(listSequences(chat, groupId)).toEqual([1, 2]);
 });
@@ -125,7 +125,7 @@ test('deactivation deletes every stored message', async () => {
   expect(listStoredMessages(device)).not.toEqual([]);
 
   server.updateRecord('users', rep.id, { active: false });
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   expect(listStoredMessages(device)).toEqual([]);
 });

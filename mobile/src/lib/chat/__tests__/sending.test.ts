@@ -1,7 +1,7 @@
 import { LIMITS } from '@deckroam/domain';
 import { expect, test } from 'vitest';
 
-import { advanceTime, runBackgroundWork, runSync } from '@/lib/__tests__/fixtures';
+import { advanceTime, runBackgroundWork, runSyncPass } from '@/lib/__tests__/fixtures';
 import { NUMBERING_TIMEOUT_MS } from '@/lib/chat/thread-cache';
 import { FIRST_RETRY_DELAY_MS } from '@/lib/sync/sync-scheduler';
 
@@ -273,7 +273,7 @@ test('sending starts no sync pass', async () => {
 test('sending does not wait for a running sync pass', async () => {
   const { chat, workspace, groupId, faults, listServerTexts } = await signInToGroup();
   faults.hang('backend.getRecord organisations');
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   await sendText(chat, groupId, 'Hello');
   await runBackgroundWork();

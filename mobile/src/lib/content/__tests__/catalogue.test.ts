@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import {
   createScenario,
   runBackgroundWork,
-  runSync,
+  runSyncPass,
   signInManager,
   signInRep,
 } from '@/lib/__tests__/fixtures';
@@ -43,7 +43,7 @@ test('reads at most 5 records when nothing has changed', async () => {
   const { workspace } = await signIn();
   server.readCount = 0;
 
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   expect(server.readCount).toBeGreaterThan(0);
   expect(server.readCount).toBeLessThanOrEqual(5);
@@ -53,7 +53,7 @@ test('pulls when only the teams of the user change', async () => {
   const { workspace, server, rep } = await signInRep();
 
   server.updateRecord('users', rep.id, { teamIds: [] });
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   expect(listPresentations(workspace)).toEqual([]);
 });
@@ -62,7 +62,7 @@ test('pulls when only the role of the user changes', async () => {
   const { workspace, server, rep } = await signInRep();
 
   server.updateRecord('users', rep.id, { role: 'manager' });
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   expect(workspace.catalogue.state.get().documents).toHaveLength(1);
 });
@@ -75,7 +75,7 @@ test.each(['unavailable', 'permission-denied'])(
     server.updateRecord('presentations', presentation.id, { status: 'archived' });
     faults.reject('backend.queryRecords documents', errorCode);
 
-    await runSync(workspace);
+    await runSyncPass(workspace);
     await workspace.downloads.reconcile();
 
     expect(listPresentations(workspace)).toHaveLength(1);
@@ -87,11 +87,11 @@ test('pulls a change that was committed during the previous pull', async () => {
   const { workspace, faults, publishNextVersion } = await signInRep();
   publishNextVersion();
   const deliverReply = faults.delayReply('backend.queryRecords presentations');
-  await runSync(workspace);
+  await runSyncPass(workspace);
   publishNextVersion();
   deliverReply();
 
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   expect(listPresentations(workspace)).toMatchObject([{ version: 3 }]);
 });
@@ -128,8 +128,8 @@ test('saves the catalogue in the next pass after a failed save', async () => {
   const { workspace, faults, device, addAssignedPresentation, restart } = await signInRep();
   addAssignedPresentation();
   faults.reject('files.writeText', 'storage-full', { count: 1 });
-  await runSync(workspace);
-  await runSync(workspace);
+  await runSyncPass(workspace);
+  await runSyncPass(workspace);
 
   device.setConnected(false);
   const restarted = await restart();
@@ -141,7 +141,7 @@ test('keeps the previous catalogue when a save leaves a partial file', async () 
   const { workspace, device, addAssignedPresentation, restart } = await signInRep();
   addAssignedPresentation();
   device.freeBytes = 10;
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   device.setConnected(false);
   const restarted = await restart();

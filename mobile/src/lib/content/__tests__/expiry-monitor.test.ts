@@ -5,7 +5,7 @@ import {
   advanceTime,
   createScenario,
   runBackgroundWork,
-  runSync,
+  runSyncPass,
   startSession,
 } from '@/lib/__tests__/fixtures';
 
@@ -77,7 +77,7 @@ test('setting the clock back does not revive it after a full pull', async () => 
 
   workspace.catalogue.invalidate();
   device.setConnected(true);
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   expect(countVisible()).toBe(0);
 });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { runSync, signInRep } from '@/lib/__tests__/fixtures';
+import { runSyncPass, signInRep } from '@/lib/__tests__/fixtures';
 
 import { connectCrm } from '../../../../test-support/crm-builders';
 import { CRM_CONTACTS } from '../../../../test-support/fake-crm-logging';
@@ -11,7 +11,7 @@ const [CONTACT, OTHER_CONTACT] = CRM_CONTACTS;
 async function storeContact() {
   const app = await signInRep();
   connectCrm(app.server);
-  await runSync(app.workspace);
+  await runSyncPass(app.workspace);
   await app.workspace.crmContacts.addContact(CONTACT);
   return { ...app, store: app.workspace.crmContacts };
 }
@@ -40,7 +40,7 @@ test('offers no contact of another Salesforce instance', async () => {
   const { server, workspace, store } = await storeContact();
 
   connectCrm(server, 'other');
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   expect(store.getUsedContacts().contacts).toEqual([]);
 });

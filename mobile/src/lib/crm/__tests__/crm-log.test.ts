@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { recordSession, runBackgroundWork, runSync, signInRep } from '@/lib/__tests__/fixtures';
+import { recordSession, runBackgroundWork, runSyncPass, signInRep } from '@/lib/__tests__/fixtures';
 import { mergeSessions } from '@/lib/sessions/session-list';
 
 import { completeCrmLog, connectCrm } from '../../../../test-support/crm-builders';
@@ -25,7 +25,7 @@ async function queueLogOffline() {
   const app = await signInRep();
   const { server, workspace, device } = app;
   connectCrm(server);
-  await runSync(workspace);
+  await runSyncPass(workspace);
   device.setConnected(false);
   await recordSession(workspace);
   const session = getSession(workspace);
@@ -103,7 +103,7 @@ test('a sync with a failed request reads only the user and the organisation', as
   const { server, workspace } = await failLog();
   server.readCount = 0;
 
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   expect(server.readCount).toBe(2);
 });

@@ -6,7 +6,7 @@ import {
   createScenario,
   recordSession,
   runBackgroundWork,
-  runSync,
+  runSyncPass,
   signInRep,
 } from '@/lib/__tests__/fixtures';
 import { SYNC_INTERVAL_MS } from '@/lib/sync/sync-scheduler';
@@ -38,7 +38,7 @@ test('is not ready while it holds an older version', async () => {
   faults.hang('backend.call getMediaUrls');
   publishNextVersion();
 
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   expect(getDevice(server)).toMatchObject({ status: 'not-ready', readyItemCount: 0 });
 });
@@ -47,7 +47,7 @@ test('writes nothing after a pass or a restart that changes nothing', async () =
   const { faults, workspace, restart } = await signInRep();
   const writeCount = faults.countOperations(DEVICE_WRITE);
 
-  await runSync(workspace);
+  await runSyncPass(workspace);
   await restart();
 
   expect(faults.countOperations(DEVICE_WRITE)).toBe(writeCount);
@@ -93,7 +93,7 @@ test('a report that hangs leaves the pass complete and the queue empty', async (
 test('being offline is not a failure', async () => {
   const { server, device, workspace } = await signInRep();
   device.setConnected(false);
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   device.setConnected(true);
   await advanceTime(SYNC_INTERVAL_MS + 1000);
@@ -122,7 +122,7 @@ test('keeps a failure across a restart until it can be reported', async () => {
   const { server, faults, workspace, restart } = await signInRep();
   const restoreWrites = faults.reject(DEVICE_WRITE, 'unavailable');
   faults.reject('backend.getRecord organisations', 'internal', { count: 1 });
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   restoreWrites();
   await restart();
@@ -133,7 +133,7 @@ test('keeps a failure across a restart until it can be reported', async () => {
 test('does not write again for a repeat of a reported failure', async () => {
   const { faults, workspace } = await signInRep();
   faults.reject('backend.getRecord organisations', 'internal');
-  await runSync(workspace);
+  await runSyncPass(workspace);
   const writeCount = faults.countOperations(DEVICE_WRITE);
 
   await advanceTime(60_000);
@@ -144,10 +144,10 @@ test('does not write again for a repeat of a reported failure', async () => {
 test('drops a failure after the failure window', async () => {
   const { server, faults, workspace } = await signInRep();
   faults.reject('backend.getRecord organisations', 'internal', { count: 1 });
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   vi.setSystemTime(Date.now() + FAILURE_WINDOW_MS + 1);
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   expect(getDevice(server)).toMatchObject({ failures: [], lastFailureAt: 0 });
 });

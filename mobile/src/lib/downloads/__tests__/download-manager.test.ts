@@ -4,7 +4,7 @@ import {
   createScenario,
   getPresentationItemId,
   runBackgroundWork,
-  runSync,
+  runSyncPass,
   signInRep,
   startSession,
 } from '@/lib/__tests__/fixtures';
@@ -22,7 +22,7 @@ describe('version switch', () => {
     faults.hang('files.download', { skipCount: 6 });
     scenario.publishNextVersion();
 
-    await runSync(workspace);
+    await runSyncPass(workspace);
 
     expect(workspace.downloads.installed.get(itemId).version).toBe(1);
     expect(scenario.listStoredFiles()).toEqual(
@@ -34,7 +34,7 @@ describe('version switch', () => {
     const { workspace, itemId, publishNextVersion, ...scenario } = await signInRep();
     const secondVersion = publishNextVersion();
 
-    await runSync(workspace);
+    await runSyncPass(workspace);
 
     expect(workspace.downloads.installed.get(itemId).version).toBe(2);
     expect(scenario.listStoredFiles()).toEqual(scenario.listVersionFiles(secondVersion));
@@ -45,7 +45,7 @@ describe('version switch', () => {
     faults.reject(`keyValueStore.setItem ${workspace.context.getPath('installed')}`, 'internal');
     scenario.publishNextVersion();
 
-    await runSync(workspace);
+    await runSyncPass(workspace);
 
     expect(workspace.downloads.installed.get(itemId).version).toBe(1);
     expect(scenario.listStoredFiles()).toEqual(
@@ -57,9 +57,9 @@ describe('version switch', () => {
     const { workspace, faults, itemId, publishNextVersion } = await signInRep();
     const resumeDownloads = faults.hang('files.download');
     publishNextVersion();
-    await runSync(workspace);
+    await runSyncPass(workspace);
     publishNextVersion();
-    await runSync(workspace);
+    await runSyncPass(workspace);
 
     resumeDownloads();
     await runBackgroundWork();
@@ -70,10 +70,10 @@ describe('version switch', () => {
   test('never replaces the installed version with an older one', async () => {
     const { workspace, itemId, presentation, publishNextVersion } = await signInRep();
     publishNextVersion();
-    await runSync(workspace);
+    await runSyncPass(workspace);
 
     await workspace.catalogue.savePresentation(presentation);
-    await runSync(workspace);
+    await runSyncPass(workspace);
 
     expect(workspace.downloads.installed.get(itemId).version).toBe(2);
   });
@@ -87,7 +87,7 @@ describe('with several queued downloads', () => {
     );
     const resumeFirstDownload = faults.hang('files.download', { count: 1 });
     faults.hang('files.download', { skipCount: 6 });
-    await runSync(workspace);
+    await runSyncPass(workspace);
     const { activities } = workspace.downloads;
     const [lastItemId] = activities.listEntries().findLast(([id]) => itemIds.includes(id));
 
@@ -102,7 +102,7 @@ describe('with several queued downloads', () => {
   test('deletes a replaced version before the next download when space is low', async () => {
     const { workspace, device, faults, server, manager, ...scenario } = await signInRep();
     const other = scenario.addAssignedPresentation();
-    await runSync(workspace);
+    await runSyncPass(workspace);
     const previousFiles = scenario.listStoredFiles();
     scenario.publishNextVersion();
     const content = createDraftContent([addDocument(server, manager)]);
@@ -111,7 +111,7 @@ describe('with several queued downloads', () => {
     // A download signs its manifest and then its files, so this suspends the second download.
     faults.hang('backend.call getMediaUrls', { skipCount: 2 });
 
-    await runSync(workspace);
+    await runSyncPass(workspace);
 
     expect(scenario.listStoredFiles()).not.toEqual(expect.arrayContaining(previousFiles));
   });
@@ -121,7 +121,7 @@ describe('with several queued downloads', () => {
     async function countListings(downloadCount) {
       for (let index = 0; index < downloadCount; index++) addAssignedPresentation();
       faults.operationNames.length = 0;
-      await runSync(workspace);
+      await runSyncPass(workspace);
       return faults.countOperations(`files.listNames ${workspace.downloads.directory.path}`);
     }
 
@@ -134,7 +134,7 @@ describe('with a running Session', () => {
     const scenario = await signInRep();
     startSession(scenario.workspace);
     const secondVersion = scenario.publishNextVersion();
-    await runSync(scenario.workspace);
+    await runSyncPass(scenario.workspace);
     const allFiles = [scenario.presentation, secondVersion].flatMap(scenario.listVersionFiles);
     return { ...scenario, secondVersion, allFiles: allFiles.sort() };
   }
@@ -178,7 +178,7 @@ describe('with a running Session', () => {
     startSession(workspace);
 
     server.updateRecord('presentations', presentation.id, { status: 'archived' });
-    await runSync(workspace);
+    await runSyncPass(workspace);
 
     expect(scenario.listStoredFiles()).toEqual(scenario.listVersionFiles(presentation));
   });
@@ -192,7 +192,7 @@ describe('removal', () => {
     const { workspace, server, presentation, listStoredFiles } = await signInRep();
 
     server.updateRecord('presentations', presentation.id, fields);
-    await runSync(workspace);
+    await runSyncPass(workspace);
 
     expect(workspace.downloads.installed.listValues()).toEqual([]);
     expect(listStoredFiles()).toEqual([]);
@@ -201,10 +201,10 @@ describe('removal', () => {
   test('keeps the files that another presentation shares', async () => {
     const { workspace, server, presentation, content, ...scenario } = await signInRep();
     const copy = scenario.addAssignedPresentation({ ...content, slides: content.slides.slice(1) });
-    await runSync(workspace);
+    await runSyncPass(workspace);
 
     server.updateRecord('presentations', presentation.id, { status: 'archived' });
-    await runSync(workspace);
+    await runSyncPass(workspace);
 
     expect(scenario.listStoredFiles()).toEqual(scenario.listVersionFiles(copy));
   });
@@ -224,7 +224,7 @@ describe('removal', () => {
     scenario.addAssignedPresentation();
     const resumeFirstDownload = faults.hang('files.download', { count: 1 });
     faults.hang('files.download', { skipCount: 6 });
-    await runSync(workspace);
+    await runSyncPass(workspace);
 
     void workspace.downloads.remove(itemId);
     await runBackgroundWork();
@@ -283,7 +283,7 @@ describe('on mobile data', () => {
 
     device.setMetered(true);
     publishNextVersion();
-    await runSync(workspace);
+    await runSyncPass(workspace);
 
     expect(workspace.downloads.installed.get(itemId).version).toBe(1);
   });

@@ -5,7 +5,7 @@ import {
   createScenario,
   getPresentationItemId,
   runBackgroundWork,
-  runSync,
+  runSyncPass,
   signInRep,
 } from '@/lib/__tests__/fixtures';
 import { STALL_TIMEOUT_MS } from '@/lib/async/run-transfer';
@@ -27,7 +27,7 @@ test('downloads only the missing hashes of a new version', async () => {
   const { manifest } = publishNextVersion([document, addition]);
   server.media.downloadedKeys.length = 0;
 
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   expect(server.media.downloadedKeys).toEqual([
     manifest.sha256,
@@ -116,7 +116,7 @@ test('completes a download in the pass after space is freed', async () => {
   const { workspace } = await signIn();
 
   device.freeBytes = 2 * RESERVED_BYTES;
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   expect(workspace.downloads.installed.get(itemId).version).toBe(1);
 });
@@ -128,10 +128,10 @@ test('keeps downloading other content after a manifest of an unknown schema', as
   const manifest = server.media.storeFile(text, 'application/json');
   server.updateRecord('presentationVersions', `${id}_2`, { manifest });
   server.updateRecord('presentations', id, { manifest });
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   const otherItemId = getPresentationItemId(addAssignedPresentation());
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   expect(workspace.downloads.installed.get(otherItemId)).toBeDefined();
 });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { runBackgroundWork, runSync, signInManager } from '@/lib/__tests__/fixtures';
+import { runBackgroundWork, runSyncPass, signInManager } from '@/lib/__tests__/fixtures';
 import { getPresentationContent } from '@/lib/content/content-item';
 
 async function loadManifest(workspace, presentation) {
@@ -45,7 +45,7 @@ test('deletes the previews of withdrawn content', async () => {
   expect(listStoredFiles('previews')).toHaveLength(1);
 
   server.deleteRecord('presentations', presentation.id);
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   expect(listStoredFiles('previews')).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
 
-import { runSync, signInRep } from '@/lib/__tests__/fixtures';
+import { runSyncPass, signInRep } from '@/lib/__tests__/fixtures';
 import { ACTIVITY_QUERY_SCOPE } from '@/lib/email/email-activity';
 import { REPORTS_QUERY_KEY } from '@/lib/reports/report-store';
 
@@ -16,7 +16,7 @@ async function cacheMeeting() {
   connectCrm(server);
   const session = server.setRecord('sessions', createSession(rep, { clientName: 'Sample Client' }));
   await workspace.sessions.reload();
-  await runSync(workspace);
+  await runSyncPass(workspace);
   return { ...app, session, eraseOnServer: () => eraseMeeting(server, rep, session.id) };
 }
 
@@ -24,7 +24,7 @@ test('a sync replaces the stored copy of an erased meeting', async () => {
   const { workspace, device, restart, eraseOnServer } = await cacheMeeting();
   eraseOnServer();
 
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   device.setConnected(false);
   expect((await restart()).workspace.sessions.listRecords()).toMatchObject([{ clientName: '' }]);
@@ -37,7 +37,7 @@ test('a sync replaces the stored copy of an erased email', async () => {
   server.updateRecord('emailSends', send.id, { to: '', erasedAt: 1 });
   eraseOnServer();
 
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   expect(workspace.emails.listRecords()).toMatchObject([{ to: '' }]);
 });
@@ -47,7 +47,7 @@ test('a sync drops the stored CRM contacts', async () => {
   await workspace.crmContacts.addContact(CRM_CONTACTS[0]);
   eraseOnServer();
 
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   expect(workspace.crmContacts.getUsedContacts().contacts).toEqual([]);
 });
@@ -59,7 +59,7 @@ test.each([{ queryKey: [ACTIVITY_QUERY_SCOPE, 'a'] }, { queryKey: [...REPORTS_QU
     workspace.queryCache.client.setQueryData(queryKey, { answer: 'Sample answer' });
     eraseOnServer();
 
-    await runSync(workspace);
+    await runSyncPass(workspace);
 
     expect(workspace.queryCache.client.getQueryData(queryKey)).toBeUndefined();
   },
@@ -68,10 +68,10 @@ test.each([{ queryKey: [ACTIVITY_QUERY_SCOPE, 'a'] }, { queryKey: [...REPORTS_QU
 test('a sync with an unchanged revision runs no query', async () => {
   const { workspace, eraseOnServer } = await cacheMeeting();
   eraseOnServer();
-  await runSync(workspace);
+  await runSyncPass(workspace);
   const queryRecords = vi.spyOn(workspace.context.backend, 'queryRecords');
 
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   expect(queryRecords).not.toHaveBeenCalled();
 });
@@ -80,9 +80,9 @@ test('the next sync repeats a reload that failed', async () => {
   const { workspace, eraseOnServer } = await cacheMeeting();
   eraseOnServer();
   vi.spyOn(workspace.sessions, 'reload').mockRejectedValueOnce(new Error('connection lost'));
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   expect(workspace.sessions.listRecords()).toMatchObject([{ clientName: '' }]);
 });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { advanceTime, runBackgroundWork, runSync, signInRep } from '@/lib/__tests__/fixtures';
+import { advanceTime, runBackgroundWork, runSyncPass, signInRep } from '@/lib/__tests__/fixtures';
 
 import { SYNC_INTERVAL_MS } from '../sync-scheduler';
 
@@ -74,7 +74,7 @@ test('does not sync after sign-out', async () => {
 test('doubles the retry delay after each failure', async () => {
   const { workspace, faults, countPasses } = await signInAndCountPasses();
   faults.reject(PROFILE_READ, 'unavailable');
-  await workspace.scheduler.requestSync();
+  await workspace.scheduler.triggerSync();
 
   for (const [index, delayMs] of [5_000, 10_000, 20_000].entries()) {
     await advanceTime(delayMs - 1);
@@ -98,7 +98,7 @@ test('limits the retry delay to the sync interval', async () => {
 test('combines the requests made during a pass into one later pass', async () => {
   const { workspace, faults, countPasses } = await signInAndCountPasses();
   const resumePass = faults.hang(PROFILE_READ);
-  for (let index = 0; index < 3; index += 1) await runSync(workspace);
+  for (let index = 0; index < 3; index += 1) await runSyncPass(workspace);
   expect(countPasses()).toBe(1);
 
   resumePass();
@@ -112,7 +112,7 @@ test('keeps the last sync time when a pass fails', async () => {
   const lastSyncedAt = workspace.lastSyncedAt.get();
   faults.reject(PROFILE_READ, 'unavailable');
 
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   expect(lastSyncedAt).not.toBeNull();
   expect(workspace.lastSyncedAt.get()).toBe(lastSyncedAt);

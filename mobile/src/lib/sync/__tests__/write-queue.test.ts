@@ -4,7 +4,7 @@ import {
   advanceTime,
   recordSession,
   runBackgroundWork,
-  runSync,
+  runSyncPass,
   signInManager,
   signInRep,
   startSession,
@@ -190,7 +190,7 @@ test('sends the queue while a download hangs', async () => {
   const { workspace, faults, server, publishNextVersion } = await signInRep();
   faults.hang('files.download');
   publishNextVersion();
-  await runSync(workspace);
+  await runSyncPass(workspace);
 
   await recordSession(workspace);
 

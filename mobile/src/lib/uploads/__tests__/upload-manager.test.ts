@@ -1,7 +1,7 @@
 import { LIMITS, UPLOAD_PART_SIZE_BYTES } from '@deckroam/domain';
 import { expect, test } from 'vitest';
 
-import { runBackgroundWork, runSync, signInManager } from '@/lib/__tests__/fixtures';
+import { runBackgroundWork, runSyncPass, signInManager } from '@/lib/__tests__/fixtures';
 
 import { addDocument, addUser } from '../../../../test-support/builders';
 import { completeConversion } from '../../../../test-support/fake-content';
@@ -93,7 +93,7 @@ test('does not watch another manager’s conversion', async () => {
   const app = await signInManager();
   const { id } = addDocument(app.server, addUser(app.server, { role: 'manager' }));
   app.server.updateRecord('documents', id, { status: 'converting' });
-  await runSync(app.workspace);
+  await runSyncPass(app.workspace);
 
   completeConversion(app.server, id);
   await runBackgroundWork();

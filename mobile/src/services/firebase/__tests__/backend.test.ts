@@ -1,4 +1,4 @@
-import { createSessionsQuery } from '@deckroam/domain';
+import { createSessionsQuery, HOUR_MS } from '@deckroam/domain';
 import { deleteApp, getApps } from 'firebase/app';
 
 import { createAuthPersistence } from '../auth-persistence';
@@ -16,7 +16,6 @@ jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }
 
 const TEAM = { id: 'team-1', orgId: 'org-1', name: 'North' };
 const UPLOAD_KEY = { documentId: 'document-1', uploadId: 'upload-1' };
-const HOUR_MS = 3_600_000;
 
 let storedValues;
 let answerAuthRequest;
