@@ -62,7 +62,7 @@ export function EraseClientScreen() {
               <Row
                 leading={<IconTile icon="calendar" />}
                 title="No address?"
-                subtitle="Find a meeting and erase it on its own"
+                subtitle="Find and erase one meeting"
                 hasChevron
                 onPress={() => router.push('/erasure/meetings')}
               />

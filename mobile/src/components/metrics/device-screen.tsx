@@ -67,8 +67,8 @@ function DeviceDetails({ device, notice }: { device: Device; notice: ReactNode }
         <StatTiles
           stats={[
             { label: 'Ready offline', value: `${readyItemCount}/${assignedItemCount}` },
-            { label: 'Items pending', value: String(device.pendingItemCount) },
-            { label: 'Items failed', value: String(device.failedItemCount) },
+            { label: 'Pending', value: String(device.pendingItemCount) },
+            { label: 'Failed', value: String(device.failedItemCount) },
           ]}
         />
         <SectionHeader title="Failures, last 7 days" />

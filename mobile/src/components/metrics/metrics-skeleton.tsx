@@ -1,10 +1,11 @@
 import { RowsSkeleton } from '@/components/ui/rows-skeleton';
 import { Skeleton } from '@/components/ui/skeleton';
+import { StatTilesSkeleton } from '@/components/ui/stat-tiles-skeleton';
 
 export function MetricsSkeleton() {
   return (
     <>
-      <Skeleton height={70} radius="card" />
+      <StatTilesSkeleton height={70} />
       <Skeleton height={148} radius="card" />
       <RowsSkeleton label="Loading system metrics" />
     </>

@@ -12,7 +12,7 @@ export function UnknownRouteScreen() {
           icon="link"
           tone="neutral"
           title="There’s nothing here"
-          message="This link doesn’t lead anywhere in Deckroam. It may be incomplete or out of date."
+          message="This link doesn’t lead anywhere. It may be incomplete or out of date."
           action={{ label: 'Open Deckroam', onPress: () => router.replace('/') }}
         />
       </ScreenScrollView>

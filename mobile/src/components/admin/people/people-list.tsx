@@ -26,7 +26,7 @@ export function PeopleList({ people, ...listProps }: PeopleListProps) {
     <SearchableList
       {...listProps}
       items={filterPeople(people, filter)}
-      searchPlaceholder="Search by name, email, role or team"
+      searchPlaceholder="Search by name, role or team"
       filters={
         <ChipRow>
           {FILTERS.map(({ value, label }) => (
