@@ -26,7 +26,10 @@ const LABELLED_BAR_COUNT = 7;
 
 function listAxisLabels(bars: DayBar[], isWeekly: boolean): string[] {
   const formatDay = (day: string, pattern: string) => format(parseISO(day), pattern);
-  if (bars.length <= LABELLED_BAR_COUNT) return bars.map((bar) => formatDay(bar.toDay, 'EEE\nd'));
+  if (bars.length <= LABELLED_BAR_COUNT) {
+    // date-fns drops a line break from a pattern.
+    return bars.map(({ toDay }) => `${formatDay(toDay, 'EEE')}\n${formatDay(toDay, 'd')}`);
+  }
   return [bars[0]?.fromDay, bars[Math.floor((bars.length - 1) / 2)]?.toDay, bars.at(-1)?.toDay]
     .filter((day) => day !== undefined)
     .map((day) => formatDay(day, isWeekly ? 'd MMM yy' : 'd MMM'));

@@ -26,6 +26,7 @@ interface ExportChoice {
 }
 
 function listChoices({ totals }: Report): ExportChoice[] {
+  const emailCount = countEmails(totals.emails);
   return [
     {
       kind: 'summary',
@@ -37,15 +38,15 @@ function listChoices({ totals }: Report): ExportChoice[] {
       kind: 'meetings',
       icon: 'users',
       title: 'Meetings and answers',
-      description: 'One row for each meeting',
+      description: `One row for each meeting (${formatTotal(totals.sessionCount)})`,
       recordCount: totals.sessionCount,
     },
     {
       kind: 'emails',
       icon: 'mail',
       title: 'Emails',
-      description: 'One row for each email',
-      recordCount: countEmails(totals.emails),
+      description: `One row for each email (${formatTotal(emailCount)})`,
+      recordCount: emailCount,
     },
   ];
 }
@@ -128,7 +129,6 @@ export function ExportSheet({
         title={choice.title}
         titleColor={disabledReason ? 'textMuted' : 'text'}
         subtitle={disabledReason ?? choice.description}
-        value={choice.recordCount ? formatTotal(choice.recordCount) : undefined}
         hasChevron={!disabledReason}
         onPress={disabledReason ? undefined : () => setExportState(choice)}
       />
