@@ -51,5 +51,5 @@ export function findPublishBlocker(
   if (firstNumber === undefined) return undefined;
   return otherNumbers.length === 0
     ? `Slide ${firstNumber} isn’t available. Remove it to publish.`
-    : `Remove ${otherNumbers.length + 1} unavailable slides, starting with slide ${firstNumber}.`;
+    : `Remove ${otherNumbers.length + 1} unavailable slides, starting at slide ${firstNumber}.`;
 }

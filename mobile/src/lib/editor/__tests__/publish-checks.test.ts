@@ -26,7 +26,7 @@ test.each([
   [' ', ['a'], 'Enter a title.'],
   ['Offer', [], 'Add at least one slide.'],
   ['Offer', ['a', 'x'], 'Slide 2 isn’t available. Remove it to publish.'],
-  ['Offer', ['x', 'a', 'y'], 'Remove 2 unavailable slides, starting with slide 1.'],
+  ['Offer', ['x', 'a', 'y'], 'Remove 2 unavailable slides, starting at slide 1.'],
 ])('title %j with pages %j is blocked by: %s', (title, pageIds, expected) => {
   const content = {
     title,
