@@ -47,12 +47,18 @@ function renderListItem(message: InboxMessage, isSelected: boolean): string {
   </a>`;
 }
 
+/** Links open in a new tab, because the client's viewer refuses to be framed. */
+function renderHtmlFrame(html: string): string {
+  const source = escapeHtml(`<base target="_blank">${html}`);
+  return `<iframe title="Message" sandbox="allow-popups allow-popups-to-escape-sandbox" srcdoc="${source}"></iframe>`;
+}
+
 function renderMessage(message: InboxMessage | undefined): string {
   if (!message) return '<h2>No mail yet</h2><p>Sign-in codes appear here as they arrive.</p>';
   const body =
     message.html === null
       ? `<pre>${escapeHtml(message.text)}</pre>`
-      : `<iframe title="Message" sandbox srcdoc="${escapeHtml(message.html)}"></iframe>`;
+      : renderHtmlFrame(message.html);
   return `<h2>${escapeHtml(message.subject)}</h2>
     <p>From ${escapeHtml(message.from)} · ${formatDelivery(message)}</p>${body}`;
 }

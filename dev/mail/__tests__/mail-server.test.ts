@@ -50,5 +50,13 @@ test('escapes markup in the subject and the text', async () => {
 test('confines HTML mail to a sandboxed frame', async () => {
   await sendMail({ html: '"><b>Body</b>' });
 
-  expect(await fetchInboxPage()).toContain('sandbox srcdoc="&quot;&gt;&lt;b&gt;Body&lt;/b&gt;');
+  expect(await fetchInboxPage()).toMatch(
+    /sandbox="allow-popups allow-popups-to-escape-sandbox" srcdoc="[^"]*&quot;&gt;&lt;b&gt;Body&lt;\/b&gt;/,
+  );
+});
+
+test('opens the links of HTML mail in a new tab', async () => {
+  await sendMail({ html: '<a href="/viewer">View</a>' });
+
+  expect(await fetchInboxPage()).toContain('srcdoc="&lt;base target=&quot;_blank&quot;&gt;');
 });
