@@ -30,7 +30,11 @@ export function createThumbnails(onSelect: (slideIndex: number) => void) {
       const url = getImageUrl(item.getSlideUrl(slideIndex), 'thumbnail');
       const image = createElement('img', { alt: '', 'data-url': url });
       observer.observe(image);
-      page.append(image, ...slide.textBoxes.map(createTextBox));
+      // Placed text is legible only on its image.
+      image.addEventListener('load', () => page.append(...slide.textBoxes.map(createTextBox)), {
+        once: true,
+      });
+      page.append(image);
     } else {
       page.append(
         createElement('span', { class: 'prompt' }, createElement('span', {}, slide.title)),

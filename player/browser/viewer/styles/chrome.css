@@ -202,7 +202,7 @@ header p {
 
 #answer-status {
   position: absolute;
-  inset: 8px 16px auto;
+  inset: 2px 16px auto;
   width: fit-content;
   margin: auto;
   font-size: 0.8125rem;
@@ -212,9 +212,9 @@ header p {
 }
 
 #answer-status:not(:empty) {
-  padding: 8px 14px;
+  padding: 4px 12px;
   border: 1px solid var(--hairline);
-  border-radius: 16px;
+  border-radius: 8px;
   background: var(--elevated);
   box-shadow: var(--shadow);
 }
