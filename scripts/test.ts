@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { getEmulatorEnv } from '@deckroam/dev/backend/connect-to-backend';
 import { assertBackendCanStart } from '@deckroam/dev/backend/start-backend';
 import { getPorts } from '@deckroam/dev/ports';
@@ -11,15 +13,18 @@ import { runPlaywright, startPreviewServer } from './playwright';
 import { runSuites } from './run-suites';
 import { startTestBackend } from './test-backend';
 
-const WORKER_LIMIT = '--maxWorkers=2';
+/** With a backend, the emulators need the other cores. */
+function getWorkerOption(backendEnv?: Record<string, string>): string {
+  return `--maxWorkers=${backendEnv ? 2 : Math.min(availableParallelism(), 4)}`;
+}
 
 function runVitest(project: string, env?: Record<string, string>): Promise<void> {
-  const args = ['run', `--project=${project}`, WORKER_LIMIT];
+  const args = ['run', `--project=${project}`, getWorkerOption(env)];
   return runProgram({ name: 'Vitest', command: 'vitest', args, env });
 }
 
 function runJest(configName: string, env?: Record<string, string>): Promise<void> {
-  const args = [`--config=mobile/${configName}`, WORKER_LIMIT];
+  const args = [`--config=mobile/${configName}`, getWorkerOption(env)];
   return runProgram({ name: 'Jest', command: 'jest', args, env });
 }
 
