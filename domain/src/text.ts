@@ -30,3 +30,11 @@ export function foldText(text: string): string {
     .toLowerCase()
     .replace(/[łøđıßæœ]/g, (letter) => LETTER_FOLDS[letter] ?? letter);
 }
+
+/** The first letters of the first and the last word of `name`. */
+export function getInitials(name: string): string {
+  const [firstWord = '', ...otherWords] = name.match(/\p{L}\S*/gu) ?? [];
+  // Spreading splits by code point, which keeps a surrogate pair whole.
+  const initials = [firstWord, otherWords.at(-1) ?? ''].map((word) => [...word][0]);
+  return initials.join('').toUpperCase();
+}

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { foldText, truncateText } from '../text';
+import { foldText, getInitials, truncateText } from '../text';
 
 test('truncates by code point', () => {
   expect(truncateText('a😀😀', 2)).toBe('a😀');
@@ -12,4 +12,13 @@ test('replaces lone surrogates', () => {
 
 test('folds case and accents', () => {
   expect(foldText('CAFÉ Zürich')).toBe('cafe zurich');
+});
+
+test.each([
+  ['Demo Sales Rep', 'DR'],
+  ['Demo', 'D'],
+  ['demo (rep)', 'DR'],
+  ['', ''],
+])('the initials of "%s" are "%s"', (name, initials) => {
+  expect(getInitials(name)).toBe(initials);
 });

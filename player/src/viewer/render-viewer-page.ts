@@ -1,3 +1,4 @@
+import { getInitials } from '@deckroam/domain';
 import escapeHtml from 'escape-html';
 
 import { PACKAGE_ROUTE_PATH } from '../live-slides';
@@ -13,11 +14,6 @@ interface ViewerPageOptions extends ViewerData {
   subject: string;
   /** Absent when the sender can no longer be contacted. */
   replyAddress?: string;
-}
-
-function getInitials(name: string): string {
-  const words = name.match(/\p{L}\S*/gu) ?? [];
-  return [words[0], words.slice(1).at(-1)].map((word = '') => [...word][0] ?? '').join('');
 }
 
 function renderIconButton(id: string, icon: IconName, label: string): string {

@@ -1,1 +1,1 @@
-export { FolderScreen as default } from '@/components/library/folder-screen';
+export { LibraryFolderScreen as default } from '@/components/library/library-folder-screen';

@@ -2,9 +2,9 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
 
+import { EdgeGradient } from '@/components/ui/edge-gradient';
 import { FrostedPanel } from '@/components/ui/frosted-panel';
 import { IconButton } from '@/components/ui/icon-button';
-import { ScrollFade } from '@/components/ui/scroll-fade';
 import { spacing } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useLayoutMetrics } from '@/hooks/use-layout-metrics';
@@ -80,8 +80,8 @@ export function MessageList({ rows, showsSenderNames, header, onStartReached }: 
           </View>
         )}
       />
-      <ScrollFade edge="top" height={spacing.md} />
-      <ScrollFade edge="bottom" height={spacing.sm} />
+      <EdgeGradient edge="top" height={spacing.md} />
+      <EdgeGradient edge="bottom" height={spacing.sm} />
       {!isAtEnd && (
         <FrostedPanel style={[styles.jump, { right: sideInset }]}>
           <IconButton

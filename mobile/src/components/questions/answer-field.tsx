@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { AppTextInput, type AppTextInputProps } from '@/components/ui/app-text-input';
-import { FieldError } from '@/components/ui/field-error';
+import { FieldFooter } from '@/components/ui/field-footer';
 import { borderWidths, getCornerStyle, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -40,12 +40,7 @@ export function AnswerField({ unit, hint, error, style, ...inputProps }: AnswerF
           </AppText>
         ) : null}
       </View>
-      {error ? <FieldError message={error} /> : null}
-      {hint && !error ? (
-        <AppText variant="caption" color="textMuted">
-          {hint}
-        </AppText>
-      ) : null}
+      <FieldFooter error={error} hint={hint} />
     </View>
   );
 }

@@ -1,14 +1,7 @@
+import { getInitials } from '@deckroam/domain';
+
 import { AppText } from './app-text';
 import { TintedTile } from './tinted-tile';
-
-function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
-  // Array.from splits by code point, which keeps a surrogate pair whole.
-  return words
-    .map((word) => Array.from(word)[0])
-    .join('')
-    .toUpperCase();
-}
 
 export function Avatar({ name }: { name: string }) {
   return (

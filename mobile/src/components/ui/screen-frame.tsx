@@ -7,7 +7,7 @@ import { useLayoutMetrics } from '@/hooks/use-layout-metrics';
 import { useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
-import { ScrollFade } from './scroll-fade';
+import { EdgeGradient } from './edge-gradient';
 
 /** The display size is already large, and a fixed header must leave room for the content. */
 const MAX_TITLE_SCALE = 1.4;
@@ -83,8 +83,8 @@ export function ScreenFrame({
       ) : null}
       <View style={styles.fill}>
         <ContentPaddingContext value={contentPadding}>{children}</ContentPaddingContext>
-        <ScrollFade edge="top" height={spacing.sm} />
-        <ScrollFade edge="bottom" height={bottomInset + sizes.tabBar + spacing.xl} />
+        <EdgeGradient edge="top" height={spacing.sm} />
+        <EdgeGradient edge="bottom" height={bottomInset + sizes.tabBar + spacing.xl} />
       </View>
       {controls}
     </View>

@@ -7,10 +7,10 @@ import { useLayoutMetrics } from '@/hooks/use-layout-metrics';
 
 import { AppText } from './app-text';
 import { Button, type ButtonProps } from './button';
+import { EdgeGradient } from './edge-gradient';
 import { FloatingButton } from './floating-button';
 import { FrostedPanel } from './frosted-panel';
 import { ScreenFrame, type ScreenProps } from './screen-frame';
-import { ScrollFade } from './scroll-fade';
 
 interface StackScreenProps extends ScreenProps {
   onBack?: () => void;
@@ -55,7 +55,7 @@ export function StackScreen({ onBack, primaryAction, onMore, ...screenProps }: S
 
   const controls = (
     <>
-      {disabledReason ? <ScrollFade edge="bottom" height={bottomInset + 2 * barHeight} /> : null}
+      {disabledReason ? <EdgeGradient edge="bottom" height={bottomInset + 2 * barHeight} /> : null}
       {bar}
     </>
   );

@@ -6,7 +6,7 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
 import { AppTextInput, type AppTextInputProps } from './app-text-input';
-import { FieldError } from './field-error';
+import { FieldFooter } from './field-footer';
 
 export interface TextFieldProps extends Omit<AppTextInputProps, 'style' | 'onFocus'> {
   error?: string;
@@ -42,12 +42,7 @@ export function TextField({ error, hint, onBlur, ...inputProps }: TextFieldProps
         ]}
         {...inputProps}
       />
-      {error ? <FieldError message={error} /> : null}
-      {hint && !error ? (
-        <AppText variant="caption" color="textMuted">
-          {hint}
-        </AppText>
-      ) : null}
+      <FieldFooter error={error} hint={hint} />
     </View>
   );
 }

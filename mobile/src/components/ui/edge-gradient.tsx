@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '@/hooks/use-theme';
 
 /** Fades scrolling content into the background along one edge of the parent. */
-export function ScrollFade({ edge, height }: { edge: 'top' | 'bottom'; height: number }) {
+export function EdgeGradient({ edge, height }: { edge: 'top' | 'bottom'; height: number }) {
   const { background, backgroundClear } = useTheme().colors;
   const isTop = edge === 'top';
   return (

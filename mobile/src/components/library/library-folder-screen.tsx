@@ -12,7 +12,7 @@ import { formatCount } from '@/lib/format';
 
 import { DocumentList } from './document-list';
 
-export function FolderScreen() {
+export function LibraryFolderScreen() {
   const name = useFolderParam();
   const canUpload = canManageContent(useUser());
   const items = useLibraryItems()
