@@ -3,6 +3,7 @@ import {
   assertFileSize,
   type CallableOutput,
   createEmptyDocument,
+  type DocumentKind,
   type LibraryDocument,
   type ParsedInput,
   type User,
@@ -20,6 +21,12 @@ type Input = ParsedInput<'beginUpload'>;
 interface Registration {
   document: LibraryDocument;
   supersededUpload?: LibraryDocument['upload'];
+}
+
+/** A successful conversion replaces this with the kind that the file's content has. */
+function inferKind(fileName: string): DocumentKind {
+  if (/\.pptx?$/i.test(fileName)) return 'ppt';
+  return /\.zip$/i.test(fileName) ? 'html5' : 'pdf';
 }
 
 async function registerUpload(
@@ -51,6 +58,7 @@ async function registerUpload(
         ...(existing ?? createEmptyDocument(caller, { id: documentId, title, folder })),
         title,
         folder,
+        kind: inferKind(fileName),
         sizeBytes,
       };
   const document = writeDocument(context, transaction, {

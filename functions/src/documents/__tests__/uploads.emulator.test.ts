@@ -36,6 +36,16 @@ describe('beginUpload', () => {
     expect(await server.getContentRevision()).toBe(1);
   });
 
+  test.each([
+    ['Deck.PPTX', 'ppt'],
+    ['deck.zip', 'html5'],
+    ['deck.pdf', 'pdf'],
+  ])('gives %s the kind %s until it is converted', async (fileName, kind) => {
+    const { document } = await beginWith({ fileName });
+
+    expect(document.kind).toBe(kind);
+  });
+
   test('resumes with only the missing parts', async () => {
     const upload = await beginTestUpload(server, TWO_PART_FILE);
     upload.sendParts(upload.missingParts.slice(0, 1));
