@@ -55,26 +55,32 @@ function clearCodeHash(context: ServerContext, requestId: string, email: string)
   });
 }
 
+/** Logs a mail failure, and rejects if it is temporary. */
+async function emailCode(context: ServerContext, email: string, code: string): Promise<void> {
+  const user = await findUserByEmail(context.firestore, email);
+  if (!user || !canSignIn(user, context.getTime())) return;
+  try {
+    await context.mailer.send(createSignInEmail(email, code));
+  } catch (error) {
+    logger.error(`Sending a sign-in code to user ${user.id} failed`, error);
+    if (error instanceof MailError && error.failure === 'temporary') throw error;
+  }
+}
+
 /**
  * Generates the code of a request, and emails it if the address's user can sign in. Rejects after
- * a temporary mail failure, so that the trigger is retried until the request expires.
+ * a temporary failure, so that the trigger is retried until the request expires.
  */
 export async function sendSignInCode(context: ServerContext, requestId: string): Promise<void> {
   const code = generateCode();
   const email = await storeCodeHash(context, requestId, code);
   if (email === null) return;
 
-  const user = await findUserByEmail(context.firestore, email);
-  if (user && canSignIn(user, context.getTime())) {
-    try {
-      await context.mailer.send(createSignInEmail(email, code));
-    } catch (error) {
-      if (error instanceof MailError && error.failure === 'temporary') {
-        await clearCodeHash(context, requestId, email);
-        throw error;
-      }
-      logger.error(`Sending a sign-in code to user ${user.id} failed`, error);
-    }
+  try {
+    await emailCode(context, email, code);
+  } catch (error) {
+    await clearCodeHash(context, requestId, email);
+    throw error;
   }
   await getSignInRequests(context).doc(requestId).delete();
 }
