@@ -14,18 +14,20 @@ const COVER_WIDTH = 208;
 interface ClosingScreenProps {
   title: string;
   coverSlide: PlayableSlide | undefined;
+  personalValues: Record<string, string>;
   onBack: () => void;
 }
 
 /** What the client sees after the last slide. It holds nothing about the meeting's outcome. */
-export function ClosingScreen({ title, coverSlide, onBack }: ClosingScreenProps) {
+export function ClosingScreen({ title, coverSlide, personalValues, onBack }: ClosingScreenProps) {
   useHardwareBack(onBack);
   return (
     <View style={[StyleSheet.absoluteFill, styles.screen]}>
       {coverSlide?.page && (
         <View style={styles.cover}>
           <SlideThumbnail
-            slide={{ content: coverSlide.content, page: coverSlide.page }}
+            slide={coverSlide}
+            personalValues={personalValues}
             width={COVER_WIDTH}
             radius="card"
           />

@@ -61,6 +61,7 @@ function MeetingStage({ session }: { session: RunningSession }) {
         <ClosingScreen
           title={session.presentationTitle}
           coverSlide={slides?.[0]}
+          personalValues={values}
           onBack={() => setHasEnded(false)}
         />
       )}
