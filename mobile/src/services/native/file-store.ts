@@ -48,7 +48,14 @@ export const nativeFileStore: FileStore = {
   writeText: (path, text) => runStorageOperation(() => prepareTarget(path).write(text)),
 
   calculateSha256: (path) =>
-    runStorageOperation(() => calculateFileSha256(requireFile(getFile(path)))),
+    runStorageOperation(() => {
+      const file = requireFile(getFile(path));
+      return calculateFileSha256(file).catch((error: unknown) => {
+        // The file can be deleted while the hash waits in a native queue.
+        requireFile(file);
+        throw error;
+      });
+    }),
 
   copy: (sourcePath, targetPath) =>
     runStorageOperation(() =>

@@ -124,6 +124,16 @@ describe('calculateSha256', () => {
     expect(await files.calculateSha256('a')).toBe(createHash('sha256').update('abc').digest('hex'));
   });
 
+  test('reports a file that is deleted before the native hash starts', async () => {
+    await files.writeText('a', 'abc');
+    hash.mockImplementationOnce(async () => {
+      await files.delete('a');
+      throw new Error('ENOENT');
+    });
+
+    await expect(files.calculateSha256('a')).rejects.toMatchObject({ code: 'file-missing' });
+  });
+
   test('passes a decoded path to the native hash', async () => {
     hash.mockResolvedValueOnce('');
 
