@@ -5,7 +5,7 @@ import type { ServerContext } from '@deckroam/functions/server-context';
 import { getCollection } from '@deckroam/functions/store/records';
 import type { Route } from '@playwright/test';
 
-import { getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
+import { getButton, openTab, setDeviceState, showTools, signIn } from '../support/app-driver';
 import { captureAfterText, captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { holdRequests, isFirestoreUrl, refuseWrites } from '../support/request-routes';
@@ -197,6 +197,14 @@ test('a PowerPoint document', async ({ page, server, organisation }) => {
     ...['Quarterly review', 'Savings so far', 'Next steps'].map((title): DrawSlide => (slide) => {
       slide.background = { color: '12324F' };
       slide.addText(title, { x: 0.8, y: 2.2, w: 8, h: 1, fontSize: 44, color: 'FFFFFF' });
+      slide.addShape('rect', {
+        x: 0,
+        y: 3.6,
+        w: '100%',
+        h: 2,
+        fill: { color: 'FFC857' },
+        hyperlink: { url: 'https://example.com/solar/quarterly-review?region=north' },
+      });
     }),
   );
   const id = createRecordId(manager);
@@ -210,6 +218,12 @@ test('a PowerPoint document', async ({ page, server, organisation }) => {
   await getButton(page, 'Read').click();
   await expect(page.getByRole('slider', { name: 'Slides' }).locator('img').first()).toBeVisible();
   await captureScreen(page, 'reader-powerpoint');
+  // A click, because Chromium follows a tap with a click, which would land on the dialog.
+  await page.mouse.click(195, 490);
+  await captureAfterText(page, 'Open this link?', 'reader-link');
+  await getButton(page, 'Cancel').click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await showTools(page);
   await getButton(page, 'Close').click();
 
   await getButton(page, 'More options').click();

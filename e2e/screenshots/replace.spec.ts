@@ -74,6 +74,14 @@ test('replacing a file and updating presentations', async ({ page, server, organ
   await captureAfterText(page, '2 presentations updated', 'replace-updated');
 });
 
+test('an update review with no changes', async ({ page, organisation }) => {
+  const { id } = await organisation.publishPresentation({ title: 'Short pitch', pageCount: 1 });
+  await signIn(page, organisation.manager.email);
+  await expect(getButton(page, /^Short pitch/)).toBeVisible();
+  await restartApp(page, `/update-presentations?presentationId=${id}`);
+  await captureAfterText(page, 'Everything is up to date', 'replace-up-to-date');
+});
+
 test('an update review that does not load', async ({ page, server, organisation }) => {
   const { manager } = organisation;
   const document = await importPriceGuide(server, manager);
