@@ -31,10 +31,10 @@ async function choosePreset(page: Page, preset: string): Promise<void> {
 
 test('a manager’s report and its lists', async ({ page }) => {
   await openReports(page, 'manager@example.com');
-  await captureAfterText(page, /^Peak/, 'reports-manager');
   await getButton(page, 'See each day').click();
   await captureScreen(page, 'reports-all-days');
   await getButton(page, 'Back').click();
+  await captureAfterText(page, /^Peak/, 'reports-manager');
   await captureSection(page, 'Average time per slide', 'slides');
   await captureSection(page, 'Outcomes by presentation', 'outcomes');
   await getButton(page, /^See all \d+: Average time per slide/).click();
