@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@deckroam/mobile/create-metro-config');
+
+module.exports = createMetroConfig(__dirname);
