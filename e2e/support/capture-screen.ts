@@ -30,30 +30,19 @@ function isVariantSelected(variant: string): boolean {
   return process.env.SCREENSHOT_VARIANTS?.split(',').includes(variant) ?? true;
 }
 
-/**
- * Chromium fires no `change` event on a MediaQueryList whose `matches` was read since the change,
- * and react-native-web reads it in each render. This makes `matches` read a new list instead.
- */
-function preserveMediaQueryEvents(): void {
-  const { prototype } = MediaQueryList;
-  const { get: getMatches, configurable } =
-    Object.getOwnPropertyDescriptor(prototype, 'matches') ?? {};
-  if (!configurable) return;
-  Object.defineProperty(prototype, 'matches', {
-    configurable: false,
-    get(this: MediaQueryList) {
-      return getMatches?.call(matchMedia(this.media));
-    },
-  });
-}
-
-async function saveColorSchemes(page: Page, path: string): Promise<void> {
-  await page.evaluate(preserveMediaQueryEvents);
+async function runInColorSchemes(
+  page: Page,
+  operation: (colorScheme: string) => Promise<void>,
+): Promise<void> {
   for (const colorScheme of COLOR_SCHEMES.filter(isVariantSelected)) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(RELAYOUT_MS);
-    await saveScreenshot(page, `${path}-${colorScheme}`);
+    await operation(colorScheme);
   }
+}
+
+function saveColorSchemes(page: Page, path: string): Promise<void> {
+  return runInColorSchemes(page, (colorScheme) => saveScreenshot(page, `${path}-${colorScheme}`));
 }
 
 async function saveSizes(page: Page, name: string): Promise<void> {
@@ -63,7 +52,6 @@ async function saveSizes(page: Page, name: string): Promise<void> {
     await saveColorSchemes(page, `${size}/${name}`);
   }
   await page.setViewportSize(PHONE);
-  await page.waitForTimeout(RELAYOUT_MS);
 }
 
 async function expectAccessible(page: Page, name: string): Promise<void> {
@@ -102,7 +90,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.waitForTimeout(TRANSITION_MS);
   if (page.viewportSize()?.width === PHONE.width) await saveSizes(page, name);
   else await saveColorSchemes(page, `custom/${name}`);
-  await expectAccessible(page, name);
+  await runInColorSchemes(page, (colorScheme) => expectAccessible(page, `${name}-${colorScheme}`));
 }
 
 /** Waits until `text` is visible, then calls `captureScreen`. */

@@ -19,20 +19,6 @@ async function blockHotReload(context: BrowserContext): Promise<void> {
   await context.routeWebSocket(/\/(hot|message)\b/, () => {});
 }
 
-/**
- * An init script. Chromium drops a media query's `change` event when `matches` is read first, as
- * react-native-web does on each render, so `matches` here changes only with the event.
- */
-function cacheMediaQueryMatches(): void {
-  const createQueryList = window.matchMedia.bind(window);
-  window.matchMedia = (query) => {
-    const queryList = createQueryList(query);
-    let { matches } = queryList;
-    queryList.addEventListener('change', (event) => (matches = event.matches));
-    return Object.defineProperty(queryList, 'matches', { get: () => matches });
-  };
-}
-
 export const test = baseTest.extend<TestFixtures, { server: ServerContext }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
@@ -41,7 +27,6 @@ export const test = baseTest.extend<TestFixtures, { server: ServerContext }>({
   ],
   context: async ({ context }, provide) => {
     await blockHotReload(context);
-    await context.addInitScript(cacheMediaQueryMatches);
     await provide(context);
   },
   secondPage: async ({ browser }, provide) => {
