@@ -6,7 +6,13 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+interface ToastState {
+  toast: Toast | null;
+  /** Heights of the mounted panels above a floating bar, which a toast must not cover. */
+  offsets: { height: number }[];
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, offsets: [] }));
 
 let suppressionCount = 0;
 
@@ -15,6 +21,16 @@ export function suppressToasts(): () => void {
   suppressionCount += 1;
   dismissToast();
   return () => void (suppressionCount -= 1);
+}
+
+/** Raises toasts by `height` until the returned function is called. */
+export function addToastOffset(height: number): () => void {
+  const offset = { height };
+  useToastStore.setState(({ offsets }) => ({ offsets: [...offsets, offset] }));
+  return () =>
+    useToastStore.setState(({ offsets }) => ({
+      offsets: offsets.filter((other) => other !== offset),
+    }));
 }
 
 /** Replaces the visible toast, if any. */

@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { Dimensions, type FlatList, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { useIsActive } from 'react-native-reorderable-list';
 
@@ -19,6 +19,8 @@ function createPanGesture() {
 
 interface ReorderableRowsProps<Item> {
   items: Item[];
+  /** When this item's row expands under the floating bar, the list scrolls it into view. */
+  expandedId: string | null;
   header: ReactNode;
   footer: ReactNode;
   empty: ReactNode;
@@ -30,6 +32,7 @@ interface ReorderableRowsProps<Item> {
 /** A screen's virtualised group of rows, which are dragged on the UI thread. */
 export function ReorderableRows<Item extends { id: string }>({
   items,
+  expandedId,
   header,
   footer,
   empty,
@@ -38,9 +41,22 @@ export function ReorderableRows<Item extends { id: string }>({
 }: ReorderableRowsProps<Item>) {
   const padding = useContentPadding();
   const [panGesture] = useState(createPanGesture);
+  const listRef = useRef<FlatList<Item>>(null);
+
+  function scrollIntoView(row: View, index: number): void {
+    row.measureInWindow((_x, y, _width, height) => {
+      if (y + height <= Dimensions.get('window').height - padding.paddingBottom) return;
+      listRef.current?.scrollToIndex({
+        index,
+        viewPosition: 1,
+        viewOffset: -padding.paddingBottom,
+      });
+    });
+  }
 
   return (
     <ReorderableList
+      ref={listRef}
       data={items}
       keyExtractor={(item) => item.id}
       panGesture={panGesture}
@@ -57,7 +73,11 @@ export function ReorderableRows<Item extends { id: string }>({
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}
       ListEmptyComponent={<View style={styles.grow}>{empty}</View>}
       renderItem={({ item, index }) => (
-        <DraggableRow isFirst={index === 0} isLast={index === items.length - 1}>
+        <DraggableRow
+          isFirst={index === 0}
+          isLast={index === items.length - 1}
+          onGrow={(row) => item.id === expandedId && scrollIntoView(row, index)}
+        >
           {renderRow(item, index)}
         </DraggableRow>
       )}
@@ -69,19 +89,34 @@ export function ReorderableRows<Item extends { id: string }>({
   );
 }
 
-/** While it is dragged, the row is a card of its own. */
-function DraggableRow({
-  isFirst,
-  isLast,
-  children,
-}: {
+interface DraggableRowProps {
   isFirst: boolean;
   isLast: boolean;
+  /** Called when the height of the mounted row increases. */
+  onGrow: (row: View) => void;
   children: ReactNode;
-}) {
+}
+
+/** While it is dragged, the row is a card of its own. */
+function DraggableRow({ isFirst, isLast, onGrow, children }: DraggableRowProps) {
   const isDragged = useIsActive();
+  const rowRef = useRef<View>(null);
+  const heightRef = useRef(Infinity);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const hasGrown = layout.height > heightRef.current;
+    heightRef.current = layout.height;
+    // By the next frame the list has recorded the cell's height too.
+    if (hasGrown) requestAnimationFrame(() => rowRef.current && onGrow(rowRef.current));
+  }
+
   return (
-    <View collapsable={false} style={isDragged && styles.dragged}>
+    <View
+      ref={rowRef}
+      collapsable={false}
+      onLayout={handleLayout}
+      style={isDragged && styles.dragged}
+    >
       <RowGroupItem isFirst={isFirst || isDragged} isLast={isLast || isDragged}>
         {/* Replaces the separator, because the list needs a dragged row to keep its height. */}
         <View style={isDragged && !isFirst && styles.separatorSpace}>{children}</View>

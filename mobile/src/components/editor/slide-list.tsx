@@ -62,6 +62,7 @@ export function SlideList({ header, documentsById }: SlideListProps) {
     <>
       <ReorderableRows
         items={slides}
+        expandedId={selectedSlideId}
         onMove={moveSlide}
         header={
           <>

@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { sizes, spacing } from '@/constants/theme';
 import { useLayoutMetrics } from '@/hooks/use-layout-metrics';
+import { addToastOffset } from '@/store/toast-store';
 
 import { AppText } from './app-text';
 import { Button, type ButtonProps } from './button';
@@ -23,6 +24,8 @@ export function StackScreen({ onBack, primaryAction, onMore, ...screenProps }: S
   const { sideInset, bottomInset } = useLayoutMetrics(sizes.maxFloatingWidth);
   const [barHeight, setBarHeight] = useState<number>(sizes.floatingControl);
   const disabledReason = primaryAction?.disabledReason;
+  const reasonHeight = disabledReason ? barHeight - sizes.floatingControl : 0;
+  useEffect(() => (reasonHeight > 0 ? addToastOffset(reasonHeight) : undefined), [reasonHeight]);
 
   const bar = (
     <KeyboardStickyView

@@ -19,6 +19,9 @@ const DURATION_WITH_ACTION_MS = 8000;
 /** Shows the current toast above the floating bars and the keyboard. Mount it after the navigator. */
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
+  const offset = useToastStore(({ offsets }) =>
+    Math.max(0, ...offsets.map(({ height }) => height)),
+  );
   const { colors } = useTheme();
   const { sideInset, bottomInset } = useLayoutMetrics(sizes.maxFloatingWidth);
   const keyboardHeight = useKeyboardState(({ height }) => height);
@@ -32,6 +35,7 @@ export function ToastHost() {
 
   if (!toast) return null;
   const { message, tone = 'success', action } = toast;
+  const barBottom = Math.max(bottomInset, keyboardHeight + spacing.sm);
 
   return (
     <Animated.View
@@ -43,7 +47,7 @@ export function ToastHost() {
         {
           left: sideInset,
           right: sideInset,
-          bottom: Math.max(bottomInset, keyboardHeight + spacing.sm) + sizes.tabBar + spacing.md,
+          bottom: barBottom + sizes.tabBar + spacing.md + offset,
           backgroundColor: colors.toast,
           borderColor: colors.border,
         },
