@@ -1,6 +1,6 @@
 import { getDialogButton, openAdminScreen, openPerson } from '../support/admin-driver';
-import { getButton, setDeviceState, signIn } from '../support/app-driver';
-import { captureScreen, keepToastsVisible } from '../support/capture-screen';
+import { getButton, restartApp, setDeviceState, signIn } from '../support/app-driver';
+import { captureAfterText, captureScreen, keepToastsVisible } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { suspendQueries } from '../support/request-routes';
 
@@ -13,6 +13,10 @@ test('people and teams of the seed', async ({ page }) => {
   await captureScreen(page, 'admin-person');
   await getButton(page, /^Role,/).click();
   await captureScreen(page, 'admin-role');
+  await getButton(page, 'Close').click();
+  await getButton(page, /^Teams,/).click();
+  await expect(page.getByRole('checkbox', { name: /^North/ })).toBeVisible();
+  await captureScreen(page, 'admin-person-teams');
   await getButton(page, 'Close').click();
   await getButton(page, /^Transfer content/).click();
   await page.getByRole('radio', { name: 'Demo Admin' }).click();
@@ -130,4 +134,20 @@ test('people who have not loaded', async ({ page, organisation }) => {
   failQueries();
   await expect(page.getByText('Can’t load people and teams')).toBeVisible();
   await captureScreen(page, 'admin-people-error');
+});
+
+test('an audit log that has not loaded', async ({ page, organisation }) => {
+  const failQueries = await suspendQueries(page, 'auditEvents');
+  await signIn(page, organisation.admin.email);
+  await openAdminScreen(page, 'Audit log');
+  await expect(page.getByLabel('Loading the audit log')).toBeVisible();
+  await captureScreen(page, 'admin-audit-log-loading');
+  failQueries();
+  await captureAfterText(page, 'Can’t load the audit log', 'admin-audit-log-error');
+});
+
+test('a rep’s link to an administrator’s screen', async ({ page, organisation }) => {
+  await signIn(page, organisation.rep.email);
+  await restartApp(page, '/people');
+  await captureAfterText(page, 'For administrators only', 'admin-not-allowed');
 });

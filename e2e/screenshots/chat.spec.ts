@@ -7,7 +7,7 @@ import { LIMITS } from '@deckroam/domain';
 import { getCollection } from '@deckroam/functions/store/records';
 
 import { getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
-import { captureScreen } from '../support/capture-screen';
+import { captureAfterText, captureScreen } from '../support/capture-screen';
 import {
   getMessageField,
   getVisibleText,
@@ -16,7 +16,7 @@ import {
   sendMessage,
 } from '../support/chat-driver';
 import { expect, test } from '../support/fixtures';
-import { suspendQueries } from '../support/request-routes';
+import { refuseListeners, suspendQueries } from '../support/request-routes';
 
 const GROUP_TITLE = 'Warehouse roof tender for the northern distribution centres';
 const LONG_TEXT =
@@ -183,7 +183,7 @@ test('attaching content and adding people', async ({ page, server, organisation 
   await captureScreen(page, 'chat-people-added');
 });
 
-test('a thread that never loaded, offline', async ({ page, server, organisation }) => {
+test('a thread that never loaded', async ({ page, server, organisation }) => {
   const { manager, rep } = organisation;
   await seedConversation(server, manager, { kind: 'direct', userId: rep.id }, [
     { sender: manager, minutesAgo: 5, text: 'Call me after the meeting.', isUnread: true },
@@ -191,6 +191,7 @@ test('a thread that never loaded, offline', async ({ page, server, organisation 
   // The conversation still counts the message, which the phone therefore never caches.
   const messages = getCollection(server.firestore, 'messages').where('senderId', '==', manager.id);
   for (const { ref } of (await messages.get()).docs) await ref.delete();
+  await refuseListeners(page, 'messages');
   await signIn(page, rep.email);
   await openTab(page, 'Messages');
   const unreadRow = getButton(page, new RegExp(`^${manager.displayName},.*1 unread`));
@@ -200,6 +201,8 @@ test('a thread that never loaded, offline', async ({ page, server, organisation 
   await unreadRow.click();
   await expect(getVisibleText(page, /^The earlier messages appear/)).toBeVisible();
   await captureScreen(page, 'chat-offline-unloaded');
+  await setDeviceState(page, { isAirplaneMode: false });
+  await captureAfterText(page, 'The messages haven’t loaded', 'chat-thread-error');
   await getButton(page, 'Back').click();
   await expect(unreadRow).toBeVisible();
 });
@@ -213,4 +216,22 @@ test('chats that have not loaded', async ({ page, organisation }) => {
   await setDeviceState(page, { isAirplaneMode: true });
   await expect(getVisibleText(page, 'Your chats appear when you reconnect.')).toBeVisible();
   await captureScreen(page, 'chat-list-offline');
+});
+
+test('chats that the server refuses', async ({ page, organisation }) => {
+  await refuseListeners(page, 'conversations');
+  await signIn(page, organisation.rep.email);
+  await openTab(page, 'Messages');
+  await captureAfterText(page, 'Your chats haven’t loaded', 'chat-list-error');
+});
+
+test('colleagues who have not loaded', async ({ page, organisation }) => {
+  const failQueries = await suspendQueries(page, 'users');
+  await signIn(page, organisation.rep.email);
+  await openTab(page, 'Messages');
+  await getButton(page, 'New chat').click();
+  await expect(page.getByLabel('Loading people')).toBeVisible();
+  await captureScreen(page, 'chat-people-loading');
+  failQueries();
+  await captureAfterText(page, 'Your colleagues haven’t loaded', 'chat-people-error');
 });

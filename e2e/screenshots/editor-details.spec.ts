@@ -1,13 +1,37 @@
 import { publishDeck } from '@deckroam/dev/seed/content';
 import { COMMERCIAL_SOLAR } from '@deckroam/dev/seed/decks/commercial-solar';
 import { PRICE_GUIDE } from '@deckroam/dev/seed/decks/price-guide';
-import { LIMITS } from '@deckroam/domain';
+import { type DraftSlide, LIMITS } from '@deckroam/domain';
+import type { ServerContext } from '@deckroam/functions/server-context';
 import { getCollection } from '@deckroam/functions/store/records';
 
 import { getButton, restartApp, signIn } from '../support/app-driver';
 import { captureAfterText, captureScreen } from '../support/capture-screen';
 import { dragSlide } from '../support/editor-driver';
 import { expect, test } from '../support/fixtures';
+import type { TestOrganisation } from '../support/test-organisation';
+
+/** Stores a draft of the manager's, titled "Catalogue", and returns its reference. */
+async function createDraft(
+  server: ServerContext,
+  { id: orgId, manager }: TestOrganisation,
+  slides: DraftSlide[],
+) {
+  const id = `${manager.id}_catalogue`;
+  const draft = getCollection(server.firestore, 'presentationDrafts').doc(id);
+  await draft.set({
+    id,
+    orgId,
+    createdBy: manager.id,
+    updatedAt: Date.now(),
+    title: 'Catalogue',
+    tags: [],
+    personalFields: [],
+    expiresAt: null,
+    slides,
+  });
+  return draft;
+}
 
 test('editing details and restoring a version', async ({ page, server, organisation }) => {
   test.slow();
@@ -23,7 +47,15 @@ test('editing details and restoring a version', async ({ page, server, organisat
   await captureScreen(page, 'editor-dragging');
   await page.mouse.up();
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
-  await getButton(page, /^2\. /).click();
+  await page.setViewportSize({ width: 390, height: 740 });
+  await getButton(page, /^3\. /).click();
+  await expect
+    .poll(async () => {
+      const tool = await getButton(page, 'Remove slide').boundingBox();
+      const bar = await getButton(page, 'Publish').boundingBox();
+      return tool && bar && bar.y - (tool.y + tool.height);
+    })
+    .toBeGreaterThan(0);
   await captureScreen(page, 'editor-slide-expanded');
   await getButton(page, 'Edit title and notes').click();
   await captureScreen(page, 'editor-slide-text');
@@ -88,17 +120,7 @@ test('dragging scrolls a presentation with the most slides', async ({
     title: `Topic ${index + 1}`,
     notes: null,
   }));
-  const id = `${manager.id}_long`;
-  const draft = getCollection(server.firestore, 'presentationDrafts').doc(id);
-  const record = { id, orgId: organisation.id, createdBy: manager.id, updatedAt: Date.now() };
-  await draft.set({
-    ...record,
-    title: 'Catalogue',
-    tags: [],
-    personalFields: [],
-    expiresAt: null,
-    slides,
-  });
+  const draft = await createDraft(server, organisation, slides);
   await signIn(page, manager.email);
   await getButton(page, /^Drafts/).click();
   await getButton(page, /^Catalogue,/).click();
@@ -111,6 +133,21 @@ test('dragging scrolls a presentation with the most slides', async ({
     .poll(async () => (await draft.get()).data()?.slides.findIndex(({ id }) => id === 'slide-1'))
     .toBeGreaterThan(10);
   await captureScreen(page, 'editor-long');
+});
+
+test('previewing a draft whose only document was deleted', async ({
+  page,
+  server,
+  organisation,
+}) => {
+  await createDraft(server, organisation, [
+    { id: 'slide', documentId: 'deleted', pageId: '1-0', title: null, notes: null },
+  ]);
+  await signIn(page, organisation.manager.email);
+  await getButton(page, /^Drafts/).click();
+  await getButton(page, /^Catalogue,/).click();
+  await getButton(page, 'Preview').click();
+  await captureAfterText(page, 'There’s nothing to preview', 'editor-preview-empty');
 });
 
 test('drafts, archived and expired presentations', async ({ page, server, organisation }) => {

@@ -1,5 +1,5 @@
 import { createRecordId, importFile } from '@deckroam/dev/seed/content';
-import type { LibraryDocument } from '@deckroam/domain';
+import { type LibraryDocument, LIMITS } from '@deckroam/domain';
 import { createPptx } from '@deckroam/functions/conversion/converter/test-support/powerpoint-fixtures';
 import type { ServerContext } from '@deckroam/functions/server-context';
 import { getCollection } from '@deckroam/functions/store/records';
@@ -133,6 +133,9 @@ test('upload form and transfer', async ({ page, organisation }) => {
   await captureAfterText(page, 'Add your files now', 'upload-offline');
   await getButton(page, 'Upload').click();
   await captureAfterText(page, 'Uploads when you reconnect', 'document-paused');
+  await getButton(page, 'Cancel upload').click();
+  await captureAfterText(page, 'Cancel this upload?', 'document-cancel');
+  await getButton(page, 'Keep it').click();
 
   const storeRoute = new Promise<Route>((resolve) => void page.route(isMediaStoreUrl, resolve));
   await setDeviceState(page, { isAirplaneMode: false });
@@ -191,6 +194,27 @@ test('document actions and the reader', async ({ page, organisation }) => {
   await captureAfterText(page, 'New folder', 'document-move');
 });
 
+test('a document that the reader cannot fetch', async ({ page, organisation }) => {
+  await organisation.importDocument({ title: 'Price list', pageCount: 2 });
+  await page.route(isMediaStoreUrl, (route) => route.abort('connectionrefused'));
+  await signIn(page, organisation.manager.email);
+  await openTab(page, 'Library');
+  await getButton(page, /^Price list, PDF/).click();
+  await getButton(page, 'Read').click();
+  await captureAfterText(page, 'The document can’t be opened', 'reader-error');
+});
+
+test('a document with more pages than the slide limit', async ({ page, server, organisation }) => {
+  const { id } = await organisation.importDocument({ title: 'Catalogue', pageCount: 4 });
+  const pageIds = Array.from({ length: LIMITS.slideCount + 20 }, (_, index) => `1-${index}`);
+  await server.firestore.collection('documents').doc(id).update({ 'content.pageIds': pageIds });
+  await signIn(page, organisation.manager.email);
+  await openTab(page, 'Library');
+  await getButton(page, /^Catalogue, PDF/).click();
+  await getButton(page, 'Make a presentation').click();
+  await captureAfterText(page, 'Too many pages', 'document-too-many-pages');
+});
+
 test('a PowerPoint document', async ({ page, server, organisation }) => {
   const { manager } = organisation;
   const bytes = await createPptx(
@@ -242,6 +266,9 @@ test('a rep’s library and document', async ({ page, organisation }) => {
   await captureAfterText(page, 'Download now', 'document-rep');
   await getButton(page, 'Download now').click();
   await expect(page.getByRole('switch', { name: 'Keep offline, Ready offline' })).toBeVisible();
+  await page.getByRole('switch', { name: 'Keep offline, Ready offline' }).click();
+  await captureAfterText(page, 'Remove this download?', 'document-remove-download');
+  await getButton(page, 'Cancel').click();
   await getButton(page, 'Back').click();
   await captureAfterText(page, 'Waiting for Wi-Fi', 'library-rep');
 });

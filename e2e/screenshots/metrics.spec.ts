@@ -1,10 +1,11 @@
 import { seedDevices } from '@deckroam/dev/seed/devices';
 import type { Page } from '@playwright/test';
 
-import { getButton, openTab, setDeviceState, signIn } from '../support/app-driver';
+import { getButton, openTab, restartApp, setDeviceState, signIn } from '../support/app-driver';
 import { failNextCall } from '../support/callable-routes';
-import { captureScreen } from '../support/capture-screen';
+import { captureAfterText, captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
+import { holdRequests, isFirestoreUrl } from '../support/request-routes';
 
 async function openMetrics(page: Page): Promise<void> {
   await openTab(page, 'Settings');
@@ -74,4 +75,16 @@ test('an empty organisation', async ({ page, organisation }) => {
   resumeCalls();
   await expect(page.getByText('No failed syncs')).toBeVisible();
   await captureScreen(page, 'metrics-empty');
+});
+
+test('a device that has not loaded', async ({ page, organisation }) => {
+  await signIn(page, organisation.admin.email);
+  await holdRequests(page, isFirestoreUrl);
+  await restartApp(page, '/metrics/uncached');
+  await expect(page.getByLabel('Loading this device')).toBeVisible();
+  await captureScreen(page, 'metrics-device-loading');
+
+  await setDeviceState(page, { isAirplaneMode: true });
+  await restartApp(page, '/metrics/uncached');
+  await captureAfterText(page, 'Can’t load this device', 'metrics-device-error');
 });

@@ -40,9 +40,12 @@ test('a manager’s report and its lists', async ({ page }) => {
   await getButton(page, /^See all \d+: Average time per slide/).click();
   await captureScreen(page, 'reports-all-slides');
   await getButton(page, 'Back').click();
+  await failNextCall(page, 'listAnswerValues');
   await getButton(page, /^[^,]+, [\d,]+$/)
     .first()
     .click();
+  await captureAfterText(page, 'These answers haven’t loaded', 'reports-answer-error');
+  await getButton(page, 'Retry').click();
   await captureAfterText(page, 'Different answers', 'reports-answer');
   await getButton(page, 'Back').click();
   await getButton(page, 'Export').click();

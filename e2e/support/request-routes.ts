@@ -17,6 +17,18 @@ export async function refuseWrites(page: Page, collection: string): Promise<void
   );
 }
 
+/** Points each listener of `collection` at a collection with no rules, which the emulator refuses. */
+export async function refuseListeners(page: Page, collection: string): Promise<void> {
+  const encodeSource = (id: string) => encodeURIComponent(`"collectionId":"${id}"`);
+  await page.route(/\/Listen\/channel/, (route) => {
+    const postData = route.request().postData();
+    if (!postData?.includes(encodeSource(collection))) return route.fallback();
+    return route.fallback({
+      postData: postData.replaceAll(encodeSource(collection), encodeSource('refused')),
+    });
+  });
+}
+
 export function isFirestoreUrl(url: URL): boolean {
   return url.port === String(ports.firestore);
 }
