@@ -294,3 +294,20 @@
     border: 3px solid Highlight;
   }
 }
+
+/* Fits three options and Next on a small phone. A longer question scrolls. */
+@container (max-width: 36rem) and (max-height: 26rem) {
+  .live-layout {
+    gap: 0.75rem;
+    padding: 1.5rem 1rem 0.5rem;
+  }
+
+  .live-column h2 {
+    font-size: 1.25rem;
+  }
+
+  .live-choices .live-option span {
+    min-height: 2.75rem;
+    padding-block: 0.5rem;
+  }
+}
