@@ -11,9 +11,9 @@ let backend;
 let closeBackend;
 let user;
 
-/** The emulator's `owner` token bypasses the rules. */
+/** The emulator's `owner` token bypasses the rules. Calls can overlap, so each has its own app. */
 async function storeUser(record) {
-  const app = initializeApp({ projectId: PROJECT_ID }, 'owner');
+  const app = initializeApp({ projectId: PROJECT_ID }, randomUUID());
   const firestore = getFirestore(app);
   connectFirestoreEmulator(firestore, HOST, getPorts(BASE_PORT).firestore, {
     mockUserToken: 'owner',
